@@ -1,0 +1,72 @@
+import { formatAmount } from './amount';
+import { limits } from './limits';
+
+function atMost(length: number): string {
+  return `Use at most ${formatAmount(length)} characters`;
+}
+
+function between({ min, max }: { min: number; max: number }): string {
+  return `from ${formatAmount(min)} to ${formatAmount(max)}`;
+}
+
+/** Every reason that a field can be refused, in the words of the API and the English app. */
+export const fieldErrorMessages = {
+  required: 'This is required',
+  invalid: 'This value is not valid',
+  name_too_long: atMost(limits.nameLength),
+  description_too_long: atMost(limits.descriptionLength),
+  address_too_long: atMost(limits.addressLength),
+  note_too_long: atMost(limits.noteLength),
+  page_size_out_of_range: `Ask for ${between(limits.pageSize)} records`,
+
+  phone_invalid: 'Enter an Iraqi mobile number, such as 0770 123 4567',
+  phone_taken: 'This number already has an account',
+  passcode_length: `Use ${between(limits.passcodeLength)} characters`,
+  passcode_mismatch: 'The two passcodes differ',
+  passcode_wrong: 'The passcode is wrong',
+  sign_in_wrong: 'The phone number or passcode is wrong',
+  code_invalid: `Enter the ${String(limits.smsCodeLength)} digits from the SMS`,
+  code_wrong: 'This code is wrong or has expired',
+  confirmation_mismatch: 'Type the word exactly as shown',
+
+  amount_invalid: 'Enter a whole number, such as 1,500',
+  price_out_of_range: `Enter a price ${between(limits.price)}`,
+  price_not_multiple: `Use a multiple of ${formatAmount(limits.price.step)}`,
+  page_price_out_of_range: `Enter a price ${between(limits.pagePrice)}`,
+  binding_price_out_of_range: `Enter a price ${between(limits.bindingPrice)}`,
+  cash_out_of_range: `Enter an amount ${between(limits.cash)}`,
+  quantity_out_of_range: `Enter a quantity ${between(limits.quantity)}`,
+  copies_out_of_range: `Ask for ${between(limits.copies)} copies`,
+  too_many_lines: `An order has at most ${formatAmount(limits.linesPerOrder)} lines`,
+
+  pin_required: 'Place the pin on the map',
+  pin_outside_iraq: 'The pin must be inside Iraq',
+  time_invalid: 'Enter a time, such as 09:00',
+  hours_equal: 'Opening and closing times must differ',
+
+  stage_required: 'Choose a school stage',
+  stage_not_allowed: 'Only books and study notes have a school stage',
+  grade_not_in_stage: 'This stage has no such grade',
+  branch_not_allowed: 'Only the preparatory stage has branches',
+  section_missing: 'This section no longer exists',
+  too_many_sections: `A shop has at most ${formatAmount(limits.sectionsPerShop)} sections`,
+  too_many_products: `A shop has at most ${formatAmount(limits.productsPerShop)} products`,
+
+  image_missing: 'This photo is no longer available',
+  image_unreadable: 'This file is not a photo that we can read',
+  image_too_many_pixels: 'This photo has too many pixels',
+  file_missing: 'This file is no longer available',
+  file_damaged: 'This file is damaged',
+  file_locked: 'This file is locked with a password',
+  file_unsupported: 'Use a PDF, JPEG or PNG file',
+  too_many_pages: `A file has at most ${formatAmount(limits.pagesPerFile)} pages`,
+};
+
+export type FieldErrorCode = keyof typeof fieldErrorMessages;
+
+/** Keyed by the field's path, such as `price` or `items[2].qty`. */
+export type FieldErrors = Record<string, FieldErrorCode>;
+
+export function isFieldErrorCode(code: unknown): code is FieldErrorCode {
+  return typeof code === 'string' && Object.keys(fieldErrorMessages).includes(code);
+}

@@ -1,0 +1,8 @@
+import { patternField } from './fields';
+
+/** The path that `POST /images` answers with. */
+export const imageUrlField = patternField(/^\/images\/[0-9a-f-]{36}\.jpg$/, 'image_missing');
+
+export function thumbnailUrl(imageUrl: string): string {
+  return imageUrl.replace(/\.jpg$/, '.thumb.jpg');
+}

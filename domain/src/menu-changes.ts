@@ -1,0 +1,108 @@
+import { ValidationError } from 'yup';
+import type { InferType } from 'yup';
+
+import type { FieldErrors } from './field-errors';
+import {
+  choiceField,
+  flagField,
+  idField,
+  listOf,
+  recordOf,
+  textField,
+  wholeNumberField,
+} from './fields';
+import { imageUrlField } from './image-url';
+import { limits } from './limits';
+import type { Product } from './menu';
+import {
+  branches,
+  fitSchoolDetails,
+  gradesOf,
+  hasBranches,
+  needsStage,
+  productKinds,
+  stages,
+} from './school';
+import type { ProductKind, SchoolDetails } from './school';
+
+/** The body of `PUT /sections/:id`. */
+export const newSectionSchema = recordOf({
+  nameAr: textField('name'),
+  nameEn: textField('name').nullable().optional(),
+});
+export type NewSection = InferType<typeof newSectionSchema>;
+
+/** The body of `PATCH /sections/:id`. */
+export const sectionChangesSchema = newSectionSchema.partial();
+export type SectionChanges = Partial<NewSection>;
+
+/** The body of `PUT /sections`. */
+export const sectionOrderSchema = recordOf({
+  ids: listOf(idField).max(limits.sectionsPerShop, 'too_many_sections'),
+});
+
+const kindField = choiceField(productKinds);
+const stageField = choiceField(stages);
+
+const productFields = recordOf({
+  sectionId: idField,
+  name: textField('name'),
+  price: wholeNumberField(limits.price, 'price_out_of_range').test({
+    name: 'step',
+    message: 'price_not_multiple',
+    skipAbsent: true,
+    test: (price) => price % limits.price.step === 0,
+  }),
+  kind: kindField,
+  stage: stageField.optional(),
+  grade: wholeNumberField({ min: 1, max: 6 }, 'grade_not_in_stage').nullable().optional(),
+  branch: choiceField(branches).nullable().optional(),
+  description: textField('description').nullable().optional(),
+  imageUrl: imageUrlField.nullable().optional(),
+  soldOut: flagField.optional(),
+  hidden: flagField.optional(),
+});
+
+/** What is wrong with a pairing of type, stage, grade and branch; empty when it fits. */
+export function schoolErrors(
+  kind: ProductKind,
+  { stage = 'none', grade, branch }: Partial<SchoolDetails>,
+): FieldErrors {
+  if (needsStage(kind) && stage === 'none') return { stage: 'stage_required' };
+  if (!needsStage(kind) && stage !== 'none') return { stage: 'stage_not_allowed' };
+  if (grade && !gradesOf[stage].includes(grade)) return { grade: 'grade_not_in_stage' };
+  if (branch && !hasBranches(stage)) return { branch: 'branch_not_allowed' };
+  return {};
+}
+
+/** The body of `PUT /products/:id`, and the product editor's form. */
+export const newProductSchema = productFields.test(
+  'school',
+  (product: Partial<NewProduct> | undefined) => {
+    // yup runs this even when a field is refused; that field then has its own error.
+    if (!kindField.isValidSync(product?.kind) || !stageField.optional().isValidSync(product.stage))
+      return true;
+    const [error] = Object.entries(schoolErrors(product.kind, product));
+    return error ? new ValidationError(error[1], product, error[0]) : true;
+  },
+);
+export type NewProduct = InferType<typeof productFields>;
+
+/** The body of `PATCH /products/:id`. */
+export const productChangesSchema = productFields.partial();
+export type ProductChanges = Partial<NewProduct>;
+
+/** The body of `PATCH /products`: one change to several products. */
+export const bulkProductChangesSchema = recordOf({
+  ids: listOf(idField).max(limits.productsPerShop, 'too_many_products'),
+  sectionId: idField.optional(),
+  soldOut: flagField.optional(),
+  hidden: flagField.optional(),
+});
+export type BulkProductChanges = InferType<typeof bulkProductChangesSchema>;
+
+/** The product after the changes, for the server to store and for the app to show meanwhile. */
+export function applyProductChanges(product: Product, changes: ProductChanges): Product {
+  const changed = { ...product, ...changes };
+  return { ...changed, ...fitSchoolDetails(changed.kind, changed) };
+}

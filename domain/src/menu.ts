@@ -1,0 +1,43 @@
+import type { Page } from './api';
+import type { Language } from './language';
+import type { ProductKind, SchoolDetails } from './school';
+
+export interface Section {
+  id: string;
+  shopId: string;
+  /** The section's one required name, in any script. */
+  nameAr: string;
+  nameEn: string | null;
+  sortOrder: number;
+}
+
+export interface Product extends SchoolDetails {
+  id: string;
+  shopId: string;
+  sectionId: string;
+  name: string;
+  price: number;
+  imageUrl: string | null;
+  description: string | null;
+  kind: ProductKind;
+  soldOut: boolean;
+  hidden: boolean;
+  updatedAt: string;
+}
+
+/** The answer to `GET /products`. */
+export interface ProductList extends Page<Product> {
+  /** The `since` of the first `GET /products/changes`. */
+  syncCursor: string;
+}
+
+/** The answer to `GET /products/changes?since=`. A cursor too far back is 409 `cursor_expired`. */
+export interface ProductDelta {
+  items: Product[];
+  deletedIds: string[];
+  syncCursor: string;
+}
+
+export function sectionName(section: Section, language: Language): string {
+  return language === 'en' && section.nameEn ? section.nameEn : section.nameAr;
+}

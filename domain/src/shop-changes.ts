@@ -1,0 +1,92 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { ref } from 'yup';
+import type { InferType } from 'yup';
+
+import { imageUrlField } from './image-url';
+import {
+  choiceField,
+  field,
+  flagField,
+  listOf,
+  patternField,
+  phoneField,
+  pinFields,
+  recordOf,
+  textField,
+  wholeNumberField,
+} from './fields';
+import { languages } from './language';
+import { limits } from './limits';
+import type { Shop } from './shop';
+
+const weekdays: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+const INSTANT_WITH_ZONE = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-][01]\d:\d\d)$/;
+
+const timeField = patternField(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'time_invalid');
+
+const instantField = field(
+  (value): value is string =>
+    typeof value === 'string' && INSTANT_WITH_ZONE.test(value) && isValid(parseISO(value)),
+  'invalid',
+);
+
+export const pagePriceField = wholeNumberField(limits.pagePrice, 'page_price_out_of_range');
+
+/** Null means that the shop does not bind. */
+export const bindingPriceField = wholeNumberField(
+  limits.bindingPrice,
+  'binding_price_out_of_range',
+).nullable();
+
+const blankAsEmpty = (text: unknown): unknown => (text === null ? '' : text);
+
+export const shopAddressField = textField('address').transform(blankAsEmpty);
+export const prepNoteField = textField('note').transform(blankAsEmpty);
+
+export const openingHoursSchema = recordOf({
+  weekday: choiceField(weekdays),
+  closed: flagField,
+  opensAt: timeField,
+  closesAt: timeField.notOneOf([ref<string>('opensAt')], 'hours_equal'),
+});
+
+/** The body of `PUT /shop`: only the fields, and the days, that changed. */
+export const shopChangesSchema = recordOf({
+  name: textField('name').optional(),
+  phone: phoneField.optional(),
+  logoUrl: imageUrlField.nullable().optional(),
+  lat: pinFields.lat.optional(),
+  lng: pinFields.lng.optional(),
+  addressText: shopAddressField.optional(),
+  isOpen: flagField.optional(),
+  pausedUntil: instantField.nullable().optional(),
+  prepNote: prepNoteField.optional(),
+  printingEnabled: flagField.optional(),
+  printPriceBW: pagePriceField.optional(),
+  printPriceColor: pagePriceField.optional(),
+  bindingPrice: bindingPriceField.optional(),
+  language: choiceField(languages).optional(),
+  hours: listOf(openingHoursSchema).max(weekdays.length, 'invalid').optional(),
+});
+
+export type ShopChanges = InferType<typeof shopChangesSchema>;
+
+/** Moving the switch ends a timed pause, and giving a pause an end turns the switch off. */
+function switchAfter(
+  shop: Shop,
+  { isOpen, pausedUntil }: ShopChanges,
+): Pick<Shop, 'isOpen' | 'pausedUntil'> {
+  if (isOpen) return { isOpen, pausedUntil: null };
+  if (pausedUntil) return { isOpen: false, pausedUntil: new Date(pausedUntil).toISOString() };
+  const untouched = isOpen === undefined && pausedUntil === undefined;
+  return { isOpen: isOpen ?? shop.isOpen, pausedUntil: untouched ? shop.pausedUntil : null };
+}
+
+/** The shop after the changes, for the server to store and for the app to show meanwhile. */
+export function applyShopChanges(shop: Shop, changes: ShopChanges): Shop {
+  const hours = shop.hours.map(
+    (day) => changes.hours?.find(({ weekday }) => weekday === day.weekday) ?? day,
+  );
+  return { ...shop, ...changes, ...switchAfter(shop, changes), hours };
+}
