@@ -1,0 +1,149 @@
+import type { Language } from '@warraq/domain/language';
+import type { Pin } from '@warraq/domain/pin';
+import type { Change } from '@warraq/domain/sync';
+import type { ComponentType } from 'react';
+
+export type Unsubscribe = () => void;
+
+/** The native parts of the phone. An entry point hands them to the app. */
+export interface Device {
+  storage: KeyValueStore;
+  tokenStore: TokenStore;
+  network: Network;
+  maps: Maps;
+  photos: Photos;
+  files: Files;
+  TimePicker: ComponentType<TimePickerProps>;
+  alarm: Alarm;
+  push: PushGateway;
+  /** The phone's own language, which a first launch follows. */
+  language: () => Language;
+  newId: () => string;
+  /** Keeps the screen on until the returned function is called. */
+  keepAwake: () => Unsubscribe;
+}
+
+export interface KeyValueStore {
+  getAllKeys: () => Promise<readonly string[]>;
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}
+
+export interface TokenStore {
+  read: () => Promise<string | null>;
+  save: (token: string) => Promise<void>;
+  clear: () => Promise<void>;
+}
+
+export interface Network {
+  /** Reports the present state, then every change. */
+  watch: (listener: (connected: boolean) => void) => Unsubscribe;
+}
+
+export interface MovableMapProps {
+  /** The map moves here whenever this is a new object. */
+  focus: Pin;
+  /** The seller, and not `focus`, moved the map and left this point at its centre. */
+  onMoved: (centre: Pin) => void;
+}
+
+/** Both maps fill their parent and draw no pin: the app lays its own over the centre. */
+export interface Maps {
+  Still: ComponentType<{ centre: Pin }>;
+  Movable: ComponentType<MovableMapProps>;
+  /** Asks for permission if needed, and gives up after a few seconds. */
+  locate: () => Promise<Pin | 'denied' | 'unavailable'>;
+}
+
+/** What FormData takes as a file. */
+export type UploadPart = Blob | { uri: string; name: string; type: string };
+
+export type PhotoSource = 'camera' | 'library';
+export type PhotoShape = 'original' | 'square';
+
+/** Photos wait on the phone, under a name that outlives a restart, until they are sent. */
+export interface Photos {
+  pick: (
+    source: PhotoSource,
+    shape: PhotoShape,
+  ) => Promise<{ name: string } | 'cancelled' | 'denied'>;
+  uriOf: (name: string) => string;
+  /** Null if the photo is gone. */
+  uploadPart: (name: string) => Promise<UploadPart | null>;
+  list: () => string[];
+  remove: (name: string) => void;
+}
+
+export interface LocalFile {
+  uri: string;
+  mimeType: string;
+}
+
+export interface Download {
+  url: string;
+  token: string;
+  /** As the customer named it; the device makes it safe. */
+  fileName: string;
+  mimeType: string;
+  onProgress: (fraction: number) => void;
+}
+
+export interface Files {
+  /** Rejects when the server gives no answer. */
+  download: (download: Download) => Promise<LocalFile | { refusedWith: number }>;
+  share: (file: LocalFile) => Promise<void>;
+  /** Resolves when the seller cancels, too. */
+  print: (document: { uri: string } | { html: string }) => Promise<void>;
+  shareAsPdf: (html: string, fileName: string) => Promise<void>;
+  pickSpreadsheet: () => Promise<{ name: string; size: number; part: UploadPart } | 'cancelled'>;
+  /** Removes customers' files from the phone. */
+  clearDownloads: () => void;
+}
+
+/** The picker is open while it is mounted. Times are HH:mm. */
+export interface TimePickerProps {
+  title: string;
+  value: string;
+  onPick: (time: string) => void;
+  onDismiss: () => void;
+}
+
+export interface Alarm {
+  /** Sounds and vibrates until stopped. */
+  ring: () => void;
+  stop: () => void;
+  /** Sounds and vibrates once. */
+  chime: () => void;
+}
+
+export type PermissionState = 'granted' | 'askable' | 'denied';
+
+export interface PushRegistration {
+  serverUrl: string;
+  token: string;
+  /** Called on every connection, since messages sent in the gap are lost. */
+  onConnect: () => void;
+  /** The server ended or refused the link: the session may be over. */
+  onRefused: () => void;
+}
+
+export interface LocalAlert {
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+}
+
+export interface PushGateway {
+  register: (registration: PushRegistration) => Unsubscribe;
+  onMessage: (handler: (changes: Change[]) => void) => Unsubscribe;
+  permissionState: () => Promise<PermissionState>;
+  /** `channelName` is what Android's settings call these alerts. */
+  requestPermission: (channelName: string) => Promise<PermissionState>;
+  showAlert: (alert: LocalAlert, channelName: string) => Promise<void>;
+  onAlertOpened: (handler: (path: string) => void) => Unsubscribe;
+}
