@@ -10,6 +10,12 @@ export const deliveryStatuses = [
 ] as const;
 export type DeliveryStatus = (typeof deliveryStatuses)[number];
 
+export const activeDeliveryStatuses: readonly DeliveryStatus[] = [
+  'requested',
+  'assigned',
+  'picked_up',
+];
+
 export interface DeliveryEvent {
   status: DeliveryStatus;
   at: string;
@@ -20,10 +26,12 @@ export interface Delivery extends Pin {
   shopId: string;
   orderId: string | null;
   orderNumber: number | null;
+  /** The reference under which the company knows it. */
   externalRef: string;
   status: DeliveryStatus;
   /** True while we do not know whether the company took the booking. */
   confirming: boolean;
+  /** Empty when the seller gave no name for an outside order. */
   customerName: string;
   customerPhone: string;
   addressText: string;
@@ -41,4 +49,20 @@ export interface Quote {
   fee: number;
   expiresAt: string;
   expiresInSeconds: number;
+}
+
+export function isActiveDelivery({ status }: Pick<Delivery, 'status'>): boolean {
+  return activeDeliveryStatuses.includes(status);
+}
+
+export function canCancelDelivery({ status }: Pick<Delivery, 'status'>): boolean {
+  return status === 'requested' || status === 'assigned';
+}
+
+/** What the shop is left with. Below zero, the shop owes the company. */
+export function cashAfterFee({
+  cashToCollect,
+  fee,
+}: Pick<Delivery, 'cashToCollect' | 'fee'>): number {
+  return cashToCollect - fee;
 }

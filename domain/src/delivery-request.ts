@@ -1,0 +1,44 @@
+import { lazy } from 'yup';
+import type { InferType } from 'yup';
+
+import { cashField, idField, phoneField, pinFields, recordOf, textField } from './fields';
+import type { Order } from './order';
+import type { Shop } from './shop';
+
+export const QUOTE_LIFE_SECONDS = 10 * 60;
+
+/** An order taken outside the platform: the Send order to driver form. */
+export const outsideOrderSchema = recordOf({
+  customerName: textField('name').nullable().optional(),
+  customerPhone: phoneField,
+  addressText: textField('address'),
+  ...pinFields,
+  cashToCollect: cashField,
+  note: textField('note').nullable().optional(),
+});
+export type OutsideOrder = InferType<typeof outsideOrderSchema>;
+
+const platformOrderSchema = recordOf({ orderId: idField });
+
+function namesAnOrder(body: unknown): boolean {
+  return typeof body === 'object' && body !== null && 'orderId' in body && body.orderId !== null;
+}
+
+/** The body of `POST /deliveries/quote`. */
+export const quoteRequestSchema = lazy((body: unknown) =>
+  namesAnOrder(body) ? platformOrderSchema : outsideOrderSchema,
+);
+export type QuoteRequest = { orderId: string } | OutsideOrder;
+
+export function canRequestDriver(order: Pick<Order, 'status' | 'deliveryMode'>): boolean {
+  return order.status === 'ready' && order.deliveryMode === 'none';
+}
+
+export function canSendOutsideOrders({ status }: Pick<Shop, 'status'>): boolean {
+  return status === 'approved';
+}
+
+/** A suspended shop still finishes the orders that it has. */
+export function canSendPlatformOrders({ status }: Pick<Shop, 'status'>): boolean {
+  return status === 'approved' || status === 'suspended';
+}

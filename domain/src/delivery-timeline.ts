@@ -1,0 +1,26 @@
+import { isActiveDelivery } from './delivery';
+import type { Delivery, DeliveryStatus } from './delivery';
+
+export interface TimelineStep {
+  status: DeliveryStatus;
+  reached: boolean;
+  /** Null for a step to come, and for one that was passed without a word from the company. */
+  at: string | null;
+}
+
+const usualPath: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_up', 'delivered'];
+
+/** The steps behind a delivery, then either those ahead of it or the way that it ended. */
+export function timelineOf(delivery: Pick<Delivery, 'status' | 'events'>): TimelineStep[] {
+  const { status, events } = delivery;
+  const reachedCount = 1 + Math.max(...events.map((event) => usualPath.indexOf(event.status)));
+  const ending = usualPath.includes(status) ? [] : [status];
+  const behind = [...usualPath.slice(0, reachedCount), ...ending];
+  const ahead = isActiveDelivery(delivery) ? usualPath.slice(reachedCount) : [];
+
+  return [...behind, ...ahead].map((step) => ({
+    status: step,
+    reached: behind.includes(step),
+    at: events.find((event) => event.status === step)?.at ?? null,
+  }));
+}

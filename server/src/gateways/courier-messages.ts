@@ -1,0 +1,44 @@
+// What the delivery company sends us, as docs/delivery-protocol.md describes it.
+import { reportedStatuses } from '@warraq/domain/delivery-progress';
+import {
+  cashField,
+  choiceField,
+  idField,
+  listOf,
+  patternField,
+  recordOf,
+  textField,
+  wholeNumberField,
+} from '@warraq/domain/fields';
+import { compactPhone, parsePhone } from '@warraq/domain/phone';
+
+const instantField = patternField(/^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:\d\d)$/, 'invalid').test({
+  name: 'instant',
+  message: 'invalid',
+  skipAbsent: true,
+  test: (text) => !Number.isNaN(Date.parse(text)),
+});
+
+// Not only mobiles: a company may hide its drivers behind a switchboard or a short number.
+const driverPhoneField = patternField(
+  /^\+?\d{3,15}$/,
+  'phone_invalid',
+  (typed) => parsePhone(typed) ?? compactPhone(typed),
+);
+
+export const reportFields = {
+  sequence: wholeNumberField({ min: 1, max: 1_000_000 }, 'invalid'),
+  status: choiceField(reportedStatuses),
+  at: instantField,
+  driverName: textField('name').nullable().optional(),
+  driverPhone: driverPhoneField.nullable().optional(),
+};
+
+export const eventSchema = recordOf({ reference: idField, ...reportFields });
+
+export const bookingSchema = recordOf({ events: listOf(recordOf(reportFields)) });
+
+export const quoteSchema = recordOf({
+  quoteRef: patternField(/^[!-~]{1,200}$/, 'invalid'),
+  fee: cashField,
+});
