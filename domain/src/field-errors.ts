@@ -21,6 +21,7 @@ export const fieldErrorMessages = {
 
   phone_invalid: 'Enter an Iraqi mobile number, such as 0770 123 4567',
   phone_taken: 'This number already has an account',
+  phone_unknown: 'This number has no account',
   passcode_length: `Use ${between(limits.passcodeLength)} characters`,
   passcode_mismatch: 'The two passcodes differ',
   passcode_wrong: 'The passcode is wrong',

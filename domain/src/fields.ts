@@ -1,15 +1,7 @@
 // The fields that every schema is built from, shared by the app's forms and the server.
 // They use yup's `mixed`, because its `string` and `number` guess: "2 50" would become 250.
-import { array, mixed, object, ref } from 'yup';
-import type {
-  AnyObject,
-  ArraySchema,
-  InferType,
-  ISchema,
-  MixedSchema,
-  ObjectSchema,
-  ObjectShape,
-} from 'yup';
+import { array, mixed, ObjectSchema, ref } from 'yup';
+import type { AnyObject, ArraySchema, ISchema, MixedSchema } from 'yup';
 
 import { parseAmount } from './amount';
 import type { FieldErrorCode } from './field-errors';
@@ -116,21 +108,29 @@ export const pinFields = {
   lng: coordinateField,
 };
 
-export function listOf<Item>(item: ISchema<Item>): ArraySchema<Item[], AnyObject> {
-  return array<AnyObject, Item>(item).typeError('invalid').required('required');
+export function listOf<Item>(
+  item: ISchema<Item>,
+  maxLength: number,
+  tooLong: FieldErrorCode,
+): ArraySchema<Item[], AnyObject> {
+  return (
+    array<AnyObject, Item>(item)
+      // One item past the limit is enough to refuse the list, and yup would check them all.
+      .transform((value: unknown): unknown =>
+        Array.isArray(value) ? value.slice(0, maxLength + 1) : value,
+      )
+      .max(maxLength, tooLong)
+      .typeError('invalid')
+      .required('required')
+  );
 }
 
-type RecordSchema<Shape extends ObjectShape> = ObjectSchema<
-  NonNullable<InferType<ReturnType<typeof object<AnyObject, Shape>>>>,
-  AnyObject,
-  undefined,
-  'd'
->;
-
 /** An object schema that drops unknown keys before yup sees them: it throws on one named `constructor`. */
-export function recordOf<Shape extends ObjectShape>(shape: Shape): RecordSchema<Shape> {
+export function recordOf<Value extends AnyObject>(shape: {
+  [Key in keyof Value]-?: ISchema<Value[Key]>;
+}): ObjectSchema<NonNullable<Value>, AnyObject, undefined, 'd'> {
   const knownKeys = Object.keys(shape);
-  return object(shape)
+  return new ObjectSchema<Value>(shape)
     .transform((value: unknown) => {
       if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
       return Object.fromEntries(Object.entries(value).filter(([key]) => knownKeys.includes(key)));

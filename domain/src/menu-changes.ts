@@ -38,7 +38,7 @@ export type SectionChanges = Partial<NewSection>;
 
 /** The body of `PUT /sections`. */
 export const sectionOrderSchema = recordOf({
-  ids: listOf(idField).max(limits.sectionsPerShop, 'too_many_sections'),
+  ids: listOf(idField, limits.sectionsPerShop, 'too_many_sections'),
 });
 
 const kindField = choiceField(productKinds);
@@ -94,7 +94,7 @@ export type ProductChanges = Partial<NewProduct>;
 
 /** The body of `PATCH /products`: one change to several products. */
 export const bulkProductChangesSchema = recordOf({
-  ids: listOf(idField).max(limits.productsPerShop, 'too_many_products'),
+  ids: listOf(idField, limits.productsPerShop, 'too_many_products'),
   sectionId: idField.optional(),
   soldOut: flagField.optional(),
   hidden: flagField.optional(),

@@ -67,7 +67,7 @@ export const shopChangesSchema = recordOf({
   printPriceColor: pagePriceField.optional(),
   bindingPrice: bindingPriceField.optional(),
   language: choiceField(languages).optional(),
-  hours: listOf(openingHoursSchema).max(weekdays.length, 'invalid').optional(),
+  hours: listOf(openingHoursSchema, weekdays.length, 'invalid').optional(),
 });
 
 export type ShopChanges = InferType<typeof shopChangesSchema>;
