@@ -13,7 +13,7 @@ import {
 } from './fields';
 import { imageUrlField } from './image-url';
 import { limits } from './limits';
-import type { Product } from './menu';
+import type { Product, Section } from './menu';
 import {
   branches,
   fitSchoolDetails,
@@ -40,6 +40,14 @@ export type SectionChanges = Partial<NewSection>;
 export const sectionOrderSchema = recordOf({
   ids: listOf(idField, limits.sectionsPerShop, 'too_many_sections'),
 });
+
+/** Sections that `ids` leaves out, such as one just added on another phone, follow the rest. */
+export function applySectionOrder(sections: readonly Section[], ids: readonly string[]): Section[] {
+  const placeOf = ({ id }: Section): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+  return [...sections]
+    .sort((first, second) => placeOf(first) - placeOf(second))
+    .map((section, sortOrder) => ({ ...section, sortOrder }));
+}
 
 const kindField = choiceField(productKinds);
 const stageField = choiceField(stages);

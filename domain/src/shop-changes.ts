@@ -18,9 +18,9 @@ import {
 } from './fields';
 import { languages } from './language';
 import { limits } from './limits';
+import { weekdays } from './shop';
 import type { Shop } from './shop';
 
-const weekdays: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 const INSTANT_WITH_ZONE = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-][01]\d:\d\d)$/;
 
 const timeField = patternField(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'time_invalid');

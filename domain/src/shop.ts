@@ -5,6 +5,8 @@ import type { PrintPrices } from './printing';
 export const shopStatuses = ['pending', 'approved', 'rejected', 'suspended'] as const;
 export type ShopStatus = (typeof shopStatuses)[number];
 
+export const weekdays: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
+
 export interface OpeningHours {
   /** 0 is Sunday. */
   weekday: number;
