@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 
-export interface StoredFile {
+export interface FileStream {
   stream: Readable;
   /** In bytes. */
   size: number;
@@ -9,8 +9,8 @@ export interface StoredFile {
 /** Keeps photos and print files. A key is a path that the server makes, such as `images/<id>.jpg`. */
 export interface FileStore {
   /** Replaces what the key held. A reader sees the old file or the new one, never a part. */
-  put: (key: string, bytes: Uint8Array) => Promise<void>;
-  get: (key: string) => Promise<StoredFile | null>;
+  put: (key: string, content: Uint8Array | FileStream) => Promise<void>;
+  get: (key: string) => Promise<FileStream | null>;
   /** Removing what is gone is success. */
   remove: (key: string) => Promise<void>;
 }

@@ -18,13 +18,13 @@ export function createFolderFileStore(folder: string): FileStore {
   }
 
   return {
-    async put(key, bytes) {
+    async put(key, content) {
       const file = pathOf(key);
       // Written beside the file and then renamed, so that a power cut leaves no half of one.
       const draft = `${file}.${randomUUID()}.part`;
       await mkdir(path.dirname(file), { recursive: true });
       try {
-        await writeFile(draft, bytes, { flush: true });
+        await writeFile(draft, 'stream' in content ? content.stream : content, { flush: true });
         await rename(draft, file);
       } finally {
         await rm(draft, { force: true });

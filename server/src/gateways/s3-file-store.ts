@@ -26,12 +26,18 @@ export function createS3FileStore(settings: S3Settings): FileStore {
     credentials: { accessKeyId, secretAccessKey },
     // A self-hosted store has no host name for each bucket.
     forcePathStyle: true,
+    // Not every compatible store reads the checksum that would trail a stream.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: 5_000, socketTimeout: 60_000 },
   });
 
   return {
-    async put(key, bytes) {
-      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: bytes }));
+    async put(key, content) {
+      const body =
+        'stream' in content
+          ? { Body: content.stream, ContentLength: content.size }
+          : { Body: content };
+      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, ...body }));
     },
 
     async get(key) {
