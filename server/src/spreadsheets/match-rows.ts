@@ -1,0 +1,67 @@
+import type { Section } from '@warraq/domain/menu';
+import type { SheetColumn } from '@warraq/domain/spreadsheet';
+import { foldText } from '@warraq/domain/text';
+
+import type { MenuSheet } from './read-menu-sheet';
+import type { MenuRow } from './read-row';
+import type { Menu, SheetProduct } from './sheet-product';
+
+export interface MatchedRow extends MenuRow {
+  /** The products that the row could mean. None makes it a new product. */
+  matches: SheetProduct[];
+  /** Two rows with the same identity are about one product, old or new. */
+  identity: string;
+}
+
+/** Groups items under each of their keys. */
+export function indexBy<Item>(
+  items: Item[],
+  keysOf: (item: Item) => string[],
+): Map<string, Item[]> {
+  const index = new Map<string, Item[]>();
+  for (const item of items) {
+    for (const key of new Set(keysOf(item))) {
+      const group = index.get(key) ?? [];
+      group.push(item);
+      index.set(key, group);
+    }
+  }
+  return index;
+}
+
+/** A section answers to its name in either language. */
+export function foldedNamesOf({ nameAr, nameEn }: Section): string[] {
+  return [nameAr, nameEn ?? nameAr].map(foldText);
+}
+
+/** The name, with whichever of section, stage, grade and branch the file has. */
+function nameKey(
+  columns: SheetColumn[],
+  product: Partial<SheetProduct>,
+  foldedSection: string,
+): string {
+  return JSON.stringify([
+    foldText(product.name ?? ''),
+    columns.includes('section') && foldedSection,
+    columns.includes('stage') && product.stage,
+    columns.includes('grade') && product.grade,
+    columns.includes('branch') && product.branch,
+  ]);
+}
+
+/** A row matches by an id that this shop has, else by its name key. */
+export function matchRows({ columns, rows }: MenuSheet, menu: Menu): MatchedRow[] {
+  const sectionNames = new Map(
+    menu.sections.map((section) => [section.id, foldedNamesOf(section)]),
+  );
+  const byId = indexBy(menu.products, (product) => [product.id]);
+  const byName = indexBy(menu.products, (product) =>
+    (sectionNames.get(product.sectionId) ?? []).map((name) => nameKey(columns, product, name)),
+  );
+
+  return rows.map((row) => {
+    const key = nameKey(columns, row.fields, foldText(row.section ?? ''));
+    const matches = byId.get(row.id) ?? byName.get(key) ?? [];
+    return { ...row, matches, identity: matches[0]?.id ?? key };
+  });
+}

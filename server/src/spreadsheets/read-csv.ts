@@ -1,0 +1,58 @@
+import { limits } from '@warraq/domain/limits';
+import type { SheetRefusal } from '@warraq/domain/spreadsheet';
+import Papa from 'papaparse';
+
+import { findHeader, HEADER_SEARCH_ROWS } from './header';
+import type { Header } from './header';
+import { isFilled } from './table';
+import type { Table } from './table';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const ENOUGH_ROWS_TO_REFUSE = HEADER_SEARCH_ROWS + limits.productsPerShop + 1;
+
+/** Null unless it is UTF-8: a guess would misread Windows-1256 files that mix Arabic and English. */
+function decode(bytes: Buffer): string | null {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function parse(text: string, delimiter: string, maxRows: number): Table {
+  const table: Table = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step: ({ data: cells, errors }, parser) => {
+      number += 1;
+      if (errors.length > 0) table.push({ number, cells, fault: 'broken_quotes' });
+      else if (cells.some(isFilled)) table.push({ number, cells });
+      if (table.length === maxRows) parser.abort();
+    },
+  });
+  return table;
+}
+
+/** An unquoted 250,000 makes two cells, and would be read as a price of 250. */
+function markOverlongRows(table: Table, header: Header): Table {
+  const widths = table.filter((row) => row.number > header.number).map((row) => row.cells.length);
+  // Some programs end every row with a delimiter.
+  const usualWidth = Math.max(header.cells.length, Math.min(...widths));
+  return table.map((row) => {
+    const isOverlong =
+      row.cells.length > usualWidth || row.cells.slice(header.cells.length).some(isFilled);
+    return isOverlong ? { fault: 'extra_cells', ...row } : row;
+  });
+}
+
+/** The file's one table, split by the delimiter under which it has a header. */
+export function readCsv(bytes: Buffer): Table[] | SheetRefusal {
+  const text = decode(bytes)?.replace(/\r\n?/g, '\n');
+  if (text === undefined) return 'sheet_encoding';
+  for (const delimiter of DELIMITERS) {
+    const header = findHeader(parse(text, delimiter, HEADER_SEARCH_ROWS));
+    if (header) return [markOverlongRows(parse(text, delimiter, ENOUGH_ROWS_TO_REFUSE), header)];
+  }
+  return 'sheet_no_headings';
+}

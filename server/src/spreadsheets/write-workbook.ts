@@ -1,0 +1,49 @@
+import type { Language } from '@warraq/domain/language';
+import { sectionName } from '@warraq/domain/menu';
+import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
+import type { SheetColumn } from '@warraq/domain/spreadsheet';
+import writeXlsxFile from 'write-excel-file/node';
+import type { Row } from 'write-excel-file/node';
+
+import { cellsOf } from './sheet-product';
+import type { Menu, SheetProduct } from './sheet-product';
+
+const sheetNames: Record<Language, string> = { ar: 'المنتجات', en: 'Menu' };
+
+const USUAL_WIDTH = 14;
+const widths: Partial<Record<SheetColumn, number>> = {
+  name: 48,
+  section: 22,
+  description: 40,
+  id: 38,
+};
+
+function productRow(product: SheetProduct, section: string, language: Language): Row {
+  const cells = cellsOf(product, section, language);
+  return sheetColumns.map((column) => {
+    if (column === 'price') return { value: product.price, format: '#,##0' };
+    if (column === 'grade') return product.grade;
+    // The text format keeps a name that starts with = from becoming a formula when it is edited.
+    return { value: cells[column], type: String, format: '@' };
+  });
+}
+
+/** The menu as an .xlsx file, section by section. With no products, it is the template. */
+export function writeWorkbook(menu: Menu, language: Language): Promise<Uint8Array> {
+  const header: Row = sheetColumns.map((column) => ({
+    value: columnHeadings[language][column],
+    fontWeight: 'bold',
+    bottomBorderStyle: 'medium',
+  }));
+  const rows = menu.sections.flatMap((section) =>
+    menu.products
+      .filter((product) => product.sectionId === section.id)
+      .map((product) => productRow(product, sectionName(section, language), language)),
+  );
+  return writeXlsxFile([header, ...rows], {
+    sheet: sheetNames[language],
+    rightToLeft: language === 'ar',
+    stickyRowsCount: 1,
+    columns: sheetColumns.map((column) => ({ width: widths[column] ?? USUAL_WIDTH })),
+  }).toBuffer();
+}

@@ -1,0 +1,22 @@
+/** Enough of a file's start to tell its type. */
+export const SIGNATURE_BYTES = 1024;
+
+const signatures = [
+  { type: 'image/jpeg', hex: 'ffd8ff' },
+  { type: 'image/png', hex: '89504e470d0a1a0a' },
+  // An .xlsx workbook is a zip archive.
+  { type: 'application/zip', hex: '504b0304' },
+  // The container of an old .xls workbook, and of an .xlsx with a password.
+  { type: 'application/x-cfb', hex: 'd0cf11e0a1b11ae1' },
+] as const;
+
+export type FileType = (typeof signatures)[number]['type'] | 'application/pdf';
+
+/** Judged by the bytes, since the name and the declared type are whatever the sender says. */
+export function fileTypeOf(bytes: Buffer): FileType | null {
+  const start = bytes.subarray(0, SIGNATURE_BYTES);
+  const signature = signatures.find(({ hex }) => start.toString('hex').startsWith(hex));
+  if (signature) return signature.type;
+  // PDF readers allow other bytes before the header.
+  return start.includes('%PDF-') ? 'application/pdf' : null;
+}
