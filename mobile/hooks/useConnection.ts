@@ -1,0 +1,13 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '../contexts/services';
+import { waitingEntries } from '../stores/edit-queue';
+import { useShopId } from './useEdits';
+
+export function useConnection(): { offline: boolean; waitingEdits: number } {
+  const { connection, queue } = useServices();
+  const shopId = useShopId();
+  const offline = useStore(connection) === 'offline';
+  const waitingEdits = useStore(queue, (state) => waitingEntries(state, shopId).length);
+  return { offline, waitingEdits };
+}

@@ -1,0 +1,16 @@
+import { useStore } from 'zustand';
+
+import { useServices } from '../contexts/services';
+import type { SessionActions } from '../services/account-life';
+
+interface Session extends SessionActions {
+  signedIn: boolean;
+  /** The server, and not the seller, ended the last session. */
+  expired: boolean;
+}
+
+export function useSession(): Session {
+  const { session, begin, signOut, forget } = useServices();
+  const { account, expired } = useStore(session);
+  return { signedIn: account !== null, expired, begin, signOut, forget };
+}

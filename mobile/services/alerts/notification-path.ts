@@ -1,0 +1,8 @@
+import type { ShopNotification } from '@warraq/domain/notification';
+
+/** The screen that a notification opens. */
+export function notificationPath({ id, kind, refId }: ShopNotification): string {
+  if (refId && (kind === 'new_order' || kind === 'order_cancelled')) return `/order/${refId}`;
+  if (refId && kind === 'delivery_update') return `/delivery/${refId}`;
+  return `/note/${id}`;
+}

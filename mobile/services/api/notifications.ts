@@ -1,0 +1,27 @@
+import type { NotificationPage, ShopNotification } from '@warraq/domain/notification';
+import type { AxiosInstance } from 'axios';
+
+const PAGE_SIZE = 20;
+
+export async function fetchNotifications(
+  http: AxiosInstance,
+  cursor: string | null,
+): Promise<NotificationPage> {
+  const params = { cursor, limit: PAGE_SIZE };
+  return (await http.get<NotificationPage>('/notifications', { params })).data;
+}
+
+export async function fetchNotification(
+  http: AxiosInstance,
+  id: string,
+): Promise<ShopNotification> {
+  return (await http.get<ShopNotification>(`/notifications/${encodeURIComponent(id)}`)).data;
+}
+
+export async function markNotificationRead(http: AxiosInstance, id: string): Promise<void> {
+  await http.put(`/notifications/${encodeURIComponent(id)}`, { read: true });
+}
+
+export async function markAllNotificationsRead(http: AxiosInstance): Promise<void> {
+  await http.put('/notifications', { read: true });
+}

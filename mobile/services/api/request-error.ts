@@ -1,0 +1,35 @@
+import type { ErrorBody } from '@warraq/domain/api';
+import type { FieldErrors } from '@warraq/domain/field-errors';
+
+/** What every failed request rejects with. */
+export class RequestError<Current = unknown> extends Error {
+  /** Null when the server gave no answer. */
+  readonly status: number | null;
+  readonly code: string;
+  readonly fields: FieldErrors;
+  /** The latest record, on a 409. */
+  readonly current: Current | undefined;
+  readonly retryAfterSeconds: number | null;
+
+  constructor(
+    status: number | null,
+    body: ErrorBody<Current>,
+    retryAfterSeconds: number | null = null,
+  ) {
+    super(body.message);
+    this.name = 'RequestError';
+    this.status = status;
+    this.code = body.code;
+    this.fields = body.fields ?? {};
+    this.current = body.current;
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
+export function isRequestError<Current = unknown>(error: unknown): error is RequestError<Current> {
+  return error instanceof RequestError;
+}
+
+export function noAnswerError(): RequestError {
+  return new RequestError(null, { code: 'no_answer', message: 'The server did not answer' });
+}

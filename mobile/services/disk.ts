@@ -1,0 +1,89 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
+
+import type { KeyValueStore } from '../device/device';
+
+/** Android can write a row of any size, but reads back only 2 MB. A character takes up to 3 bytes. */
+export const MAX_ROW_CHARACTERS = 600_000;
+
+export type DiskProblem = 'write_failed' | 'edits_lost';
+
+/** Rows of JSON, each stored as `{ version, row }` under `<table>/<name>`. */
+interface Table<Row> {
+  /** What was on disk when the table was opened. */
+  rows: ReadonlyMap<string, Row>;
+  /** Whether a row was left out for being unreadable or of another version. */
+  damaged: boolean;
+  /** Leaves exactly these rows on disk, writing only those that changed. Never rejects. */
+  save: (rows: Iterable<readonly [string, Row]>) => Promise<void>;
+}
+
+export interface Disk {
+  /** What the seller has yet to be told. */
+  problem: StoreApi<DiskProblem | null>;
+  openTable: <Row>(name: string, version: number) => Promise<Table<Row>>;
+}
+
+export function createDisk(storage: KeyValueStore): Disk {
+  const problem = createStore<DiskProblem | null>(() => null);
+
+  async function openTable<Row>(table: string, version: number): Promise<Table<Row>> {
+    const prefix = `${table}/`;
+
+    function isCurrent(stored: unknown): stored is { row: Row } {
+      if (typeof stored !== 'object' || stored === null) return false;
+      return 'version' in stored && stored.version === version;
+    }
+
+    async function read(key: string): Promise<[string, Row | undefined]> {
+      const stored = await storage
+        .getItem(key)
+        .then((text): unknown => JSON.parse(text ?? ''))
+        .catch(() => null);
+      return [key.slice(prefix.length), isCurrent(stored) ? stored.row : undefined];
+    }
+
+    const keys = await storage.getAllKeys().catch(() => []);
+    const found = await Promise.all(keys.filter((key) => key.startsWith(prefix)).map(read));
+    const rows = new Map(found.flatMap(([name, row]) => (row ? [[name, row]] : [])));
+
+    let onDisk = new Map(found);
+    let wanted = new Map<string, Row>(rows);
+    let writing = Promise.resolve();
+    let failing = false;
+
+    async function write(): Promise<void> {
+      const next = wanted;
+      const gone = [...onDisk.keys()].filter((name) => !next.has(name));
+      const changed = [...next].filter(([name, row]) => !shallow(row, onDisk.get(name)));
+      try {
+        if (gone.length > 0) await storage.multiRemove(gone.map((name) => prefix + name));
+        for (const name of gone) onDisk.delete(name);
+        if (changed.length > 0) {
+          await storage.multiSet(
+            changed.map(([name, row]) => [prefix + name, JSON.stringify({ version, row })]),
+          );
+        }
+        onDisk = new Map(next);
+        failing = false;
+      } catch {
+        // The next save tries these rows again. The seller is told once, not at every try.
+        if (!failing) problem.setState('write_failed');
+        failing = true;
+      }
+    }
+
+    return {
+      rows,
+      damaged: rows.size < found.length,
+      save(next) {
+        wanted = new Map(next);
+        writing = writing.then(write);
+        return writing;
+      },
+    };
+  }
+
+  return { problem, openTable };
+}

@@ -1,0 +1,89 @@
+import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
+import type {
+  BulkProductChanges,
+  NewProduct,
+  NewSection,
+  ProductChanges,
+  SectionChanges,
+} from '@warraq/domain/menu-changes';
+import type { ShopChanges } from '@warraq/domain/shop-changes';
+
+import { waitingEdits } from '../../stores/edit-queue';
+import type { ProductPieces } from '../cache/product-pieces';
+import type { Core } from '../core';
+import { queryKeys } from '../query-keys';
+import type { Edit, SwitchChanges } from './edit';
+import { showProduct, showSections } from './shown';
+
+/** Each shows at once and is sent when it can be. Those that create return the new id. */
+export interface EditActions {
+  queueSwitch: (changes: SwitchChanges) => void;
+  queueShopChanges: (changes: Omit<ShopChanges, keyof SwitchChanges>) => void;
+  queueLogo: (photo: string) => void;
+  queueNewSection: (section: NewSection) => string;
+  queueSectionChanges: (id: string, changes: SectionChanges) => void;
+  queueSectionOrder: (ids: string[]) => void;
+  queueSectionDeletion: (id: string) => void;
+  queueNewProduct: (product: NewProduct) => string;
+  queueProductChanges: (id: string, changes: ProductChanges) => void;
+  queueProductPhoto: (id: string, photo: string) => void;
+  queueBulkProductChanges: (changes: BulkProductChanges) => void;
+  queueProductDeletion: (id: string) => void;
+}
+
+export function createEditActions(core: Core): EditActions {
+  const { device, queryClient, session, preferences, queue } = core;
+
+  function subjectOf(edit: Edit, earlier: Edit[]): string | null {
+    if (!('id' in edit)) return null;
+    const edits = edit.action === 'create' ? [edit] : earlier;
+    if (edit.resource === 'products') {
+      const pieces = queryClient.getQueryData<ProductPieces>(queryKeys.products)?.pieces ?? [];
+      return showProduct(pieces, edits, edit.id)?.name ?? null;
+    }
+    const sections = queryClient.getQueryData<Section[]>(queryKeys.sections) ?? [];
+    const section = showSections(sections, edits).find(({ id }) => id === edit.id);
+    return section ? sectionName(section, preferences.getState().language) : null;
+  }
+
+  function add(edit: Edit): void {
+    const shopId = session.getState().account?.shop.id;
+    const changesNothing = 'changes' in edit && Object.keys(edit.changes).length === 0;
+    if (!shopId || changesNothing) return;
+    if (edit.action === 'switch') {
+      // Replaying earlier flips would open a paused shop for a moment.
+      queue.getState().removeWhere((old) => old.shopId === shopId && old.edit.action === 'switch');
+    }
+    const subject = subjectOf(edit, waitingEdits(queue.getState(), shopId));
+    queue.getState().add({ shopId, edit, subject });
+  }
+
+  return {
+    queueSwitch: (changes) => add({ resource: 'shop', action: 'switch', changes }),
+    queueShopChanges: (changes) => add({ resource: 'shop', action: 'change', changes }),
+    queueLogo: (photo) => add({ resource: 'shop', action: 'photo', photo }),
+
+    queueNewSection(section) {
+      const id = device.newId();
+      add({ resource: 'sections', action: 'create', id, section });
+      return id;
+    },
+    queueSectionChanges: (id, changes) =>
+      add({ resource: 'sections', action: 'change', id, changes }),
+    queueSectionOrder: (ids) => add({ resource: 'sections', action: 'order', ids }),
+    queueSectionDeletion: (id) => add({ resource: 'sections', action: 'delete', id }),
+
+    queueNewProduct(product) {
+      const id = device.newId();
+      add({ resource: 'products', action: 'create', id, product });
+      return id;
+    },
+    queueProductChanges: (id, changes) =>
+      add({ resource: 'products', action: 'change', id, changes }),
+    queueProductPhoto: (id, photo) => add({ resource: 'products', action: 'photo', id, photo }),
+    queueBulkProductChanges: ({ ids, ...changes }) =>
+      add({ resource: 'products', action: 'changeMany', ids, changes }),
+    queueProductDeletion: (id) => add({ resource: 'products', action: 'delete', id }),
+  };
+}

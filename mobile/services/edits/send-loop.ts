@@ -1,0 +1,90 @@
+import type { Unsubscribe } from '../../device/device';
+import { waitingEntries } from '../../stores/edit-queue';
+import type { QueueEntry, Refusal } from '../../stores/edit-queue';
+import { isRequestError } from '../api/request-error';
+import { stopTogether } from '../core';
+import type { Core } from '../core';
+import { refresh } from '../query-client';
+import { queryKeys } from '../query-keys';
+import type { Edit } from './edit';
+import { createPhotoUploader } from './photos';
+import { sendEdit } from './send-edit';
+
+const REFUSING_STATUSES = [403, 404, 409, 413, 422];
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 30_000;
+
+/** Sends the shop's edits that `isInLane` picks, one at a time and in order. */
+function startLane(core: Core, shopId: string, isInLane: (edit: Edit) => boolean): Unsubscribe {
+  const { http, queryClient, queue, connection } = core;
+  const upload = createPhotoUploader(core);
+  let stopped = false;
+  let sending = false;
+  let retryMs = FIRST_RETRY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function nextEntry(): QueueEntry | undefined {
+    if (stopped) return undefined;
+    return waitingEntries(queue.getState(), shopId).find(({ edit }) => isInLane(edit));
+  }
+
+  /** Rejects unless the server took or refused the edit. */
+  async function offer(edit: Edit): Promise<Refusal | 'taken'> {
+    try {
+      await sendEdit(http, edit, upload);
+      return 'taken';
+    } catch (error) {
+      if (!isRequestError(error)) throw error;
+      const { status, code, fields } = error;
+      if (status === null || !REFUSING_STATUSES.includes(status)) throw error;
+      return status === 404 && edit.action === 'delete' ? 'taken' : { status, code, fields };
+    }
+  }
+
+  async function settle(entry: QueueEntry): Promise<void> {
+    const outcome = await offer(entry.edit);
+    // The edit stays on screen until the cache holds its result.
+    if (outcome === 'taken') {
+      await refresh(queryClient, queryKeys[entry.edit.resource], { throwOnError: true });
+    }
+    if (stopped) return;
+    if (outcome === 'taken') queue.getState().removeWhere((queued) => queued === entry);
+    else queue.getState().refuse(entry, outcome);
+  }
+
+  async function sendWaiting(): Promise<void> {
+    if (sending) return;
+    sending = true;
+    clearTimeout(retryTimer);
+    try {
+      for (let entry = nextEntry(); entry; entry = nextEntry()) {
+        await settle(entry);
+        retryMs = FIRST_RETRY_MS;
+      }
+    } catch {
+      if (!stopped) retryTimer = setTimeout(() => void sendWaiting(), retryMs);
+      retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    }
+    sending = false;
+  }
+
+  void sendWaiting();
+  return stopTogether([
+    queue.subscribe(() => void sendWaiting()),
+    connection.subscribe((state) => {
+      if (state === 'online') void sendWaiting();
+    }),
+    () => {
+      stopped = true;
+      clearTimeout(retryTimer);
+    },
+  ]);
+}
+
+/** The open switch has a lane of its own, so that it never waits behind a photo. */
+export function startSendingEdits(core: Core, shopId: string): Unsubscribe {
+  return stopTogether([
+    startLane(core, shopId, ({ action }) => action === 'switch'),
+    startLane(core, shopId, ({ action }) => action !== 'switch'),
+  ]);
+}

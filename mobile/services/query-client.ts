@@ -1,0 +1,53 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { QueryKey } from '@tanstack/react-query';
+
+import { isRequestError } from './api/request-error';
+import type { QueryName } from './query-keys';
+
+function isWorthRetrying(error: unknown): boolean {
+  return isRequestError(error) && (error.status === null || error.status >= 500);
+}
+
+/**
+ * Nothing goes stale with time: sync.ts says what changed, also on reconnecting and on returning
+ * to the foreground. `networkMode` makes a request fail offline instead of firing later.
+ */
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        gcTime: Infinity,
+        retry: (failures, error) => failures < 1 && isWorthRetrying(error),
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  queryClient.setQueryDefaults(['orderSearch' satisfies QueryName], { gcTime: 0 });
+  return queryClient;
+}
+
+/**
+ * Fetches again what is in use under this key, and marks the rest stale. A fetch under way may
+ * have been answered before the change, so it finishes first: replies are stored in order.
+ */
+export async function refresh(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  { throwOnError = false } = {},
+): Promise<void> {
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false, throwOnError });
+}
+
+/** Shows an action's reply at once, then checks it, since a slow reply may already be old. */
+export async function storeReply(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  record: unknown,
+): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, record);
+  void refresh(queryClient, queryKey);
+}

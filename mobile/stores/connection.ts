@@ -1,0 +1,9 @@
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+/** Offline when the phone has no network or the last request got no answer. */
+export type ConnectionStore = StoreApi<'online' | 'offline'>;
+
+export function createConnectionStore(): ConnectionStore {
+  return createStore<'online' | 'offline'>(() => 'online');
+}

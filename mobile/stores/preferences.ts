@@ -1,0 +1,31 @@
+import type { Language } from '@warraq/domain/language';
+import { createStore } from 'zustand';
+import type { StoreApi } from 'zustand';
+
+import type { Disk } from '../services/disk';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+/** These belong to the phone, so they outlive a sign-out. */
+export interface Preferences {
+  language: Language;
+  appearance: Appearance;
+  keepAwake: boolean;
+  /** Whether the seller has been told that a closed app cannot ring. */
+  alertsNoticeSeen: boolean;
+}
+
+export type PreferencesStore = StoreApi<Preferences>;
+
+export async function loadPreferences(disk: Disk, language: Language): Promise<PreferencesStore> {
+  const table = await disk.openTable<Preferences>('preferences', 1);
+  const store = createStore<Preferences>(() => ({
+    language,
+    appearance: 'system',
+    keepAwake: true,
+    alertsNoticeSeen: false,
+    ...table.rows.get('current'),
+  }));
+  store.subscribe((preferences) => void table.save([['current', preferences]]));
+  return store;
+}
