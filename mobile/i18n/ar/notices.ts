@@ -1,0 +1,19 @@
+import type { notices as english } from '../en/notices';
+import type { Translation } from '../translation';
+
+export const notices: Translation<typeof english> = {
+  offline: 'غير متصل',
+  waitingEdits: {
+    zero: 'لا تعديلات بانتظار الإرسال',
+    one: 'تعديل واحد بانتظار الإرسال',
+    two: 'تعديلان بانتظار الإرسال',
+    few: '%{count} تعديلات بانتظار الإرسال',
+    many: '%{count} تعديلاً بانتظار الإرسال',
+    other: '%{count} تعديل بانتظار الإرسال',
+  },
+  pending: 'حسابك قيد المراجعة؛ يمكنك تجهيز منتجاتك',
+  rejected: 'لم تُعتمد مكتبتك',
+  resubmit: 'تعديل وإعادة الإرسال',
+  suspended: 'مكتبتك موقوفة ولا تصلها طلبات جديدة',
+  callSupport: 'اتصل بالدعم',
+};

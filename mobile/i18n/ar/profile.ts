@@ -1,0 +1,6 @@
+import type { profile as english } from '../en/profile';
+import type { Translation } from '../translation';
+
+export const profile: Translation<typeof english> = {
+  title: 'حسابي',
+};

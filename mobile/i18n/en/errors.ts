@@ -1,0 +1,16 @@
+import { fieldErrorMessages } from '@warraq/domain/field-errors';
+
+export const errors = {
+  fields: fieldErrorMessages,
+  loadFailed: 'This could not be loaded',
+
+  noAnswer: 'No connection. Check your internet and try again.',
+  signedOut: 'Your session has ended. Sign in again.',
+  notApproved: 'Only an approved shop can do this.',
+  missing: 'This no longer exists.',
+  conflict: 'This was changed elsewhere. Check it and try again.',
+  tooLarge: 'This file is too large.',
+  invalid: 'Some of this was not accepted. Check it and try again.',
+  tooOften: 'Too many tries. Try again in %{wait}.',
+  unexpected: 'Something went wrong on our side. Try again in a moment.',
+};

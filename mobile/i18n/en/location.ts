@@ -1,0 +1,10 @@
+export const location = {
+  map: 'Map with the pin',
+  place: 'Place the pin',
+  change: 'Move the pin',
+  instruction: 'Move the map until the pin is on the door.',
+  confirm: 'Confirm location',
+  locate: 'Go to my location',
+  denied: 'Warraq may not use your location. Move the map by hand.',
+  unavailable: 'Your location could not be found. Move the map by hand.',
+};
