@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useStackOptions } from '../../hooks/useStackOptions';
+
+export default function ShopLayout(): ReactNode {
+  return (
+    <View className="flex-1">
+      <Stack screenOptions={useStackOptions()} />
+    </View>
+  );
+}

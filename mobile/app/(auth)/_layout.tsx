@@ -1,0 +1,8 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useStackOptions } from '../../hooks/useStackOptions';
+
+export default function AuthLayout(): ReactNode {
+  return <Stack screenOptions={useStackOptions()} />;
+}

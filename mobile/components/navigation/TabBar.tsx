@@ -1,0 +1,53 @@
+import { BlurView } from 'expo-blur';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { useCounts } from '../../hooks/useCounts';
+import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+import { useLocale } from '../../i18n/useLocale';
+import { shadows } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
+import { TabButton } from './TabButton';
+import { tabs } from './tabs';
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { t } = useLocale();
+  const counts = useCounts();
+  const { bottom, height } = useTabBarFrame();
+  const current = state.routes[state.index]?.name;
+
+  return (
+    <View
+      role="tablist"
+      className="absolute inset-x-3 flex-row rounded-bar px-2"
+      style={[shadows.floating, { bottom, height }]}
+    >
+      <Glass />
+      {tabs
+        .filter(({ name }) => state.routeNames.includes(name))
+        .map(({ name, icon, count }) => (
+          <TabButton
+            key={name}
+            label={t(`${name}.title`)}
+            icon={name === current ? icon : `${icon}-outline`}
+            badge={count ? counts[count] : 0}
+            selected={name === current}
+            onPress={() => navigation.navigate(name)}
+          />
+        ))}
+    </View>
+  );
+}
+
+/** Blurring costs a cheap Android phone too much, so there the bar is nearly opaque. */
+function Glass(): ReactNode {
+  const { scheme } = useTheme();
+  const blurs = Platform.OS === 'ios';
+  return (
+    <View className="absolute inset-0 overflow-hidden rounded-bar border border-line">
+      {blurs && <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />}
+      <View className={`flex-1 ${blurs ? 'bg-surface/80' : 'bg-surface/[0.98]'}`} />
+    </View>
+  );
+}

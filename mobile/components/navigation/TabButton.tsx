@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
+
+import { motion } from '../../theme/tokens';
+import { CountBadge } from '../ui/CountBadge';
+import { Icon } from '../ui/Icon';
+import type { IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface TabButtonProps {
+  label: string;
+  icon: IconName;
+  badge: number;
+  selected: boolean;
+  onPress: () => void;
+}
+
+export function TabButton({ label, icon, badge, selected, onPress }: TabButtonProps): ReactNode {
+  const color = selected ? 'green' : 'quiet';
+  const pill = useAnimatedStyle(() => ({
+    opacity: withTiming(selected ? 1 : 0, motion.glide),
+    transform: [{ scaleX: withSpring(selected ? 1 : 0.4, motion.spring) }],
+  }));
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={label}
+      aria-valuetext={badge > 0 ? String(badge) : undefined}
+      aria-selected={selected}
+      // Five labels leave no room to grow, so iOS shows a large one on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={onPress}
+      className="shrink grow items-center justify-center gap-0.5 active:opacity-60"
+    >
+      <View className="h-[30px] w-[52px] items-center justify-center">
+        <Animated.View style={[StyleSheet.absoluteFill, pill]}>
+          <View className="flex-1 rounded-full bg-green-tint" />
+        </Animated.View>
+        <Icon name={icon} size={22} color={color} />
+        <View className="absolute -top-1 end-0.5">
+          <CountBadge count={badge} />
+        </View>
+      </View>
+      <Text
+        variant="tiny"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

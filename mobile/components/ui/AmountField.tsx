@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { useLocale } from '../../i18n/useLocale';
+import { Chip } from './Chip';
+import { FormTextField } from './FormTextField';
+import type { FormTextFieldProps } from './FormTextField';
+
+/** Holds dinars as typed. The schema reads separators and Arabic digits. */
+export function AmountField<Typed extends FieldValues, Clean>(
+  props: FormTextFieldProps<Typed, Clean>,
+): ReactNode {
+  const { t } = useLocale();
+  return (
+    <FormTextField
+      inputMode="numeric"
+      suffix={<Chip tone="amber" label={t('common.currency')} />}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { useLocale } from '../../i18n/useLocale';
+import { useTheme } from '../../theme/useTheme';
+import { Banner } from './Banner';
+import { ErrorState } from './ErrorState';
+import { List } from './List';
+import { ScrollBody } from './ScrollBody';
+import { SkeletonCards } from './SkeletonCards';
+
+interface PagedListProps<Item> {
+  query: UseInfiniteQueryResult;
+  /** The rows made from the query's pages, or undefined before the first page. */
+  items: readonly Item[] | undefined;
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Tells rows of different shapes apart, such as headings and cards. */
+  getItemType?: (item: Item) => string;
+  empty: ReactNode;
+}
+
+/** A list from the server in each of its states: loading, failed, empty and filled. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  items,
+  renderItem,
+  getItemType,
+  empty,
+}: PagedListProps<Item>): ReactNode {
+  const refresh = (): Promise<unknown> => query.refetch();
+
+  function loadMore(): void {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  if (!items) {
+    return (
+      <ScrollBody>
+        {query.error ? <ErrorState error={query.error} onRetry={refresh} /> : <SkeletonCards />}
+      </ScrollBody>
+    );
+  }
+  if (items.length === 0) return <ScrollBody onRefresh={refresh}>{empty}</ScrollBody>;
+
+  return (
+    <List
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={getItemType}
+      renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}
+      onRefresh={refresh}
+      onEndReached={loadMore}
+      ListFooterComponent={<NextPage query={query} onRetry={loadMore} />}
+    />
+  );
+}
+
+function NextPage({
+  query,
+  onRetry,
+}: {
+  query: UseInfiniteQueryResult;
+  onRetry: () => void;
+}): ReactNode {
+  const { t, explain } = useLocale();
+  const { colors } = useTheme();
+
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator aria-label={t('common.loading')} color={colors.action} className="py-4" />
+    );
+  }
+  if (!query.isFetchNextPageError) return null;
+  return (
+    <View className="px-4 pb-3">
+      <Banner
+        tone="amber"
+        icon="cloud-offline-outline"
+        title={explain(query.error)}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      />
+    </View>
+  );
+}

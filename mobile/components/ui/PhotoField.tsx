@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import type { PhotoShape } from '../../device/device';
+import { Icon } from './Icon';
+import { Photo } from './Photo';
+import { PhotoSheet } from './PhotoSheet';
+import { Text } from './Text';
+
+interface PhotoFieldProps {
+  label: string;
+  url: string | null;
+  waitingPhoto?: string;
+  shape?: PhotoShape;
+  size?: number;
+  /** Gets the name under which the photo waits on the phone. */
+  onPick: (photo: string) => void;
+  onRemove: () => void;
+}
+
+export function PhotoField({
+  label,
+  url,
+  waitingPhoto,
+  shape = 'original',
+  size = 76,
+  onPick,
+  onRemove,
+}: PhotoFieldProps): ReactNode {
+  const [choosing, setChoosing] = useState(false);
+  const hasPhoto = url !== null || waitingPhoto !== undefined;
+
+  return (
+    <View>
+      <Pressable
+        role="button"
+        aria-label={label}
+        onPress={() => setChoosing(true)}
+        className="active:opacity-70"
+        style={{ width: size, height: size }}
+      >
+        {hasPhoto ? (
+          <>
+            <Photo
+              thumbnail
+              url={url}
+              waitingPhoto={waitingPhoto}
+              size={size}
+              icon="image-outline"
+            />
+            <View className="absolute -bottom-1 -end-1 rounded-full border-2 border-card bg-action p-1">
+              <Icon name="camera" size={14} color="on-action" />
+            </View>
+          </>
+        ) : (
+          <View className="flex-1 items-center justify-center rounded-tile border border-dashed border-green bg-green-tint">
+            <Icon name="camera-outline" size={24} color="green" />
+            <Text variant="caption" color="green" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+              {label}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+      {choosing && (
+        <PhotoSheet
+          title={label}
+          shape={shape}
+          onPick={onPick}
+          onRemove={hasPhoto ? onRemove : undefined}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}

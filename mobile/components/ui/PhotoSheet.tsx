@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Linking } from 'react-native';
+
+import { useServices } from '../../contexts/services';
+import type { PhotoShape, PhotoSource } from '../../device/device';
+import { useLocale } from '../../i18n/useLocale';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Sheet } from './Sheet';
+
+const sources: { source: PhotoSource; icon: IconName }[] = [
+  { source: 'camera', icon: 'camera-outline' },
+  { source: 'library', icon: 'images-outline' },
+];
+
+interface Attempt {
+  source: PhotoSource;
+  outcome: 'picking' | 'cancelled' | 'denied' | 'failed';
+}
+
+interface PhotoSheetProps {
+  title: string;
+  shape: PhotoShape;
+  onPick: (photo: string) => void;
+  onRemove: (() => void) | undefined;
+  onClose: () => void;
+}
+
+/** Stays open under the system's picker, which iOS would close along with it. */
+export function PhotoSheet({
+  title,
+  shape,
+  onPick,
+  onRemove,
+  onClose,
+}: PhotoSheetProps): ReactNode {
+  const { t } = useLocale();
+  const { device } = useServices();
+  const [attempt, setAttempt] = useState<Attempt | null>(null);
+  const picking = attempt?.outcome === 'picking';
+
+  async function pickFrom(source: PhotoSource): Promise<void> {
+    setAttempt({ source, outcome: 'picking' });
+    const picked = await device.photos.pick(source, shape).catch(() => 'failed' as const);
+    if (typeof picked === 'string') {
+      setAttempt({ source, outcome: picked });
+      return;
+    }
+    onPick(picked.name);
+    onClose();
+  }
+
+  function remove(): void {
+    onRemove?.();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      failure={attempt?.outcome === 'failed' ? t('common.photo.failed') : null}
+    >
+      {attempt?.outcome === 'denied' && (
+        <Banner
+          tone="amber"
+          icon="lock-closed-outline"
+          title={t(`common.photo.denied.${attempt.source}`)}
+          action={{ label: t('common.openSettings'), onPress: () => void Linking.openSettings() }}
+        />
+      )}
+      {sources.map(({ source, icon }) => (
+        <Button
+          key={source}
+          variant="tinted"
+          icon={icon}
+          label={t(`common.photo.${source}`)}
+          busy={picking && attempt.source === source}
+          disabled={picking && attempt.source !== source}
+          onPress={() => void pickFrom(source)}
+        />
+      ))}
+      {onRemove && (
+        <Button
+          variant="danger"
+          icon="trash-outline"
+          label={t('common.photo.remove')}
+          disabled={picking}
+          onPress={remove}
+        />
+      )}
+    </Sheet>
+  );
+}

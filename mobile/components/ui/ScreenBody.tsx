@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BottomClearanceContext } from '../../contexts/bottom-clearance';
+import { FailureBanner } from './FailureBanner';
+
+/** Under the caret: the rest of its field, and the field's error. */
+const ROOM_UNDER_CARET = 56;
+
+export interface ScreenBodyProps {
+  children: ReactNode;
+  /** The main action. It rides on top of the keyboard. */
+  footer?: ReactNode;
+  /** Why the footer's action failed. */
+  failure?: string | null;
+  /** False when the children scroll by themselves, as a List does. */
+  scroll?: boolean;
+}
+
+export function ScreenBody({
+  children,
+  footer,
+  failure,
+  scroll = true,
+}: ScreenBodyProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const clearance = footer ? 0 : insets.bottom;
+
+  return (
+    <>
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + ROOM_UNDER_CARET}
+          keyboardShouldPersistTaps="handled"
+          style={{ flex: 1 }}
+          contentContainerStyle={{
+            flexGrow: 1,
+            gap: 12,
+            padding: 16,
+            paddingBottom: clearance + 16,
+          }}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <BottomClearanceContext value={clearance}>
+          <View className="flex-1">{children}</View>
+        </BottomClearanceContext>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View
+            className="border-t border-line bg-surface"
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View
+              className="gap-2 px-4 py-3"
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            >
+              <FailureBanner message={failure} />
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  );
+}

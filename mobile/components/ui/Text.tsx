@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
+
+import { useLanguage } from '../../hooks/usePreferences';
+import type { ColorName } from '../../theme/tokens';
+import { MAX_FONT_SCALE, textStyle } from '../../theme/typography';
+import type { FontWeight, TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  weight?: FontWeight;
+  color?: ColorName;
+}
+
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'ink',
+  className = '',
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const language = useLanguage();
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      // On Text, left means the start of the line, whichever script the text is in.
+      className={`text-left ${className}`}
+      style={[textStyle(language, variant, weight), { color: colors[color] }, style]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+    />
+  );
+}
