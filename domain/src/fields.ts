@@ -1,5 +1,7 @@
 // The fields that every schema is built from, shared by the app's forms and the server.
 // They use yup's `mixed`, because its `string` and `number` guess: "2 50" would become 250.
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { array, mixed, ObjectSchema, ref } from 'yup';
 import type { AnyObject, ArraySchema, ISchema, MixedSchema } from 'yup';
 
@@ -14,6 +16,7 @@ import { cleanLine, cleanText, countCharacters } from './text';
 export type Field<Value> = MixedSchema<Value>;
 
 const UUID = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const INSTANT_WITH_ZONE = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-][01]\d:\d\d)$/;
 
 const textKinds = {
   name: { clean: cleanLine, maxLength: limits.nameLength },
@@ -89,6 +92,13 @@ export const phoneField = patternField(
   /^\+9647\d{9}$/,
   'phone_invalid',
   (typed) => parsePhone(typed) ?? typed,
+);
+
+/** An ISO 8601 time with its zone. */
+export const instantField = field(
+  (value): value is string =>
+    typeof value === 'string' && INSTANT_WITH_ZONE.test(value) && isValid(parseISO(value)),
+  'invalid',
 );
 
 export const cashField = wholeNumberField(limits.cash, 'cash_out_of_range');

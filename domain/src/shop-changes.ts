@@ -1,13 +1,11 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { ref } from 'yup';
 import type { InferType } from 'yup';
 
 import { imageUrlField } from './image-url';
 import {
   choiceField,
-  field,
   flagField,
+  instantField,
   listOf,
   patternField,
   phoneField,
@@ -21,15 +19,7 @@ import { limits } from './limits';
 import { weekdays } from './shop';
 import type { Shop } from './shop';
 
-const INSTANT_WITH_ZONE = /^2\d{3}-\d\d-\d\dT\d\d:\d\d(?::\d\d(?:\.\d+)?)?(?:Z|[+-][01]\d:\d\d)$/;
-
 const timeField = patternField(/^(?:[01]\d|2[0-3]):[0-5]\d$/, 'time_invalid');
-
-const instantField = field(
-  (value): value is string =>
-    typeof value === 'string' && INSTANT_WITH_ZONE.test(value) && isValid(parseISO(value)),
-  'invalid',
-);
 
 export const pagePriceField = wholeNumberField(limits.pagePrice, 'page_price_out_of_range');
 
