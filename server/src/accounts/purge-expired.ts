@@ -1,0 +1,38 @@
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
+
+import type { Context } from '../context';
+import { idleLimit } from './sessions';
+
+const KEEP_ANONYMISED_ORDERS_DAYS = 90;
+
+/** Removes idle sessions, and the codes and counts that no limit looks at any more. */
+export async function purgeSignInRecords({ db, live, now }: Context): Promise<void> {
+  live.disconnect(
+    await db
+      .deleteFrom('sessions')
+      .where('lastUsedAt', '<=', idleLimit(now()).toISOString())
+      .returning('tokenHash')
+      .execute(),
+  );
+  await db
+    .deleteFrom('sms_codes')
+    .where('createdAt', '<', subHours(now(), 2).toISOString())
+    .execute();
+  await db.deleteFrom('sms_counts').where('hour', '<', subHours(now(), 2).toISOString()).execute();
+  await db
+    .deleteFrom('passcode_tries')
+    .where('nextTryAt', '<', subDays(now(), 1).toISOString())
+    .execute();
+}
+
+/** The shop's anonymised orders and deliveries go with it. */
+export async function purgeDeletedShops({ db, now }: Context): Promise<void> {
+  const due = db
+    .selectFrom('shops')
+    .select('id')
+    .where('deletedAt', '<=', subDays(now(), KEEP_ANONYMISED_ORDERS_DAYS).toISOString())
+    .forUpdate()
+    .skipLocked();
+  await db.deleteFrom('shops').where('id', 'in', due).execute();
+}

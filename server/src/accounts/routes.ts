@@ -1,0 +1,47 @@
+import {
+  accountDeletionSchema,
+  codeRequestSchema,
+  passcodeResetSchema,
+  signInSchema,
+  signUpSchema,
+} from '@warraq/domain/accounts';
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../context';
+import { forAnyoneWithinReason } from '../http/guard';
+import { parse } from '../http/input';
+import { deleteAccount } from './delete-account';
+import { resetPasscode } from './reset-passcode';
+import { sendCode } from './send-code';
+import { signIn } from './sign-in';
+import { signOut } from './sign-out';
+import { signUp } from './sign-up';
+
+export function accountRoutes(app: FastifyInstance, context: Context): void {
+  app.post('/auth/sms-code', forAnyoneWithinReason, (request) =>
+    sendCode(context, parse(codeRequestSchema, request.body)),
+  );
+
+  app.post('/auth/verify', forAnyoneWithinReason, (request) =>
+    signUp(context, parse(signUpSchema, request.body)),
+  );
+
+  app.post('/auth/login', forAnyoneWithinReason, (request) =>
+    signIn(context, parse(signInSchema, request.body)),
+  );
+
+  app.post('/auth/reset', forAnyoneWithinReason, (request) =>
+    resetPasscode(context, parse(passcodeResetSchema, request.body)),
+  );
+
+  app.post('/auth/logout', async (request, reply) => {
+    await signOut(context, request.session);
+    return reply.status(204).send();
+  });
+
+  app.delete('/account', async (request, reply) => {
+    const { passcode } = parse(accountDeletionSchema, request.body);
+    await deleteAccount(context, request.session.shopId, passcode);
+    return reply.status(204).send();
+  });
+}

@@ -1,0 +1,64 @@
+import type { FastifyInstance } from 'fastify';
+
+import { accountRoutes } from './accounts/routes';
+import { findSession } from './accounts/sessions';
+import { cashRoutes } from './cash/routes';
+import type { Context } from './context';
+import { connectDatabase } from './database/connect';
+import { migrate } from './database/migrate';
+import { withHourlyCeiling } from './gateways/sms-ceiling';
+import { createApp } from './http/create-app';
+import type { HttpSettings } from './http/create-app';
+import { guardRoutes } from './http/guard';
+import type { ApiKeys } from './http/guard';
+import { openLiveLink } from './live/live-link';
+import { syncRoutes } from './live/routes';
+import { menuRoutes } from './menu/routes';
+import { monitoringRoutes } from './monitoring/routes';
+import { notificationRoutes } from './notifications/routes';
+import { orderRoutes } from './orders/routes';
+import { shopRoutes } from './shops/routes';
+
+interface ServerParts extends HttpSettings, Pick<Context, 'now' | 'sms' | 'courier' | 'files'> {
+  databaseUrl: string;
+  keys: ApiKeys;
+  smsPerHour: number;
+}
+
+export interface WarraqServer {
+  app: FastifyInstance;
+  context: Context;
+}
+
+const subjects = [
+  accountRoutes,
+  shopRoutes,
+  menuRoutes,
+  orderRoutes,
+  notificationRoutes,
+  cashRoutes,
+  syncRoutes,
+  monitoringRoutes,
+];
+
+/** Migrates the database and builds a server that is ready to listen. */
+export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
+  const { databaseUrl, keys, smsPerHour, log, trustedProxies, now, ...gateways } = parts;
+  const db = connectDatabase(databaseUrl);
+  await migrate(db);
+
+  const app = await createApp({ log, trustedProxies });
+  app.addHook('onClose', () => db.destroy());
+  const context: Context = {
+    ...gateways,
+    db,
+    now,
+    sms: withHourlyCeiling(gateways.sms, { db, now, perHour: smsPerHour }),
+    live: openLiveLink(app, databaseUrl, (token) => findSession(db, token, now())),
+    log: app.log,
+  };
+
+  guardRoutes(app, context, keys);
+  for (const addRoutes of subjects) addRoutes(app, context);
+  return { app, context };
+}

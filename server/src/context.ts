@@ -1,0 +1,18 @@
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Database } from './database/connect';
+import type { Courier } from './gateways/courier';
+import type { FileStore } from './gateways/file-store';
+import type { SmsGateway } from './gateways/sms';
+import type { LiveLink } from './live/live-link';
+
+/** Everything that an action may use. */
+export interface Context {
+  db: Database;
+  now: () => Date;
+  sms: SmsGateway;
+  courier: Courier;
+  files: FileStore;
+  live: LiveLink;
+  log: FastifyBaseLogger;
+}

@@ -1,0 +1,37 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+import type { Tables } from './tables/tables';
+
+/** The database, or a transaction on it. */
+export type Database = Kysely<Tables>;
+
+const CONNECT_TIMEOUT_MS = 5_000;
+
+// Rows come back ready to send: amounts as numbers, and times as ISO 8601 text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (time) => new Date(time).toISOString());
+
+function ignoreDroppedConnection(): void {
+  // A query in hand fails by itself and the pool reconnects. Unheard, the event ends the process.
+}
+
+export function createPool(databaseUrl: string, maxConnections: number): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: maxConnections,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  });
+  pool.on('error', ignoreDroppedConnection);
+  pool.on('connect', (client) => client.on('error', ignoreDroppedConnection));
+  return pool;
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPool(databaseUrl, 10) }),
+  });
+}

@@ -1,0 +1,30 @@
+import { Migrator } from 'kysely';
+import type { Migration } from 'kysely';
+
+import type { Database } from './connect';
+import { shopsAndAccounts } from './migrations/001-shops-and-accounts';
+import { files } from './migrations/002-files';
+import { menu } from './migrations/003-menu';
+import { orders } from './migrations/004-orders';
+import { deliveries } from './migrations/005-deliveries';
+import { notifications } from './migrations/006-notifications';
+
+// Forward only: a released migration never changes, and none has a way down.
+const migrations: Record<string, Migration> = {
+  '001-shops-and-accounts': shopsAndAccounts,
+  '002-files': files,
+  '003-menu': menu,
+  '004-orders': orders,
+  '005-deliveries': deliveries,
+  '006-notifications': notifications,
+};
+
+/** Kysely holds a lock while it migrates, so servers may start together. */
+export async function migrate(db: Database): Promise<void> {
+  const migrator = new Migrator({
+    db,
+    provider: { getMigrations: () => Promise.resolve(migrations) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error('The database could not be migrated.', { cause: error });
+}

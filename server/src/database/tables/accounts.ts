@@ -1,0 +1,27 @@
+import type { CodePurpose } from '@warraq/domain/accounts';
+import type { Generated } from 'kysely';
+
+import type { Time } from './columns';
+
+export interface AccountTables {
+  accounts: {
+    shopId: string;
+    phone: string;
+    passcodeHash: string;
+    /** When the owner last got an SMS about unanswered orders. */
+    remindedAt: Time | null;
+  };
+  sessions: { tokenHash: string; shopId: string; lastUsedAt: Time };
+  sms_codes: {
+    id: string;
+    phone: string;
+    purpose: CodePurpose;
+    codeHash: string;
+    state: 'sending' | 'sent' | 'used';
+    wrongTries: Generated<number>;
+    lastWrongTryAt: Time | null;
+    createdAt: Time;
+  };
+  passcode_tries: { phone: string; count: number; nextTryAt: Time };
+  sms_counts: { hour: Time; count: number };
+}

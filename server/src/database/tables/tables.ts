@@ -1,0 +1,18 @@
+import type { AccountTables } from './accounts';
+import type { DeliveryTables } from './deliveries';
+import type { FileTables } from './files';
+import type { MenuTables } from './menu';
+import type { NotificationTables } from './notifications';
+import type { OrderTables } from './orders';
+import type { ShopTables } from './shops';
+
+/** Columns have the API's field names, so a selected row is a record with no mapping. */
+export interface Tables
+  extends
+    AccountTables,
+    DeliveryTables,
+    FileTables,
+    MenuTables,
+    NotificationTables,
+    OrderTables,
+    ShopTables {}

@@ -1,0 +1,64 @@
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Change, LiveEvents } from '@warraq/domain/sync';
+import type { FastifyInstance } from 'fastify';
+import { Server } from 'socket.io';
+
+import type { Session } from '../accounts/sessions';
+import { createAdapterPool } from './adapter-pool';
+
+/** Call these after the commit. A lost message costs only time, since phones also poll. */
+export interface LiveLink {
+  tell: (shopId: string, changes: Change[]) => void;
+  tellEveryShop: (changes: Change[]) => void;
+  disconnect: (sessions: readonly Pick<Session, 'tokenHash'>[]) => void;
+}
+
+type NoEvents = Record<string, never>;
+
+export function openLiveLink(
+  app: FastifyInstance,
+  databaseUrl: string,
+  sessionOf: (token: string) => Promise<Session | undefined>,
+): LiveLink {
+  const pool = createAdapterPool(databaseUrl);
+  const io = new Server<NoEvents, LiveEvents, NoEvents, Session>(app.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    // Phones send nothing but their token.
+    maxHttpBufferSize: 1_024,
+    adapter: createAdapter(pool, {
+      errorHandler: (error) => app.log.warn({ err: error }, 'live message not relayed'),
+    }),
+  });
+
+  io.use((socket, next) => {
+    const token: unknown = socket.handshake.auth.token;
+    sessionOf(typeof token === 'string' ? token : '').then(
+      (session) => {
+        if (session) socket.data = session;
+        next(session ? undefined : new Error('unauthorized'));
+      },
+      // The database is away. A phone retries a dropped link, but not a refused one.
+      () => socket.conn.close(),
+    );
+  });
+  io.on('connection', (socket) => socket.join([socket.data.shopId, socket.data.tokenHash]));
+
+  // Dropping the transports, unlike disconnecting, makes phones reconnect to another server.
+  app.addHook('preClose', (done) => {
+    io.engine.close();
+    done();
+  });
+  app.addHook('onClose', async () => {
+    await io.of('/').adapter.close();
+    await pool.end();
+  });
+
+  return {
+    tell: (shopId, changes) => void io.to(shopId).emit('changes', changes),
+    tellEveryShop: (changes) => void io.emit('changes', changes),
+    disconnect(sessions) {
+      for (const { tokenHash } of sessions) io.in(tokenHash).disconnectSockets(true);
+    },
+  };
+}

@@ -1,0 +1,98 @@
+import { choiceField, recordOf } from '@warraq/domain/fields';
+import {
+  bulkProductChangesSchema,
+  newProductSchema,
+  newSectionSchema,
+  productChangesSchema,
+  sectionChangesSchema,
+  sectionOrderSchema,
+} from '@warraq/domain/menu-changes';
+import { stages } from '@warraq/domain/school';
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../context';
+import { sendVersioned } from '../http/etag';
+import { forCustomers } from '../http/guard';
+import { ownId, parse, pathId } from '../http/input';
+import { sinceSchema } from '../live/sync-cursor';
+import { getApprovedShop } from '../shops/shop-front';
+import { createProduct } from './create-product';
+import { createSection } from './create-section';
+import { deleteProduct, deleteSection } from './delete-from-menu';
+import {
+  listProductChanges,
+  listProducts,
+  listSections,
+  menuVersion,
+  readCustomerMenu,
+} from './read-menu';
+import { renameSection } from './rename-section';
+import { reorderSections } from './reorder-sections';
+import { updateProduct } from './update-product';
+import { updateSeveralProducts } from './update-several-products';
+
+const customerMenuQuery = recordOf({ stage: choiceField(stages).nullable().optional() });
+
+export function menuRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+
+  app.get('/sections', async ({ session: { shopId } }, reply) =>
+    sendVersioned(reply, await menuVersion(db, 'sections', shopId), async () => ({
+      items: await listSections(db, shopId),
+      nextCursor: null,
+    })),
+  );
+
+  app.put('/sections', async (request) => {
+    const { ids } = parse(sectionOrderSchema, request.body);
+    return { items: await reorderSections(context, request.session.shopId, ids), nextCursor: null };
+  });
+
+  app.put('/sections/:id', (request) =>
+    createSection(context, ownId(request), parse(newSectionSchema, request.body)),
+  );
+
+  app.patch('/sections/:id', (request) =>
+    renameSection(context, ownId(request), parse(sectionChangesSchema, request.body)),
+  );
+
+  app.delete('/sections/:id', async (request, reply) => {
+    await deleteSection(context, ownId(request));
+    return reply.status(204).send();
+  });
+
+  app.get('/products', async ({ session: { shopId } }, reply) =>
+    sendVersioned(reply, await menuVersion(db, 'products', shopId), () => listProducts(db, shopId)),
+  );
+
+  app.get('/products/changes', (request) =>
+    listProductChanges(db, request.session.shopId, parse(sinceSchema, request.query).since),
+  );
+
+  app.patch('/products', async (request) => {
+    const changes = parse(bulkProductChangesSchema, request.body);
+    return {
+      items: await updateSeveralProducts(context, request.session.shopId, changes),
+      nextCursor: null,
+    };
+  });
+
+  app.put('/products/:id', (request) =>
+    createProduct(context, ownId(request), parse(newProductSchema, request.body)),
+  );
+
+  app.patch('/products/:id', (request) =>
+    updateProduct(context, ownId(request), parse(productChangesSchema, request.body)),
+  );
+
+  app.delete('/products/:id', async (request, reply) => {
+    await deleteProduct(context, ownId(request));
+    return reply.status(204).send();
+  });
+
+  app.get('/customer/shops/:id/menu', forCustomers, async (request) => {
+    const { stage } = parse(customerMenuQuery, request.query);
+    const shop = await getApprovedShop(context, pathId(request));
+    return readCustomerMenu(db, shop.id, stage);
+  });
+}

@@ -1,0 +1,98 @@
+import { formatAmount } from '@warraq/domain/amount';
+import type { Language } from '@warraq/domain/language';
+
+import type { NotificationFacts } from '../database/tables/notifications';
+
+const english = {
+  newOrder: (number: string) => `New order ${number}`,
+  cashTotal: (amount: string) => `Cash total ${amount} IQD`,
+  cancelled: (number: string) => `Order ${number} was cancelled`,
+  cancelledBy: {
+    customer: 'The customer cancelled it. Do not prepare it.',
+    platform: 'The platform cancelled it. Stop preparing it.',
+  },
+  order: (number: string) => `Order ${number}`,
+  outsideOrder: 'Outside order',
+  driver: (name: string) => `Driver: ${name}`,
+  delivery: {
+    requested: 'Driver requested',
+    assigned: 'Driver assigned',
+    picked_up: 'Picked up by the driver',
+    delivered: 'Delivered',
+    cancelled: 'Delivery cancelled',
+    failed: 'Delivery failed',
+  },
+  review: {
+    approved: 'Your shop is approved',
+    rejected: 'Your shop needs changes',
+    suspended: 'Your shop is suspended',
+  },
+  visible: 'Customers can now see your shop and order from it.',
+};
+
+const arabic: typeof english = {
+  newOrder: (number) => `طلب جديد ${number}`,
+  cashTotal: (amount) => `المبلغ نقداً ${amount} د.ع`,
+  cancelled: (number) => `أُلغي الطلب ${number}`,
+  cancelledBy: {
+    customer: 'ألغاه الزبون. لا داعي لتجهيزه.',
+    platform: 'ألغته إدارة المنصة. أوقف تجهيزه.',
+  },
+  order: (number) => `طلب ${number}`,
+  outsideOrder: 'طلب خارجي',
+  driver: (name) => `المندوب: ${name}`,
+  delivery: {
+    requested: 'تم طلب مندوب',
+    assigned: 'تم تعيين مندوب',
+    picked_up: 'استلمه المندوب',
+    delivered: 'تم التسليم',
+    cancelled: 'أُلغي التوصيل',
+    failed: 'تعذّر التوصيل',
+  },
+  review: {
+    approved: 'تم اعتماد مكتبتك',
+    rejected: 'مكتبتك تحتاج إلى تعديلات',
+    suspended: 'تم إيقاف مكتبتك',
+  },
+  visible: 'يمكن للزبائن الآن رؤية مكتبتك والطلب منها.',
+};
+
+/** Inside Arabic text, #1042 turns round unless it is isolated. */
+function orderNumber(number: number, language: Language): string {
+  return language === 'ar' ? `\u2066#${number}\u2069` : `#${number}`;
+}
+
+export function wordNotification(
+  facts: NotificationFacts,
+  language: Language,
+): { title: string; body: string } {
+  const words = language === 'ar' ? arabic : english;
+  switch (facts.kind) {
+    case 'new_order':
+      return {
+        title: words.newOrder(orderNumber(facts.orderNumber, language)),
+        body: words.cashTotal(formatAmount(facts.total)),
+      };
+    case 'order_cancelled':
+      return {
+        title: words.cancelled(orderNumber(facts.orderNumber, language)),
+        body: [words.cancelledBy[facts.by], facts.note].filter(Boolean).join('\n'),
+      };
+    case 'delivery_update': {
+      const order =
+        facts.orderNumber === null
+          ? words.outsideOrder
+          : words.order(orderNumber(facts.orderNumber, language));
+      const driver =
+        facts.status === 'assigned' && facts.driverName && words.driver(facts.driverName);
+      return {
+        title: words.delivery[facts.status],
+        body: [order, facts.customerName, driver].filter(Boolean).join(' · '),
+      };
+    }
+    case 'admin_note':
+      return { title: facts.title, body: facts.body };
+    case 'approval':
+      return { title: words.review[facts.status], body: facts.reason ?? words.visible };
+  }
+}

@@ -1,0 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { purgeDeletedShops, purgeSignInRecords } from './accounts/purge-expired';
+import type { Context } from './context';
+import { remindOwners } from './orders/remind-owners';
+
+/** Each task claims its due rows in the database, so any number of servers can run it. */
+interface Task {
+  run: (context: Context) => Promise<void>;
+  everySeconds: number;
+}
+
+const tasks: Task[] = [
+  { run: remindOwners, everySeconds: 10 },
+  { run: purgeSignInRecords, everySeconds: 600 },
+  { run: purgeDeletedShops, everySeconds: 600 },
+];
+
+export async function runDueWork(context: Context): Promise<void> {
+  for (const { run } of tasks) await run(context);
+}
+
+async function repeat(
+  { run, everySeconds }: Task,
+  context: Context,
+  signal: AbortSignal,
+): Promise<void> {
+  while (!signal.aborted) {
+    await run(context).catch((error: unknown) =>
+      context.log.error({ err: error, task: run.name }, 'timed work failed'),
+    );
+    // Stopping rejects the sleep, which only has to end the wait.
+    await sleep(everySeconds * 1_000, undefined, { signal }).catch(() => undefined);
+  }
+}
+
+/** Returns a function that stops the schedule and waits for the work in hand. */
+export function scheduleTimedWork(context: Context): () => Promise<void> {
+  const stopping = new AbortController();
+  const running = Promise.all(tasks.map((task) => repeat(task, context, stopping.signal)));
+  return async () => {
+    stopping.abort();
+    await running;
+  };
+}
