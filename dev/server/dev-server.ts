@@ -1,0 +1,64 @@
+import cors from '@fastify/cors';
+import { buildServer } from '@warraq/server/build-server';
+import type { WarraqServer } from '@warraq/server/build-server';
+import { createFolderFileStore } from '@warraq/server/gateways/folder-file-store';
+import { createHttpCourier } from '@warraq/server/gateways/http-courier';
+import type { ApiKeys } from '@warraq/server/http/guard';
+import type { LogSettings } from '@warraq/server/http/logging';
+
+import { createDevClock } from './clock';
+import { startCourierStandIn } from './courier/stand-in';
+import { SmsOutbox } from './sms-outbox';
+import { addTestHooks } from './test-hooks';
+import type { StandIns } from './test-hooks';
+
+export interface DevServerSettings {
+  host: string;
+  port: number;
+  databaseUrl: string;
+  filesFolder: string;
+  keys: ApiKeys;
+  log?: LogSettings;
+  courierTimeoutMs?: number;
+  smsPerHour?: number;
+  trustedProxies?: string[];
+}
+
+export interface DevServer extends WarraqServer, StandIns {
+  /** Its address from this machine. */
+  url: string;
+}
+
+/** The real server, with stand-ins for the SMS gateway, the delivery company and the clock. */
+export async function startDevServer(settings: DevServerSettings): Promise<DevServer> {
+  const clock = createDevClock();
+  const standIns = { clock, sms: new SmsOutbox(), courier: await startCourierStandIn(clock.now) };
+  const server = await buildServer({
+    databaseUrl: settings.databaseUrl,
+    keys: settings.keys,
+    now: clock.now,
+    sms: standIns.sms,
+    smsPerHour: settings.smsPerHour ?? 100_000,
+    courier: createHttpCourier({
+      ...standIns.courier.settings,
+      timeoutMs: settings.courierTimeoutMs ?? 3_000,
+    }),
+    files: createFolderFileStore(settings.filesFolder),
+    trustedProxies: settings.trustedProxies ?? [],
+    log: settings.log ?? { level: 'warn' },
+  });
+
+  const { app } = server;
+  // The browser preview comes from another port. A phone needs no CORS.
+  await app.register(cors, {
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['etag', 'retry-after'],
+    maxAge: 600,
+  });
+  await addTestHooks(server, standIns);
+  app.addHook('onClose', standIns.courier.close);
+
+  const url = await app.listen({ host: settings.host, port: settings.port });
+  standIns.courier.sendEventsTo(url);
+  return { ...server, ...standIns, url };
+}

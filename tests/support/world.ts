@@ -1,0 +1,97 @@
+import { randomInt } from 'node:crypto';
+
+import { devKeys } from '@warraq/dev-server/keys';
+import type { SignUp } from '@warraq/domain/accounts';
+import { baghdadClock } from '@warraq/domain/baghdad-time';
+import { weekdays } from '@warraq/domain/shop';
+import type { SignedIn } from '@warraq/domain/shop';
+
+import { caller, ok } from './caller';
+import { sellerOf } from './seller';
+
+export type World = ReturnType<typeof connectWorld>;
+
+export const PASSCODE = 'reed-pen7';
+
+export const shopDetails: SignUp['shop'] = {
+  name: 'Tigris Bookshop',
+  addressText: 'Mutanabbi Street',
+  lat: 33.3406,
+  lng: 44.3889,
+  language: 'en',
+};
+
+export function newPhone() {
+  return `+96477${randomInt(10_000_000, 100_000_000)}`;
+}
+
+/** Hours cannot cover a whole day, so the one closed minute is put six hours into the past. */
+function aroundTheClock() {
+  const hour = String((baghdadClock(new Date()).getHours() + 18) % 24).padStart(2, '0');
+  return weekdays.map((weekday) => ({
+    weekday,
+    closed: false,
+    opensAt: `${hour}:38`,
+    closesAt: `${hour}:37`,
+  }));
+}
+
+/** Everyone who talks to a dev server, over HTTP alone, so that it works under any test runner. */
+export function connectWorld(url: string) {
+  const anyone = caller(url);
+  const customer = caller(url, devKeys.customer);
+  const backOffice = caller(url, devKeys.admin);
+
+  /** Newest first. */
+  async function smsTo(phone: string): Promise<{ text: string; code?: string }[]> {
+    return (await ok(anyone.get('/dev/sms', { params: { phone } }))).items;
+  }
+
+  async function requestCode(phone: string, purpose = 'sign_up') {
+    await ok(anyone.post('/auth/sms-code', { phone, purpose, language: 'en' }));
+    return (await smsTo(phone))[0].code;
+  }
+
+  /** Stops the server's clock there and runs the work that is then due. */
+  async function setClock(now: string | Date | null) {
+    await ok(anyone.put('/dev/clock', { now }));
+  }
+
+  async function resetStandIns() {
+    await ok(anyone.put('/dev/sms', { outcome: 'sent' }));
+    await ok(anyone.put('/dev/courier', { mode: 'timer', fee: null }));
+    await setClock(null);
+  }
+
+  /** A shop that has just signed up. */
+  async function pendingShop(details: Partial<SignUp['shop']> = {}, phone = newPhone()) {
+    const signUp = {
+      phone,
+      code: await requestCode(phone),
+      passcode: PASSCODE,
+      shop: { ...shopDetails, ...details },
+    };
+    const signedIn = await ok(anyone.post<SignedIn>('/auth/verify', signUp));
+    return { phone, passcode: PASSCODE, ...sellerOf(url, signedIn) };
+  }
+
+  /** An approved shop that takes orders whenever the test runs. */
+  async function openShop(details: Partial<SignUp['shop']> = {}) {
+    const seller = await pendingShop(details);
+    await seller.updateShop({ hours: aroundTheClock() });
+    return { ...seller, shop: await seller.review('approved') };
+  }
+
+  return {
+    url,
+    anyone,
+    customer,
+    backOffice,
+    smsTo,
+    requestCode,
+    setClock,
+    resetStandIns,
+    pendingShop,
+    openShop,
+  };
+}
