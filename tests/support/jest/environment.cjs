@@ -1,0 +1,31 @@
+const { fork } = require('node:child_process');
+
+const { testEnvironment } = require('jest-expo/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
+
+// Jest loads this module once for each worker, so the worker's test files share one server.
+let serverUrl;
+
+function startServer() {
+  const server = fork(require.resolve('./server-process.ts'), {
+    execArgv: ['--import', 'tsx'],
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+  return new Promise((resolve, reject) => {
+    server.once('exit', () => reject(new Error('The test server did not start')));
+    server.once('message', (url) => {
+      // The server stops by itself once this worker has gone.
+      server.unref();
+      server.channel.unref();
+      resolve(url);
+    });
+  });
+}
+
+module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.workerServerUrl = () => (serverUrl ??= startServer());
+  }
+};

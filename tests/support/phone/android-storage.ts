@@ -1,0 +1,47 @@
+import type { KeyValueStore } from '@warraq/mobile/device/device';
+
+const MEGABYTE = 1024 * 1024;
+const READABLE_ROW_BYTES = 2 * MEGABYTE;
+const DATABASE_BYTES = 6 * MEGABYTE;
+
+function bytesOf(texts: Iterable<string>) {
+  return [...texts].reduce((bytes, text) => bytes + Buffer.byteLength(text), 0);
+}
+
+/** AsyncStorage in memory, with the limits that Android has by default. */
+export function createAndroidStorage() {
+  const disk = {
+    rows: new Map<string, string>(),
+    bytesWritten: 0,
+    /** While true, every write fails. */
+    full: false,
+  };
+
+  function read(key: string) {
+    const value = disk.rows.get(key) ?? null;
+    if (value && bytesOf([value]) > READABLE_ROW_BYTES) {
+      throw new Error('Row too big to fit into CursorWindow');
+    }
+    return value;
+  }
+
+  const storage: KeyValueStore = {
+    getAllKeys: async () => [...disk.rows.keys()],
+    getItem: async (key) => read(key),
+    multiGet: async (keys) => keys.map((key) => [key, read(key)]),
+    setItem: (key, value) => storage.multiSet([[key, value]]),
+    async multiSet(entries) {
+      if (disk.full || bytesOf(new Map([...disk.rows, ...entries]).values()) > DATABASE_BYTES) {
+        throw new Error('database or disk is full');
+      }
+      for (const [key, value] of entries) disk.rows.set(key, value);
+      disk.bytesWritten += bytesOf(entries.flat());
+    },
+    removeItem: (key) => storage.multiRemove([key]),
+    async multiRemove(keys) {
+      for (const key of keys) disk.rows.delete(key);
+    },
+  };
+
+  return { disk, storage };
+}

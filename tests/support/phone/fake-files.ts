@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Files, LocalFile, Photos } from '@warraq/mobile/device/device';
+import { safeFileName } from '@warraq/mobile/device/safe-file-name';
+import axios from 'axios';
+
+export function createFakePhotos() {
+  const camera = {
+    /** What the next pick gives: a JPEG's bytes, or the seller's refusal. */
+    next: 'cancelled' as Uint8Array | 'cancelled' | 'denied',
+    kept: new Map<string, Uint8Array>(),
+    /** Puts a photo on the phone as a pick does, and gives its name. */
+    keep(jpeg: Uint8Array) {
+      const name = `${randomUUID()}.jpg`;
+      camera.kept.set(name, jpeg);
+      return name;
+    },
+  };
+  const photos: Photos = {
+    pick: async () =>
+      typeof camera.next === 'string' ? camera.next : { name: camera.keep(camera.next) },
+    uriOf: (name) => `file:///photos/${name}`,
+    async uploadPart(name) {
+      const jpeg = camera.kept.get(name);
+      return jpeg ? new File([Buffer.from(jpeg)], name, { type: 'image/jpeg' }) : null;
+    },
+    list: () => [...camera.kept.keys()],
+    remove: (name) => void camera.kept.delete(name),
+  };
+  return { camera, photos };
+}
+
+export function createFakeFiles() {
+  const documents = {
+    /** What the next spreadsheet pick gives. */
+    next: 'cancelled' as { name: string; bytes: Uint8Array } | 'cancelled',
+    /** By their uri. */
+    downloaded: new Map<string, Buffer>(),
+    shared: [] as (LocalFile | { html: string; fileName: string })[],
+    printed: [] as ({ uri: string } | { html: string })[],
+  };
+  const files: Files = {
+    async download({ url, token, fileName, mimeType, onProgress }) {
+      const { status, data } = await axios.get(url, {
+        headers: { Authorization: `Bearer ${token}` },
+        responseType: 'arraybuffer',
+        validateStatus: null,
+      });
+      if (status !== 200) return { refusedWith: status };
+      const uri = `file:///downloads/${safeFileName(fileName, mimeType)}`;
+      documents.downloaded.set(uri, data);
+      onProgress(1);
+      return { uri, mimeType };
+    },
+    share: async (file) => void documents.shared.push(file),
+    shareAsPdf: async (html, fileName) => void documents.shared.push({ html, fileName }),
+    print: async (document) => void documents.printed.push(document),
+    async pickSpreadsheet() {
+      if (documents.next === 'cancelled') return 'cancelled';
+      const { name, bytes } = documents.next;
+      return { name, size: bytes.length, part: new File([Buffer.from(bytes)], name) };
+    },
+    clearDownloads: () => documents.downloaded.clear(),
+  };
+  return { documents, files };
+}
