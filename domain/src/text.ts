@@ -3,8 +3,8 @@ const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
 // Contacts and WhatsApp wrap copied text in these.
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
-// Control characters and halves of a cut emoji: PostgreSQL and spreadsheets refuse them.
-const UNSTORABLE = /(?![\n\t])\p{Cc}|\p{Cs}/gu;
+// Control characters, halves of a cut emoji and non-characters: a database or workbook refuses them.
+const UNSTORABLE = /(?![\n\t])\p{Cc}|\p{Cs}|[\uFDD0-\uFDEF\uFFFD-\uFFFF]/gu;
 const VOWEL_MARKS_AND_TATWEEL = /[\u064B-\u065F\u0670]|\u0640/g;
 
 export function toLatinDigits(text: string): string {

@@ -34,9 +34,10 @@ function claimReminders(db: Database, now: Date): Promise<Reminder[]> {
         subMinutes(now, MINUTES_BETWEEN_REMINDERS).toISOString(),
       ),
     )
-    .where(({ exists, selectFrom }) =>
-      exists(
-        selectFrom('orders')
+    .where((eb) =>
+      eb.exists(
+        eb
+          .selectFrom('orders')
           .whereRef('orders.shopId', '=', 'accounts.shopId')
           .where('orders.status', '=', sql.lit('new'))
           .where('orders.createdAt', '<=', subMinutes(now, UNANSWERED_MINUTES).toISOString())
