@@ -3,4 +3,31 @@ import type { Translation } from '../translation';
 
 export const printing: Translation<typeof english> = {
   title: 'الطباعة والاستنساخ',
+  pages: {
+    zero: 'لا توجد صفحات',
+    one: 'صفحة واحدة',
+    two: 'صفحتان',
+    few: '%{count} صفحات',
+    many: '%{count} صفحة',
+    other: '%{count} صفحة',
+  },
+  copies: {
+    zero: 'لا توجد نسخ',
+    one: 'نسخة واحدة',
+    two: 'نسختان',
+    few: '%{count} نسخ',
+    many: '%{count} نسخة',
+    other: '%{count} نسخة',
+  },
+  blackAndWhite: 'أبيض وأسود',
+  colour: 'ملون',
+  bound: 'مع تجليد',
+
+  download: 'تنزيل',
+  downloadFile: 'تنزيل %{name}',
+  downloading: 'جارٍ تنزيل الملف',
+  print: 'طباعة',
+  printFile: 'طباعة %{name}',
+  fileGone: 'لم يعد هذا الملف محفوظاً. اطلب من الزبون إرساله مرة أخرى.',
+  cannotOpen: 'تعذّر فتح الملف على هذا الهاتف. حاول مرة أخرى.',
 };

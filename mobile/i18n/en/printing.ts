@@ -1,3 +1,16 @@
 export const printing = {
   title: 'Printing',
+  pages: { one: '1 page', other: '%{count} pages' },
+  copies: { one: '1 copy', other: '%{count} copies' },
+  blackAndWhite: 'B/W',
+  colour: 'Colour',
+  bound: 'With binding',
+
+  download: 'Download',
+  downloadFile: 'Download %{name}',
+  downloading: 'Downloading the file',
+  print: 'Print',
+  printFile: 'Print %{name}',
+  fileGone: 'This file is no longer kept. Ask the customer to send it again.',
+  cannotOpen: 'This phone could not open the file. Try again.',
 };

@@ -1,0 +1,14 @@
+import type { PrintOptions } from '@warraq/domain/printing';
+
+import type { Translate } from '../../i18n/translate';
+
+/** "12 pages · B/W · 2 copies · With binding" */
+export function describePrintOptions(options: PrintOptions, t: Translate): string {
+  const facts = [
+    t('printing.pages', { count: options.pages }),
+    t(options.color ? 'printing.colour' : 'printing.blackAndWhite'),
+    t('printing.copies', { count: options.copies }),
+  ];
+  if (options.binding) facts.push(t('printing.bound'));
+  return facts.join(' · ');
+}
