@@ -1,0 +1,55 @@
+import { outsideOrderSchema } from '@warraq/domain/delivery-request';
+import type { OutsideOrder } from '@warraq/domain/delivery-request';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import {
+  blankOutsideOrder,
+  OutsideOrderFields,
+} from '../../../components/deliveries/OutsideOrderFields';
+import { QuoteSheet } from '../../../components/deliveries/QuoteSheet';
+import { outsideShipment } from '../../../components/deliveries/shipment';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Screen } from '../../../components/ui/Screen';
+import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useLocale } from '../../../i18n/useLocale';
+
+export default function SendToDriverScreen(): ReactNode {
+  const { t } = useLocale();
+  const form = useCheckedForm(outsideOrderSchema, blankOutsideOrder);
+  const guard = useDiscardGuard(form.isDirty);
+  // A sheet that may have booked a driver is hidden, not dropped: a new quote could book a second.
+  const [sheet, setSheet] = useState<{ order: OutsideOrder; visible: boolean } | null>(null);
+
+  function showQuote(order: OutsideOrder): void {
+    setSheet({ order: sheet?.order ?? order, visible: true });
+  }
+
+  return (
+    <Screen
+      title={t('deliveries.send.title')}
+      subtitle={t('deliveries.send.subtitle')}
+      failure={form.failure}
+      footer={<Button label={t('deliveries.send.submit')} onPress={() => form.submit(showQuote)} />}
+    >
+      <OutsideOrderFields form={form} />
+      {sheet && (
+        <QuoteSheet
+          visible={sheet.visible}
+          shipment={outsideShipment(sheet.order)}
+          onClose={({ mayHaveBooked }) =>
+            setSheet(mayHaveBooked ? { ...sheet, visible: false } : null)
+          }
+          onBooked={({ id }) => {
+            setSheet(null);
+            guard.leave(() => router.replace(`/delivery/${id}`));
+          }}
+        />
+      )}
+      <Dialog {...guard.dialog} />
+    </Screen>
+  );
+}

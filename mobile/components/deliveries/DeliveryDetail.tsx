@@ -1,0 +1,50 @@
+import type { Delivery } from '@warraq/domain/delivery';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../i18n/useLocale';
+import { Card } from '../ui/Card';
+import { FactRow } from '../ui/FactRow';
+import { RowGroup } from '../ui/RowGroup';
+import { SettingsRow } from '../ui/SettingsRow';
+import { orderName } from './delivery-words';
+import { DeliveryHeadline } from './DeliveryHeadline';
+import { DriverRow } from './DriverRow';
+import { RecipientCard } from './RecipientCard';
+import { StepTimeline } from './StepTimeline';
+
+export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode {
+  const locale = useLocale();
+  const { t, format } = locale;
+  const { orderId } = delivery;
+
+  return (
+    <>
+      <Card className="gap-3">
+        <DeliveryHeadline delivery={delivery} />
+        <DriverRow delivery={delivery} />
+      </Card>
+      <StepTimeline delivery={delivery} />
+      <Card className="gap-1">
+        <FactRow label={t('deliveries.money.fee')} value={format.money(delivery.fee)} />
+        <FactRow
+          total
+          label={t('deliveries.money.cash')}
+          value={format.money(delivery.cashToCollect)}
+        />
+      </Card>
+      <RecipientCard delivery={delivery} />
+      {orderId !== null && (
+        <RowGroup>
+          <SettingsRow
+            icon="receipt-outline"
+            tone="green"
+            title={t('deliveries.viewOrder')}
+            subtitle={orderName(locale, delivery.orderNumber)}
+            onPress={() => router.dismissTo(`/order/${orderId}`)}
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Delivery } from '@warraq/domain/delivery';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '../../i18n/useLocale';
+import { CallButton } from '../ui/CallButton';
+import { Text } from '../ui/Text';
+
+/** Nothing until the company names a driver. */
+export function DriverRow({ delivery }: { delivery: Delivery }): ReactNode {
+  const { t, format } = useLocale();
+  const { driverName, driverPhone } = delivery;
+  if (driverName === null && driverPhone === null) return null;
+  const name = driverName ?? t('deliveries.driver');
+
+  return (
+    <View className="flex-row items-center gap-3 border-t border-line pt-3">
+      <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-blue-tint">
+        <Text variant="subheading" color="blue" maxFontSizeMultiplier={1.3}>
+          {Array.from(name)[0]?.toUpperCase()}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {name}
+        </Text>
+        {driverPhone !== null && (
+          <Text variant="detail" color="quiet">
+            {format.phone(driverPhone)}
+          </Text>
+        )}
+      </View>
+      {driverPhone !== null && <CallButton worded name={name} phone={driverPhone} />}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+
+import type { DriverRequest } from '../../hooks/useDriverRequestOnline';
+import { useLocale } from '../../i18n/useLocale';
+import { Button } from '../ui/Button';
+
+interface QuoteActionsProps {
+  driverRequest: DriverRequest;
+  onDeliverMyself: (() => void) | undefined;
+  onClose: () => void;
+}
+
+export function QuoteActions({
+  driverRequest,
+  onDeliverMyself,
+  onClose,
+}: QuoteActionsProps): ReactNode {
+  const { t } = useLocale();
+  const { stage, isConfirming, confirm, quoteAgain } = driverRequest;
+  const canDecline = stage.name !== 'unanswered' && stage.name !== 'orderChanged';
+
+  return (
+    <>
+      {stage.name === 'quoting' && (
+        <Button busy label={t('deliveries.quote.asking')} onPress={quoteAgain} />
+      )}
+      {stage.name === 'quoted' && (
+        <Button
+          label={t('common.confirm')}
+          busy={isConfirming}
+          onPress={() => confirm(stage.quote)}
+        />
+      )}
+      {stage.name === 'unanswered' && (
+        <Button
+          icon="refresh"
+          label={t('deliveries.quote.unanswered.action')}
+          onPress={() => confirm(stage.quote)}
+        />
+      )}
+      {stage.name === 'failed' && (
+        <Button icon="refresh" label={t('common.retry')} onPress={quoteAgain} />
+      )}
+      {stage.name === 'failed' && onDeliverMyself && (
+        <Button
+          variant="tinted"
+          icon="walk-outline"
+          label={t('deliveries.quote.deliverMyself')}
+          onPress={onDeliverMyself}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={t(canDecline ? 'common.notNow' : 'common.close')}
+        disabled={isConfirming}
+        onPress={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { ShownQuote } from '../../hooks/useQuote';
+import { useLocale } from '../../i18n/useLocale';
+import { Banner } from '../ui/Banner';
+import { Divider } from '../ui/Divider';
+import { FactRow } from '../ui/FactRow';
+import { Text } from '../ui/Text';
+import { CashAfterFeeRow } from './CashAfterFeeRow';
+import { QuoteCountdown } from './QuoteCountdown';
+import type { Shipment } from './shipment';
+
+interface QuoteFiguresProps {
+  quote: ShownQuote;
+  shipment: Shipment;
+  onExpired: () => void;
+}
+
+export function QuoteFigures({ quote, shipment, onExpired }: QuoteFiguresProps): ReactNode {
+  const { t, format } = useLocale();
+  const { fee, replacedFee, holdsUntil } = quote;
+  const { cashToCollect, agreedFee } = shipment;
+  const feeChange =
+    replacedFee === null
+      ? null
+      : t('deliveries.quote.feeChanged', { fee: format.money(replacedFee) });
+  useAnnouncement(feeChange);
+
+  return (
+    <>
+      {feeChange !== null && <Banner tone="amber" icon="swap-vertical" title={feeChange} />}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View accessible>
+          <Text variant="detail" color="quiet">
+            {t('deliveries.money.fee')}
+          </Text>
+          <Text variant="display">{format.money(fee)}</Text>
+        </View>
+        <QuoteCountdown holdsUntil={holdsUntil} onExpired={onExpired} />
+      </View>
+      <Divider />
+      <View className="gap-0.5">
+        {agreedFee !== null && agreedFee !== fee && (
+          <FactRow label={t('deliveries.money.agreedFee')} value={format.money(agreedFee)} />
+        )}
+        <FactRow label={t('deliveries.money.cash')} value={format.money(cashToCollect)} />
+        <CashAfterFeeRow cashToCollect={cashToCollect} fee={fee} />
+      </View>
+    </>
+  );
+}

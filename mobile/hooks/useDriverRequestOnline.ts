@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Delivery } from '@warraq/domain/delivery';
+import type { QuoteRequest } from '@warraq/domain/delivery-request';
+
+import { useServices } from '../contexts/services';
+import { bookDelivery } from '../services/api/deliveries';
+import { isRequestError } from '../services/api/request-error';
+import { storeReply } from '../services/query-client';
+import { queryKeys } from '../services/query-keys';
+import { useQuote } from './useQuote';
+import type { ShownQuote } from './useQuote';
+
+export type DriverRequestStage =
+  | { name: 'quoting' }
+  | { name: 'quoted'; quote: ShownQuote }
+  /** Confirm got no answer, so a driver may be booked. Only confirming the same quote is safe. */
+  | { name: 'unanswered'; quote: ShownQuote }
+  /** No driver was booked. */
+  | { name: 'failed'; error: Error }
+  | { name: 'orderChanged' };
+
+export interface DriverRequest {
+  stage: DriverRequestStage;
+  isConfirming: boolean;
+  confirm: (quote: ShownQuote) => void;
+  quoteAgain: () => void;
+}
+
+const mutationKey = ['bookDelivery'];
+
+function mayHaveBooked(error: Error): boolean {
+  if (!isRequestError(error) || error.status === null) return true;
+  return error.status >= 500 && error.code !== 'courier_refused';
+}
+
+function hasCode(error: unknown, code: string): boolean {
+  return isRequestError(error) && error.code === code;
+}
+
+/** From a quote to a booked driver. */
+export function useDriverRequestOnline(
+  request: QuoteRequest,
+  onBooked: (delivery: Delivery) => void,
+): DriverRequest {
+  const { http, queryClient } = useServices();
+  const quoting = useQuote(request);
+
+  /** Null when the quote had expired and no new one came at the same fee. */
+  async function book(quote: ShownQuote): Promise<Delivery | null> {
+    return bookDelivery(http, quote.quoteId).catch(async (error: unknown) => {
+      if (!hasCode(error, 'quote_expired')) throw error;
+      const renewed = await quoting.refetch();
+      const isSameFee = renewed.isSuccess && renewed.data.fee === quote.fee;
+      return isSameFee ? bookDelivery(http, renewed.data.quoteId) : null;
+    });
+  }
+
+  const booking = useMutation({
+    mutationKey,
+    mutationFn: book,
+    onSuccess: async (delivery) => {
+      if (!delivery) return;
+      await storeReply(queryClient, queryKeys.delivery(delivery.id), delivery);
+      onBooked(delivery);
+    },
+  });
+
+  function currentStage(): DriverRequestStage {
+    const { data: quote, isFetching } = quoting;
+    const error = booking.error ?? quoting.error;
+    if (quote && booking.error && mayHaveBooked(booking.error))
+      return { name: 'unanswered', quote };
+    if (isFetching) return { name: 'quoting' };
+    if (hasCode(error, 'order_not_ready')) return { name: 'orderChanged' };
+    if (error) return { name: 'failed', error };
+    return quote ? { name: 'quoted', quote } : { name: 'quoting' };
+  }
+
+  return {
+    stage: currentStage(),
+    isConfirming: booking.isPending,
+    confirm(quote) {
+      // A second tap can land before the render that disables the button.
+      if (queryClient.isMutating({ mutationKey }) === 0) booking.mutate(quote);
+    },
+    quoteAgain() {
+      if (booking.isPending) return;
+      booking.reset();
+      void quoting.refetch({ cancelRefetch: false });
+    },
+  };
+}

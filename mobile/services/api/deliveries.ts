@@ -1,0 +1,27 @@
+import type { Page } from '@warraq/domain/api';
+import type { Delivery, Quote } from '@warraq/domain/delivery';
+import type { QuoteRequest } from '@warraq/domain/delivery-request';
+import type { AxiosInstance } from 'axios';
+
+export async function fetchDeliveries(
+  http: AxiosInstance,
+  cursor: string | null,
+): Promise<Page<Delivery>> {
+  return (await http.get<Page<Delivery>>('/deliveries', { params: { cursor, limit: 20 } })).data;
+}
+
+export async function fetchDelivery(http: AxiosInstance, id: string): Promise<Delivery> {
+  return (await http.get<Delivery>(`/deliveries/${encodeURIComponent(id)}`)).data;
+}
+
+export async function fetchQuote(http: AxiosInstance, request: QuoteRequest): Promise<Quote> {
+  return (await http.post<Quote>('/deliveries/quote', request)).data;
+}
+
+export async function bookDelivery(http: AxiosInstance, quoteId: string): Promise<Delivery> {
+  return (await http.post<Delivery>('/deliveries', { quoteId })).data;
+}
+
+export async function cancelDelivery(http: AxiosInstance, id: string): Promise<Delivery> {
+  return (await http.post<Delivery>(`/deliveries/${encodeURIComponent(id)}/cancel`, {})).data;
+}
