@@ -24,8 +24,8 @@ interface PinFieldProps<Typed extends FieldValues, Clean> {
   hint?: string;
   /** Where the map opens while there is no pin. */
   near?: Pin;
-  /** The seller has opened the map. */
-  onOpen?: () => void;
+  /** The seller has confirmed a pin. */
+  onPlace?: () => void;
 }
 
 function pinAt(lat: unknown, lng: unknown): Pin | null {
@@ -39,7 +39,7 @@ export function PinField<Typed extends FieldValues, Clean>({
   label,
   hint,
   near = BAGHDAD_CENTRE,
-  onOpen,
+  onPlace,
 }: PinFieldProps<Typed, Clean>): ReactNode {
   const { t } = useLocale();
   const latitude = useController({ control, name: lat });
@@ -49,22 +49,23 @@ export function PinField<Typed extends FieldValues, Clean>({
   const pin = pinAt(latitude.field.value, longitude.field.value);
   const action = t(pin ? 'location.change' : 'location.place');
 
-  function open(): void {
-    onOpen?.();
-    setPicking(true);
-  }
-
   function place(placed: Pin): void {
     // The latitude goes last, since the whole pin is checked on it.
     longitude.field.onChange(placed.lng);
     latitude.field.onChange(placed.lat);
+    onPlace?.();
     setPicking(false);
   }
 
   return (
     <View>
       <Field label={label} hint={hint} error={error}>
-        <Pressable role="button" aria-label={action} onPress={open} className="active:opacity-70">
+        <Pressable
+          role="button"
+          aria-label={action}
+          onPress={() => setPicking(true)}
+          className="active:opacity-70"
+        >
           {pin ? (
             <>
               <MapPreview pin={pin} />

@@ -9,6 +9,7 @@ import type { IconName } from './Icon';
 
 const variants = {
   well: { ground: 'rounded-tile bg-well', color: 'ink' },
+  card: { ground: 'rounded-tile border border-line bg-card', color: 'ink' },
   tinted: { ground: 'rounded-tile bg-green-tint', color: 'green' },
   danger: { ground: 'rounded-tile bg-red-tint', color: 'red' },
   plain: { ground: 'rounded-tile', color: 'soft' },
