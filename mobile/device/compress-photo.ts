@@ -3,9 +3,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import type { PhotoShape } from './device';
-import { planPhoto } from './photo-size';
-
-const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.1];
+import { JPEG_QUALITIES, planPhoto } from './photo-size';
 
 async function saveWithinLimit(image: ImageRef): Promise<File> {
   for (const compress of JPEG_QUALITIES) {

@@ -1,0 +1,1 @@
+module.exports = require('@warraq/mobile/tailwind.config');

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { Platform } from 'react-native';
+
+import { createAlarm } from './alarm';
+import { AndroidTimePicker } from './AndroidTimePicker';
+import type { Device } from './device';
+import { createFiles } from './files';
+import { IosTimePicker } from './IosTimePicker';
+import { keepAwake } from './keep-awake';
+import { createLiveLink } from './live-link';
+import { createLocalAlerts } from './local-alerts';
+import { locate } from './locate';
+import { MovableMap } from './MovableMap';
+import { network } from './network';
+import { phoneLanguage } from './phone-language';
+import { photos } from './photos';
+import { StillMap } from './StillMap';
+import { tokenStore } from './token-store';
+
+/** The real device. */
+export function createPhone(): Device {
+  return {
+    storage: AsyncStorage,
+    tokenStore,
+    network,
+    maps: { Still: StillMap, Movable: MovableMap, locate },
+    photos,
+    files: createFiles(),
+    TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
+    alarm: createAlarm(),
+    push: { ...createLiveLink(), ...createLocalAlerts() },
+    language: phoneLanguage,
+    newId: randomUUID,
+    keepAwake,
+  };
+}
