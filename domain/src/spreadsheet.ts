@@ -57,7 +57,7 @@ export const sheetRefusalMessages = {
     'This is an old .xls file, or it has a password. Save it as .xlsx with no password.',
   sheet_damaged: 'This file is damaged or is not a workbook. Save it again as .xlsx or CSV UTF-8.',
   sheet_no_headings:
-    'No row of headings was found. Put headings such as Name, Section and Price above the products.',
+    'No row of headings with a Name column was found. Put Name, Section and Price above the products.',
   sheet_several_menus: 'Several sheets of this workbook list products. Keep them all on one sheet.',
   sheet_too_many_rows: `A file has at most ${formatAmount(limits.productsPerShop)} rows of products.`,
   sheet_too_heavy: 'This file is too large once unpacked. Copy the products alone into a new file.',

@@ -12,12 +12,17 @@ export interface Header extends TableRow {
   columns: (SheetColumn | undefined)[];
 }
 
-/** The first row that names a column to tell products by, and at least one more. */
+/** The row that names the most columns: one to tell products by, and at least one more. */
 export function findHeader(table: Table): Header | undefined {
+  let header: Header | undefined;
+  let mostColumns = 1;
   for (const row of table.slice(0, HEADER_SEARCH_ROWS)) {
     const columns = row.cells.map((cell) => columnNamed(textOf(cell)));
     const known = new Set(columns.filter((column) => column !== undefined));
-    if (known.size >= 2 && (known.has('name') || known.has('id'))) return { ...row, columns };
+    if (known.size > mostColumns && (known.has('name') || known.has('id'))) {
+      header = { ...row, columns };
+      mostColumns = known.size;
+    }
   }
-  return undefined;
+  return header;
 }

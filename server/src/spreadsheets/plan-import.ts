@@ -3,9 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
 import type { ImportProblem } from '@warraq/domain/spreadsheet';
-import { foldText } from '@warraq/domain/text';
 
-import { foldedNamesOf, indexBy, matchRows } from './match-rows';
+import { matchRows } from './match-rows';
 import type { MatchedRow } from './match-rows';
 import { planRow, problemIn } from './plan-row';
 import { planSections } from './plan-sections';
@@ -37,12 +36,12 @@ export function planImport(sheet: MenuSheet, menu: Menu): ImportPlan {
     problems: [...sheet.problems],
     ignoredHeadings: sheet.ignoredHeadings,
   };
-  const sectionsByName = indexBy([...menu.sections, ...plan.newSections], foldedNamesOf);
+  const sections = [...menu.sections, ...plan.newSections];
   const seen = new Set<string>();
 
-  for (const row of matchRows(sheet, menu)) {
+  for (const row of matchRows(sheet, { ...menu, sections })) {
     const [before] = row.matches;
-    const product = planRow(row, sectionsByName.get(foldText(row.section ?? '')) ?? []);
+    const product = planRow(row);
     if ('code' in product) plan.problems.push(product);
     else if (seen.has(row.identity)) plan.problems.push(repetitionIn(row));
     else if (!before) plan.additions.push({ row: row.number, product });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Section } from '@warraq/domain/menu';
 import { schoolErrors } from '@warraq/domain/menu-changes';
 import { fitSchoolDetails } from '@warraq/domain/school';
 import { sheetColumns } from '@warraq/domain/spreadsheet';
@@ -32,31 +31,27 @@ export function problemIn(
 }
 
 /** The id of the one section that has the row's section name. */
-function onlySection(row: MatchedRow, namedSections: Section[]): string | ImportProblem {
-  const [section, namesake] = namedSections;
+function onlySection(row: MatchedRow): string | ImportProblem {
+  const [section, namesake] = row.sections;
   if (row.section === undefined) return problemIn(row, 'section', 'required');
   if (namesake) return problemIn(row, 'section', 'several_sections');
   // A missing section is planned before its rows, unless the shop has no room for it.
   return section?.id ?? problemIn(row, 'section', 'too_many_sections');
 }
 
-function added(row: MatchedRow, namedSections: Section[]): SheetProduct | ImportProblem {
+function added(row: MatchedRow): SheetProduct | ImportProblem {
   const { name, price } = row.fields;
   if (name === undefined) return problemIn(row, 'name', 'required');
   if (price === undefined) return problemIn(row, 'price', 'required');
-  const sectionId = onlySection(row, namedSections);
+  const sectionId = onlySection(row);
   if (typeof sectionId !== 'string') return sectionId;
   return { ...NEW_PRODUCT, ...row.fields, id: randomUUID(), sectionId, name, price };
 }
 
-function changed(
-  product: SheetProduct,
-  row: MatchedRow,
-  namedSections: Section[],
-): SheetProduct | ImportProblem {
+function changed(product: SheetProduct, row: MatchedRow): SheetProduct | ImportProblem {
   const stays =
-    row.section === undefined || namedSections.some(({ id }) => id === product.sectionId);
-  const sectionId = stays ? product.sectionId : onlySection(row, namedSections);
+    row.section === undefined || row.sections.some(({ id }) => id === product.sectionId);
+  const sectionId = stays ? product.sectionId : onlySection(row);
   if (typeof sectionId !== 'string') return sectionId;
 
   const merged = { ...product, ...row.fields };
@@ -66,12 +61,12 @@ function changed(
   return { ...merged, ...fitSchoolDetails(merged.kind, merged), ...row.fields, name, sectionId };
 }
 
-/** The product as the row would leave it. `namedSections` have the name in its section cell. */
-export function planRow(row: MatchedRow, namedSections: Section[]): SheetProduct | ImportProblem {
+/** The product as the row would leave it. */
+export function planRow(row: MatchedRow): SheetProduct | ImportProblem {
   const [match, otherMatch] = row.matches;
   if (otherMatch) return problemIn(row, 'name', 'several_matches');
 
-  const product = match ? changed(match, row, namedSections) : added(row, namedSections);
+  const product = match ? changed(match, row) : added(row);
   if ('code' in product) return product;
 
   const errors = schoolErrors(product.kind, product);

@@ -2,9 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
-import { foldText } from '@warraq/domain/text';
 
-import { foldedNamesOf } from './match-rows';
+import { foldedNamesOf, foldName } from './match-rows';
 import type { MenuRow } from './read-row';
 import type { Menu } from './sheet-product';
 
@@ -13,8 +12,8 @@ export function planSections(rows: MenuRow[], { shopId, sections }: Menu): Secti
   const taken = new Set(sections.flatMap(foldedNamesOf));
   const names: string[] = [];
   for (const { section } of rows) {
-    if (section === undefined || taken.has(foldText(section))) continue;
-    taken.add(foldText(section));
+    if (section === undefined || taken.has(foldName(section))) continue;
+    taken.add(foldName(section));
     names.push(section);
   }
 

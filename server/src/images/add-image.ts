@@ -1,0 +1,27 @@
+import { randomUUID } from 'node:crypto';
+
+import { thumbnailUrl } from '@warraq/domain/image-url';
+
+import type { Context } from '../context';
+import { invalid } from '../http/errors';
+import type { Upload } from '../uploads/receive-upload';
+import { imageKey, imageUrl } from './image-paths';
+import { renderPhoto } from './render-photo';
+import type { PhotoShape } from './render-photo';
+
+export async function addImage(
+  { db, files, now }: Context,
+  upload: Upload,
+  { shopId, shape }: { shopId: string; shape: PhotoShape },
+): Promise<{ url: string }> {
+  if (!upload.type?.startsWith('image/')) throw invalid({ file: 'image_unreadable' });
+  const photo = await renderPhoto(upload.path, shape);
+  if (typeof photo === 'string') throw invalid({ file: photo });
+
+  const url = imageUrl(randomUUID());
+  // The row comes first, so that the purge knows of every file, even after a crash here.
+  await db.insertInto('images').values({ url, shopId, createdAt: now() }).execute();
+  await files.put(imageKey(url), photo.full);
+  await files.put(imageKey(thumbnailUrl(url)), photo.thumbnail);
+  return { url };
+}

@@ -1,0 +1,3 @@
+export function printFileKey(id: string): string {
+  return `print-files/${id}`;
+}

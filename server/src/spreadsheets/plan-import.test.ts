@@ -1,0 +1,305 @@
+import { randomUUID } from 'node:crypto';
+
+import { languages } from '@warraq/domain/language';
+import type { Section } from '@warraq/domain/menu';
+import { branches, fitSchoolDetails, productKinds, schoolStages } from '@warraq/domain/school';
+import { cleanLine, cleanText } from '@warraq/domain/text';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+
+import { planImport } from './plan-import';
+import { readMenuSheet } from './read-menu-sheet';
+import type { Menu, SheetProduct } from './sheet-product';
+import { writeWorkbook } from './write-workbook';
+
+const shopId = randomUUID();
+
+function aSection(nameAr: string, nameEn: string | null = null): Section {
+  return { id: randomUUID(), shopId, nameAr, nameEn, sortOrder: 0 };
+}
+
+const pens = aSection('الأقلام', 'Pens');
+const offers = aSection('Offers');
+
+function aProduct(details: Partial<SheetProduct> = {}): SheetProduct {
+  return {
+    id: randomUUID(),
+    sectionId: pens.id,
+    name: 'Pen',
+    price: 500,
+    kind: 'stationery',
+    stage: 'none',
+    grade: null,
+    branch: null,
+    description: null,
+    soldOut: false,
+    hidden: false,
+    ...details,
+  };
+}
+
+const physics = (grade: number) =>
+  aProduct({ name: 'Physics', kind: 'book', stage: 'preparatory', grade, branch: 'scientific' });
+
+function menuOf(products: SheetProduct[], sections = [pens, offers]): Menu {
+  return { shopId, sections, products };
+}
+
+async function plan(file: string | Uint8Array, menu: Menu) {
+  const sheet = await readMenuSheet(Buffer.from(file));
+  if (typeof sheet === 'string') throw new Error(sheet);
+  return planImport(sheet, menu);
+}
+
+async function updatedBy(file: string, menu: Menu) {
+  return (await plan(file, menu)).updates.map((update) => update.product);
+}
+
+async function problemsOf(file: string, menu: Menu) {
+  return (await plan(file, menu)).problems.map(({ row, column, code }) => [row, column, code]);
+}
+
+describe('matching', () => {
+  test('a row with an id of this shop renames that product', async () => {
+    const pen = aProduct();
+
+    const updated = await updatedBy(`ID,Name\n${pen.id.toUpperCase()},Gel pen`, menuOf([pen]));
+
+    expect(updated).toEqual([{ ...pen, name: 'Gel pen' }]);
+  });
+
+  test.each([randomUUID(), 'SKU-17'])('a row with an unknown id matches by name', async (id) => {
+    const pen = aProduct();
+
+    const updated = await updatedBy(`ID,Name,Price\n${id},Pen,750`, menuOf([pen]));
+
+    expect(updated).toEqual([{ ...pen, price: 750 }]);
+  });
+
+  test.each([
+    ['Blue Pen', 'BLUE PEN'],
+    ['ملزمة الأحياء 2', 'ملزمه الاحياء ٢'],
+    ["Teacher's guide - 2", 'Teacher’s guide – 2'],
+    ['قلم', '\uFED7\uFEE0\uFEE2'],
+  ])('%s spelt as %s is the same product, and keeps its name', async (name, spelling) => {
+    const result = await plan(`Name,Price\n${spelling},500`, menuOf([aProduct({ name })]));
+
+    expect(result).toMatchObject({ unchanged: 1, additions: [], updates: [] });
+  });
+
+  test('the section tells two products of one name apart', async () => {
+    const onOffer = aProduct({ sectionId: offers.id });
+
+    const updated = await updatedBy(
+      'Name,Section,Price\nPen,Offers,250',
+      menuOf([aProduct(), onOffer]),
+    );
+
+    expect(updated).toEqual([{ ...onOffer, price: 250 }]);
+  });
+
+  test('the grade tells two products of one name apart', async () => {
+    const sixth = physics(6);
+
+    const updated = await updatedBy(
+      'Name,Grade,Price\nPhysics,6,9000',
+      menuOf([physics(5), sixth]),
+    );
+
+    expect(updated).toEqual([{ ...sixth, price: 9000 }]);
+  });
+
+  test('several matches are a problem on that row', async () => {
+    const problems = await problemsOf('Name,Price\nPhysics,9000', menuOf([physics(5), physics(6)]));
+
+    expect(problems).toEqual([[2, 'name', 'several_matches']]);
+  });
+
+  test('a new product listed twice is a problem on the second row', async () => {
+    const problems = await problemsOf('Name,Section,Price\nPen,Pens,500\npen,Pens,750', menuOf([]));
+
+    expect(problems).toEqual([[3, 'name', 'repeated_product']]);
+  });
+
+  test("a new product listed under both of its section's names is listed twice", async () => {
+    const problems = await problemsOf(
+      'Name,Section,Price\nPen,Pens,500\nPen,الأقلام,500',
+      menuOf([]),
+    );
+
+    expect(problems).toEqual([[3, 'name', 'repeated_product']]);
+  });
+
+  test('a copied row that kept its id is a problem', async () => {
+    const pen = aProduct();
+
+    const problems = await problemsOf(`ID,Name\n${pen.id},Pen\n${pen.id},Pencil`, menuOf([pen]));
+
+    expect(problems).toEqual([[3, 'id', 'repeated_id']]);
+  });
+});
+
+describe('a matched product', () => {
+  test('keeps whatever the file has no column for', async () => {
+    const book = { ...physics(6), description: 'New edition', soldOut: true, hidden: true };
+
+    expect(await updatedBy('Name,Price\nPhysics,750', menuOf([book]))).toEqual([
+      { ...book, price: 750 },
+    ]);
+  });
+
+  test('keeps its type when that cell is empty', async () => {
+    expect(await plan('Name,Type\nPen,', menuOf([aProduct()]))).toMatchObject({ unchanged: 1 });
+  });
+
+  test('loses the school details that its new type does not have', async () => {
+    const updated = await updatedBy('Name,Type\nPhysics,Other', menuOf([physics(6)]));
+
+    expect(updated).toMatchObject([{ kind: 'other', stage: 'none', grade: null, branch: null }]);
+  });
+
+  test('moves to the section in its row', async () => {
+    const pen = aProduct();
+
+    const updated = await updatedBy(`ID,Section\n${pen.id},Offers`, menuOf([pen]));
+
+    expect(updated).toEqual([{ ...pen, sectionId: offers.id }]);
+  });
+});
+
+describe('a new product', () => {
+  test('with no type is Other', async () => {
+    const { additions } = await plan('Name,Section,Price\nNovel,Offers,5000', menuOf([]));
+
+    expect(additions).toMatchObject([{ row: 2, product: { name: 'Novel', kind: 'other' } }]);
+  });
+
+  test.each(['PENS', 'الاقلام'])('goes into the existing section called %s', async (section) => {
+    const result = await plan(`Name,Section,Price\nPen,${section},500`, menuOf([]));
+
+    expect(result).toMatchObject({
+      newSections: [],
+      additions: [{ product: { sectionId: pens.id } }],
+    });
+  });
+
+  test('has its missing section made once, after the others', async () => {
+    const { newSections } = await plan(
+      'Name,Section,Price\nA4,Paper,500\nA3,paper,750',
+      menuOf([]),
+    );
+
+    expect(newSections).toMatchObject([{ nameAr: 'Paper', sortOrder: 1 }]);
+  });
+
+  test.each([
+    ['Name,Price\nRuler,500', 'section', 'required'],
+    ['Name,Section\nRuler,Pens', 'price', 'required'],
+    ['ID,Section,Price\n17,Pens,500', 'name', 'required'],
+    ['Name,Section,Price,Type\nMaths,Books,500,Book', 'stage', 'stage_required'],
+    ['Name,Section,Price,Stage\nMaths,Books,500,Primary', 'stage', 'stage_not_allowed'],
+    [
+      'Name,Section,Price,Type,Stage,Grade\nMaths,Books,500,Book,Intermediate,5',
+      'grade',
+      'grade_not_in_stage',
+    ],
+    [
+      'Name,Section,Price,Type,Stage,Branch\nMaths,Books,500,Book,Primary,Literary',
+      'branch',
+      'branch_not_allowed',
+    ],
+  ])('from %j has a problem with its %s: %s', async (file, column, code) => {
+    expect(await problemsOf(file, menuOf([]))).toEqual([[2, column, code]]);
+  });
+
+  test('is a problem when two sections have the name in its row', async () => {
+    const menu = menuOf([], [offers, aSection('Offers')]);
+
+    const problems = await problemsOf('Name,Section,Price\nPen,Offers,500', menu);
+
+    expect(problems).toEqual([[2, 'section', 'several_sections']]);
+  });
+
+  test('is a problem when it needs a 201st section', async () => {
+    const sections = Array.from({ length: 199 }, (_, index) => aSection(`Section ${index}`));
+
+    const problems = await problemsOf(
+      'Name,Section,Price\nA,First,500\nB,Second,500',
+      menuOf([], sections),
+    );
+
+    expect(problems).toEqual([[3, 'section', 'too_many_sections']]);
+  });
+
+  test("is a problem when it would be the shop's 10,001st", async () => {
+    const products = Array.from({ length: 9_999 }, (_, index) =>
+      aProduct({ name: `Pen ${index}` }),
+    );
+
+    const problems = await problemsOf(
+      'Name,Section,Price\nA,Pens,500\nB,Pens,500',
+      menuOf(products),
+    );
+
+    expect(problems).toEqual([[3, 'name', 'too_many_products']]);
+  });
+});
+
+test('importing an export changes nothing, whatever the menu holds', async () => {
+  const awkward = [
+    'Pen',
+    'pen',
+    'Name',
+    '=1+1',
+    '007',
+    '_x0041_',
+    '<b>&amp;',
+    '"',
+    'a\n\tb',
+    '\uFFFD',
+  ];
+  const text = fc.oneof(fc.constantFrom(...awkward), fc.string({ unit: 'grapheme' }));
+  const name = text.map(cleanLine).filter((line) => line !== '');
+  const entry = fc.record({
+    sectionName: name,
+    name,
+    description: text.map((typed) => cleanText(typed) || null),
+    price: fc.integer({ min: 1, max: 40_000 }).map((steps) => steps * 250),
+    kind: fc.constantFrom(...productKinds),
+    stage: fc.constantFrom(...schoolStages),
+    grade: fc.option(fc.integer({ min: 1, max: 6 })),
+    branch: fc.option(fc.constantFrom(...branches)),
+    soldOut: fc.boolean(),
+    hidden: fc.boolean(),
+  });
+
+  const changesNothing = fc.asyncProperty(
+    fc.array(entry),
+    fc.constantFrom(...languages),
+    async (entries, language) => {
+      const menu = menuOf([], []);
+      for (const { sectionName, ...details } of entries) {
+        const section = aSection(sectionName);
+        menu.sections.push(section);
+        menu.products.push(
+          aProduct({
+            ...details,
+            ...fitSchoolDetails(details.kind, details),
+            sectionId: section.id,
+          }),
+        );
+      }
+
+      expect(await plan(await writeWorkbook(menu, language), menu)).toEqual({
+        unchanged: entries.length,
+        additions: [],
+        updates: [],
+        newSections: [],
+        problems: [],
+        ignoredHeadings: [],
+      });
+    },
+  );
+
+  await fc.assert(changesNothing, { seed: 7, numRuns: 50 });
+});

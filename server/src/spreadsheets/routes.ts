@@ -1,0 +1,41 @@
+import { choiceField, recordOf } from '@warraq/domain/fields';
+import { languages } from '@warraq/domain/language';
+import type { Language } from '@warraq/domain/language';
+import { limits } from '@warraq/domain/limits';
+import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { Context } from '../context';
+import { parse } from '../http/input';
+import { getShop } from '../shops/get-shop';
+import { receiveUpload } from '../uploads/receive-upload';
+import { exportMenu } from './export-menu';
+import { applyImport, previewImport } from './import-menu';
+
+const spreadsheetLimit = { subject: 'spreadsheet', maxBytes: limits.spreadsheetBytes };
+const languageQuery = recordOf({ language: choiceField(languages).nullable().optional() });
+const importQuery = recordOf({ dryRun: choiceField(['true', '1', 'false', '0']).optional() });
+
+export function spreadsheetRoutes(app: FastifyInstance, context: Context): void {
+  async function languageFor({ query, session }: FastifyRequest): Promise<Language> {
+    const { language } = parse(languageQuery, query);
+    return language ?? (await getShop(context.db, session.shopId, context.now())).language;
+  }
+
+  app.get('/products/export', async (request, reply) => {
+    const workbook = await exportMenu(context, request.session.shopId, await languageFor(request));
+    return reply
+      .type(WORKBOOK_TYPE)
+      .header('content-disposition', 'attachment; filename="menu.xlsx"')
+      .send(workbook);
+  });
+
+  app.post('/products/import', async (request) => {
+    const { dryRun } = parse(importQuery, request.query);
+    const runImport = dryRun === 'true' || dryRun === '1' ? previewImport : applyImport;
+    const language = await languageFor(request);
+    return receiveUpload(request, spreadsheetLimit, ({ path }) =>
+      runImport(context, { shopId: request.session.shopId, path, language }),
+    );
+  });
+}
