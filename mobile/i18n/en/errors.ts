@@ -13,4 +13,9 @@ export const errors = {
   invalid: 'Some of this was not accepted. Check it and try again.',
   tooOften: 'Too many tries. Try again in %{wait}.',
   unexpected: 'Something went wrong on our side. Try again in a moment.',
+
+  sectionNotEmpty: 'This section still has products. Move or delete them first.',
+  smsUnavailable: 'We could not send the SMS just now. Try again.',
+  smsRefused: 'We could not send an SMS to this number. Check it and try again.',
+  smsPaused: 'We cannot send an SMS just now. Try again in %{wait}.',
 };
