@@ -7,7 +7,9 @@ import type { ApiKeys } from '@warraq/server/http/guard';
 import type { LogSettings } from '@warraq/server/http/logging';
 
 import { createDevClock } from './clock';
+import { addConsole } from './console/routes';
 import { startCourierStandIn } from './courier/stand-in';
+import { createDevFileWorker } from './file-worker';
 import { SmsOutbox } from './sms-outbox';
 import { addTestHooks } from './test-hooks';
 import type { StandIns } from './test-hooks';
@@ -44,6 +46,7 @@ export async function startDevServer(settings: DevServerSettings): Promise<DevSe
       timeoutMs: settings.courierTimeoutMs ?? 3_000,
     }),
     files: createFolderFileStore(settings.filesFolder),
+    fileWorker: createDevFileWorker(),
     trustedProxies: settings.trustedProxies ?? [],
     log: settings.log ?? { level: 'warn' },
   });
@@ -56,6 +59,7 @@ export async function startDevServer(settings: DevServerSettings): Promise<DevSe
     maxAge: 600,
   });
   await addTestHooks(server, standIns);
+  addConsole(app, settings.keys);
   app.addHook('onClose', standIns.courier.close);
 
   const url = await app.listen({ host: settings.host, port: settings.port });

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 // Natural Earth 1:10m (public domain), widened by 2 km and simplified.
-import iraqOutline from './iraq-outline.json';
+import iraqOutline from './iraq-outline.json' with { type: 'json' };
 
 export interface Pin {
   lat: number;

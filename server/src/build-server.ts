@@ -11,15 +11,19 @@ import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
 import { guardRoutes } from './http/guard';
 import type { ApiKeys } from './http/guard';
+import { imageRoutes } from './images/routes';
 import { openLiveLink } from './live/live-link';
 import { syncRoutes } from './live/routes';
 import { menuRoutes } from './menu/routes';
 import { monitoringRoutes } from './monitoring/routes';
 import { notificationRoutes } from './notifications/routes';
 import { orderRoutes } from './orders/routes';
+import { printingRoutes } from './printing/routes';
 import { shopRoutes } from './shops/routes';
+import { spreadsheetRoutes } from './spreadsheets/routes';
 
-interface ServerParts extends HttpSettings, Pick<Context, 'now' | 'sms' | 'courier' | 'files'> {
+interface ServerParts
+  extends HttpSettings, Pick<Context, 'now' | 'sms' | 'courier' | 'files' | 'fileWorker'> {
   databaseUrl: string;
   keys: ApiKeys;
   smsPerHour: number;
@@ -34,7 +38,10 @@ const subjects = [
   accountRoutes,
   shopRoutes,
   menuRoutes,
+  imageRoutes,
+  spreadsheetRoutes,
   orderRoutes,
+  printingRoutes,
   notificationRoutes,
   cashRoutes,
   syncRoutes,

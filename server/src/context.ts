@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { Database } from './database/connect';
 import type { Courier } from './gateways/courier';
 import type { FileStore } from './gateways/file-store';
+import type { FileWorker } from './gateways/file-worker';
 import type { SmsGateway } from './gateways/sms';
 import type { LiveLink } from './live/live-link';
 
@@ -13,6 +14,7 @@ export interface Context {
   sms: SmsGateway;
   courier: Courier;
   files: FileStore;
+  fileWorker: FileWorker;
   live: LiveLink;
   log: FastifyBaseLogger;
 }

@@ -2,6 +2,7 @@ import closeWithGrace from 'close-with-grace';
 
 import { buildServer } from './build-server';
 import type { FileStore } from './gateways/file-store';
+import { createFileWorker } from './gateways/file-worker';
 import { createFolderFileStore } from './gateways/folder-file-store';
 import { createHttpCourier } from './gateways/http-courier';
 import { createKannelSms } from './gateways/kannel-sms';
@@ -48,6 +49,7 @@ const { app, context } = await buildServer({
     timeoutMs: COURIER_TIMEOUT_MS,
   }),
   files: openFileStore(settings),
+  fileWorker: createFileWorker(new URL('./worker.js', import.meta.url)),
   trustedProxies: settings.TRUSTED_PROXIES?.split(/\s*,\s*/) ?? [],
   log: { level: settings.LOG_LEVEL },
 });

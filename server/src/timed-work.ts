@@ -2,7 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { purgeDeletedShops, purgeSignInRecords } from './accounts/purge-expired';
 import type { Context } from './context';
+import { purgeImages } from './images/purge-images';
 import { remindOwners } from './orders/remind-owners';
+import { purgePrintFiles } from './printing/purge-print-files';
 
 /** Each task claims its due rows in the database, so any number of servers can run it. */
 interface Task {
@@ -13,6 +15,8 @@ interface Task {
 const tasks: Task[] = [
   { run: remindOwners, everySeconds: 10 },
   { run: purgeSignInRecords, everySeconds: 600 },
+  { run: purgeImages, everySeconds: 600 },
+  { run: purgePrintFiles, everySeconds: 600 },
   { run: purgeDeletedShops, everySeconds: 600 },
 ];
 

@@ -1,8 +1,10 @@
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { conflict, invalid, unauthorized } from '../http/errors';
+import { purgeImages } from '../images/purge-images';
 import { orderColumns } from '../orders/get-order';
 import { moveOrders } from '../orders/move-orders';
+import { purgePrintFiles } from '../printing/purge-print-files';
 import { lockShop } from '../shops/get-shop';
 import { anonymiseShop } from './anonymise-shop';
 import { tryPasscode } from './try-passcode';
@@ -69,4 +71,9 @@ export async function deleteAccount(
     return sessions;
   });
   live.disconnect(endedSessions);
+
+  // The account is gone either way. If the file store is away, the timed purges finish this.
+  await Promise.all([purgeImages(context, shopId), purgePrintFiles(context)]).catch(
+    (error: unknown) => context.log.error({ err: error }, 'files not removed yet'),
+  );
 }
