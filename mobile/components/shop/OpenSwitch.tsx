@@ -1,0 +1,21 @@
+import { isSwitchOn } from '@warraq/domain/availability';
+import type { ReactNode } from 'react';
+
+import { useEdits } from '../../hooks/useEdits';
+import { useNow } from '../../hooks/useNow';
+import { useShop } from '../../hooks/useShop';
+import { useLocale } from '../../i18n/useLocale';
+import { Toggle } from '../ui/Toggle';
+
+export function OpenSwitch(): ReactNode {
+  const { t } = useLocale();
+  const { queueSwitch } = useEdits();
+  const isOn = isSwitchOn(useShop(), useNow());
+  return (
+    <Toggle
+      label={t('orders.switch.label')}
+      value={isOn}
+      onChange={(isOpen) => queueSwitch({ isOpen })}
+    />
+  );
+}

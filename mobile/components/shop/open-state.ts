@@ -1,0 +1,50 @@
+import type { Availability } from '@warraq/domain/availability';
+import { baghdadDay, shiftDay } from '@warraq/domain/baghdad-time';
+
+import type { Locale } from '../../i18n/locales';
+import type { Tone } from '../../theme/tokens';
+
+/** "Open" and " until 9:00 PM": one sentence, whose first word is coloured. */
+interface OpenState {
+  word: string;
+  rest: string;
+  tone: Tone;
+}
+
+export function isTomorrow(instant: Date, now: Date): boolean {
+  return baghdadDay(instant) === shiftDay(baghdadDay(now), 1);
+}
+
+function nameOpening(opensAt: Date, now: Date, { t, format }: Locale): string {
+  const time = format.time(opensAt);
+  if (baghdadDay(opensAt) === baghdadDay(now)) return time;
+  if (isTomorrow(opensAt, now)) return t('orders.switch.tomorrowAt', { time });
+  return `${format.day(opensAt, now)} ${time}`;
+}
+
+export function describeOpenState(
+  availability: Availability,
+  isUnsent: boolean,
+  now: Date,
+  locale: Locale,
+): OpenState {
+  const { t, format } = locale;
+  const { state } = availability;
+  const word = t(`orders.switch.${state}`);
+
+  if (state === 'unapproved') return { word, rest: '', tone: 'grey' };
+  if (isUnsent) {
+    return state === 'paused'
+      ? { word: t('orders.switch.pausing'), rest: '', tone: 'amber' }
+      : { word: t('orders.switch.opening'), rest: '', tone: 'amber' };
+  }
+  if (state === 'open') {
+    const when = format.time(availability.closesAt);
+    return { word, rest: t('orders.switch.until', { when }), tone: 'green' };
+  }
+
+  const when = availability.opensAt && nameOpening(availability.opensAt, now, locale);
+  return state === 'paused'
+    ? { word, rest: when ? t('orders.switch.until', { when }) : '', tone: 'amber' }
+    : { word, rest: when ? t('orders.switch.opens', { when }) : '', tone: 'red' };
+}
