@@ -1,0 +1,5 @@
+import { scene } from './scene';
+
+scene('not-found', async ({ app }) => {
+  await app.open('/no-such-page');
+});
