@@ -1,3 +1,49 @@
 export const settings = {
   title: 'Shop settings',
+  subtitle: 'What customers and drivers see',
+  savedOffline: 'Saved on this phone. Customers will see it once you are online.',
+
+  logo: 'Logo',
+  phone: 'Shop phone',
+  phoneHint: 'Customers and drivers call this. The number that you sign in with stays the same.',
+  prepNote: 'Preparation note',
+  prepNoteExample: 'For example: orders are ready in 20 minutes',
+  prepNoteHint: 'Customers read this before they order.',
+
+  resubmit: {
+    advice: 'Correct the details, then resubmit',
+    action: 'Resubmit',
+    done: 'Sent for review. We will tell you the result.',
+    failed: 'Saved, but not resubmitted. %{reason}',
+  },
+
+  hours: {
+    title: 'Hours',
+    subtitle: 'When customers can order, in Baghdad time',
+    closed: 'Closed',
+    opens: 'Opens',
+    closes: 'Closes',
+    nextDay: 'next day',
+    openOn: 'Open on %{day}',
+    opensOn: 'Opening time on %{day}',
+    closesOn: 'Closing time on %{day}',
+    copy: 'Copy to all days',
+    copied: 'Copied to all days',
+    copiedToOpen: 'Copied. Closed days stay closed.',
+    allClosed: 'Every day is closed, so no customer can order.',
+    correctDay: 'Correct the times for %{day} first.',
+  },
+
+  printing: {
+    subtitle: 'New prices apply to new orders only',
+    toggle: 'Take print jobs',
+    on: 'Customers can send you files',
+    off: 'Customers cannot send files',
+    blackAndWhitePage: 'B/W page',
+    colourPage: 'Colour page',
+    binding: 'Binding',
+    bindingHint: 'Charged once a job, however many copies. Leave it empty if you do not bind.',
+    example: 'Example: %{pages}, %{copies}',
+    needsPrice: 'Enter a page price',
+  },
 };

@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { CashDay, CashFigures } from '@warraq/domain/cash';
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../i18n/useLocale';
+import { EmptyState } from '../ui/EmptyState';
+import { ErrorState } from '../ui/ErrorState';
+import { SkeletonCards } from '../ui/SkeletonCards';
+import { Text } from '../ui/Text';
+import { SalesCard } from './SalesCard';
+import { SettlementCard } from './SettlementCard';
+
+interface DaySummaryProps {
+  query: UseQueryResult<CashDay>;
+  /** The chart's own figures for the day, which show until its rows have come, and offline. */
+  fromWeek: CashFigures | undefined;
+  now: Date;
+  onRetry: () => unknown;
+}
+
+/** Everything about a day that stands above its rows. */
+export function DaySummary({ query, fromWeek, now, onRetry }: DaySummaryProps): ReactNode {
+  const { t } = useLocale();
+  const figures = query.data ?? fromWeek;
+  const notLoaded = query.error ? (
+    <ErrorState error={query.error} onRetry={onRetry} />
+  ) : (
+    <SkeletonCards count={2} />
+  );
+
+  if (!figures) return notLoaded;
+  if (figures.ordersDelivered + figures.outsideOrdersDelivered === 0) {
+    return (
+      <EmptyState
+        icon="cash-outline"
+        tone="violet"
+        title={t('cash.empty.title')}
+        message={t('cash.empty.message')}
+      />
+    );
+  }
+  return (
+    <>
+      <SalesCard figures={figures} now={now} />
+      <SettlementCard figures={figures} />
+      <Text role="heading" variant="subheading" className="px-1 pt-1">
+        {t('cash.rows.title')}
+      </Text>
+      {!query.data && notLoaded}
+    </>
+  );
+}

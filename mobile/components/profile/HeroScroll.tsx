@@ -1,0 +1,34 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+
+/** The frame of a tab that starts with a hero under the status bar, in place of a header. */
+export function HeroScroll({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const tabBar = useTabBarFrame();
+  const isFocused = useIsFocused();
+  const [scrolled, setScrolled] = useState(false);
+
+  return (
+    <View className="flex-1 bg-page">
+      {isFocused && <StatusBar style="light" />}
+      <ScrollView
+        bounces={false}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        contentContainerStyle={{ paddingBottom: tabBar.top + 16 }}
+      >
+        {children}
+      </ScrollView>
+      {/* Keeps the light status bar readable once the hero has moved from under it. */}
+      {scrolled && (
+        <View className="absolute inset-x-0 top-0 bg-hero" style={{ height: insets.top }} />
+      )}
+    </View>
+  );
+}

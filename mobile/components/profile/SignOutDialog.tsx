@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { useConnection } from '../../hooks/useConnection';
+import { useSession } from '../../hooks/useSession';
+import { useLocale } from '../../i18n/useLocale';
+import { Banner } from '../ui/Banner';
+import { Dialog } from '../ui/Dialog';
+
+export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
+  const { t } = useLocale();
+  const { signOut } = useSession();
+  const { waitingEdits } = useConnection();
+  const losesEdits = waitingEdits > 0;
+
+  return (
+    <Dialog
+      icon="log-out-outline"
+      tone={losesEdits ? 'red' : 'green'}
+      title={t('profile.signOut.question')}
+      message={t('profile.signOut.message')}
+      confirmLabel={t(losesEdits ? 'profile.signOut.confirmLoss' : 'profile.signOut.confirm')}
+      cancelLabel={t('profile.signOut.stay')}
+      onConfirm={() => void signOut()}
+      onCancel={onCancel}
+    >
+      {losesEdits && (
+        <Banner
+          tone="amber"
+          icon="cloud-upload-outline"
+          title={t('profile.signOut.unsent', { count: waitingEdits })}
+          message={t('profile.signOut.unsentAdvice')}
+        />
+      )}
+    </Dialog>
+  );
+}
