@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+
+import { PrintExample } from '../../../components/settings/PrintExample';
+import { printingSchema, typedPrinting } from '../../../components/settings/printing-form';
+import type { Printing } from '../../../components/settings/printing-form';
+import { PrintingFields } from '../../../components/settings/PrintingFields';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Screen } from '../../../components/ui/Screen';
+import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useEdits } from '../../../hooks/useEdits';
+import { useSettingsExit } from '../../../hooks/useSettingsExit';
+import { useShop } from '../../../hooks/useShop';
+import { useLocale } from '../../../i18n/useLocale';
+import { changedFields } from '../../../services/edits/changed-fields';
+
+export default function PrintingScreen(): ReactNode {
+  const { t } = useLocale();
+  const { queueShopChanges } = useEdits();
+  const [opened] = useState(useShop());
+  const form = useCheckedForm(printingSchema, typedPrinting(opened));
+  const exit = useSettingsExit(form.isDirty);
+
+  function save(printing: Printing): void {
+    queueShopChanges(changedFields(opened, printing));
+    exit.leaveSaved();
+  }
+
+  return (
+    <Screen
+      title={t('printing.title')}
+      subtitle={t('settings.printing.subtitle')}
+      footer={<Button label={t('common.save')} onPress={() => form.submit(save)} />}
+    >
+      <PrintingFields control={form.control} />
+      <PrintExample control={form.control} />
+      <Dialog {...exit.dialog} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { useServices } from '../../contexts/services';
+import { useLocale } from '../../i18n/useLocale';
+import { Text } from '../ui/Text';
+
+interface TimeButtonProps {
+  label: string;
+  /** Names the day too, for the picker and for screen readers. */
+  title: string;
+  /** HH:mm */
+  time: string;
+  nextDay?: boolean;
+  refused: boolean;
+  onChange: (time: string) => void;
+}
+
+/** Shows a time, and opens the phone's own picker to change it. */
+export function TimeButton({
+  label,
+  title,
+  time,
+  nextDay = false,
+  refused,
+  onChange,
+}: TimeButtonProps): ReactNode {
+  const { t, format } = useLocale();
+  const { TimePicker } = useServices().device;
+  const [picking, setPicking] = useState(false);
+  const clock = format.clock(time);
+
+  function pick(picked: string): void {
+    setPicking(false);
+    onChange(picked);
+  }
+
+  return (
+    <View className="flex-1">
+      <Pressable
+        role="button"
+        aria-label={title}
+        aria-valuetext={nextDay ? `${clock} ${t('settings.hours.nextDay')}` : clock}
+        onPress={() => setPicking(true)}
+        className={`min-h-[50px] grow justify-center rounded-tile border bg-page px-3 py-1 active:opacity-70 ${refused ? 'border-red' : 'border-line'}`}
+      >
+        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
+          <Text variant="caption" color="quiet">
+            {label}
+          </Text>
+          {nextDay && (
+            <Text variant="tiny" color="violet">
+              {t('settings.hours.nextDay')}
+            </Text>
+          )}
+        </View>
+        <Text variant="lead" weight="semibold">
+          {clock}
+        </Text>
+      </Pressable>
+      {picking && (
+        <TimePicker title={title} value={time} onPick={pick} onDismiss={() => setPicking(false)} />
+      )}
+    </View>
+  );
+}
