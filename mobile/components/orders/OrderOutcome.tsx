@@ -1,0 +1,30 @@
+import type { Order } from '@warraq/domain/order';
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../i18n/useLocale';
+import { Banner } from '../ui/Banner';
+import { statusLook } from './status-look';
+
+/** Why an order was rejected or cancelled, or how the seller's own delivery stands. */
+export function OrderOutcome({ order, now }: { order: Order; now: Date }): ReactNode {
+  const { t, format } = useLocale();
+  const look = statusLook[order.status];
+
+  if (order.rejectReason) {
+    const reason = t(`orders.reasons.${order.rejectReason}`);
+    const title = t('orders.outcome.rejected', { reason });
+    return <Banner {...look} title={title} message={order.rejectNote} />;
+  }
+  if (order.cancelledBy) {
+    const title = t(`orders.outcome.${order.cancelledBy}`);
+    const message = order.cancelNote ?? t('orders.outcome.stop');
+    return <Banner icon={look.icon} tone="red" title={title} message={message} />;
+  }
+  if (order.deliveryMode !== 'self') return null;
+  if (order.status === 'delivered') {
+    const message = format.dayAndTime(order.updatedAt, now);
+    return <Banner {...look} title={t('orders.outcome.delivered')} message={message} />;
+  }
+  const message = t('orders.outcome.take', { amount: format.money(order.total) });
+  return <Banner {...look} title={t('orders.outcome.delivering')} message={message} />;
+}

@@ -1,0 +1,34 @@
+import type { Page } from '@warraq/domain/api';
+import type { Order, OrderSegment } from '@warraq/domain/order';
+import type { Transition } from '@warraq/domain/order-moves';
+import type { AxiosInstance } from 'axios';
+
+const PAGE_SIZE = 20;
+
+/** One segment, or a search of all history. */
+export type OrderFilter = { segment: OrderSegment } | { q: string };
+
+function orderPath(id: string): string {
+  return `/orders/${encodeURIComponent(id)}`;
+}
+
+export async function fetchOrders(
+  http: AxiosInstance,
+  filter: OrderFilter,
+  cursor: string | null,
+): Promise<Page<Order>> {
+  const params = { ...filter, cursor, limit: PAGE_SIZE };
+  return (await http.get<Page<Order>>('/orders', { params })).data;
+}
+
+export async function fetchOrder(http: AxiosInstance, id: string): Promise<Order> {
+  return (await http.get<Order>(orderPath(id))).data;
+}
+
+export async function moveOrder(
+  http: AxiosInstance,
+  id: string,
+  transition: Transition,
+): Promise<Order> {
+  return (await http.post<Order>(`${orderPath(id)}/transition`, transition)).data;
+}
