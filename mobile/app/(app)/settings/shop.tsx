@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import { OpenSwitchCard } from '../../../components/settings/OpenSwitchCard';
+import { ResubmitFooter } from '../../../components/settings/ResubmitFooter';
+import { ShopDetailsFields } from '../../../components/settings/ShopDetailsFields';
+import { Banner } from '../../../components/ui/Banner';
+import { Button } from '../../../components/ui/Button';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Screen } from '../../../components/ui/Screen';
+import { useSettingsExit } from '../../../hooks/useSettingsExit';
+import { useResubmitShopOnline, useShop } from '../../../hooks/useShop';
+import { useShopDetailsForm } from '../../../hooks/useShopDetailsForm';
+import { useLocale } from '../../../i18n/useLocale';
+
+export default function ShopSettingsScreen(): ReactNode {
+  const { t } = useLocale();
+  const { status, rejectReason } = useShop();
+  const form = useShopDetailsForm();
+  const exit = useSettingsExit(form.isDirty);
+  const resubmission = useResubmitShopOnline();
+  const isRejected = status === 'rejected';
+
+  function save(): void {
+    form.submit((details) => {
+      form.queueChanges(details);
+      exit.leaveSaved();
+    });
+  }
+
+  function resubmit(): void {
+    form.submit(async (details) => {
+      form.queueChanges(details);
+      await resubmission.mutateAsync();
+      exit.leaveSaved(t('settings.resubmit.done'));
+    });
+  }
+
+  return (
+    <Screen
+      title={t('settings.title')}
+      subtitle={t(isRejected ? 'settings.resubmit.advice' : 'settings.subtitle')}
+      failure={form.failure && t('settings.resubmit.failed', { reason: form.failure })}
+      footer={
+        isRejected ? (
+          <ResubmitFooter busy={resubmission.isPending} onSave={save} onResubmit={resubmit} />
+        ) : (
+          <Button label={t('common.save')} onPress={save} />
+        )
+      }
+    >
+      {isRejected ? (
+        <Banner
+          tone="red"
+          icon="close-circle-outline"
+          title={t('notices.rejected')}
+          message={rejectReason}
+        />
+      ) : (
+        <OpenSwitchCard />
+      )}
+      <ShopDetailsFields form={form} />
+      <Dialog {...exit.dialog} />
+    </Screen>
+  );
+}
