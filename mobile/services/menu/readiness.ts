@@ -1,0 +1,20 @@
+import type { ShownShop } from '../edits/shown';
+
+export const readinessSteps = ['products', 'hours', 'logo', 'prepNote'] as const;
+export type ReadinessStep = (typeof readinessSteps)[number];
+
+type ShopFront = Pick<ShownShop, 'hours' | 'logoUrl' | 'waitingPhoto' | 'prepNote'>;
+
+export function countOpenDays({ hours }: ShopFront): number {
+  return hours.filter(({ closed }) => !closed).length;
+}
+
+export function finishedSteps(shop: ShopFront, productCount: number): ReadinessStep[] {
+  const finished = {
+    products: productCount > 0,
+    hours: countOpenDays(shop) > 0,
+    logo: shop.logoUrl !== null || shop.waitingPhoto !== undefined,
+    prepNote: shop.prepNote !== '',
+  };
+  return readinessSteps.filter((step) => finished[step]);
+}
