@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { EmptyMenu } from '../../../components/menu/EmptyMenu';
+import { FilledMenu } from '../../../components/menu/FilledMenu';
+import { MenuSkeleton } from '../../../components/menu/MenuSkeleton';
+import { ErrorState } from '../../../components/ui/ErrorState';
+import { ScrollBody } from '../../../components/ui/ScrollBody';
+import { TabScreen } from '../../../components/ui/TabScreen';
+import { useMenu } from '../../../hooks/useMenu';
+import { useLocale } from '../../../i18n/useLocale';
+
+export default function MenuTab(): ReactNode {
+  const { t } = useLocale();
+  const { menu, error, refresh } = useMenu();
+
+  if (!menu) {
+    return (
+      <TabScreen title={t('menu.title')}>
+        <ScrollBody>
+          {error ? <ErrorState error={error} onRetry={refresh} /> : <MenuSkeleton />}
+        </ScrollBody>
+      </TabScreen>
+    );
+  }
+  if (menu.products.length === 0) return <EmptyMenu menu={menu} onRefresh={refresh} />;
+  return <FilledMenu menu={menu} onRefresh={refresh} />;
+}

@@ -1,0 +1,49 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useLocale } from '../../i18n/useLocale';
+import type { Menu } from '../../services/menu/menu';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ScrollBody } from '../ui/ScrollBody';
+import { TabScreen } from '../ui/TabScreen';
+import { describeMenu } from './describe-menu';
+import { MenuActions } from './MenuActions';
+import { newProductLink } from './new-product-link';
+
+interface EmptyMenuProps {
+  menu: Menu;
+  onRefresh: () => Promise<unknown>;
+}
+
+export function EmptyMenu({ menu, onRefresh }: EmptyMenuProps): ReactNode {
+  const { t } = useLocale();
+  const router = useRouter();
+  return (
+    <TabScreen title={t('menu.title')} subtitle={describeMenu(menu, t)} action={<MenuActions />}>
+      <ScrollBody onRefresh={onRefresh}>
+        <View className="my-auto">
+          <EmptyState
+            icon="library-outline"
+            title={t('menu.empty.title')}
+            message={t('menu.empty.message')}
+            action={{
+              label: t('menu.addProduct'),
+              icon: 'add',
+              onPress: () => router.navigate(newProductLink()),
+            }}
+          />
+          <Button
+            small
+            variant="plain"
+            icon="grid-outline"
+            label={t('menu.empty.import')}
+            onPress={() => router.navigate('/spreadsheet')}
+            className="-mt-4 self-center"
+          />
+        </View>
+      </ScrollBody>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useLocale } from '../../i18n/useLocale';
+import type { ShownProduct, ShownSection } from '../../services/edits/shown';
+import type { Menu } from '../../services/menu/menu';
+import { SectionOptions } from '../sections/SectionOptions';
+import type { SectionOption } from '../sections/SectionOptions';
+import { newProductLink } from './new-product-link';
+
+interface MenuSectionOptionsProps {
+  menu: Menu;
+  section: ShownSection;
+  /** Only what the search and the filters leave is selected. */
+  matches: ShownProduct[];
+  onSelect: (products: ShownProduct[]) => void;
+  onClose: () => void;
+}
+
+/** What a section's heading offers on the Menu tab. */
+export function MenuSectionOptions({
+  matches,
+  onSelect,
+  ...sheet
+}: MenuSectionOptionsProps): ReactNode {
+  const { t } = useLocale();
+  const router = useRouter();
+  const listed = matches.filter(({ sectionId }) => sectionId === sheet.section.id);
+
+  const options: SectionOption[] = [
+    {
+      icon: 'add',
+      tone: 'green',
+      title: t('menu.sections.addProduct'),
+      offered: true,
+      act: () => router.navigate(newProductLink(sheet.section.id)),
+    },
+    {
+      icon: 'checkmark-done',
+      tone: 'violet',
+      title: t('menu.sections.select'),
+      offered: listed.length > 0,
+      act: () => onSelect(listed),
+    },
+    {
+      icon: 'swap-vertical',
+      tone: 'amber',
+      title: t('menu.sections.reorder'),
+      offered: sheet.menu.sections.length > 1,
+      act: () => router.navigate('/sections'),
+    },
+  ];
+
+  return <SectionOptions {...sheet} options={options} />;
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+
+import type { ProductFields } from '../../hooks/useProductEditor';
+import { useLocale } from '../../i18n/useLocale';
+import type { ShownSection } from '../../services/edits/shown';
+import { AmountField } from '../ui/AmountField';
+import { Card } from '../ui/Card';
+import { FormTextField } from '../ui/FormTextField';
+import { PhotoField } from '../ui/PhotoField';
+import { SectionField } from './SectionField';
+
+/** "25,000" is the most that half a row holds on a small phone. */
+const SHORT_PRICE_LENGTH = 6;
+
+interface BasicFieldsProps {
+  form: ProductFields;
+  sections: ShownSection[];
+}
+
+export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
+  const { t } = useLocale();
+  const { control, setValue, setFocus } = form;
+  const [imageUrl, photo, name, price] = useWatch({
+    control,
+    name: ['imageUrl', 'photo', 'name', 'price'],
+  });
+
+  function removePhoto(): void {
+    setValue('photo', null, { shouldDirty: true });
+    setValue('imageUrl', null, { shouldDirty: true });
+  }
+
+  return (
+    <Card className="gap-3">
+      <View className="flex-row gap-3">
+        <PhotoField
+          label={t('menu.editor.photo')}
+          url={imageUrl}
+          waitingPhoto={photo ?? undefined}
+          onPick={(picked) => setValue('photo', picked, { shouldDirty: true })}
+          onRemove={removePhoto}
+        />
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('menu.editor.name')}
+          autoFocus={name === ''}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('price')}
+          className="flex-1"
+        />
+      </View>
+      <View className="flex-row flex-wrap gap-3">
+        <AmountField
+          control={control}
+          name="price"
+          label={t('menu.editor.price')}
+          className={price.length > SHORT_PRICE_LENGTH ? 'w-full' : 'flex-1'}
+        />
+        <SectionField form={form} sections={sections} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { limits } from '@warraq/domain/limits';
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import type { ProductEditor } from '../../hooks/useProductEditor';
+import { useLocale } from '../../i18n/useLocale';
+import type { ShownSection } from '../../services/edits/shown';
+import { Card } from '../ui/Card';
+import { Dialog } from '../ui/Dialog';
+import { FormTextField } from '../ui/FormTextField';
+import { Screen } from '../ui/Screen';
+import type { ScreenHeaderProps } from '../ui/ScreenHeader';
+import { BasicFields } from './BasicFields';
+import { SchoolFields } from './SchoolFields';
+
+const requiredChoices = ['sectionId', 'stage'] as const;
+
+interface ProductFormProps extends ScreenHeaderProps {
+  editor: ProductEditor;
+  sections: ShownSection[];
+  footer: ReactNode;
+  /** Shown above the fields. */
+  children?: ReactNode;
+}
+
+/** The screen that adding and editing a product share. */
+export function ProductForm({ editor, sections, children, ...frame }: ProductFormProps): ReactNode {
+  const { t } = useLocale();
+  const { form } = editor;
+  const { errors } = useFormState({ control: form.control, name: requiredChoices });
+  // A refused text field scrolls into view as it takes the focus. A choice may stay out of sight.
+  const missingChoice = requiredChoices.find((name) => errors[name]);
+
+  return (
+    <Screen
+      {...frame}
+      failure={missingChoice ? t(`menu.editor.notChosen.${missingChoice}`) : form.failure}
+    >
+      {children}
+      <BasicFields form={form} sections={sections} />
+      <SchoolFields form={form} />
+      <Card>
+        <FormTextField
+          optional
+          multiline
+          control={form.control}
+          name="description"
+          label={t('menu.editor.description')}
+          placeholder={t('menu.editor.descriptionPlaceholder')}
+          limit={limits.descriptionLength}
+        />
+      </Card>
+      <Dialog {...editor.discardDialog} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { sectionName } from '@warraq/domain/menu';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { useFieldError } from '../../hooks/useFieldError';
+import type { ProductFields } from '../../hooks/useProductEditor';
+import { useLocale } from '../../i18n/useLocale';
+import type { ShownSection } from '../../services/edits/shown';
+import { SectionPicker } from '../sections/SectionPicker';
+import { SelectField } from '../ui/SelectField';
+
+interface SectionFieldProps {
+  form: ProductFields;
+  sections: ShownSection[];
+}
+
+export function SectionField({ form, sections }: SectionFieldProps): ReactNode {
+  const { t, language } = useLocale();
+  const [choosing, setChoosing] = useState(false);
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: 'sectionId' });
+  const error = useFieldError(fieldState.error);
+  const section = sections.find(({ id }) => id === value);
+
+  return (
+    <View className="min-w-32 flex-1">
+      <SelectField
+        label={t('menu.editor.section')}
+        value={section && sectionName(section, language)}
+        placeholder={t(sections.length === 0 ? 'common.add' : 'menu.editor.choose')}
+        error={error}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <SectionPicker
+          title={t('menu.editor.chooseSection')}
+          sections={sections}
+          chosenId={value}
+          onChoose={onChange}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </View>
+  );
+}

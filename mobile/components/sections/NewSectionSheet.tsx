@@ -1,0 +1,38 @@
+import type { FieldErrorCode } from '@warraq/domain/field-errors';
+import { newSectionSchema } from '@warraq/domain/menu-changes';
+import type { NewSection } from '@warraq/domain/menu-changes';
+import type { ReactNode } from 'react';
+
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useEdits } from '../../hooks/useEdits';
+import { useLocale } from '../../i18n/useLocale';
+import type { ShownSection } from '../../services/edits/shown';
+import { hasRoomForSection } from '../../services/menu/menu';
+import { SectionNamesSheet } from './SectionNamesSheet';
+
+interface NewSectionSheetProps {
+  sections: ShownSection[];
+  onAdded: (sectionId: string) => void;
+  onCancel: () => void;
+}
+
+export function NewSectionSheet({ sections, onAdded, onCancel }: NewSectionSheetProps): ReactNode {
+  const { t } = useLocale();
+  const { queueNewSection } = useEdits();
+  const form = useCheckedForm(newSectionSchema, { nameAr: '', nameEn: '' });
+
+  function add(names: NewSection): void {
+    if (hasRoomForSection(sections)) onAdded(queueNewSection(names));
+    else form.setError('nameAr', { message: 'too_many_sections' satisfies FieldErrorCode });
+  }
+
+  return (
+    <SectionNamesSheet
+      title={t('menu.sections.new')}
+      saveLabel={t('menu.sections.create')}
+      form={form}
+      onSave={add}
+      onClose={onCancel}
+    />
+  );
+}

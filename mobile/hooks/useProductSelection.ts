@@ -1,0 +1,49 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import type { ShownProduct } from '../services/edits/shown';
+
+export interface ProductSelection {
+  /** Null while the seller is not selecting. It outlasts a change of search or filter. */
+  ids: ReadonlySet<string> | null;
+  /** Always the same function, so that a tap redraws only its own row. */
+  toggle: (id: string) => void;
+  add: (products: ShownProduct[]) => void;
+  selectNone: () => void;
+  end: () => void;
+}
+
+export function useProductSelection(): ProductSelection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const selecting = ids !== null;
+
+  const toggle = useCallback((id: string) => {
+    setIds((current) => {
+      const next = new Set(current);
+      if (next.has(id)) next.delete(id);
+      else next.add(id);
+      return next;
+    });
+  }, []);
+
+  // Android's back button ends the selection before it leaves the tab.
+  useFocusEffect(
+    useCallback(() => {
+      if (!selecting) return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setIds(null);
+        return true;
+      });
+      return () => listener.remove();
+    }, [selecting]),
+  );
+
+  return {
+    ids,
+    toggle,
+    add: (products) => setIds(new Set([...(ids ?? []), ...products.map(({ id }) => id)])),
+    selectNone: () => setIds(new Set()),
+    end: () => setIds(null),
+  };
+}
