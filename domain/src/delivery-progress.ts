@@ -72,3 +72,10 @@ export function applyReport(
   if (!isActiveDelivery(progress)) return progress;
   return withDriver(withSteps(progress, report, now), report);
 }
+
+/** Whether the seller should be told: of each step, and of another driver coming to the shop. */
+export function isNews(before: DeliveryProgress, after: DeliveryProgress): boolean {
+  const isOtherDriver =
+    after.driverName !== before.driverName || after.driverPhone !== before.driverPhone;
+  return after.status !== before.status || (after.status === 'assigned' && isOtherDriver);
+}

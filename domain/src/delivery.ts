@@ -26,7 +26,7 @@ export interface Delivery extends Pin {
   shopId: string;
   orderId: string | null;
   orderNumber: number | null;
-  /** The reference under which the company knows it. */
+  /** The reference under which the company knows it, which is its id. */
   externalRef: string;
   status: DeliveryStatus;
   /** True while we do not know whether the company took the booking. */

@@ -22,6 +22,7 @@ export interface BookingSummary {
   deliveryId: string;
   status: DeliveryStatus;
   shopName: string;
+  shopPhone: string;
   customerName: string;
   cashToCollect: number;
   fee: number;
@@ -131,6 +132,7 @@ export class Company {
       deliveryId: reference,
       status: this.statusOf(reference),
       shopName: request.pickup.name,
+      shopPhone: request.pickup.phone,
       customerName: request.dropoff.name,
       cashToCollect: request.cashToCollect,
       fee,

@@ -1,6 +1,7 @@
-import { check } from '@warraq/domain/check';
-import { cashField, choiceField, idField, recordOf } from '@warraq/domain/fields';
+import { cashField, choiceField, flagField, idField, recordOf } from '@warraq/domain/fields';
 import { reportFields } from '@warraq/server/gateways/courier-messages';
+import { Refusal } from '@warraq/server/http/errors';
+import { parse } from '@warraq/server/http/input';
 import type { FastifyInstance } from 'fastify';
 
 import { courierModes } from './company';
@@ -16,30 +17,24 @@ const happeningSchema = recordOf({
   status: reportFields.status,
   driverName: reportFields.driverName,
   driverPhone: reportFields.driverPhone,
+  /** It happens, and the company never sends the event. */
+  lost: flagField.optional(),
 });
-
-const invalid = { code: 'invalid', message: 'Some fields are not valid' };
 
 /** The routes through which tests and the console play the delivery company. */
 export function addCourierHooks(app: FastifyInstance, { company, send }: CourierStandIn): void {
-  app.put('/dev/courier', async ({ body }, reply) => {
-    const checked = check(settingsSchema, body);
-    if (!checked.ok) return reply.code(422).send({ ...invalid, fields: checked.fields });
-    const { mode = company.mode, fee = company.fee } = checked.value;
+  app.put('/dev/courier', (request) => {
+    const { mode = company.mode, fee = company.fee } = parse(settingsSchema, request.body);
     company.mode = mode;
     company.fee = fee;
     return { mode, fee };
   });
 
-  app.post('/dev/courier/events', async ({ body }, reply) => {
-    const checked = check(happeningSchema, body);
-    if (!checked.ok) return reply.code(422).send({ ...invalid, fields: checked.fields });
-    const { deliveryId, ...happening } = checked.value;
+  app.post('/dev/courier/events', async (request) => {
+    const { deliveryId, lost, ...happening } = parse(happeningSchema, request.body);
     const event = company.record(deliveryId, happening);
-    if (await send(event)) return event;
-    return reply
-      .code(502)
-      .send({ code: 'not_taken', message: 'The server did not take the event' });
+    if (lost || (await send(event))) return event;
+    throw new Refusal(502, { code: 'not_taken', message: 'The server did not take the event.' });
   });
 
   app.get('/dev/courier/bookings', () => ({ items: company.bookings() }));

@@ -4,6 +4,7 @@ import {
   cashField,
   choiceField,
   idField,
+  instantField,
   listOf,
   patternField,
   recordOf,
@@ -12,12 +13,7 @@ import {
 } from '@warraq/domain/fields';
 import { compactPhone, parsePhone } from '@warraq/domain/phone';
 
-const instantField = patternField(/^\d{4}-\d\d-\d\dT[\d:.]+(?:Z|[+-]\d\d:\d\d)$/, 'invalid').test({
-  name: 'instant',
-  message: 'invalid',
-  skipAbsent: true,
-  test: (text) => !Number.isNaN(Date.parse(text)),
-});
+const MAX_EVENTS = 1_000;
 
 // Not only mobiles: a company may hide its drivers behind a switchboard or a short number.
 const driverPhoneField = patternField(
@@ -27,7 +23,7 @@ const driverPhoneField = patternField(
 );
 
 export const reportFields = {
-  sequence: wholeNumberField({ min: 1, max: 1_000_000 }, 'invalid'),
+  sequence: wholeNumberField({ min: 1, max: MAX_EVENTS }, 'invalid'),
   status: choiceField(reportedStatuses),
   at: instantField,
   driverName: textField('name').nullable().optional(),
@@ -36,7 +32,9 @@ export const reportFields = {
 
 export const eventSchema = recordOf({ reference: idField, ...reportFields });
 
-export const bookingSchema = recordOf({ events: listOf(recordOf(reportFields)) });
+export const bookingSchema = recordOf({
+  events: listOf(recordOf(reportFields), MAX_EVENTS, 'invalid'),
+});
 
 export const quoteSchema = recordOf({
   quoteRef: patternField(/^[!-~]{1,200}$/, 'invalid'),

@@ -16,8 +16,17 @@ interface Trip extends Pin {
   fee: number;
 }
 
+interface QuotesTable extends Trip {
+  /** The company's name for the quote. */
+  quoteRef: string;
+  pickupLat: number;
+  pickupLng: number;
+  expiresAt: Time;
+}
+
 interface DeliveriesTable extends Trip, Synced {
   seq: GeneratedAlways<number>;
+  listRank: GeneratedAlways<number>;
   quoteId: string;
   orderNumber: number | null;
   externalRef: string;
@@ -25,6 +34,7 @@ interface DeliveriesTable extends Trip, Synced {
   confirming: boolean;
   driverName: string | null;
   driverPhone: string | null;
+  driverSequence: Generated<number>;
   events: Json<DeliveryEvent[]>;
   createdAt: Time;
   /** Null while the delivery is active. */
@@ -32,6 +42,8 @@ interface DeliveriesTable extends Trip, Synced {
 }
 
 export interface DeliveryTables {
-  quotes: Trip & { expiresAt: Time };
+  quotes: QuotesTable;
   deliveries: DeliveriesTable;
+  /** When to ask the company about each active delivery. */
+  delivery_checks: { deliveryId: string; dueAt: Time };
 }

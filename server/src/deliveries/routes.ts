@@ -1,0 +1,58 @@
+import { quoteRequestSchema } from '@warraq/domain/delivery-request';
+import { idField, recordOf } from '@warraq/domain/fields';
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../context';
+import { forAnyone, forBackOffice } from '../http/guard';
+import { ownId, parse, pathId } from '../http/input';
+import { pagingSchema } from '../http/paging';
+import { bookDelivery } from './book-delivery';
+import { cancelDelivery } from './cancel-delivery';
+import { quoteDelivery } from './quote-delivery';
+import { getDelivery, listDeliveries } from './read-deliveries';
+import { receiveEvent } from './receive-event';
+import { resolutionSchema, resolveDelivery } from './resolve-delivery';
+
+const confirmationSchema = recordOf({ quoteId: idField });
+
+/** In a scope of its own, where JSON stays text: the signature covers the body as it was sent. */
+function addEventRoute(app: FastifyInstance, context: Context): void {
+  void app.register((scope, _options, done) => {
+    scope.addContentTypeParser(
+      'application/json',
+      { parseAs: 'string' },
+      (_request, text, parsed) => parsed(null, text),
+    );
+    scope.post('/courier/events', forAnyone, async ({ headers, body }, reply) => {
+      await receiveEvent(context, { headers, rawBody: typeof body === 'string' ? body : '' });
+      return reply.status(204).send();
+    });
+    done();
+  });
+}
+
+export function deliveryRoutes(app: FastifyInstance, context: Context): void {
+  const { db } = context;
+
+  app.post('/deliveries/quote', (request) =>
+    quoteDelivery(context, request.session.shopId, parse(quoteRequestSchema, request.body)),
+  );
+
+  app.post('/deliveries', (request) =>
+    bookDelivery(context, request.session.shopId, parse(confirmationSchema, request.body).quoteId),
+  );
+
+  app.get('/deliveries', (request) =>
+    listDeliveries(db, request.session.shopId, parse(pagingSchema, request.query)),
+  );
+
+  app.get('/deliveries/:id', (request) => getDelivery(db, ownId(request)));
+
+  app.post('/deliveries/:id/cancel', (request) => cancelDelivery(context, ownId(request)));
+
+  app.post('/admin/deliveries/:id/resolve', forBackOffice, (request) =>
+    resolveDelivery(context, pathId(request), parse(resolutionSchema, request.body)),
+  );
+
+  addEventRoute(app, context);
+}
