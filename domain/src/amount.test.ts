@@ -1,0 +1,45 @@
+import { assert, nat, property } from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { formatAmount, parseAmount } from './amount';
+
+test.each([
+  '1500',
+  '1,500',
+  '1 500',
+  '1\u00A0500',
+  '١٥٠٠',
+  '۱۵۰۰',
+  '١٬٥٠٠',
+  '1500 د.ع',
+  'IQD 1,500',
+  '1500 دينار',
+  '\u200F1500 ',
+  '1,500.00',
+])('%s is 1500', (typed) => {
+  expect(parseAmount(typed)).toBe(1500);
+});
+
+test.each(['1.5', '1.500', '15OO', '-250', '2 50', '1,50', '1e3', ''])(
+  '"%s" is not guessed at',
+  (typed) => {
+    expect(parseAmount(typed)).toBeNull();
+  },
+);
+
+test('thousands are grouped with commas', () => {
+  expect([0, 250, 12_500, -3_000, 10_000_000].map(formatAmount)).toEqual([
+    '0',
+    '250',
+    '12,500',
+    '-3,000',
+    '10,000,000',
+  ]);
+});
+
+test('a shown amount reads back as itself', () => {
+  assert(
+    property(nat(), (amount) => parseAmount(formatAmount(amount)) === amount),
+    { seed: 1 },
+  );
+});
