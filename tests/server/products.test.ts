@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+import { describe, expect, test } from 'vitest';
+
+import { ok } from '../support/caller';
+import type { Seller } from '../support/seller';
+import { serverForThisFile } from '../support/server-per-file';
+
+const { pendingShop, openShop, customer, db } = await serverForThisFile();
+
+const physicsNotes = {
+  name: 'Physics',
+  kind: 'notes',
+  stage: 'preparatory',
+  grade: 6,
+  branch: 'scientific',
+} as const;
+const productsOf = async (seller: Seller) => (await ok(seller.api.get('/products'))).items;
+
+describe('creating and deleting', () => {
+  test('a repeated create does not undo a later change', async () => {
+    const seller = await pendingShop();
+    const product = await seller.addProduct({ price: 1_500 });
+    await seller.api.patch(`/products/${product.id}`, { price: 1_750 });
+
+    await ok(seller.api.put(`/products/${product.id}`, product));
+
+    expect(await productsOf(seller)).toMatchObject([{ price: 1_750 }]);
+  });
+
+  test('a repeated create does not bring back a deleted product', async () => {
+    const seller = await pendingShop();
+    const product = await seller.addProduct();
+    await seller.api.delete(`/products/${product.id}`);
+
+    await seller.api.put(`/products/${product.id}`, product);
+
+    expect(await productsOf(seller)).toEqual([]);
+  });
+
+  test('deleting what is gone succeeds', async () => {
+    const { api } = await pendingShop();
+
+    expect((await api.delete(`/products/${randomUUID()}`)).status).toBe(204);
+  });
+
+  test('a section that is gone is named as the cause', async () => {
+    const { api } = await pendingShop();
+
+    const answer = await api.put(`/products/${randomUUID()}`, {
+      ...physicsNotes,
+      price: 8_000,
+      sectionId: randomUUID(),
+    });
+
+    expect(answer.data.fields).toEqual({ sectionId: 'section_missing' });
+  });
+
+  test('a shop has at most 10,000 products', async () => {
+    const seller = await pendingShop();
+    const product = await seller.addProduct();
+    await sql`
+      insert into products (id, "shopId", "sectionId", name, price, kind, "updatedAt")
+      select gen_random_uuid(), ${product.shopId}, ${product.sectionId}, 'Pen', 250, 'other', now()
+      from generate_series(2, 10000)`.execute(db);
+
+    const answer = await seller.api.put(`/products/${randomUUID()}`, product);
+
+    expect(answer).toMatchObject({
+      status: 422,
+      data: { message: expect.stringContaining('at most 10,000 products') },
+    });
+  });
+});
+
+describe('changing', () => {
+  test("two phones' changes to different fields both survive", async () => {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct(physicsNotes);
+
+    await Promise.all([
+      seller.api.patch(`/products/${id}`, { grade: 5 }),
+      seller.api.patch(`/products/${id}`, { soldOut: true }),
+    ]);
+
+    expect(await productsOf(seller)).toMatchObject([{ grade: 5, soldOut: true }]);
+  });
+
+  test.each([
+    [{ stage: 'intermediate' }, { stage: 'intermediate', grade: null, branch: null }],
+    [{ stage: 'primary' }, { stage: 'primary', grade: 6, branch: null }],
+    [{ kind: 'other' }, { stage: 'none', grade: null, branch: null }],
+    [{ kind: 'book' }, { stage: 'preparatory', grade: 6, branch: 'scientific' }],
+  ])('%j clears only what no longer fits', async (changes, school) => {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct(physicsNotes);
+
+    expect(await ok(seller.api.patch(`/products/${id}`, changes))).toMatchObject(school);
+  });
+
+  test.each([
+    [{ grade: 2 }, { grade: 'grade_not_in_stage' }],
+    [{ stage: 'none' }, { stage: 'stage_required' }],
+  ])('%j does not fit and is refused', async (changes, fields) => {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct(physicsNotes);
+
+    expect((await seller.api.patch(`/products/${id}`, changes)).data.fields).toEqual(fields);
+  });
+
+  test.each([
+    [{ kind: 'stationery' }, 'stage_fits_kind'],
+    [{ grade: 2 }, 'grade_fits_stage'],
+    [{ stage: 'primary' }, 'branch_fits_stage'],
+  ] as const)('the database refuses %j too', async (changes, constraint) => {
+    const { id } = await (await pendingShop()).addProduct(physicsNotes);
+
+    await expect(
+      db.updateTable('products').set(changes).where('id', '=', id).execute(),
+    ).rejects.toMatchObject({ constraint });
+  });
+
+  test('one request changes several products, passing over one that is gone', async () => {
+    const seller = await pendingShop();
+    const [first, second] = [
+      await seller.addProduct({ name: 'A' }),
+      await seller.addProduct({ name: 'B' }),
+    ];
+    await seller.addProduct({ name: 'C' });
+
+    await seller.api.patch('/products', { ids: [first.id, second.id, randomUUID()], hidden: true });
+
+    expect((await productsOf(seller)).map(({ hidden }) => hidden)).toEqual([true, true, false]);
+  });
+});
+
+describe('the ETag', () => {
+  async function statusAfter(change: (seller: Seller, productId: string) => Promise<unknown>) {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct();
+    const { etag } = (await seller.api.get('/products')).headers;
+    await change(seller, id);
+    return (await seller.api.get('/products', { headers: { 'if-none-match': etag } })).status;
+  }
+
+  test('an unchanged menu is 304', async () => {
+    expect(await statusAfter((seller) => seller.updateShop({ name: 'Euphrates' }))).toBe(304);
+  });
+
+  test('an edit changes it', async () => {
+    expect(
+      await statusAfter(({ api }, id) => api.patch(`/products/${id}`, { soldOut: true })),
+    ).toBe(200);
+  });
+
+  test('a deletion changes it', async () => {
+    expect(await statusAfter(({ api }, id) => api.delete(`/products/${id}`))).toBe(200);
+  });
+});
+
+describe("the customer's menu", () => {
+  const menuOf = async (seller: Seller, params = {}) =>
+    (await ok(customer.get(`/customer/shops/${seller.shop.id}/menu`, { params }))).products;
+
+  test('it shows what is sold out and leaves out what is hidden', async () => {
+    const seller = await openShop();
+    await seller.addProduct({ name: 'Gone for now', soldOut: true });
+    await seller.addProduct({ name: 'Last year', hidden: true });
+
+    expect(await menuOf(seller)).toMatchObject([{ name: 'Gone for now', soldOut: true }]);
+  });
+
+  test('it filters by stage', async () => {
+    const seller = await openShop();
+    await seller.addProduct(physicsNotes);
+    await seller.addProduct({ kind: 'book', stage: 'primary' });
+
+    expect(await menuOf(seller, { stage: 'preparatory' })).toMatchObject([physicsNotes]);
+  });
+
+  test('a pending shop has none', async () => {
+    const { shop } = await pendingShop();
+
+    expect((await customer.get(`/customer/shops/${shop.id}/menu`)).status).toBe(404);
+  });
+});

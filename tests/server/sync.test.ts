@@ -1,0 +1,140 @@
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { ok } from '../support/caller';
+import { listenLive } from '../support/live-listener';
+import type { Seller } from '../support/seller';
+import { serverForThisFile } from '../support/server-per-file';
+
+const { url, anyone, openShop, pendingShop, requestCode, db } = await serverForThisFile();
+
+const sync = (seller: Seller, since?: string) => ok(seller.api.get('/sync', { params: { since } }));
+
+describe('catching up', () => {
+  test('it lists the new orders, longest waiting first', async () => {
+    const seller = await openShop();
+    const [first, , third] = [
+      await seller.placeOrder(),
+      await seller.orderIn('accepted'),
+      await seller.placeOrder(),
+    ];
+
+    expect((await sync(seller)).newOrderIds).toEqual([first.id, third.id]);
+  });
+
+  test('it counts what the badges show', async () => {
+    const seller = await openShop();
+    await seller.orderIn('ready');
+
+    expect((await sync(seller)).counts).toEqual({
+      activeOrders: 1,
+      activeDeliveries: 0,
+      unreadNotifications: 2,
+    });
+  });
+
+  test('it names an order placed since the cursor', async () => {
+    const seller = await openShop();
+    const { cursor } = await sync(seller);
+
+    const { id } = await seller.placeOrder();
+
+    expect((await sync(seller, cursor)).changes).toContainEqual({ kind: 'order', id });
+  });
+
+  test('an idle shop comes to have no changes', async () => {
+    const seller = await openShop();
+    await seller.placeOrder();
+
+    await expect
+      .poll(async () => (await sync(seller, (await sync(seller)).cursor)).changes)
+      .toEqual([]);
+  });
+
+  test('a cursor from before a restore asks for everything', async () => {
+    expect((await sync(await openShop(), '1-1:1')).changes).toEqual([{ kind: 'everything' }]);
+  });
+});
+
+describe('product changes', () => {
+  const changesSince = (seller: Seller, since: string) =>
+    ok(seller.api.get('/products/changes', { params: { since } }));
+
+  test('they name a deleted product', async () => {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct();
+    const { syncCursor } = await ok(seller.api.get('/products'));
+
+    await seller.api.delete(`/products/${id}`);
+
+    expect((await changesSince(seller, syncCursor)).deletedIds).toEqual([id]);
+  });
+
+  test('a change that commits after a later one is not missed', async () => {
+    const seller = await pendingShop();
+    const slow = await seller.addProduct();
+    const trx = await db.startTransaction().execute();
+    await trx.updateTable('products').set({ price: 2_000 }).where('id', '=', slow.id).execute();
+    await seller.addProduct();
+    const { syncCursor } = await ok(seller.api.get('/products'));
+
+    await trx.commit().execute();
+
+    expect((await changesSince(seller, syncCursor)).items).toContainEqual({
+      ...slow,
+      price: 2_000,
+    });
+  });
+});
+
+describe('the live link', () => {
+  async function listen(token: string) {
+    const listener = await listenLive(url, token);
+    onTestFinished(listener.close);
+    return listener;
+  }
+
+  test('a new order reaches the shop', async () => {
+    const seller = await openShop();
+    const { changes } = await listen(seller.token);
+
+    const { id } = await seller.placeOrder();
+
+    await expect.poll(() => changes).toContainEqual({ kind: 'order', id });
+  });
+
+  test('a shop hears of its own approval and nothing of another shop', async () => {
+    const seller = await pendingShop();
+    const { changes } = await listen(seller.token);
+
+    await (await openShop()).placeOrder();
+    await seller.review('approved');
+
+    await expect.poll(() => changes).toEqual([{ kind: 'shop' }, { kind: 'notifications' }]);
+  });
+
+  test('it refuses a made-up token', async () => {
+    await expect(listen('made-up')).rejects.toThrow('unauthorized');
+  });
+
+  test('it ends at sign-out', async () => {
+    const seller = await pendingShop();
+    const { isConnected } = await listen(seller.token);
+
+    await seller.api.post('/auth/logout');
+
+    await expect.poll(isConnected).toBe(false);
+  });
+
+  test('it ends at a passcode reset', async () => {
+    const { token, phone } = await pendingShop();
+    const { isConnected } = await listen(token);
+
+    await anyone.post('/auth/reset', {
+      phone,
+      code: await requestCode(phone, 'reset'),
+      passcode: 'brand-new',
+    });
+
+    await expect.poll(isConnected).toBe(false);
+  });
+});
