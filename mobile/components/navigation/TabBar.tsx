@@ -1,4 +1,5 @@
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -14,29 +15,38 @@ import { tabs } from './tabs';
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useLocale();
   const counts = useCounts();
-  const { bottom, height } = useTabBarFrame();
+  const { colors } = useTheme();
+  const { bottom, height, top } = useTabBarFrame();
   const current = state.routes[state.index]?.name;
 
   return (
-    <View
-      role="tablist"
-      className="absolute inset-x-3 flex-row rounded-bar px-2"
-      style={[shadows.floating, { bottom, height }]}
-    >
-      <Glass />
-      {tabs
-        .filter(({ name }) => state.routeNames.includes(name))
-        .map(({ name, icon, count }) => (
-          <TabButton
-            key={name}
-            label={t(`${name}.title`)}
-            icon={name === current ? icon : `${icon}-outline`}
-            badge={count ? counts[count] : 0}
-            selected={name === current}
-            onPress={() => navigation.navigate(name)}
-          />
-        ))}
-    </View>
+    <>
+      <LinearGradient
+        pointerEvents="none"
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.7]}
+        style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: top }}
+      />
+      <View
+        role="tablist"
+        className="absolute inset-x-3 flex-row rounded-bar px-2"
+        style={[shadows.floating, { bottom, height }]}
+      >
+        <Glass />
+        {tabs
+          .filter(({ name }) => state.routeNames.includes(name))
+          .map(({ name, icon, count }) => (
+            <TabButton
+              key={name}
+              label={t(`${name}.title`)}
+              icon={name === current ? icon : `${icon}-outline`}
+              badge={count ? counts[count] : 0}
+              selected={name === current}
+              onPress={() => navigation.navigate(name)}
+            />
+          ))}
+      </View>
+    </>
   );
 }
 

@@ -1,21 +1,24 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { useShop } from '../../hooks/useShop';
 import { OfflineBar } from './OfflineBar';
 import { ShopStatusBanner } from './ShopStatusBanner';
 
-/** What every tab says under its header. */
+/** What every tab says under its header. Long banners in large text scroll, to leave the tab room. */
 export function TabNotices(): ReactNode {
-  const { status } = useShop();
   return (
     <>
       <OfflineBar />
-      {status !== 'approved' && (
-        <View className="px-4 pt-3">
-          <ShopStatusBanner />
-        </View>
-      )}
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        className="max-h-56 shrink-0 grow-0"
+        contentContainerClassName="gap-3 px-4"
+      >
+        {/* Puts a gap above the first banner, and none when there is no banner. */}
+        <View />
+        <ShopStatusBanner />
+      </ScrollView>
     </>
   );
 }

@@ -44,6 +44,7 @@ export function TextField({
     >
       <View
         className={`flex-row items-center gap-2 rounded-tile border bg-page px-3.5 ${error === undefined ? usualBorder : 'border-red'}`}
+        style={input.ltr ? { direction: 'ltr' } : undefined}
       >
         <BareInput
           aria-label={label}
