@@ -1,0 +1,184 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { purgePrintFiles } from '@warraq/server/printing/purge-print-files';
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { ok } from '../support/caller';
+import { aPdf, orderPrintJob, upload } from '../support/sample-files';
+import { serverForThisFile } from '../support/server-per-file';
+
+const { openShop, customer, anyone, setClock, filesFolder, context } = await serverForThisFile();
+
+const scan = sharp({ create: { width: 2480, height: 3508, channels: 3, background: 'white' } });
+const [jpeg, png, pdf] = [
+  await scan.jpeg().toBuffer(),
+  await scan.png().toBuffer(),
+  await aPdf(12),
+];
+
+const send = (bytes: Uint8Array, name = 'file.pdf') =>
+  upload(customer, '/customer/print-files', bytes, name);
+const cutShort = (bytes: Buffer) => bytes.subarray(0, bytes.length * 0.9);
+const isStored = (fileId: string) => existsSync(join(filesFolder, 'print-files', fileId));
+
+describe('uploading', async () => {
+  test("counts a PDF's pages", async () => {
+    expect(await ok(send(pdf, 'ملزمة الفيزياء [1] #2.pdf'))).toEqual({
+      fileId: expect.any(String),
+      fileName: 'ملزمة الفيزياء [1] #2.pdf',
+      pages: 12,
+    });
+  });
+
+  test.each([
+    ['scan.jpg', jpeg],
+    ['scan.png', png],
+  ])('counts %s as one page', async (name, bytes) => {
+    expect(await ok(send(bytes, name))).toMatchObject({ fileName: name, pages: 1 });
+  });
+
+  test('takes a PDF that is locked only against editing', async () => {
+    const ownerLocked = await aPdf(3, { ownerPassword: 'teacher' });
+
+    expect(await ok(send(ownerLocked))).toMatchObject({ pages: 3 });
+  });
+
+  test('takes a PDF of 2,000 pages', async () => {
+    expect(await ok(send(await aPdf(2_000)))).toMatchObject({ pages: 2_000 });
+  });
+
+  test('drops the folders from a name', async () => {
+    expect(await ok(send(pdf, '../x.pdf'))).toMatchObject({ fileName: 'x.pdf' });
+  });
+
+  test.each([
+    [
+      'a PDF with a password',
+      'file_locked',
+      await aPdf(3, { ownerPassword: 'a', userPassword: 'b' }),
+    ],
+    ['a PDF of 2,001 pages', 'too_many_pages', await aPdf(2_001)],
+    ['a PDF that is cut short', 'file_damaged', cutShort(pdf)],
+    ['a PDF with nothing in it', 'file_damaged', Buffer.from('%PDF-1.7\nnothing\n%%EOF')],
+    ['a JPEG that is cut short', 'file_damaged', cutShort(jpeg)],
+    ['a PNG that is cut short', 'file_damaged', cutShort(png)],
+    ['a Word document', 'file_unsupported', Buffer.from('PK\x03\x04word/document.xml')],
+    ['an empty file', 'file_unsupported', Buffer.alloc(0)],
+  ])('refuses %s as %s', async (_kind, code, bytes) => {
+    expect(await send(bytes)).toMatchObject({ status: 422, data: { fields: { file: code } } });
+  });
+});
+
+describe('downloading', () => {
+  test('gives the shop that got the order the very bytes that were sent', async () => {
+    const seller = await openShop();
+    const { fileUrl } = await orderPrintJob(customer, seller, { file: pdf });
+
+    expect(await ok(seller.api.get(fileUrl, { responseType: 'arraybuffer' }))).toEqual(pdf);
+  });
+
+  test('states the length, which the phone needs to show progress', async () => {
+    const seller = await openShop();
+    const file = await aPdf(500);
+    const { fileUrl } = await orderPrintJob(customer, seller, { file });
+
+    expect((await seller.api.get(fileUrl)).headers['content-length']).toBe(String(file.length));
+  });
+
+  test('carries an Arabic name in its header', async () => {
+    const seller = await openShop();
+    const name = 'ملزمة الفيزياء [1] #2.pdf';
+    const { fileUrl } = await orderPrintJob(customer, seller, { name });
+
+    const { headers } = await seller.api.get(fileUrl);
+
+    expect(headers['content-disposition']).toContain(
+      `filename*=UTF-8''${encodeURIComponent(name)}`,
+    );
+  });
+
+  test('is 404 for another shop', async () => {
+    const { fileUrl } = await orderPrintJob(customer, await openShop());
+    const stranger = await openShop();
+
+    expect((await stranger.api.get(fileUrl)).status).toBe(404);
+  });
+
+  test('is 401 with no session', async () => {
+    const { fileUrl } = await orderPrintJob(customer, await openShop());
+
+    expect((await anyone.get(fileUrl)).status).toBe(401);
+  });
+});
+
+describe('a file', () => {
+  test.each([
+    [23, true],
+    [25, false],
+  ])('that was never ordered is stored after %i hours: %s', async (hours, stored) => {
+    const { fileId } = await ok(send(pdf));
+
+    await setClock(addHours(new Date(), hours));
+
+    expect(isStored(fileId)).toBe(stored);
+  });
+
+  test.each([
+    [29, true],
+    [31, false],
+  ])('is stored %i days after its order ended: %s', async (days, stored) => {
+    const seller = await openShop();
+    const { order, fileId } = await orderPrintJob(customer, seller);
+    await seller.takeTo(order, 'delivered');
+
+    await setClock(addDays(new Date(), days));
+
+    expect(isStored(fileId)).toBe(stored);
+  });
+
+  test('stays for as long as one of its orders is unfinished', async () => {
+    const seller = await openShop();
+    const { order, items, fileId } = await orderPrintJob(customer, seller);
+    await seller.takeTo(order, 'delivered');
+    await seller.orderIn('accepted', { items });
+
+    await setClock(addDays(new Date(), 60));
+
+    expect(isStored(fileId)).toBe(true);
+  });
+
+  test('goes at once with the account of the shop that got it', async () => {
+    const seller = await openShop();
+    const { fileId } = await orderPrintJob(customer, seller);
+
+    await ok(seller.api.delete('/account', { data: { passcode: seller.passcode } }));
+
+    expect(isStored(fileId)).toBe(false);
+  });
+
+  test("outlives one shop's account while another shop's order needs it", async () => {
+    const [leaving, staying] = [await openShop(), await openShop()];
+    const { items, fileUrl } = await orderPrintJob(customer, leaving);
+    await staying.updateShop({ printingEnabled: true });
+    await staying.placeOrder({ items });
+
+    await ok(leaving.api.delete('/account', { data: { passcode: leaving.passcode } }));
+
+    expect((await staying.api.get(fileUrl)).status).toBe(200);
+  });
+
+  test('that the store failed to remove is removed by the next purge', async () => {
+    const { fileId } = await ok(send(pdf));
+    const later = addDays(new Date(), 2);
+    const files = { ...context.files, remove: () => Promise.reject(new Error('store away')) };
+    await expect(purgePrintFiles({ ...context, files, now: () => later })).rejects.toThrow();
+
+    await setClock(later);
+
+    expect(isStored(fileId)).toBe(false);
+  });
+});

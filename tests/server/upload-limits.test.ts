@@ -1,0 +1,110 @@
+import { PassThrough } from 'node:stream';
+
+import { describe, expect, test } from 'vitest';
+
+import { ok } from '../support/caller';
+import {
+  pdfThatUnpacksToAGigabyte,
+  pngClaiming,
+  workbookThatUnpacksToAGigabyte,
+  workbookWithFarApartCells,
+} from '../support/hostile-files';
+import { aPdf, formHeaders, formStart, upload } from '../support/sample-files';
+import { serverForThisFile } from '../support/server-per-file';
+
+const MEGABYTE = 1024 * 1024;
+
+const { pendingShop, customer } = await serverForThisFile();
+
+async function senderTo(path: string) {
+  return path.startsWith('/customer') ? customer : (await pendingShop()).api;
+}
+
+describe.each([
+  ['/images', 1],
+  ['/products/import', 5],
+  ['/customer/print-files', 50],
+])('POST %s', (path, megabytes) => {
+  const tooLarge = { status: 413, data: { message: expect.stringContaining(` ${megabytes} MB`) } };
+
+  /** The form never ends, so an answer shows that the server did not wait for the rest. */
+  async function startSending(bytes: number, headers = {}) {
+    const form = new PassThrough();
+    form.write(Buffer.concat([formStart('big'), Buffer.alloc(bytes)]));
+    const api = await senderTo(path);
+    const answer = await api.post(path, form, {
+      headers: { ...formHeaders, ...headers },
+      maxRedirects: 0,
+    });
+    answer.request.destroy();
+    return answer;
+  }
+
+  test('refuses a file one byte past its limit, and names the limit', async () => {
+    const file = Buffer.alloc(megabytes * MEGABYTE + 1);
+
+    expect(await upload(await senderTo(path), path, file)).toMatchObject(tooLarge);
+  });
+
+  test('refuses a stated length past its limit before the file is sent', async () => {
+    expect(await startSending(10, { 'content-length': 1024 * MEGABYTE })).toMatchObject(tooLarge);
+  });
+
+  test('refuses a file of unstated length as soon as it passes the limit', async () => {
+    expect(await startSending(megabytes * MEGABYTE + 1024)).toMatchObject(tooLarge);
+  });
+
+  test.each([
+    ['no body', undefined, {}],
+    ['JSON', { file: 'x' }, {}],
+    ['a form with no boundary', 'x', { 'content-type': 'multipart/form-data' }],
+    ['a form that is cut short', Buffer.concat([formStart('a'), Buffer.from('x')]), formHeaders],
+  ])('asks for the file when sent %s', async (_kind, body, headers) => {
+    const api = await senderTo(path);
+
+    expect(await api.post(path, body, { headers })).toMatchObject({
+      status: 422,
+      data: { fields: { file: 'required' } },
+    });
+  });
+});
+
+test.each(['/images', '/customer/print-files'])(
+  'POST %s refuses a small image with enormous dimensions',
+  async (path) => {
+    expect(await upload(await senderTo(path), path, await pngClaiming(50_000))).toMatchObject({
+      status: 422,
+      data: { fields: { file: 'image_too_many_pixels' } },
+    });
+  },
+);
+
+test.each([
+  ['unpacks to a gigabyte', () => workbookThatUnpacksToAGigabyte()],
+  ['unpacks to a gigabyte and claims a kilobyte', () => workbookThatUnpacksToAGigabyte(1024)],
+  ['spans 800 million cells', workbookWithFarApartCells],
+])('a workbook that %s is refused', async (_kind, build) => {
+  const seller = await pendingShop();
+
+  expect(await upload(seller.api, '/products/import', await build())).toMatchObject({
+    status: 413,
+    data: { code: 'sheet_too_heavy' },
+  });
+});
+
+test('a PDF that unpacks to a gigabyte is refused', async () => {
+  expect(
+    await upload(customer, '/customer/print-files', pdfThatUnpacksToAGigabyte()),
+  ).toMatchObject({
+    status: 422,
+    data: { fields: { file: 'file_damaged' } },
+  });
+});
+
+test('a sound PDF is counted after the worker was stopped over another', async () => {
+  await upload(customer, '/customer/print-files', pdfThatUnpacksToAGigabyte());
+
+  expect(await ok(upload(customer, '/customer/print-files', await aPdf(3)))).toMatchObject({
+    pages: 3,
+  });
+});
