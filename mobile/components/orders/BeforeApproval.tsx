@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
+import { ReadinessChecklist } from '../menu/ReadinessChecklist';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
 
@@ -13,6 +14,7 @@ export function BeforeApproval(): ReactNode {
         title={t('orders.beforeApproval.title')}
         message={t('orders.beforeApproval.message')}
       />
+      <ReadinessChecklist />
     </ScrollBody>
   );
 }
