@@ -1,3 +1,4 @@
+import type { BaghdadDay } from '@warraq/domain/baghdad-time';
 import type { Language } from '@warraq/domain/language';
 import type { Pin } from '@warraq/domain/pin';
 import type { Change } from '@warraq/domain/sync';
@@ -14,6 +15,7 @@ export interface Device {
   photos: Photos;
   files: Files;
   TimePicker: ComponentType<TimePickerProps>;
+  DatePicker: ComponentType<DatePickerProps>;
   alarm: Alarm;
   push: PushGateway;
   /** The phone's own language, which a first launch follows. */
@@ -109,6 +111,15 @@ export interface TimePickerProps {
   title: string;
   value: string;
   onPick: (time: string) => void;
+  onDismiss: () => void;
+}
+
+/** The picker is open while it is mounted. */
+export interface DatePickerProps {
+  title: string;
+  value: BaghdadDay;
+  earliest: BaghdadDay;
+  onPick: (day: BaghdadDay) => void;
   onDismiss: () => void;
 }
 

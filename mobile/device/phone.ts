@@ -1,12 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { Platform } from 'react-native';
 
 import { createAlarm } from './alarm';
-import { AndroidTimePicker } from './AndroidTimePicker';
 import type { Device } from './device';
 import { createFiles } from './files';
-import { IosTimePicker } from './IosTimePicker';
 import { keepAwake } from './keep-awake';
 import { createLiveLink } from './live-link';
 import { createLocalAlerts } from './local-alerts';
@@ -15,6 +12,7 @@ import { MovableMap } from './MovableMap';
 import { network } from './network';
 import { phoneLanguage } from './phone-language';
 import { photos } from './photos';
+import { DatePicker, TimePicker } from './Pickers';
 import { StillMap } from './StillMap';
 import { tokenStore } from './token-store';
 
@@ -27,7 +25,8 @@ export function createPhone(): Device {
     maps: { Still: StillMap, Movable: MovableMap, locate },
     photos,
     files: createFiles(),
-    TimePicker: Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker,
+    TimePicker,
+    DatePicker,
     alarm: createAlarm(),
     push: { ...createLiveLink(), ...createLocalAlerts() },
     language: phoneLanguage,

@@ -6,12 +6,12 @@ import { phoneLanguage } from '@warraq/mobile/device/phone-language';
 
 import { exposeFakePush } from '../fake-push';
 import { createAlarm } from './alarm';
-import { BrowserTimePicker } from './BrowserTimePicker';
 import { DraggableMap } from './DraggableMap';
 import { DrawnMap } from './DrawnMap';
 import { files } from './files';
 import { localAlerts } from './local-alerts';
 import { photos } from './photos';
+import { DatePicker, TimePicker } from './Pickers';
 import { previewKeys } from './preview-keys';
 
 const MUTANABBI_STREET = { lat: 33.3402, lng: 44.3889 };
@@ -47,7 +47,8 @@ export function createBrowserDevice(): Device {
     maps: { Still: DrawnMap, Movable: DraggableMap, locate },
     photos,
     files,
-    TimePicker: BrowserTimePicker,
+    TimePicker,
+    DatePicker,
     alarm: createAlarm(),
     push: exposeFakePush({ ...createLiveLink(), ...localAlerts }),
     language: phoneLanguage,

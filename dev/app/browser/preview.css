@@ -37,7 +37,8 @@ textarea:focus {
   touch-action: none;
 }
 
-input[type='time'] {
+input[type='time'],
+input[type='date'] {
   align-self: center;
   margin: 32px 0;
   padding: 12px 20px;
