@@ -6,6 +6,7 @@ import { cashRoutes } from './cash/routes';
 import type { Context } from './context';
 import { connectDatabase } from './database/connect';
 import { migrate } from './database/migrate';
+import { deliveryRoutes } from './deliveries/routes';
 import { withHourlyCeiling } from './gateways/sms-ceiling';
 import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
@@ -42,6 +43,7 @@ const subjects = [
   spreadsheetRoutes,
   orderRoutes,
   printingRoutes,
+  deliveryRoutes,
   notificationRoutes,
   cashRoutes,
   syncRoutes,

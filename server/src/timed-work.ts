@@ -2,6 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { purgeDeletedShops, purgeSignInRecords } from './accounts/purge-expired';
 import type { Context } from './context';
+import { checkDueDeliveries } from './deliveries/check-due-deliveries';
+import { purgeQuotes } from './deliveries/purge-quotes';
 import { purgeImages } from './images/purge-images';
 import { remindOwners } from './orders/remind-owners';
 import { purgePrintFiles } from './printing/purge-print-files';
@@ -13,8 +15,10 @@ interface Task {
 }
 
 const tasks: Task[] = [
+  { run: checkDueDeliveries, everySeconds: 5 },
   { run: remindOwners, everySeconds: 10 },
   { run: purgeSignInRecords, everySeconds: 600 },
+  { run: purgeQuotes, everySeconds: 600 },
   { run: purgeImages, everySeconds: 600 },
   { run: purgePrintFiles, everySeconds: 600 },
   { run: purgeDeletedShops, everySeconds: 600 },
