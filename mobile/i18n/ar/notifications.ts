@@ -3,4 +3,19 @@ import type { Translation } from '../translation';
 
 export const notifications: Translation<typeof english> = {
   title: 'الإشعارات',
+  unreadCount: {
+    zero: 'لا جديد لديك',
+    one: 'إشعار واحد غير مقروء',
+    two: 'إشعاران غير مقروءين',
+    few: '%{count} إشعارات غير مقروءة',
+    many: '%{count} إشعاراً غير مقروء',
+    other: '%{count} إشعار غير مقروء',
+  },
+  unread: 'غير مقروء',
+  markAllRead: 'قرأت الكل',
+  empty: {
+    title: 'لا توجد إشعارات بعد',
+    message: 'تظهر هنا الطلبات الجديدة وأخبار التوصيل ورسائل إدارة المنصة.',
+  },
+  note: { title: 'رسالة من الإدارة', sender: 'فريق ورّاق' },
 };

@@ -1,3 +1,11 @@
 export const notifications = {
   title: 'Notifications',
+  unreadCount: { zero: 'You are up to date', one: '1 unread', other: '%{count} unread' },
+  unread: 'Unread',
+  markAllRead: 'Mark all read',
+  empty: {
+    title: 'No notifications yet',
+    message: 'New orders, delivery updates and notes from the platform appear here.',
+  },
+  note: { title: 'Note from the platform', sender: 'The Warraq team' },
 };

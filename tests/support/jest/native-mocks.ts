@@ -1,6 +1,7 @@
 // Native packages that screens import directly. The rest reach the app through the fake phone.
 import { jest } from '@jest/globals';
-import 'react-native-gesture-handler/jestSetup';
+// Importing this also mocks Reanimated, Gesture Handler and expo-linking.
+import { getMockContext as mockRoutesIn } from 'expo-router/testing-library';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -24,15 +25,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // Only Metro has require.context.
-jest.mock('../../../mobile/routes', () => {
-  const { getMockContext } = jest.requireActual<typeof import('expo-router/testing-library')>(
-    'expo-router/build/testing-library/mock-config',
-  );
-  return { routes: getMockContext('mobile/app') };
-});
+jest.mock('../../../mobile/routes', () => ({ routes: mockRoutesIn('mobile/app') }));
 
-// Links need the scheme of a built app.
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual<object>('expo-linking'),
-  createURL: (path: string) => `warraq://${path}`,
-}));
+// Reanimated's own mock leaves this out.
+Object.assign(jest.requireMock<object>('react-native-reanimated'), {
+  useReducedMotion: () => false,
+});

@@ -1,0 +1,36 @@
+import type { ShopNotification } from '@warraq/domain/notification';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useNow } from '../../hooks/useNow';
+import { useLocale } from '../../i18n/useLocale';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Divider';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { kindLooks } from './kind-looks';
+
+export function Note({ note }: { note: ShopNotification }): ReactNode {
+  const { t, format } = useLocale();
+  const now = useNow(60);
+  return (
+    <Card className="gap-3">
+      <View className="flex-row items-center gap-3">
+        <IconTile round {...kindLooks[note.kind]} />
+        <View className="flex-1">
+          <Text variant="strong">{t('notifications.note.sender')}</Text>
+          <Text variant="caption" color="quiet">
+            {format.dayAndTime(note.createdAt, now)}
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      <Text role="heading" variant="heading">
+        {note.title}
+      </Text>
+      <Text selectable variant="lead" color="soft">
+        {note.body}
+      </Text>
+    </Card>
+  );
+}

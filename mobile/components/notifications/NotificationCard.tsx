@@ -1,0 +1,59 @@
+import type { ShopNotification } from '@warraq/domain/notification';
+import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMarkReadOnline } from '../../hooks/useNotifications';
+import { useLocale } from '../../i18n/useLocale';
+import { notificationPath } from '../../services/alerts/notification-path';
+import { Card } from '../ui/Card';
+import { IconTile } from '../ui/IconTile';
+import { Text } from '../ui/Text';
+import { kindLooks } from './kind-looks';
+
+export function NotificationCard({ notification }: { notification: ShopNotification }): ReactNode {
+  const { id, kind, title, body, refId, read, createdAt } = notification;
+  const { t, format } = useLocale();
+  const router = useRouter();
+  const { mutate: markRead } = useMarkReadOnline();
+  const time = format.time(createdAt);
+
+  function open(): void {
+    // A note's own screen marks it.
+    if (!read && refId) markRead(id);
+    router.navigate(notificationPath(notification));
+  }
+
+  return (
+    <Card
+      flush
+      onPress={open}
+      spokenLabel={[...(read ? [] : [t('notifications.unread')]), title, body, time].join(', ')}
+    >
+      <View className={`flex-row gap-3 p-3.5 ${read ? 'bg-card' : 'bg-accent/10'}`}>
+        <IconTile round {...kindLooks[kind]} />
+        <View className="flex-1 gap-0.5">
+          <View className="flex-row items-start gap-2">
+            <Text
+              variant="strong"
+              weight={read ? 'semibold' : 'bold'}
+              numberOfLines={2}
+              className="flex-1"
+            >
+              {title}
+            </Text>
+            <View className="flex-row items-center gap-1.5 pt-0.5">
+              <Text variant="caption" color="soft">
+                {time}
+              </Text>
+              {!read && <View className="h-2 w-2 rounded-full bg-action" />}
+            </View>
+          </View>
+          <Text variant="detail" color="soft" numberOfLines={2}>
+            {body}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}

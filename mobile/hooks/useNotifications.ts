@@ -1,0 +1,62 @@
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+  UseMutationResult,
+  UseQueryResult,
+} from '@tanstack/react-query';
+import type { NotificationPage, ShopNotification } from '@warraq/domain/notification';
+import { useEffect } from 'react';
+
+import { useServices } from '../contexts/services';
+import {
+  fetchNotification,
+  fetchNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from '../services/api/notifications';
+import { queryKeys } from '../services/query-keys';
+
+type NotificationPages = InfiniteData<NotificationPage>;
+
+export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
+  const { http } = useServices();
+  return useInfiniteQuery({
+    queryKey: queryKeys.notificationList,
+    queryFn: ({ pageParam }: { pageParam: string | null }) => fetchNotifications(http, pageParam),
+    initialPageParam: null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+  });
+}
+
+export function useMarkReadOnline(): UseMutationResult<void, Error, string> {
+  const { http } = useServices();
+  return useMutation({ mutationFn: (id: string) => markNotificationRead(http, id) });
+}
+
+export function useMarkAllReadOnline(): UseMutationResult<void, Error, void> {
+  const { http } = useServices();
+  return useMutation({ mutationFn: () => markAllNotificationsRead(http) });
+}
+
+/** A note that is on screen, which makes it read. One that the list holds opens offline too. */
+export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
+  const { http, queryClient } = useServices();
+  const { mutate: markRead } = useMarkReadOnline();
+  const query = useQuery({
+    queryKey: queryKeys.notification(id),
+    queryFn: () => fetchNotification(http, id),
+    initialData: () =>
+      queryClient
+        .getQueryData<NotificationPages>(queryKeys.notificationList)
+        ?.pages.flatMap(({ items }) => items)
+        .find((listed) => listed.id === id),
+  });
+
+  const isUnread = query.data?.read === false;
+  useEffect(() => {
+    if (isUnread) markRead(id);
+  }, [id, isUnread, markRead]);
+
+  return query;
+}

@@ -1,0 +1,92 @@
+import { afterEach, beforeAll, expect, jest } from '@jest/globals';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import type { Language } from '@warraq/domain/language';
+import type { SignedIn } from '@warraq/domain/shop';
+import { App } from '@warraq/mobile/App';
+import { router } from 'expo-router';
+import { AppState, Linking } from 'react-native';
+import type { AppStateStatus } from 'react-native';
+
+import { createFakePhone } from './phone/fake-phone';
+import type { FakePhone } from './phone/fake-phone';
+import { connectWorld } from './world';
+import type { World } from './world';
+
+/** Set by jest/environment.cjs. */
+declare const workerServerUrl: () => Promise<string>;
+
+interface AppOptions {
+  /** A seller from `world`. Without one the app opens on Welcome. */
+  as?: SignedIn;
+  language?: Language;
+  /** Opens the app by a link to this screen. */
+  at?: string;
+  /** Sets the phone up before the app starts. */
+  prepare?: (phone: FakePhone) => unknown;
+}
+
+/** The real server's other users. Its fields are filled in before the first test. */
+export const world = {} as World;
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+let phoneInUse: FakePhone | undefined;
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeAll(async () => {
+  Object.assign(world, connectWorld(await workerServerUrl()));
+  // The server's replies arrive whenever they do, so they cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  AppState.addEventListener = (_type, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  };
+});
+
+afterEach(async () => {
+  await phoneInUse?.network.close();
+  phoneInUse = undefined;
+  await world.resetStandIns();
+});
+
+async function launch({ device, settings }: FakePhone, path = '/') {
+  const link = `warraq://${path}`;
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
+  jest
+    .spyOn(jest.requireMock<typeof import('expo-linking')>('expo-linking'), 'getLinkingURL')
+    .mockReturnValue(link);
+  render(<App device={device} settings={settings} />);
+  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0), { timeout: 100_000 });
+}
+
+/** Opens the real app on a new fake phone, against the real server. Call it once in a test. */
+export async function openApp({ as: seller, language = 'en', at, prepare }: AppOptions = {}) {
+  const phone = await createFakePhone(world.url, language);
+  phoneInUse = phone;
+  await phone.savePreferences({ alertsNoticeSeen: true });
+  if (seller) await phone.saveAccount(seller);
+  await prepare?.(phone);
+  await launch(phone, at);
+
+  return {
+    ...phone,
+    async restart(path?: string) {
+      await act(async () => screen.unmount());
+      await launch(phone, path);
+    },
+    returnToApp: () => act(() => appStateListeners.forEach((listener) => listener('active'))),
+  };
+}
+
+export function goTo(path: string) {
+  act(() => router.push(path));
+}
+
+/** Waits until the control is there and enabled, then presses it. */
+export async function tap(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fillIn(label: string | RegExp, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,73 @@
+import type { Section } from '@warraq/domain/menu';
+import type { Shop, SignedIn } from '@warraq/domain/shop';
+import type { ProductPieces } from '@warraq/mobile/services/cache/product-pieces';
+import { showProducts, showSections, showShop } from '@warraq/mobile/services/edits/shown';
+import { queryKeys } from '@warraq/mobile/services/query-keys';
+import { startServices } from '@warraq/mobile/services/start-services';
+import { waitingEdits } from '@warraq/mobile/stores/edit-queue';
+import { setImmediate } from 'node:timers/promises';
+import { expect, onTestFinished } from 'vitest';
+
+import { createFakePhone } from './phone/fake-phone';
+
+export type RunningApp = Awaited<ReturnType<typeof runServices>>;
+
+/** The app without its screens, on a new fake phone, for Vitest. A test may run several. */
+export async function runServices(serverUrl: string, seller?: SignedIn) {
+  const phone = await createFakePhone(serverUrl);
+  let services = await startServices(phone.device, phone.settings);
+
+  const cached = <Data>(key: readonly unknown[]) => services.queryClient.getQueryData<Data>(key);
+  const waiting = () =>
+    waitingEdits(services.queue.getState(), services.session.getState().account?.shop.id);
+
+  /** Waits until the first sync is in, every edit is sent and nothing is being fetched. */
+  async function settled() {
+    await expect
+      .poll(() => ({
+        synced: services.alerts.getState().newOrderIds !== null,
+        waiting: waiting(),
+        fetching: services.queryClient.isFetching(),
+      }))
+      .toEqual({ synced: true, waiting: [], fetching: 0 });
+  }
+
+  async function signIn({ token, shop }: SignedIn) {
+    await services.begin({ token, shop });
+    await settled();
+  }
+
+  /** `whileClosed` runs after the last write of the old run. */
+  async function restart(whileClosed?: () => unknown) {
+    services.stop();
+    await setImmediate();
+    await whileClosed?.();
+    services = await startServices(phone.device, phone.settings);
+  }
+
+  onTestFinished(async () => {
+    services.stop();
+    await phone.network.close();
+  });
+  if (seller) await signIn(seller);
+
+  return {
+    ...phone,
+    get services() {
+      return services;
+    },
+    get edits() {
+      return services.edits;
+    },
+    signIn,
+    restart,
+    settled,
+    cached,
+    waiting,
+    refused: () => services.queue.getState().entries.filter(({ refusal }) => refusal),
+    shop: () => showShop(cached<Shop>(queryKeys.shop)!, waiting()),
+    sections: () => showSections(cached<Section[]>(queryKeys.sections) ?? [], waiting()),
+    products: () =>
+      showProducts(cached<ProductPieces>(queryKeys.products)?.pieces ?? [], waiting()),
+  };
+}
