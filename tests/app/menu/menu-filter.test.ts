@@ -67,7 +67,7 @@ describe('search', () => {
 
   it('reads a name once, however many searches follow', () => {
     const notebook = product();
-    const readName = vi.spyOn(notebook, 'name', 'get');
+    const readName = vi.spyOn(notebook, 'name', 'get').mockReturnValue('Notebook');
     for (const search of ['n', 'no', 'note']) filtered([notebook], { search });
     expect(readName).toHaveBeenCalledOnce();
   });
