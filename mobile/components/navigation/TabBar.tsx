@@ -29,7 +29,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
       />
       <View
         role="tablist"
-        className="absolute inset-x-3 flex-row rounded-bar px-2"
+        className="absolute inset-x-2.5 flex-row rounded-bar px-2.5"
         style={[shadows.floating, { bottom, height }]}
       >
         <Glass />

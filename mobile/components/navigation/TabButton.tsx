@@ -35,7 +35,7 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
       onPress={onPress}
       className="shrink grow items-center justify-center gap-0.5 active:opacity-60"
     >
-      <View className="h-[30px] w-[52px] items-center justify-center">
+      <View className="h-[30px] w-12 items-center justify-center">
         <Animated.View style={[StyleSheet.absoluteFill, pill]}>
           <View className="flex-1 rounded-full bg-green-tint" />
         </Animated.View>
@@ -46,6 +46,7 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
       </View>
       <Text
         variant="tiny"
+        weight="medium"
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit

@@ -8,6 +8,8 @@ import { MAX_FONT_SCALE, textStyle } from '../../theme/typography';
 import type { FontWeight, TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
+const ARABIC_LETTER = /[\u0621-\u064A]/;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   weight?: FontWeight;
@@ -24,11 +26,15 @@ export function Text({
 }: TextProps): ReactNode {
   const language = useLanguage();
   const { colors } = useTheme();
+  // An Arabic name keeps its own type, and the room that it needs, on an English screen.
+  const isArabic = typeof props.children === 'string' && ARABIC_LETTER.test(props.children);
+  const type = textStyle(isArabic ? 'ar' : language, variant, weight);
+
   return (
     <NativeText
       // On Text, left means the start of the line, whichever script the text is in.
       className={`text-left ${className}`}
-      style={[textStyle(language, variant, weight), { color: colors[color] }, style]}
+      style={[type, { color: colors[color] }, style]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />

@@ -14,9 +14,9 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 
 const kinds: Record<ToastKind, { icon: IconName; tone: Tone; seconds: number }> = {
-  success: { icon: 'checkmark', tone: 'green', seconds: 3 },
-  info: { icon: 'information', tone: 'blue', seconds: 6 },
-  failure: { icon: 'alert', tone: 'red', seconds: 6 },
+  success: { icon: 'checkmark-circle', tone: 'green', seconds: 3 },
+  info: { icon: 'information-circle', tone: 'blue', seconds: 6 },
+  failure: { icon: 'warning', tone: 'red', seconds: 6 },
 };
 
 interface ToastProps {
@@ -63,7 +63,7 @@ function Toast({ message, kind }: ToastProps): ReactNode {
           className="flex-row items-center gap-3 rounded-row bg-ink p-3"
           style={shadows.floating}
         >
-          <IconTile round icon={kinds[kind].icon} tone={kinds[kind].tone} size={30} />
+          <IconTile round icon={kinds[kind].icon} tone={kinds[kind].tone} size={36} />
           <Text role="alert" variant="strong" color="page" className="flex-1">
             {message}
           </Text>
