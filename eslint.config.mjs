@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import { configs as typescript } from 'typescript-eslint';
+import { configs as typescript, parser, plugin } from 'typescript-eslint';
 
 const testFiles = ['tests/**', '**/*.test.{ts,tsx}'];
 
@@ -41,9 +41,10 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,mts,tsx}'],
     ignores: testFiles,
-    languageOptions: { parserOptions: { projectService: true } },
+    plugins: { '@typescript-eslint': plugin },
+    languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       ...strictRules,
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],

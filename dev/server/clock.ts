@@ -1,15 +1,6 @@
-export interface DevClock {
-  now: () => Date;
-  /** Null lets the clock run again. */
-  stopAt: (instant: Date | null) => void;
-}
+export class DevClock {
+  /** Null while the clock runs. */
+  stoppedAt: Date | null = null;
 
-export function createDevClock(): DevClock {
-  let stoppedAt: Date | null = null;
-  return {
-    now: () => stoppedAt ?? new Date(),
-    stopAt(instant) {
-      stoppedAt = instant;
-    },
-  };
+  readonly now = (): Date => this.stoppedAt ?? new Date();
 }

@@ -6,7 +6,7 @@ import { createHttpCourier } from '@warraq/server/gateways/http-courier';
 import type { ApiKeys } from '@warraq/server/http/guard';
 import type { LogSettings } from '@warraq/server/http/logging';
 
-import { createDevClock } from './clock';
+import { DevClock } from './clock';
 import { addConsole } from './console/routes';
 import { startCourierStandIn } from './courier/stand-in';
 import { createDevFileWorker } from './file-worker';
@@ -24,16 +24,19 @@ export interface DevServerSettings {
   courierTimeoutMs?: number;
   smsPerHour?: number;
   trustedProxies?: string[];
+  beforeListening?: (server: BuiltDevServer) => Promise<void>;
 }
 
-export interface DevServer extends WarraqServer, StandIns {
+export type BuiltDevServer = WarraqServer & StandIns;
+
+export interface DevServer extends BuiltDevServer {
   /** Its address from this machine. */
   url: string;
 }
 
 /** The real server, with stand-ins for the SMS gateway, the delivery company and the clock. */
 export async function startDevServer(settings: DevServerSettings): Promise<DevServer> {
-  const clock = createDevClock();
+  const clock = new DevClock();
   const standIns = { clock, sms: new SmsOutbox(), courier: await startCourierStandIn(clock.now) };
   const server = await buildServer({
     databaseUrl: settings.databaseUrl,
@@ -62,6 +65,7 @@ export async function startDevServer(settings: DevServerSettings): Promise<DevSe
   addConsole(app, settings.keys);
   app.addHook('onClose', standIns.courier.close);
 
+  await settings.beforeListening?.({ ...server, ...standIns });
   const url = await app.listen({ host: settings.host, port: settings.port });
   standIns.courier.sendEventsTo(url);
   return { ...server, ...standIns, url };

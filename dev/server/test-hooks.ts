@@ -39,7 +39,7 @@ function addHooks(
 
   app.put('/dev/clock', async (request) => {
     const { now } = parse(clockSchema, request.body);
-    clock.stopAt(now === null ? null : new Date(now));
+    clock.stoppedAt = now === null ? null : new Date(now);
     await courier.sendDueEvents();
     await runDueWork(context);
     return { now: clock.now() };
