@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
+import { deliveryColumns } from '../deliveries/read-deliveries';
 import { conflict, invalid, unauthorized } from '../http/errors';
 import { purgeImages } from '../images/purge-images';
 import { orderColumns } from '../orders/get-order';
@@ -12,7 +13,7 @@ import { tryPasscode } from './try-passcode';
 async function refuseWhileDelivering(trx: Database, shopId: string): Promise<void> {
   const delivery = await trx
     .selectFrom('deliveries')
-    .select('id')
+    .select(deliveryColumns)
     .where('shopId', '=', shopId)
     .where('endedAt', 'is', null)
     .executeTakeFirst();
