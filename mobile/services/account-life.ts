@@ -61,7 +61,7 @@ export function startAccountLife(
   function close(): void {
     work?.stop();
     work = undefined;
-    savedCache.clear();
+    void savedCache.clear();
     alerts.setState(noAlerts);
     device.files.clearDownloads();
   }

@@ -1,7 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { QueryKey } from '@tanstack/react-query';
+import type { Change } from '@warraq/domain/sync';
 
 import { isRequestError } from './api/request-error';
+import { keysChangedBy } from './query-keys';
 import type { QueryName } from './query-keys';
 
 function isWorthRetrying(error: unknown): boolean {
@@ -39,6 +41,11 @@ export async function refresh(
 ): Promise<void> {
   await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
   await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false, throwOnError });
+}
+
+export function refreshChanged(queryClient: QueryClient, changes: Change[]): void {
+  const keys = new Map(changes.flatMap(keysChangedBy).map((key) => [hashKey(key), key]));
+  for (const queryKey of keys.values()) void refresh(queryClient, queryKey);
 }
 
 /** Shows an action's reply at once, then checks it, since a slow reply may already be old. */

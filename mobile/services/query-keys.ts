@@ -8,6 +8,7 @@ export const queryKeys = {
   sections: ['sections'],
   products: ['products'],
   counts: ['counts'],
+  alertPermission: ['alertPermission'],
   orderList: (segment: OrderSegment): QueryKey => ['orderList', segment],
   orderSearch: (text: string): QueryKey => ['orderSearch', text],
   order: (id: string): QueryKey => ['order', id],

@@ -20,6 +20,7 @@ import type { Settings } from './settings';
 
 export interface Services extends Core, AccountLife {
   edits: EditActions;
+  clearCache: () => Promise<void>;
   download: (request: DownloadRequest) => Promise<LocalFile>;
 }
 
@@ -55,6 +56,7 @@ export async function startServices(device: Device, settings: Settings): Promise
     ...core,
     ...startAccountLife(core, { savedAccount, savedCache, edits }),
     edits,
+    clearCache: savedCache.clear,
     download: (request) => downloadFile(core, request),
   };
 }

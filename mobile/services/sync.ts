@@ -4,8 +4,8 @@ import { announceNotifications } from './alerts/announce';
 import { fetchSyncState } from './api/sync';
 import { stopTogether } from './core';
 import type { Core } from './core';
-import { refresh } from './query-client';
-import { keysChangedBy, queryKeys } from './query-keys';
+import { refreshChanged } from './query-client';
+import { queryKeys } from './query-keys';
 
 const POLL_MS = 30_000;
 const RETRY_MS = 4_000;
@@ -39,7 +39,7 @@ export function startSync(core: Core, token: string): Sync {
       ...counts,
       newOrders: newOrderIds.length,
     });
-    for (const queryKey of changes.flatMap(keysChangedBy)) void refresh(queryClient, queryKey);
+    refreshChanged(queryClient, changes);
     // No later reply names a change again, so fetches that failed are tried again here.
     void queryClient.refetchQueries({
       type: 'active',

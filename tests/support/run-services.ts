@@ -25,7 +25,7 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
   async function settled() {
     await expect
       .poll(() => ({
-        synced: services.alerts.getState().newOrderIds !== null,
+        synced: services.alerts.getState().knownNotificationIds !== null,
         waiting: waiting(),
         fetching: services.queryClient.isFetching(),
       }))

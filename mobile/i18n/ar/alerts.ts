@@ -14,9 +14,10 @@ export const alerts: Translation<typeof english> = {
   tapToOpen: 'اضغط لفتحه',
   tapToOpenOldest: 'اضغط لفتح الأقدم',
   silence: 'إسكات',
+  showOrder: 'عرض الطلب',
   ask: {
     title: 'لا تفوّت أي طلب جديد',
-    message: 'اسمح بالإشعارات ليصلك الطلب وأنت تستخدم تطبيقاً آخر.',
+    message: 'من دون الإشعارات ستفوتك تنبيهات الطلبات الجديدة.',
     action: 'السماح بالإشعارات',
   },
   denied: { title: 'الإشعارات متوقفة', message: 'ستفوتك تنبيهات الطلبات الجديدة.' },

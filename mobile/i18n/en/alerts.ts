@@ -4,9 +4,10 @@ export const alerts = {
   tapToOpen: 'Tap to open it',
   tapToOpenOldest: 'Tap to open the oldest',
   silence: 'Silence',
+  showOrder: 'Show the order',
   ask: {
     title: 'Hear about each new order',
-    message: 'Allow notifications, so that an order reaches you while you use another app.',
+    message: 'Without notifications, you will miss new-order alerts.',
     action: 'Allow notifications',
   },
   denied: { title: 'Notifications are off', message: 'You will miss new-order alerts.' },

@@ -1,10 +1,11 @@
+import { locales } from '../../i18n/locales';
 import { fetchNotifications } from '../api/notifications';
 import type { Core } from '../core';
 import { notificationPath } from './notification-path';
 
 /** Sounds for each cancellation, and hands the system each notification, that is new to this phone. */
 export async function announceNotifications(core: Core, unreadCount: number): Promise<void> {
-  const { device, http, session, alerts } = core;
+  const { device, http, session, preferences, alerts } = core;
   const { account } = session.getState();
   const latest = unreadCount > 0 ? (await fetchNotifications(http, null)).items : [];
   if (session.getState().account !== account) return;
@@ -20,8 +21,9 @@ export async function announceNotifications(core: Core, unreadCount: number): Pr
   });
 
   if (cancelled.length > 0) device.alarm.chime();
+  const channelName = locales[preferences.getState().language].t('alerts.title');
   for (const notification of news) {
     const { title, body } = notification;
-    await device.push.showAlert({ title, body, path: notificationPath(notification) }, title);
+    await device.push.showAlert({ title, body, path: notificationPath(notification) }, channelName);
   }
 }

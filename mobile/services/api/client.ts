@@ -36,7 +36,7 @@ export function createClient(
   http.interceptors.request.use(
     (config) => {
       const { account } = session.getState();
-      if (account) config.headers.Authorization = `Bearer ${account.token}`;
+      if (account) config.headers.setAuthorization(`Bearer ${account.token}`);
       return config;
     },
     null,

@@ -8,7 +8,7 @@ import type { CacheRow } from './cache-rows';
 export interface SavedCache {
   /** Writes each change of the query cache to disk, as this shop's. */
   keepSaving: (shopId: string) => Unsubscribe;
-  clear: () => void;
+  clear: () => Promise<void>;
 }
 
 /** Fills the query cache with what was saved for the signed-in shop, if there is one. */
@@ -30,7 +30,7 @@ export async function loadSavedCache(
       }),
     clear() {
       queryClient.clear();
-      void table.save([]);
+      return table.save([]);
     },
   };
 }

@@ -10,6 +10,7 @@ import { fetchSections } from '../api/sections';
 import { fetchShop } from '../api/shop';
 import { stopTogether } from '../core';
 import type { Core } from '../core';
+import { refreshChanged } from '../query-client';
 import { queryKeys } from '../query-keys';
 import { applyDelta, cutIntoPieces } from './product-pieces';
 import type { ProductPieces } from './product-pieces';
@@ -53,8 +54,19 @@ export function productsQuery(core: Core): Query<ProductPieces> {
 
 /** Keeps these current while no screen shows them, so that they can be edited offline later. */
 export function followShopAndMenu(core: Core): Unsubscribe {
-  const queries: Query<unknown>[] = [shopQuery(core), sectionsQuery(core), productsQuery(core)];
-  return stopTogether(
-    queries.map((query) => new QueryObserver(core.queryClient, query).subscribe(() => undefined)),
-  );
+  const { queryClient } = core;
+  let language = queryClient.getQueryData<Shop>(queryKeys.shop)?.language;
+
+  // The server words notifications, old ones too, in the shop's language.
+  function followLanguage(shop: Shop | undefined): void {
+    if (!shop || shop.language === language) return;
+    language = shop.language;
+    refreshChanged(queryClient, [{ kind: 'notifications' }]);
+  }
+
+  return stopTogether([
+    new QueryObserver(queryClient, shopQuery(core)).subscribe(({ data }) => followLanguage(data)),
+    new QueryObserver(queryClient, sectionsQuery(core)).subscribe(() => undefined),
+    new QueryObserver(queryClient, productsQuery(core)).subscribe(() => undefined),
+  ]);
 }

@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Language } from '@warraq/domain/language';
 import type { Pin } from '@warraq/domain/pin';
 import type { SignedIn } from '@warraq/domain/shop';
-import type { Device, MovableMapProps, TimePickerProps } from '@warraq/mobile/device/device';
+import type {
+  DatePickerProps,
+  Device,
+  MovableMapProps,
+  TimePickerProps,
+} from '@warraq/mobile/device/device';
 import { createDisk } from '@warraq/mobile/services/disk';
 import { loadSavedAccount } from '@warraq/mobile/services/saved-account';
 import type { Settings } from '@warraq/mobile/services/settings';
@@ -50,6 +55,7 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
   const stillMap = createFakeView<{ centre: Pin }>('map preview');
   const movableMap = createFakeView<MovableMapProps>('movable map');
   const timePicker = createFakeView<TimePickerProps>('time picker');
+  const datePicker = createFakeView<DatePickerProps>('date picker');
   const keychain = { token: null as string | null };
   const networkWatchers = new Set<(connected: boolean) => void>();
   let airplaneMode = false;
@@ -82,6 +88,7 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
     },
     maps: { Still: stillMap.View, Movable: movableMap.View, locate: async () => map.location },
     TimePicker: timePicker.View,
+    DatePicker: datePicker.View,
     language: () => language,
     newId: randomUUID,
     keepAwake() {
@@ -109,6 +116,7 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
     documents,
     map,
     timePicker: timePicker.props,
+    datePicker: datePicker.props,
     isKeptAwake: () => wakeLocks > 0,
     setAirplaneMode(on: boolean) {
       airplaneMode = on;

@@ -1,0 +1,35 @@
+import { useRouter } from 'expo-router';
+import { useEffect } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useServices } from '../../contexts/services';
+import { useKeepAwakeWhileOpen } from '../../hooks/useKeepAwakeWhileOpen';
+import { CancellationAlert } from './CancellationAlert';
+import { DiskProblemAlert } from './DiskProblemAlert';
+import { NewOrderAlert } from './NewOrderAlert';
+import { RefusedEditAlert } from './RefusedEditAlert';
+
+/** What must reach the seller on whichever screen is open. It floats over the top of them all. */
+export function Alerts(): ReactNode {
+  const { push } = useServices().device;
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+
+  useKeepAwakeWhileOpen();
+  useEffect(() => push.onAlertOpened((path) => router.navigate(path)), [push, router]);
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-2 gap-2"
+      style={{ top: insets.top + 4 }}
+    >
+      <NewOrderAlert />
+      <CancellationAlert />
+      <RefusedEditAlert />
+      <DiskProblemAlert />
+    </View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+
+import { useDiskProblem } from '../../hooks/useSaveProblems';
+import { useLocale } from '../../i18n/useLocale';
+import { Banner } from '../ui/Banner';
+import { Floating } from './Floating';
+
+export function DiskProblemAlert(): ReactNode {
+  const { t } = useLocale();
+  const { problem, dismiss } = useDiskProblem();
+  if (!problem) return null;
+
+  const title = t(`alerts.disk.${problem}.title`);
+  return (
+    <Floating announcement={title}>
+      <Banner
+        tone="red"
+        icon="warning"
+        title={title}
+        message={t(`alerts.disk.${problem}.message`)}
+        onDismiss={dismiss}
+      />
+    </Floating>
+  );
+}
