@@ -1,30 +1,47 @@
 import { URL } from 'node:url';
 
+import { compactPhone, parsePhone } from '@warraq/domain/phone';
+
 import { hasNativeProject, settingsError } from './native-project';
 
 type Environment = Record<string, string | undefined>;
 
 // Release builds on both systems refuse plain HTTP.
-const isHttpsUrl = (value: string): boolean => value.startsWith('https://') && URL.canParse(value);
+function parseHttpsUrl(text: string): string | null {
+  return text.startsWith('https://') && URL.canParse(text) ? text : null;
+}
+
+// socket.io would take a path for a namespace.
+function parseServerUrl(text: string): string | null {
+  if (!parseHttpsUrl(text)) return null;
+  const { origin, href } = new URL(text);
+  return href === `${origin}/` ? origin : null;
+}
+
+// Support may also answer on a landline or a short code.
+function parseSupportPhone(text: string): string | null {
+  const number = parsePhone(text) ?? compactPhone(text);
+  return /^\+?\d{3,15}$/.test(number) ? number : null;
+}
 
 const SETTINGS = [
   {
     key: 'serverUrl',
     variable: 'SERVER_URL',
-    expected: 'an https:// address with nothing after the host, such as https://api.example.com',
-    isValid: (value: string) => isHttpsUrl(value) && new URL(value).origin === value,
+    parse: parseServerUrl,
+    expected: 'an https:// address with no path, such as https://api.example.com',
   },
   {
     key: 'supportPhone',
     variable: 'SUPPORT_PHONE',
-    expected: 'a phone number with no spaces, such as +9647701234567',
-    isValid: (value: string) => /^\+?\d{3,15}$/.test(value),
+    parse: parseSupportPhone,
+    expected: 'a phone number, such as 0770 123 4567',
   },
   {
     key: 'customerAppUrl',
     variable: 'CUSTOMER_APP_URL',
+    parse: parseHttpsUrl,
     expected: 'an https:// link to the customer app',
-    isValid: isHttpsUrl,
   },
 ];
 
@@ -35,13 +52,17 @@ const SETTINGS = [
 export function readBuildSettings(env: Environment, projectRoot: string): Environment {
   const required = hasNativeProject(projectRoot, 'android') || hasNativeProject(projectRoot, 'ios');
 
-  const problems = SETTINGS.filter(({ variable, isValid }) => {
-    const value = env[variable];
-    return value ? !isValid(value) : required;
-  }).map(({ variable, expected }) => `${variable} must be ${expected}`);
-  if (problems.length > 0) throw settingsError(projectRoot, problems);
+  const settings: Environment = {};
+  const problems: string[] = [];
+  for (const { key, variable, parse, expected } of SETTINGS) {
+    const text = env[variable]?.trim() ?? '';
+    const value = parse(text);
+    if (value) settings[key] = value;
+    else if (text || required) problems.push(`${variable} must be ${expected}`);
+  }
 
-  return Object.fromEntries(SETTINGS.map(({ key, variable }) => [key, env[variable]]));
+  if (problems.length > 0) throw settingsError(projectRoot, problems);
+  return settings;
 }
 
 export function readMapsKey(env: Environment, projectRoot: string): string | undefined {

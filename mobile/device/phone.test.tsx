@@ -1,0 +1,86 @@
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import * as SecureStore from 'expo-secure-store';
+
+import { keepAwake } from './keep-awake';
+import { network } from './network';
+import { phoneLanguage } from './phone-language';
+import { tokenStore } from './token-store';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-keep-awake');
+jest.mock('expo-localization');
+jest.mock('expo-network');
+jest.mock('expo-secure-store');
+
+const nativeAnswers = () => new Promise(setImmediate);
+
+describe('the token store', () => {
+  beforeEach(() => {
+    const keychain = new Map<string, string>();
+    const native = jest.mocked(SecureStore);
+    native.getItemAsync.mockImplementation(async (key) => keychain.get(key) ?? null);
+    native.setItemAsync.mockImplementation(async (key, value) => void keychain.set(key, value));
+    native.deleteItemAsync.mockImplementation(async (key) => void keychain.delete(key));
+  });
+
+  test('gives back the saved token', async () => {
+    await tokenStore.save('abc');
+    expect(await tokenStore.read()).toBe('abc');
+  });
+
+  test('is empty once cleared', async () => {
+    await tokenStore.save('abc');
+    await tokenStore.clear();
+    expect(await tokenStore.read()).toBeNull();
+  });
+});
+
+describe('the network', () => {
+  function watchConnectedPhone() {
+    jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: true });
+    const reports: boolean[] = [];
+    network.watch((connected) => reports.push(connected));
+    const disconnect = () =>
+      jest.mocked(addNetworkStateListener).mock.lastCall?.[0]({ isConnected: false });
+    return { reports, disconnect };
+  }
+
+  test('reports its present state, then each change', async () => {
+    const { reports, disconnect } = watchConnectedPhone();
+    await nativeAnswers();
+    disconnect();
+    expect(reports).toEqual([true, false]);
+  });
+
+  test('does not let a slow first answer undo a change', async () => {
+    const { reports, disconnect } = watchConnectedPhone();
+    disconnect();
+    await nativeAnswers();
+    expect(reports).toEqual([false]);
+  });
+});
+
+test('the screen stays awake for as long as anyone still wants it', async () => {
+  const locks = new Set<string | undefined>();
+  jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => void locks.add(tag));
+  jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void locks.delete(tag));
+
+  const release = keepAwake();
+  keepAwake();
+  release();
+  await nativeAnswers();
+
+  expect(locks.size).toBe(1);
+});
+
+test.each([
+  ['en', 'en'],
+  ['ar', 'ar'],
+  ['ckb', 'ar'],
+])('a phone set to %s starts the app in %s', (languageCode, language) => {
+  jest.mocked<() => unknown>(getLocales).mockReturnValue([{ languageCode }]);
+  expect(phoneLanguage()).toBe(language);
+});

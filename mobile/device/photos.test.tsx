@@ -1,0 +1,142 @@
+import { beforeEach, expect, jest, test } from '@jest/globals';
+import { limits } from '@warraq/domain/limits';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import assert from 'node:assert';
+import sharp, { type Sharp } from 'sharp';
+
+import type { PhotoShape, PhotoSource } from './device';
+import { photos } from './photos';
+
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-image-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const manipulator = jest.mocked<{ manipulate: (uri: string) => unknown }>(ImageManipulator);
+const launchLibrary = jest.mocked<() => Promise<unknown>>(ImagePicker.launchImageLibraryAsync);
+const launchCamera = jest.mocked<() => Promise<unknown>>(ImagePicker.launchCameraAsync);
+const askForCamera = jest.mocked<() => Promise<unknown>>(ImagePicker.requestCameraPermissionsAsync);
+
+/** The native manipulator, played by sharp. Like both real ones, it applies EXIF as it loads. */
+function manipulate(uri: string) {
+  const steps = sharp(Buffer.from(new File(uri).bytesSync())).autoOrient();
+  const context = {
+    crop(area: { originX: number; originY: number; width: number; height: number }) {
+      steps.extract({ ...area, left: area.originX, top: area.originY });
+      return context;
+    },
+    resize(size: { width: number; height: number }) {
+      steps.resize({ ...size, fit: 'fill' });
+      return context;
+    },
+    async renderAsync() {
+      const { data, info } = await steps.clone().raw().toBuffer({ resolveWithObject: true });
+      async function saveAsync({ format, compress }: { format: 'jpeg'; compress: number }) {
+        const file = new File(Paths.cache, `rendered-${compress}`);
+        const encoded = sharp(data, { raw: info }).toFormat(format, { quality: compress * 100 });
+        file.write(await encoded.toBuffer());
+        return { uri: file.uri };
+      }
+      return { width: info.width, height: info.height, saveAsync, release: jest.fn() };
+    },
+    release: jest.fn(),
+  };
+  return context;
+}
+
+function plain(width: number, height: number, background = 'white') {
+  return sharp({ create: { width, height, channels: 3, background } });
+}
+
+async function pick(image: Sharp, shape: PhotoShape = 'original', source: PhotoSource = 'library') {
+  const original = new File(Paths.cache, 'original');
+  original.write(await image.toBuffer());
+  const launch = source === 'camera' ? launchCamera : launchLibrary;
+  launch.mockResolvedValue({ assets: [{ uri: original.uri }] });
+
+  const picked = await photos.pick(source, shape);
+  assert(typeof picked === 'object');
+  const file = new File(photos.uriOf(picked.name));
+  return { name: picked.name, file, saved: sharp(Buffer.from(file.bytesSync())) };
+}
+
+beforeEach(() => {
+  jest.resetAllMocks();
+  manipulator.manipulate.mockImplementation(manipulate);
+  photos.list().forEach(photos.remove);
+});
+
+test('a 4000×3000 photo with EXIF rotation 6 ends upright at 1200×1600', async () => {
+  // Rotation 6 means that the stored left edge is the top.
+  const blackOnTop = plain(2000, 3000).extend({ left: 2000, background: 'black' });
+
+  const { saved } = await pick(blackOnTop.jpeg().withMetadata({ orientation: 6 }));
+
+  const { data, info } = await saved.greyscale().raw().toBuffer({ resolveWithObject: true });
+  expect(info).toMatchObject({ width: 1200, height: 1600 });
+  expect({ topRight: data[1199], bottomLeft: data.at(-1200) }).toEqual({
+    topRight: 0,
+    bottomLeft: 255,
+  });
+});
+
+test('a photo full of detail loses quality until it fits the limit', async () => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 90 } as const;
+  const grainy = sharp({
+    create: { width: 1600, height: 1600, channels: 3, background: 'grey', noise },
+  });
+
+  const { file } = await pick(grainy.jpeg({ quality: 100 }));
+
+  expect(file.size).toBeLessThanOrEqual(limits.photoBytes);
+});
+
+test('a photo in another format is saved as JPEG', async () => {
+  const { saved } = await pick(plain(40, 30).png());
+  expect((await saved.metadata()).format).toBe('jpeg');
+});
+
+test('a logo ends square even when the editor left it oblong', async () => {
+  const { saved } = await pick(plain(400, 300).jpeg(), 'square');
+  expect(await saved.metadata()).toMatchObject({ width: 300, height: 300 });
+});
+
+test('a product photo skips the editor, which would crop it square on iOS', async () => {
+  await pick(plain(40, 30).jpeg());
+  expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ allowsEditing: false }),
+  );
+});
+
+test('a photo waits in the documents folder, which the system does not purge', async () => {
+  const { name } = await pick(plain(40, 30).jpeg());
+
+  const uri = `${Paths.document.uri}photos/${name}`;
+  expect(await photos.uploadPart(name)).toEqual({ uri, name, type: 'image/jpeg' });
+});
+
+test('a photo from the camera is listed with the waiting ones', async () => {
+  askForCamera.mockResolvedValue({ granted: true });
+  const { name } = await pick(plain(40, 30).jpeg(), 'original', 'camera');
+  expect(photos.list()).toEqual([name]);
+});
+
+test('a removed photo has nothing to upload', async () => {
+  const { name } = await pick(plain(40, 30).jpeg());
+  photos.remove(name);
+  expect(await photos.uploadPart(name)).toBeNull();
+});
+
+test('a refused camera is reported as denied', async () => {
+  askForCamera.mockResolvedValue({ granted: false });
+  expect(await photos.pick('camera', 'original')).toBe('denied');
+});
+
+test('closing the picker is reported as cancelled', async () => {
+  launchLibrary.mockResolvedValue({ canceled: true, assets: null });
+  expect(await photos.pick('library', 'original')).toBe('cancelled');
+});
