@@ -20,7 +20,7 @@ export function ResendCode({ phone, sms, onSent }: ResendCodeProps): ReactNode {
   const { t, format, explain } = useLocale();
   const toast = useToast();
   const now = useNow(1);
-  const secondsLeft = differenceInSeconds(sms.resendAt ?? now, now);
+  const secondsLeft = differenceInSeconds(sms.resendAt ?? now, now, { roundingMethod: 'ceil' });
   const resend = useMutation({
     mutationFn: sms.send,
     onSuccess: () => {

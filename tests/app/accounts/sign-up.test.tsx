@@ -1,0 +1,218 @@
+import { describe, expect, test } from '@jest/globals';
+import { act, screen } from '@testing-library/react-native';
+import { BAGHDAD_CENTRE } from '@warraq/domain/pin';
+import type { Pin } from '@warraq/domain/pin';
+import { router } from 'expo-router';
+
+import { ok } from '../../support/caller';
+import { fillIn, openApp, tap, world } from '../../support/open-app';
+import { newPhone, PASSCODE } from '../../support/world';
+import { enterCode, enterWrongCode, findHeading } from './steps';
+
+const BASRA = { lat: 30.5085, lng: 47.7804 };
+const MOSUL = { lat: 36.345, lng: 43.145 };
+const KUWAIT_CITY = { lat: 29.37, lng: 47.978 };
+
+async function enterAccount(number = newPhone(), passcodeAgain = PASSCODE) {
+  await fillIn('Phone number', number);
+  await fillIn('Passcode', PASSCODE);
+  await fillIn('Confirm passcode', passcodeAgain);
+  await tap('Continue');
+}
+
+async function askForCode(number = newPhone()) {
+  await enterAccount(number);
+  await fillIn('Shop name', 'Euphrates Books');
+  await tap('Send the code');
+  return number;
+}
+
+/** What Android's back button and iOS's swipe both do. */
+function goBack() {
+  act(() => router.back());
+}
+
+describe('the steps', () => {
+  test('signing up ends on Menu with the shop under review', async () => {
+    await openApp();
+    await tap('Create account');
+
+    await enterCode(await askForCode());
+
+    expect(await findHeading('Menu')).toBeOnTheScreen();
+    expect(screen.getByText('Under review; you can prepare your menu')).toBeOnTheScreen();
+  });
+
+  test('two passcodes that differ are refused', async () => {
+    await openApp({ at: '/sign-up' });
+
+    await enterAccount(newPhone(), 'another1');
+
+    expect(await screen.findByText('The two passcodes differ')).toBeOnTheScreen();
+  });
+
+  test('going back through the steps keeps what was typed', async () => {
+    await openApp();
+    await tap('Create account');
+    const number = await askForCode();
+    await findHeading('Enter the code');
+
+    goBack();
+    expect(await screen.findByLabelText('Shop name')).toHaveDisplayValue('Euphrates Books');
+    goBack();
+    expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue(number);
+  });
+
+  test('leaving a half-filled form asks first', async () => {
+    await openApp();
+    await tap('Create account');
+    await fillIn('Phone number', '0770');
+
+    goBack();
+    await tap('Discard');
+
+    expect(await findHeading('Warraq')).toBeOnTheScreen();
+  });
+
+  test('a number that has an account is refused on its own field', async () => {
+    const seller = await world.pendingShop();
+    await world.setClock(new Date(Date.now() + 61_000));
+    await openApp({ at: '/sign-up' });
+
+    await enterCode(await askForCode(seller.phone));
+
+    await findHeading('Create your account');
+    expect(await screen.findByText('This number already has an account')).toBeOnTheScreen();
+  });
+});
+
+describe('the pin', () => {
+  test("the shop is saved at the phone's location", async () => {
+    await openApp({ at: '/sign-up', prepare: ({ map }) => (map.location = BASRA) });
+    const number = await askForCode();
+
+    await enterCode(number);
+    await findHeading('Menu');
+
+    const { shop } = await ok(
+      world.anyone.post('/auth/login', { phone: number, passcode: PASSCODE }),
+    );
+    expect(shop).toMatchObject({ name: 'Euphrates Books', ...BASRA });
+  });
+
+  test('with location denied, the pin starts on Baghdad', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+
+    await enterAccount();
+
+    await screen.findByText('The pin is on central Baghdad. Move it to your shop.');
+    expect(phone.map.previewCentre()).toEqual(BAGHDAD_CENTRE);
+  });
+
+  test('a late location fix leaves a placed pin where it is', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    let giveFix = (_pin: Pin) => {};
+    phone.map.location = new Promise((resolve) => (giveFix = resolve));
+    await enterAccount();
+    await tap('Move the pin');
+    act(() => phone.map.moveTo(MOSUL));
+    await tap('Confirm location');
+
+    await act(async () => giveFix(BASRA));
+
+    expect(phone.map.previewCentre()).toEqual(MOSUL);
+  });
+
+  test('moving the map by hand outweighs a location that is still being looked for', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    await enterAccount();
+    await tap('Move the pin');
+    let giveFix = (_pin: Pin) => {};
+    phone.map.location = new Promise((resolve) => (giveFix = resolve));
+    await tap('Go to my location');
+
+    act(() => phone.map.moveTo(MOSUL));
+    await act(async () => giveFix(BASRA));
+    await tap('Confirm location');
+
+    expect(phone.map.previewCentre()).toEqual(MOSUL);
+  });
+
+  test('a pin outside Iraq cannot be confirmed', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    await enterAccount();
+    await tap('Move the pin');
+
+    act(() => phone.map.moveTo(KUWAIT_CITY));
+
+    expect(screen.getByText('The pin must be inside Iraq')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
+  });
+});
+
+describe('the code', () => {
+  test('a wrong code is refused under its boxes', async () => {
+    await openApp({ at: '/sign-up' });
+
+    await enterWrongCode(await askForCode());
+
+    expect(await screen.findByText('This code is wrong or has expired')).toBeOnTheScreen();
+  });
+
+  test('when the SMS gateway is down, the seller is told and can retry at once', async () => {
+    await openApp({ at: '/sign-up' });
+    await ok(world.anyone.put('/dev/sms', { outcome: 'unavailable' }));
+    await askForCode();
+    await screen.findByText('We could not send the SMS just now. Try again.');
+
+    await ok(world.anyone.put('/dev/sms', { outcome: 'sent' }));
+    await tap('Send the code');
+
+    expect(await findHeading('Enter the code')).toBeOnTheScreen();
+  });
+
+  test('a code whose request lost its reply can be entered with no wait', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    phone.network.loseReply('POST /auth/sms-code');
+    await askForCode();
+    await screen.findByText(/^No connection/);
+
+    await tap('Send the code');
+
+    expect(await findHeading('Enter the code')).toBeOnTheScreen();
+  });
+
+  test('another code can be asked for once the countdown ends', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    phone.network.answer('POST /auth/sms-code', 200, { resendAfterSeconds: 2 });
+    const number = await askForCode();
+
+    await tap('Send another code');
+
+    await screen.findByText(/^You can ask for another code in/);
+    expect(await world.smsTo(number)).toHaveLength(1);
+  });
+});
+
+describe('a lost reply to the sign-up', () => {
+  test('the app signs in with the phone and passcode just chosen', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    phone.network.loseReply('POST /auth/verify');
+
+    await enterCode(await askForCode());
+
+    expect(await findHeading('Menu')).toBeOnTheScreen();
+  });
+
+  test('if that sign-in is lost too, trying again with the spent code gets in', async () => {
+    const phone = await openApp({ at: '/sign-up' });
+    phone.network.loseReply('POST /auth/verify');
+    phone.network.loseRequest('POST /auth/login');
+    await enterCode(await askForCode());
+    await screen.findByText(/^No connection/);
+
+    await tap('Create account');
+
+    expect(await findHeading('Menu')).toBeOnTheScreen();
+  });
+});
