@@ -2,12 +2,14 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Alerts } from '../../components/alerts/Alerts';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
 export default function ShopLayout(): ReactNode {
   return (
     <View className="flex-1">
       <Stack screenOptions={useStackOptions()} />
+      <Alerts />
     </View>
   );
 }

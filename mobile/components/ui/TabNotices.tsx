@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { AlertSetupBanner } from '../alerts/AlertSetupBanner';
 import { OfflineBar } from './OfflineBar';
 import { ShopStatusBanner } from './ShopStatusBanner';
 
@@ -18,6 +19,7 @@ export function TabNotices(): ReactNode {
         {/* Puts a gap above the first banner, and none when there is no banner. */}
         <View />
         <ShopStatusBanner />
+        <AlertSetupBanner />
       </ScrollView>
     </>
   );
