@@ -1,7 +1,10 @@
-import { tomorrowsOpening } from '@warraq/domain/pause';
+import { baghdadDay, shiftDay } from '@warraq/domain/baghdad-time';
+import { openingFrom, tomorrowsOpening } from '@warraq/domain/pause';
 import { addMinutes } from 'date-fns/addMinutes';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { useServices } from '../../contexts/services';
 import { useEdits } from '../../hooks/useEdits';
 import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
@@ -17,12 +20,27 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t, format } = useLocale();
   const { queueSwitch } = useEdits();
   const { hours, pausedUntil } = useShop();
+  const { DatePicker } = useServices().device;
   const now = useNow();
+  const [pickingDate, setPickingDate] = useState(false);
 
   function pauseUntil(end: Date | null): void {
     lightTap();
     queueSwitch({ isOpen: false, pausedUntil: end?.toISOString() ?? null });
     onClose();
+  }
+
+  if (pickingDate) {
+    const tomorrow = shiftDay(baghdadDay(now), 1);
+    return (
+      <DatePicker
+        title={t('orders.pause.dateTitle')}
+        value={tomorrow}
+        earliest={tomorrow}
+        onPick={(day) => pauseUntil(openingFrom(hours, day))}
+        onDismiss={() => setPickingDate(false)}
+      />
+    );
   }
 
   const opening = tomorrowsOpening(hours, now);
@@ -55,6 +73,13 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
             onPress={() => pauseUntil(end)}
           />
         ))}
+        <SettingsRow
+          icon="calendar-outline"
+          tone="violet"
+          title={t('orders.pause.date')}
+          subtitle={t('orders.pause.dateHint')}
+          onPress={() => setPickingDate(true)}
+        />
         {pausedUntil !== null && (
           <SettingsRow
             icon="hand-left-outline"

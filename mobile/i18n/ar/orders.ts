@@ -12,7 +12,7 @@ export const orders: Translation<typeof english> = {
     open: 'مفتوح',
     closed: 'مغلق',
     paused: 'متوقف مؤقتاً',
-    unapproved: 'لا تظهر للزبائن',
+    unapproved: 'مكتبتك لا تظهر للزبائن',
     pausing: 'لم يُرسل الإيقاف بعد',
     opening: 'لم يُرسل الفتح بعد',
     until: ' حتى %{when}',
@@ -52,7 +52,7 @@ export const orders: Translation<typeof english> = {
   },
   beforeApproval: {
     title: 'تبدأ الطلبات بعد الموافقة',
-    message: 'جهّز مكتبتك الآن، ليطلب منها الزبائن فور الموافقة عليها.',
+    message: 'فور الموافقة تظهر مكتبتك للزبائن، وتصلك طلباتهم هنا.',
   },
 
   status: {

@@ -49,7 +49,7 @@ export const orders = {
   },
   beforeApproval: {
     title: 'Orders start after approval',
-    message: 'Get your shop ready, and customers can order as soon as it is approved.',
+    message: 'Once your shop is approved, customers see it and their orders arrive here.',
   },
 
   status: {

@@ -40,7 +40,7 @@ export default function OrdersScreen(): ReactNode {
           {haveStarted && <OrderSegments value={segment} onChange={setSegment} />}
         </>
       }
-      pinned={<SendToDriverButton />}
+      pinned={haveStarted && <SendToDriverButton />}
     >
       {haveStarted ? (
         <SegmentList key={segment} segment={segment} onShowActive={() => setSegment('active')} />
