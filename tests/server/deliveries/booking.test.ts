@@ -272,7 +272,7 @@ describe('a booking whose outcome is unknown', () => {
     loseNextBookingRequest();
     const { seller, delivery } = await orderWithDriver(await openShop());
     const lookUp = vi.spyOn(context.courier, 'lookUp');
-    clock.stopAt(addMinutes(clock.now(), 1));
+    clock.stoppedAt = addMinutes(clock.now(), 1);
 
     await Promise.all([checkDueDeliveries(context), checkDueDeliveries(context)]);
 
