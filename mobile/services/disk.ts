@@ -44,8 +44,9 @@ export function createDisk(storage: KeyValueStore): Disk {
       return [key.slice(prefix.length), isCurrent(stored) ? stored.row : undefined];
     }
 
-    const keys = await storage.getAllKeys().catch(() => []);
-    const found = await Promise.all(keys.filter((key) => key.startsWith(prefix)).map(read));
+    const allKeys = await storage.getAllKeys().catch(() => null);
+    const keys = allKeys?.filter((key) => key.startsWith(prefix)) ?? [];
+    const found = await Promise.all(keys.map(read));
     const rows = new Map(found.flatMap(([name, row]) => (row ? [[name, row]] : [])));
 
     let onDisk = new Map(found);
@@ -76,7 +77,7 @@ export function createDisk(storage: KeyValueStore): Disk {
 
     return {
       rows,
-      damaged: rows.size < found.length,
+      damaged: !allKeys || rows.size < found.length,
       save(next) {
         wanted = new Map(next);
         writing = writing.then(write);

@@ -1,33 +1,247 @@
-import { expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { describe, expect, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { ok } from '../support/caller';
 import { openApp, tap, world } from '../support/open-app';
+import type { FakePhone } from '../support/phone/fake-phone';
 import type { Seller } from '../support/seller';
 
-function sendNote(seller: Seller, title = 'Eid hours', body = 'Drivers stop at 6 PM during Eid.') {
-  return ok(world.backOffice.post('/admin/notes', { shopId: seller.shop.id, title, body }));
+function sendNote(seller: Seller, title = 'Eid hours') {
+  const note = { shopId: seller.shop.id, title, body: 'Drivers stop at 6 PM during Eid.' };
+  return ok(world.backOffice.post('/admin/notes', note));
 }
 
-test('a note from the back office appears while the list is open', async () => {
-  const seller = await world.pendingShop();
-  await openApp({ as: seller, at: '/notifications' });
-  await screen.findByText('No notifications yet');
+async function openNotifications(seller: Seller, prepare?: (phone: FakePhone) => unknown) {
+  const phone = await openApp({ as: seller, at: '/notifications', prepare });
+  await screen.findByText(/unread|up to date/);
+  return phone;
+}
 
-  await sendNote(seller);
+function gone(text: string) {
+  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+}
 
-  expect(await screen.findByRole('button', { name: /^Unread, Eid hours/ })).toBeOnTheScreen();
+describe('the Notifications tab', () => {
+  test('shows a new note as unread, on its badge too', async () => {
+    const seller = await world.pendingShop();
+    await openNotifications(seller);
+
+    await sendNote(seller);
+
+    expect(await screen.findByRole('button', { name: /^Unread, Eid hours/ })).toBeOnTheScreen();
+    expect(screen.getByRole('tab', { name: 'Notifications' })).toHaveAccessibilityValue({
+      text: '1',
+    });
+  });
+
+  test('groups by Baghdad day, newest first', async () => {
+    await world.setClock('2020-03-01T20:59:00Z');
+    const seller = await world.pendingShop();
+    await sendNote(seller, 'Before midnight');
+    await world.setClock('2020-03-01T21:00:00Z');
+    await sendNote(seller, 'After midnight');
+
+    await openNotifications(seller);
+
+    expect(screen.getAllByText(/midnight|2020/).map(({ children }) => children.join())).toEqual([
+      '2 Mar 2020',
+      'After midnight',
+      '1 Mar 2020',
+      'Before midnight',
+    ]);
+  });
+
+  test('asks for the next page at the end of the list', async () => {
+    const seller = await world.pendingShop();
+    await Promise.all(Array.from({ length: 21 }, () => sendNote(seller)));
+    const phone = await openNotifications(seller);
+
+    fireEvent((await screen.findAllByText('Eid hours'))[0], 'endReached');
+
+    await waitFor(() =>
+      expect(phone.network.requests.join()).toContain('GET /notifications?cursor='),
+    );
+  });
+
+  test('marks everything read', async () => {
+    const seller = await world.pendingShop();
+    await sendNote(seller);
+    await openNotifications(seller);
+
+    await tap('Mark all read');
+
+    expect(await screen.findByRole('button', { name: /^Eid hours,/ })).toBeOnTheScreen();
+    expect(screen.getByText('You are up to date')).toBeOnTheScreen();
+  });
+
+  test('marks a note read when it is opened', async () => {
+    const seller = await world.pendingShop();
+    await sendNote(seller);
+    await openNotifications(seller);
+
+    await tap(/Eid hours/);
+
+    await waitFor(async () => expect(await seller.notifications()).toMatchObject([{ read: true }]));
+  });
+
+  test('opens a listed note offline, after a restart', async () => {
+    const seller = await world.pendingShop();
+    await sendNote(seller);
+    const phone = await openNotifications(seller);
+
+    phone.setAirplaneMode(true);
+    await phone.restart('/notifications');
+    await tap(/Eid hours/);
+
+    expect(await screen.findByRole('heading', { name: 'Eid hours' })).toBeOnTheScreen();
+  });
+
+  test('opens the order that an entry is about', async () => {
+    const seller = await world.openShop();
+    await seller.orderIn('accepted');
+    await openNotifications(seller);
+
+    await tap(/New order/);
+
+    expect(await screen.findByRole('button', { name: 'Start preparing' })).toBeOnTheScreen();
+  });
+
+  test("rewords old entries when the shop's language changes", async () => {
+    const seller = await world.openShop();
+    await openNotifications(seller);
+
+    await seller.updateShop({ language: 'ar' });
+
+    expect(await screen.findByText('تم اعتماد مكتبتك')).toBeOnTheScreen();
+  });
 });
 
-test('a listed note opens offline after a restart', async () => {
-  const seller = await world.pendingShop();
-  await sendNote(seller);
-  const phone = await openApp({ as: seller, at: '/notifications' });
-  await screen.findByText('Eid hours');
+describe('an order alert', () => {
+  async function ringingPhone() {
+    const seller = await world.openShop();
+    const phone = await openNotifications(seller);
+    const order = await seller.placeOrder();
+    await waitFor(() => expect(phone.notifications.shown).toHaveLength(1));
+    await waitFor(() => expect(phone.sound.ringing).toBe(true));
+    return { phone, order };
+  }
 
-  phone.setAirplaneMode(true);
-  await phone.restart('/notifications');
-  await tap(/Eid hours/);
+  test('opens the order from its banner, which stops the ringing', async () => {
+    const { phone } = await ringingPhone();
 
-  expect(await screen.findByRole('heading', { name: 'Eid hours' })).toBeOnTheScreen();
+    await tap('You have a new order');
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+    expect(phone.sound.ringing).toBe(false);
+  });
+
+  test("opens the order from the system's notification", async () => {
+    const { phone } = await ringingPhone();
+
+    act(() => phone.notifications.tap(phone.notifications.shown[0]));
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+  });
+
+  test('stops at Silence', async () => {
+    const { phone } = await ringingPhone();
+
+    await tap('Silence');
+
+    await gone('You have a new order');
+    expect(phone.sound.ringing).toBe(false);
+  });
+
+  test('says which order was cancelled', async () => {
+    const { order } = await ringingPhone();
+
+    await ok(world.customer.post(`/customer/orders/${order.id}/cancel`, {}));
+
+    expect(await screen.findByRole('button', { name: 'Show the order' })).toBeOnTheScreen();
+    expect(screen.getAllByText(`Order #${order.number} was cancelled`)).not.toHaveLength(0);
+  });
+
+  test('rings on returning to the app when no message got through', async () => {
+    const seller = await world.openShop();
+    const phone = await openNotifications(seller, ({ network }) => network.setLiveLinkDown(true));
+    await seller.placeOrder();
+
+    phone.returnToApp();
+
+    await waitFor(() => expect(phone.sound.ringing).toBe(true));
+  });
+});
+
+describe('setting alerts up', () => {
+  test('asks for permission only once the shop can get orders', async () => {
+    const seller = await world.pendingShop();
+    const phone = await openNotifications(
+      seller,
+      ({ notifications }) => (notifications.permission = 'askable'),
+    );
+    expect(screen.queryByText('Allow notifications')).toBeNull();
+
+    await seller.review('approved');
+    await tap('Allow notifications');
+
+    await gone('Allow notifications');
+    expect(phone.notifications.permission).toBe('granted');
+  });
+
+  test("offers the system's settings when permission is denied", async () => {
+    await openNotifications(
+      await world.openShop(),
+      ({ notifications }) => (notifications.permission = 'denied'),
+    );
+
+    await tap('Open settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('warns of missed alerts until the seller returns with permission', async () => {
+    const phone = await openNotifications(
+      await world.openShop(),
+      ({ notifications }) => (notifications.permission = 'denied'),
+    );
+    await screen.findByText('You will miss new-order alerts.');
+
+    phone.notifications.permission = 'granted';
+    phone.returnToApp();
+
+    await gone('You will miss new-order alerts.');
+  });
+
+  test('says once, at approval, that a closed app cannot ring', async () => {
+    const seller = await world.pendingShop();
+    const phone = await openNotifications(seller, (fresh) =>
+      fresh.savePreferences({ alertsNoticeSeen: false }),
+    );
+
+    await seller.review('approved');
+    await tap('Got it');
+    await phone.restart('/notifications');
+
+    await screen.findByText('Your shop is approved');
+    expect(screen.queryByText('Keep Warraq open to hear orders')).toBeNull();
+  });
+
+  test('keeps the screen on only while the shop takes orders', async () => {
+    const seller = await world.openShop();
+    const phone = await openNotifications(seller);
+    expect(phone.isKeptAwake()).toBe(true);
+
+    await seller.updateShop({ isOpen: false });
+
+    await waitFor(() => expect(phone.isKeptAwake()).toBe(false));
+  });
+
+  test('lets the screen sleep when the seller prefers that', async () => {
+    const phone = await openNotifications(await world.openShop(), (fresh) =>
+      fresh.savePreferences({ keepAwake: false }),
+    );
+
+    expect(phone.isKeptAwake()).toBe(false);
+  });
 });

@@ -25,11 +25,19 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
   async function settled() {
     await expect
       .poll(() => ({
-        synced: services.alerts.getState().knownNotificationIds !== null,
+        synced: !Object.values(services.alerts.getState()).includes(null),
         waiting: waiting(),
         fetching: services.queryClient.isFetching(),
       }))
       .toEqual({ synced: true, waiting: [], fetching: 0 });
+  }
+
+  /** Waits for the sync that `cause` leads to, and for what it refetches. */
+  async function syncAfter(cause: () => void) {
+    const before = services.alerts.getState().newOrderIds;
+    cause();
+    await expect.poll(() => services.alerts.getState().newOrderIds).not.toBe(before);
+    await settled();
   }
 
   async function signIn({ token, shop }: SignedIn) {
@@ -62,6 +70,7 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
     signIn,
     restart,
     settled,
+    syncAfter,
     cached,
     waiting,
     refused: () => services.queue.getState().entries.filter(({ refusal }) => refusal),

@@ -1,3 +1,4 @@
+import type { Change } from '@warraq/domain/sync';
 import type { Alarm, LocalAlert, PermissionState, PushGateway } from '@warraq/mobile/device/device';
 import { createLiveLink } from '@warraq/mobile/device/live-link';
 
@@ -21,15 +22,24 @@ export function createFakeAlarm() {
 /** The real live link, with the system's notifications in memory. */
 export function createFakePush() {
   const tapHandlers = new Set<(path: string) => void>();
+  const messageHandlers = new Set<(changes: Change[]) => void>();
   const notifications = {
+    pushMessage: (changes: Change[]) => messageHandlers.forEach((handler) => handler(changes)),
     permission: 'granted' as PermissionState,
     /** What the seller will answer when the system asks. */
     answer: 'granted' as PermissionState,
     shown: [] as LocalAlert[],
     tap: ({ path }: LocalAlert) => tapHandlers.forEach((handler) => handler(path)),
   };
+  const liveLink = createLiveLink();
+  liveLink.onMessage(notifications.pushMessage);
+
   const push: PushGateway = {
-    ...createLiveLink(),
+    register: liveLink.register,
+    onMessage(handler) {
+      messageHandlers.add(handler);
+      return () => messageHandlers.delete(handler);
+    },
     permissionState: async () => notifications.permission,
     async requestPermission() {
       if (notifications.permission === 'askable') notifications.permission = notifications.answer;

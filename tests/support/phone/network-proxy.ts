@@ -31,6 +31,7 @@ export async function startNetworkProxy(serverUrl: string) {
   const liveLinks = new Set<Duplex>();
   const faults = new Set<{ match: Match; fault: Fault }>();
   const requests: string[] = [];
+  const lastSent = new Map<string, { headers: IncomingMessage['headers']; body: Buffer }>();
   let down = false;
   let liveLinkDown = false;
 
@@ -56,6 +57,7 @@ export async function startNetworkProxy(serverUrl: string) {
     const body = await buffer(incoming);
     const line = `${incoming.method} ${incoming.url}`;
     requests.push(line);
+    lastSent.set(line, { headers: incoming.headers, body });
     const reply = await takeFault(line)(() => forward(incoming, body));
     if (reply) outgoing.writeHead(reply.status, reply.headers).end(reply.body);
     else outgoing.destroy();
@@ -103,6 +105,8 @@ export async function startNetworkProxy(serverUrl: string) {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
     /** Request lines so far, such as `GET /orders?segment=new`. */
     requests,
+    /** The latest request for each line. */
+    lastSent,
     bytes: () =>
       [...sockets].reduce((sum, socket) => sum + socket.bytesRead + socket.bytesWritten, 0),
     /** Like Wi-Fi without internet: the phone still believes that it is connected. */
@@ -122,6 +126,7 @@ export async function startNetworkProxy(serverUrl: string) {
         headers: { 'content-type': 'application/json' },
         body: JSON.stringify(body),
       })),
+    dropPlannedFaults: () => faults.clear(),
     async close() {
       setDown(true);
       await once(proxy.close(), 'close');

@@ -1,0 +1,240 @@
+import type { Product } from '@warraq/domain/menu';
+import { describe, expect, test } from 'vitest';
+
+import { ok } from '../../support/caller';
+import { tinyJpeg } from '../../support/phone/tiny-jpeg';
+import { runServices } from '../../support/run-services';
+import { serverForThisFile } from '../../support/server-per-file';
+
+const { url, openShop } = await serverForThisFile();
+
+const pen = { name: 'Blue pen', price: 500, kind: 'stationery' } as const;
+
+async function shopWithProduct() {
+  const seller = await openShop();
+  const product = await seller.addProduct({ price: 1_000 });
+  const app = await runServices(url, seller);
+  const serverProducts = async (): Promise<Product[]> =>
+    (await ok(seller.api.get('/products'))).items;
+  const serverShop = () => ok(seller.api.get('/shop'));
+  return { seller, product, app, serverProducts, serverShop };
+}
+
+describe('a waiting edit', () => {
+  test('shows at once, marked as waiting', async () => {
+    const { product, app } = await shopWithProduct();
+
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+
+    expect(app.products()).toMatchObject([{ price: 1_500, waiting: true }]);
+  });
+
+  test('is not hidden by a refetch', async () => {
+    const { seller, product, app } = await shopWithProduct();
+    app.network.holdRequest('PATCH /products');
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+
+    await seller.api.patch(`/products/${product.id}`, { name: 'A5 notebook' });
+
+    await expect.poll(app.products).toMatchObject([{ name: 'A5 notebook', price: 1_500 }]);
+  });
+
+  test("leaves another phone's change to another field alone", async () => {
+    const { seller, product, app, serverProducts } = await shopWithProduct();
+    app.setAirplaneMode(true);
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+    await seller.api.patch(`/products/${product.id}`, { hidden: true });
+
+    app.setAirplaneMode(false);
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ price: 1_500, hidden: true }]);
+  });
+
+  test('changes several products in one request', async () => {
+    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const other = await seller.addProduct();
+
+    app.edits.queueBulkProductChanges({ ids: [product.id, other.id], hidden: true });
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ hidden: true }, { hidden: true }]);
+    expect(app.network.requests.filter((line) => line.startsWith('PATCH'))).toHaveLength(1);
+  });
+});
+
+describe('on a bad network', () => {
+  test('1500 then 1750, with the first request slow, ends at 1750', async () => {
+    const { product, app, serverProducts } = await shopWithProduct();
+    app.setAirplaneMode(true);
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+    app.edits.queueProductChanges(product.id, { price: 1_750 });
+    const slow = app.network.holdRequest('PATCH /products');
+
+    app.setAirplaneMode(false);
+    await slow.reached;
+    expect(await serverProducts()).toMatchObject([{ price: 1_000 }]);
+    slow.release();
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+  });
+
+  test('an app killed mid-request applies the edit once', async () => {
+    const { product, app, serverProducts } = await shopWithProduct();
+    const reply = app.network.holdReply('PUT /products');
+    const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
+    await reply.reached;
+
+    await app.restart();
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ id: product.id }, { id }]);
+    expect(app.products()).toEqual(await serverProducts());
+  });
+
+  test('a lost reply to a create leaves one product and no error', async () => {
+    const { product, app, serverProducts } = await shopWithProduct();
+    app.network.loseReply('PUT /products');
+
+    const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ id: product.id }, { id }]);
+    expect(app.refused()).toEqual([]);
+  });
+
+  test('a section, a product, its photo and a sold-out tap survive a restart and sync', async () => {
+    const { app, serverProducts } = await shopWithProduct();
+    app.setAirplaneMode(true);
+    const sectionId = app.edits.queueNewSection({ nameAr: 'أقلام' });
+    const id = app.edits.queueNewProduct({ ...pen, sectionId });
+    app.edits.queueProductPhoto(id, app.camera.keep(tinyJpeg));
+    app.edits.queueProductChanges(id, { soldOut: true });
+
+    await app.restart();
+    app.setAirplaneMode(false);
+    await app.settled();
+
+    expect((await serverProducts()).at(-1)).toMatchObject({
+      id,
+      sectionId,
+      soldOut: true,
+      imageUrl: expect.stringMatching(/^\/images\//),
+    });
+  });
+
+  test('a photo that got through is not uploaded again when its edit is retried', async () => {
+    const { app, serverShop } = await shopWithProduct();
+    app.network.loseRequest('PUT /shop');
+
+    app.edits.queueLogo(app.camera.keep(tinyJpeg));
+    await app.settled();
+
+    expect((await serverShop()).logoUrl).not.toBeNull();
+    expect(app.network.requests.filter((line) => line.startsWith('POST'))).toEqual([
+      'POST /images?shape=square',
+    ]);
+  });
+
+  test.each([400, 429, 503])('an edit answered with %i is sent again', async (status) => {
+    const { product, app, serverProducts } = await shopWithProduct();
+    app.network.answer('PATCH /products', status);
+
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ price: 1_500 }]);
+  });
+
+  test("a slow reply to an edit does not undo another phone's later change", async () => {
+    const { seller, product, app } = await shopWithProduct();
+    const reply = app.network.holdReply('PATCH /products');
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+    await reply.reached;
+    await seller.api.patch(`/products/${product.id}`, { price: 2_000, hidden: true });
+    await expect.poll(app.products).toMatchObject([{ hidden: true }]);
+
+    reply.release();
+    await app.settled();
+
+    expect(app.products()).toMatchObject([{ price: 2_000 }]);
+  });
+});
+
+describe('a refused edit', () => {
+  test('is undone, and keeps its reason across a restart', async () => {
+    const { product, app } = await shopWithProduct();
+    app.edits.queueSectionDeletion(product.sectionId);
+    await app.settled();
+
+    await app.restart();
+
+    expect(app.sections()).toMatchObject([{ id: product.sectionId }]);
+    expect(app.refused()).toMatchObject([
+      { subject: 'Notebooks', refusal: { code: 'section_not_empty' } },
+    ]);
+  });
+
+  test('does not block the next one', async () => {
+    const { product, app, serverProducts } = await shopWithProduct();
+
+    app.edits.queueSectionDeletion(product.sectionId);
+    app.edits.queueProductChanges(product.id, { soldOut: true });
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ soldOut: true }]);
+  });
+
+  test('is what a photo that has gone from the phone becomes', async () => {
+    const { product, app } = await shopWithProduct();
+
+    app.edits.queueProductPhoto(product.id, 'gone.jpg');
+    await app.settled();
+
+    expect(app.refused()).toMatchObject([{ refusal: { fields: { file: 'image_missing' } } }]);
+  });
+});
+
+test('deleting what is already gone is a success', async () => {
+  const { app } = await shopWithProduct();
+
+  app.edits.queueProductDeletion(app.device.newId());
+  await app.settled();
+
+  expect(app.refused()).toEqual([]);
+});
+
+test('a restart removes from the phone only the photos that no edit needs', async () => {
+  const { product, app } = await shopWithProduct();
+  app.setAirplaneMode(true);
+  app.camera.keep(tinyJpeg);
+  const needed = app.camera.keep(tinyJpeg);
+  app.edits.queueProductPhoto(product.id, needed);
+
+  await app.restart();
+
+  expect(app.device.photos.list()).toEqual([needed]);
+});
+
+describe('the open switch', () => {
+  test('never waits behind a photo', async () => {
+    const { product, app, serverShop } = await shopWithProduct();
+    const upload = app.network.holdRequest('POST /images');
+    app.edits.queueProductPhoto(product.id, app.camera.keep(tinyJpeg));
+    await upload.reached;
+
+    app.edits.queueSwitch({ isOpen: false });
+
+    await expect.poll(serverShop).toMatchObject({ isOpen: false });
+  });
+
+  test('keeps only its last position while offline', async () => {
+    const { app } = await shopWithProduct();
+    app.setAirplaneMode(true);
+
+    for (const isOpen of [false, true, false]) app.edits.queueSwitch({ isOpen });
+
+    expect(app.waiting()).toMatchObject([{ changes: { isOpen: false } }]);
+  });
+});
