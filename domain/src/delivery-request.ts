@@ -1,6 +1,8 @@
 import { lazy } from 'yup';
 import type { InferType } from 'yup';
 
+import { endedUndelivered } from './delivery';
+import type { Delivery } from './delivery';
 import { cashField, idField, phoneField, pinFields, recordOf, textField } from './fields';
 import type { Order } from './order';
 import type { Shop } from './shop';
@@ -36,6 +38,11 @@ export function canRequestDriver(order: Pick<Order, 'status' | 'deliveryMode'>):
 
 export function canSendOutsideOrders({ status }: Pick<Shop, 'status'>): boolean {
   return status === 'approved';
+}
+
+/** Only an outside order: a platform order gets its next driver from its own screen. */
+export function canSendAgain(delivery: Delivery, shop: Pick<Shop, 'status'>): boolean {
+  return delivery.orderId === null && endedUndelivered(delivery) && canSendOutsideOrders(shop);
 }
 
 /** A suspended shop still finishes the orders that it has. */

@@ -1,4 +1,4 @@
-import { isActiveDelivery } from './delivery';
+import { endedUndelivered, isActiveDelivery } from './delivery';
 import type { Delivery, DeliveryStatus } from './delivery';
 
 export interface TimelineStep {
@@ -14,7 +14,7 @@ const usualPath: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_u
 export function timelineOf(delivery: Pick<Delivery, 'status' | 'events'>): TimelineStep[] {
   const { status, events } = delivery;
   const reachedCount = 1 + Math.max(...events.map((event) => usualPath.indexOf(event.status)));
-  const ending = usualPath.includes(status) ? [] : [status];
+  const ending = endedUndelivered(delivery) ? [status] : [];
   const behind = [...usualPath.slice(0, reachedCount), ...ending];
   const ahead = isActiveDelivery(delivery) ? usualPath.slice(reachedCount) : [];
 

@@ -59,6 +59,10 @@ export function canCancelDelivery({ status }: Pick<Delivery, 'status'>): boolean
   return status === 'requested' || status === 'assigned';
 }
 
+export function endedUndelivered({ status }: Pick<Delivery, 'status'>): boolean {
+  return status === 'cancelled' || status === 'failed';
+}
+
 /** What the shop is left with. Below zero, the shop owes the company. */
 export function cashAfterFee({
   cashToCollect,

@@ -49,6 +49,12 @@ export function useDelivery(id: string): UseQueryResult<Delivery> {
   });
 }
 
+/** The phone's copy of a delivery that it has shown, without asking the server. */
+export function useKnownDelivery(id: string | undefined): Delivery | undefined {
+  const { queryClient } = useServices();
+  return id === undefined ? undefined : queryClient.getQueryData<Delivery>(queryKeys.delivery(id));
+}
+
 export function useCancelDeliveryOnline(id: string): UseMutationResult<Delivery, Error, void> {
   const { http, queryClient } = useServices();
   return useMutation({

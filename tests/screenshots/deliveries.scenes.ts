@@ -85,7 +85,13 @@ scene('delivery', async (stage) => {
   const { app, snap } = stage;
   const { seller, company, deliveryAfter } = await setUp(stage);
   const delivery = await deliveryAfter('assigned');
+  await app.fail('/deliveries');
   await app.open(`/delivery/${delivery.id}`, { as: seller });
+  await app.button('common.retry').waitFor();
+  await snap('error');
+
+  await app.mendNetwork();
+  await app.press('common.retry');
   await snap('assigned');
 
   await app.press('deliveries.cancel.action');
@@ -100,7 +106,7 @@ scene('delivery', async (stage) => {
 
 scene('delivery-trouble', async (stage) => {
   const { app, snap } = stage;
-  const { seller, company, deliveryAfter } = await setUp(stage);
+  const { seller, company, caller, deliveryAfter } = await setUp(stage);
   const failed = await deliveryAfter('assigned', 'picked_up', 'failed');
   await app.open(`/delivery/${failed.id}`, { as: seller });
   await snap('failed');
@@ -109,7 +115,9 @@ scene('delivery-trouble', async (stage) => {
   await snap('order');
 
   await company.behave({ mode: 'book_then_timeout' });
-  await app.open(`/delivery/${(await deliveryAfter()).id}`, { as: seller });
+  await app.open(`/delivery/${(await bookDriver(seller, { ...outsideOrder, ...caller })).id}`, {
+    as: seller,
+  });
   await snap('confirming');
   await app.press('deliveries.cancel.action');
   await app.press('deliveries.cancel.confirm');
@@ -142,7 +150,7 @@ scene('delivery-quote', async (stage) => {
   await snap('changed');
 
   await app.goOffline();
-  await app.press('common.confirm');
+  await app.press('deliveries.quote.confirmNewFee');
   await app.text('deliveries.quote.unanswered.title').waitFor();
 });
 

@@ -1,4 +1,4 @@
-import { isActiveDelivery } from '@warraq/domain/delivery';
+import { endedUndelivered, isActiveDelivery } from '@warraq/domain/delivery';
 import type { Delivery } from '@warraq/domain/delivery';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -18,8 +18,6 @@ import { StepBars } from './StepBars';
 export function DeliveryCard({ delivery, now }: { delivery: Delivery; now: Date }): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const isActive = isActiveDelivery(delivery);
-  const bringsCash = isActive || delivery.status === 'delivered';
 
   return (
     <Card className="gap-3" onPress={() => router.navigate(`/delivery/${delivery.id}`)}>
@@ -35,7 +33,7 @@ export function DeliveryCard({ delivery, now }: { delivery: Delivery; now: Date 
           <DeliveryChip delivery={delivery} />
         </View>
       </View>
-      {isActive && <StepBars delivery={delivery} />}
+      {isActiveDelivery(delivery) && <StepBars delivery={delivery} />}
       <Inset>
         <IconLine
           icon="person-outline"
@@ -45,7 +43,7 @@ export function DeliveryCard({ delivery, now }: { delivery: Delivery; now: Date 
         <IconLine icon="location-outline" text={delivery.addressText} numberOfLines={1} />
       </Inset>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <Text variant="heading" color={bringsCash ? 'action' : 'quiet'}>
+        <Text variant="heading" color={endedUndelivered(delivery) ? 'quiet' : 'action'}>
           {format.money(delivery.cashToCollect)}
         </Text>
         <Text variant="detail" color="quiet">

@@ -1,3 +1,4 @@
+import { endedUndelivered } from '@warraq/domain/delivery';
 import type { Delivery } from '@warraq/domain/delivery';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -8,8 +9,7 @@ import { FactRow } from '../ui/FactRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { orderName } from './delivery-words';
-import { DeliveryHeadline } from './DeliveryHeadline';
-import { DriverRow } from './DriverRow';
+import { DeliveryStanding } from './DeliveryStanding';
 import { RecipientCard } from './RecipientCard';
 import { StepTimeline } from './StepTimeline';
 
@@ -20,20 +20,19 @@ export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode 
 
   return (
     <>
-      <Card className="gap-3">
-        <DeliveryHeadline delivery={delivery} />
-        <DriverRow delivery={delivery} />
+      <Card>
+        <DeliveryStanding delivery={delivery} />
       </Card>
       <StepTimeline delivery={delivery} />
       <Card className="gap-1">
         <FactRow label={t('deliveries.money.fee')} value={format.money(delivery.fee)} />
         <FactRow
-          total
+          total={!endedUndelivered(delivery)}
           label={t('deliveries.money.cash')}
           value={format.money(delivery.cashToCollect)}
         />
       </Card>
-      <RecipientCard delivery={delivery} />
+      <RecipientCard recipient={delivery} note={delivery.note} />
       {orderId !== null && (
         <RowGroup>
           <SettingsRow

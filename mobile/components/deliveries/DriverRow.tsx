@@ -6,15 +6,13 @@ import { useLocale } from '../../i18n/useLocale';
 import { CallButton } from '../ui/CallButton';
 import { Text } from '../ui/Text';
 
-/** Nothing until the company names a driver. */
 export function DriverRow({ delivery }: { delivery: Delivery }): ReactNode {
   const { t, format } = useLocale();
   const { driverName, driverPhone } = delivery;
-  if (driverName === null && driverPhone === null) return null;
   const name = driverName ?? t('deliveries.driver');
 
   return (
-    <View className="flex-row items-center gap-3 border-t border-line pt-3">
+    <View className="flex-row items-center gap-3">
       <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-blue-tint">
         <Text variant="subheading" color="blue" maxFontSizeMultiplier={1.3}>
           {Array.from(name)[0]?.toUpperCase()}

@@ -11,8 +11,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FailureBanner } from '../ui/FailureBanner';
 import { Skeleton } from '../ui/Skeleton';
-import { DeliveryHeadline } from './DeliveryHeadline';
-import { DriverRow } from './DriverRow';
+import { DeliveryStanding } from './DeliveryStanding';
 
 /** An order's latest driver delivery. An attempt that came to nothing shows while the order waits for the next. */
 export function OrderDeliveryCard({ order }: { order: Order }): ReactNode {
@@ -35,7 +34,7 @@ function LatestDelivery({
   return (
     <Card className="gap-3">
       {delivery ? (
-        <DeliveryHeadline delivery={delivery} />
+        <DeliveryStanding delivery={delivery} />
       ) : error ? (
         <FailureBanner message={explain(error)} />
       ) : (
@@ -43,10 +42,8 @@ function LatestDelivery({
           <View className="h-12 rounded-tile bg-well" />
         </Skeleton>
       )}
-      {isWaitingAgain ? (
+      {isWaitingAgain && (
         <Banner tone="amber" icon="bag-check-outline" title={t('deliveries.readyAgain')} />
-      ) : (
-        delivery && <DriverRow delivery={delivery} />
       )}
       <Button
         small

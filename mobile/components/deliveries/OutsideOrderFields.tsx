@@ -11,24 +11,11 @@ import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { PhoneField } from '../ui/PhoneField';
+import type { OutsideOrderDraft } from './outside-order-draft';
 import { PastedPinField } from './PastedPinField';
 
-type TypedOutsideOrder = Record<Exclude<keyof OutsideOrder, keyof Pin>, string> &
-  Record<keyof Pin, number | null>;
-
-/** No pin and no amount are filled in: a default for either could be sent unnoticed. */
-export const blankOutsideOrder: TypedOutsideOrder = {
-  customerName: '',
-  customerPhone: '',
-  addressText: '',
-  lat: null,
-  lng: null,
-  cashToCollect: '',
-  note: '',
-};
-
 interface OutsideOrderFieldsProps {
-  form: CheckedForm<TypedOutsideOrder, OutsideOrder>;
+  form: CheckedForm<OutsideOrderDraft, OutsideOrder>;
 }
 
 export function OutsideOrderFields({ form }: OutsideOrderFieldsProps): ReactNode {

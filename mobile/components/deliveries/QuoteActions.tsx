@@ -17,7 +17,6 @@ export function QuoteActions({
 }: QuoteActionsProps): ReactNode {
   const { t } = useLocale();
   const { stage, isConfirming, confirm, quoteAgain } = driverRequest;
-  const canDecline = stage.name !== 'unanswered' && stage.name !== 'orderChanged';
 
   return (
     <>
@@ -26,7 +25,9 @@ export function QuoteActions({
       )}
       {stage.name === 'quoted' && (
         <Button
-          label={t('common.confirm')}
+          label={t(
+            stage.quote.replacedFee === null ? 'common.confirm' : 'deliveries.quote.confirmNewFee',
+          )}
           busy={isConfirming}
           onPress={() => confirm(stage.quote)}
         />
@@ -51,7 +52,7 @@ export function QuoteActions({
       )}
       <Button
         variant="secondary"
-        label={t(canDecline ? 'common.notNow' : 'common.close')}
+        label={t(stage.name === 'orderChanged' ? 'deliveries.viewOrder' : 'common.notNow')}
         disabled={isConfirming}
         onPress={onClose}
       />

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ShownQuote } from '../../hooks/useQuote';
 import { useLocale } from '../../i18n/useLocale';
-import { Banner } from '../ui/Banner';
 import { Divider } from '../ui/Divider';
 import { FactRow } from '../ui/FactRow';
 import { Text } from '../ui/Text';
@@ -30,15 +29,14 @@ export function QuoteFigures({ quote, shipment, onExpired }: QuoteFiguresProps):
 
   return (
     <>
-      {feeChange !== null && <Banner tone="amber" icon="swap-vertical" title={feeChange} />}
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <View accessible>
-          <Text variant="detail" color="quiet">
-            {t('deliveries.money.fee')}
-          </Text>
+      <View>
+        <Text variant={feeChange ? 'label' : 'detail'} color={feeChange ? 'red' : 'quiet'}>
+          {feeChange ?? t('deliveries.money.fee')}
+        </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="display">{format.money(fee)}</Text>
+          <QuoteCountdown holdsUntil={holdsUntil} onExpired={onExpired} />
         </View>
-        <QuoteCountdown holdsUntil={holdsUntil} onExpired={onExpired} />
       </View>
       <Divider />
       <View className="gap-0.5">

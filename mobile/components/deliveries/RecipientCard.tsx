@@ -9,24 +9,32 @@ import { Card } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
 
-export function RecipientCard({ delivery }: { delivery: Delivery }): ReactNode {
+interface RecipientCardProps {
+  /** An order or a recipient. */
+  recipient: Pick<Delivery, 'customerName' | 'customerPhone' | 'addressText' | 'lat' | 'lng'>;
+  note?: string | null;
+}
+
+export function RecipientCard({ recipient, note = null }: RecipientCardProps): ReactNode {
   const { t, format } = useLocale();
-  const name = delivery.customerName || t('deliveries.customer');
+  const name = recipient.customerName || t('deliveries.customer');
 
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="strong">{name}</Text>
+          <Text variant="subheading" weight="semibold">
+            {name}
+          </Text>
           <Text variant="detail" color="quiet">
-            {format.phone(delivery.customerPhone)}
+            {format.phone(recipient.customerPhone)}
           </Text>
         </View>
-        <CallButton name={name} phone={delivery.customerPhone} />
+        <CallButton name={name} phone={recipient.customerPhone} />
       </View>
-      <IconLine icon="location-outline" text={delivery.addressText} />
-      {delivery.note !== null && <IconLine icon="chatbox-ellipses-outline" text={delivery.note} />}
-      <MapPreview pin={delivery} />
+      <IconLine icon="location-outline" text={recipient.addressText} />
+      {note !== null && <IconLine icon="chatbox-ellipses-outline" text={note} />}
+      <MapPreview pin={recipient} />
     </Card>
   );
 }

@@ -90,6 +90,7 @@ export const deliveries: Translation<typeof english> = {
     },
     cashHint: 'كل ما يدفعه الزبون للمندوب، مع أجرة التوصيل. اكتب 0 إن كان مدفوعاً.',
     note: 'ملاحظة للمندوب',
+    again: 'إرساله من جديد',
     submit: 'عرض الأجرة',
   },
 
@@ -97,7 +98,8 @@ export const deliveries: Translation<typeof english> = {
     title: 'اطلب مندوباً',
     asking: 'جارٍ حساب الأجرة',
     validFor: 'السعر ثابت لمدة %{time}',
-    feeChanged: 'تغيّرت الأجرة، وكانت %{fee}. أكّد الأجرة الجديدة.',
+    feeChanged: 'تغيّرت أجرة المندوب من %{fee} إلى',
+    confirmNewFee: 'تأكيد الأجرة الجديدة',
     deliverMyself: 'سأوصله بنفسي',
     unanswered: {
       title: 'ربما وصل طلبك',
@@ -106,7 +108,7 @@ export const deliveries: Translation<typeof english> = {
     },
     orderChanged: {
       title: 'تغيّر هذا الطلب',
-      message: 'لم يعد ينتظر مندوباً. أغلق هذه النافذة لترى حالته.',
+      message: 'لم يعد ينتظر مندوباً.',
     },
   },
 

@@ -80,6 +80,7 @@ export const deliveries = {
     cashHint:
       'Everything that the customer hands the driver, delivery included. Enter 0 if it is paid.',
     note: 'Note for the driver',
+    again: 'Send it again',
     submit: 'See the fee',
   },
 
@@ -87,7 +88,8 @@ export const deliveries = {
     title: 'Request driver',
     asking: 'Getting the fee',
     validFor: 'Valid for %{time}',
-    feeChanged: 'The fee has changed from %{fee}. Confirm the new one.',
+    feeChanged: 'The fee has changed from %{fee} to',
+    confirmNewFee: 'Confirm the new fee',
     deliverMyself: 'Deliver myself',
     unanswered: {
       title: 'Your request may have gone through',
@@ -97,7 +99,7 @@ export const deliveries = {
     },
     orderChanged: {
       title: 'This order has changed',
-      message: 'It is no longer waiting for a driver. Close this to see where it stands.',
+      message: 'It is no longer waiting for a driver.',
     },
   },
 

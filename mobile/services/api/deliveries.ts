@@ -3,6 +3,8 @@ import type { Delivery, Quote } from '@warraq/domain/delivery';
 import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import type { AxiosInstance } from 'axios';
 
+import { RequestError } from './request-error';
+
 export async function fetchDeliveries(
   http: AxiosInstance,
   cursor: string | null,
@@ -19,7 +21,10 @@ export async function fetchQuote(http: AxiosInstance, request: QuoteRequest): Pr
 }
 
 export async function bookDelivery(http: AxiosInstance, quoteId: string): Promise<Delivery> {
-  return (await http.post<Delivery>('/deliveries', { quoteId })).data;
+  const delivery = (await http.post<Delivery>('/deliveries', { quoteId })).data;
+  if (delivery.status !== 'failed') return delivery;
+  // The answer to an earlier Confirm was lost, and this repeat shows that it came to nothing.
+  throw new RequestError(502, { code: 'courier_refused', message: 'The booking failed' });
 }
 
 export async function cancelDelivery(http: AxiosInstance, id: string): Promise<Delivery> {

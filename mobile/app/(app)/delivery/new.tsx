@@ -1,25 +1,30 @@
 import { outsideOrderSchema } from '@warraq/domain/delivery-request';
 import type { OutsideOrder } from '@warraq/domain/delivery-request';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
-import {
-  blankOutsideOrder,
-  OutsideOrderFields,
-} from '../../../components/deliveries/OutsideOrderFields';
+import { blankDraft, draftFrom } from '../../../components/deliveries/outside-order-draft';
+import { OutsideOrderFields } from '../../../components/deliveries/OutsideOrderFields';
 import { QuoteSheet } from '../../../components/deliveries/QuoteSheet';
 import { outsideShipment } from '../../../components/deliveries/shipment';
 import { Button } from '../../../components/ui/Button';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useKnownDelivery } from '../../../hooks/useDeliveries';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
+import { useFieldError } from '../../../hooks/useFieldError';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function SendToDriverScreen(): ReactNode {
   const { t } = useLocale();
-  const form = useCheckedForm(outsideOrderSchema, blankOutsideOrder);
+  const earlier = useKnownDelivery(useLocalSearchParams<{ repeat?: string }>().repeat);
+  const form = useCheckedForm(outsideOrderSchema, earlier ? draftFrom(earlier) : blankDraft);
+  // The pin cannot take the focus and scroll into view, so its error also shows by the button.
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const pinError = useFieldError(isSubmitted ? errors.lat : undefined);
   const guard = useDiscardGuard(form.isDirty);
   // A sheet that may have booked a driver is hidden, not dropped: a new quote could book a second.
   const [sheet, setSheet] = useState<{ order: OutsideOrder; visible: boolean } | null>(null);
@@ -32,7 +37,7 @@ export default function SendToDriverScreen(): ReactNode {
     <Screen
       title={t('deliveries.send.title')}
       subtitle={t('deliveries.send.subtitle')}
-      failure={form.failure}
+      failure={pinError}
       footer={<Button label={t('deliveries.send.submit')} onPress={() => form.submit(showQuote)} />}
     >
       <OutsideOrderFields form={form} />

@@ -1,0 +1,301 @@
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { Linking } from 'react-native';
+
+import {
+  bookDriver,
+  companyOf,
+  deliveriesOf,
+  orderWithDriver,
+  outsideOrder,
+} from '../support/deliveries';
+import { fillIn, openApp, tap, world } from '../support/open-app';
+import { fillInOutsideOrder } from '../support/outside-order-form';
+
+const CONFIRM_REQUEST = /^POST \/deliveries$/;
+const company = () => companyOf(world.anyone);
+const button = (name: string) => screen.queryByRole('button', { name });
+const deliveryScreen = () => screen.findByRole('button', { name: 'Cancel delivery' });
+
+beforeEach(() => company().behave({ mode: 'manual', fee: 2_750 }));
+
+async function openReadyOrder() {
+  const seller = await world.openShop();
+  const order = await seller.orderIn('ready');
+  return { seller, order, phone: await openApp({ as: seller, at: `/order/${order.id}` }) };
+}
+
+async function openFilledForm(details?: { cash: string }) {
+  const seller = await world.openShop();
+  const phone = await openApp({ as: seller, at: '/delivery/new' });
+  await fillInOutsideOrder(details);
+  await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3361&z=17');
+  return { seller, phone };
+}
+
+async function openDelivery() {
+  const booked = await orderWithDriver(await world.openShop());
+  const phone = await openApp({ as: booked.seller, at: `/delivery/${booked.delivery.id}` });
+  await deliveryScreen();
+  return { ...booked, phone };
+}
+
+describe('the quote sheet', () => {
+  test("shows the customer's fee beside the driver's, and what the shop is left with", async () => {
+    await openReadyOrder();
+
+    await tap('Request driver');
+
+    expect(await screen.findByText('Customer’s delivery fee')).toBeOnTheScreen();
+    expect(screen.getByText(/^1,750.IQD$/)).toBeOnTheScreen();
+  });
+
+  test('says that the shop pays when there is no cash to collect', async () => {
+    await openFilledForm({ cash: '0' });
+
+    await tap('See the fee');
+
+    expect(await screen.findByText('You pay the company')).toBeOnTheScreen();
+  });
+
+  test("counts down from ten minutes although the phone's clock is a day out", async () => {
+    await openFilledForm();
+    await world.setClock(addDays(new Date(), 1));
+
+    await tap('See the fee');
+
+    expect(await screen.findByText(/^Valid for \D?(10:00|9:\d\d)\D?$/)).toBeOnTheScreen();
+  });
+
+  test('fetches a new quote by itself when the time is up', async () => {
+    const { phone } = await openFilledForm();
+    phone.network.answer('POST /deliveries/quote', 200, { fee: 2_000, expiresInSeconds: 0 });
+
+    await tap('See the fee');
+
+    expect(await screen.findByText(/^2,750.IQD$/)).toBeOnTheScreen();
+  });
+
+  test('books on one Confirm when an expired quote is renewed at the same fee', async () => {
+    const { seller } = await openFilledForm();
+    await tap('See the fee');
+    await screen.findByText(/^Valid for/);
+    await world.setClock(addMinutes(new Date(), 11));
+
+    await tap('Confirm');
+
+    await deliveryScreen();
+    expect(await deliveriesOf(seller)).toMatchObject([{ fee: 2_750 }]);
+  });
+
+  test('needs a new Confirm when the renewed fee is another', async () => {
+    const { seller } = await openFilledForm();
+    await tap('See the fee');
+    await screen.findByText(/^Valid for/);
+    await company().behave({ fee: 4_000 });
+    await world.setClock(addMinutes(new Date(), 11));
+
+    await tap('Confirm');
+
+    expect(await screen.findByText(/^The fee has changed from 2,750/)).toBeOnTheScreen();
+    expect(await deliveriesOf(seller)).toEqual([]);
+  });
+
+  test('books after Retry when the company had refused the booking', async () => {
+    const { seller } = await openReadyOrder();
+    await tap('Request driver');
+    await screen.findByText(/^Valid for/);
+    await company().behave({ mode: 'refuse' });
+    await tap('Confirm');
+    await screen.findByText(/cannot take this trip/);
+    await company().behave({ mode: 'manual' });
+
+    await tap('Retry');
+    await tap('Confirm');
+
+    await deliveryScreen();
+    expect(await company().driversBookedBy(seller)).toHaveLength(1);
+  });
+
+  test('offers Deliver myself when the quote times out', async () => {
+    const { phone } = await openReadyOrder();
+    phone.network.answer('POST /deliveries/quote', 504, {
+      code: 'courier_unreachable',
+      message: '',
+    });
+    await tap('Request driver');
+    await screen.findByText(/company did not answer/);
+
+    const [, inTheSheet] = screen.getAllByRole('button', { name: 'Deliver myself' });
+    fireEvent.press(inTheSheet);
+
+    expect(await screen.findByText('Deliver this order yourself?')).toBeOnTheScreen();
+  });
+
+  test('says so when another phone has taken the order out meanwhile', async () => {
+    const { seller, order } = await openReadyOrder();
+    await tap('Request driver');
+    await screen.findByText(/^Valid for/);
+    await seller.takeTo(order, 'out_for_delivery');
+
+    await tap('Confirm');
+
+    expect(await screen.findByText('This order has changed')).toBeOnTheScreen();
+  });
+
+  test('books one driver when the answer to Confirm is lost and the seller starts again', async () => {
+    const { seller, phone } = await openFilledForm();
+    phone.network.loseReply(CONFIRM_REQUEST);
+    await tap('See the fee');
+    await tap('Confirm');
+    await screen.findByText('Your request may have gone through');
+    await tap('Not now');
+
+    await tap('See the fee');
+    await tap('Try again');
+
+    await deliveryScreen();
+    expect(await company().driversBookedBy(seller)).toHaveLength(1);
+  });
+});
+
+describe('Send order to driver', () => {
+  test('sends what was typed, with the pin of a pasted link', async () => {
+    const { seller } = await openFilledForm();
+    await fillIn('Note for the driver', 'Second floor');
+
+    await tap('See the fee');
+    await tap('Confirm');
+
+    await deliveryScreen();
+    expect(await deliveriesOf(seller)).toMatchObject([{ ...outsideOrder, note: 'Second floor' }]);
+  });
+
+  test('has no pin until one is placed', async () => {
+    await openApp({ as: await world.openShop(), at: '/delivery/new' });
+    await fillInOutsideOrder();
+
+    await tap('See the fee');
+
+    expect(await screen.findAllByText('Place the pin on the map')).not.toHaveLength(0);
+  });
+
+  test('drops a pasted pin when a link without coordinates is pasted over it', async () => {
+    await openFilledForm();
+
+    await fillIn('Map link or coordinates', 'https://maps.app.goo.gl/4xKq9');
+
+    expect(await screen.findByText('Place the pin on the map')).toBeOnTheScreen();
+    expect(screen.getByText(/^This link holds no coordinates/)).toBeOnTheScreen();
+  });
+
+  test('stays open when a lost answer turns out to have been a refusal', async () => {
+    const { phone } = await openFilledForm();
+    await tap('See the fee');
+    await screen.findByText(/^Valid for/);
+    await company().behave({ mode: 'refuse' });
+    phone.network.loseReply(CONFIRM_REQUEST);
+    await tap('Confirm');
+
+    await tap('Try again');
+
+    expect(await screen.findByText(/cannot take this trip/)).toBeOnTheScreen();
+  });
+
+  test('sends a failed outside order again with no typing', async () => {
+    const seller = await world.openShop();
+    const failed = await bookDriver(seller);
+    await company().report(failed, 'failed');
+    await openApp({ as: seller, at: `/delivery/${failed.id}` });
+
+    await tap('Send it again');
+    await tap('See the fee');
+    await tap('Confirm');
+
+    await deliveryScreen();
+    expect((await deliveriesOf(seller))[0]).toMatchObject({ ...outsideOrder, status: 'requested' });
+  });
+
+  test('keeps what was typed after a refusal', async () => {
+    await openFilledForm();
+    await company().behave({ mode: 'refuse' });
+    await tap('See the fee');
+    await screen.findByText(/cannot take this trip/);
+
+    await tap('Not now');
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue(outsideOrder.addressText);
+  });
+});
+
+describe('an order', () => {
+  test('offers neither a second driver nor Deliver myself while its booking is unknown', async () => {
+    await company().behave({ mode: 'book_then_timeout' });
+    const { seller, order } = await orderWithDriver(await world.openShop());
+
+    await openApp({ as: seller, at: `/order/${order.id}` });
+
+    await screen.findByText('Confirming with the company');
+    expect([button('Request driver'), button('Deliver myself')]).toEqual([null, null]);
+  });
+
+  test('says that its delivery failed, and offers both again', async () => {
+    const { delivery } = await openDelivery();
+    await tap(/View the order/);
+
+    await company().report(delivery, 'failed');
+
+    await screen.findByText('The delivery failed');
+    expect(await screen.findByRole('button', { name: 'Request driver' })).toBeEnabled();
+    expect(button('Deliver myself')).toBeEnabled();
+  });
+});
+
+describe('a delivery', () => {
+  test('calls its driver', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const { delivery } = await openDelivery();
+    await company().report(delivery, 'assigned', {
+      driverName: 'Haider',
+      driverPhone: '07800000311',
+    });
+
+    await tap('Call Haider');
+
+    expect(openURL).toHaveBeenCalledWith('tel:+9647800000311');
+  });
+
+  test('is cancelled after a confirmation', async () => {
+    await openDelivery();
+
+    await tap('Cancel delivery');
+    await tap('Yes, cancel it');
+
+    expect(await screen.findByLabelText(/^Cancelled: /)).toBeOnTheScreen();
+  });
+
+  test('shows the pickup that beat its cancel', async () => {
+    const { delivery } = await openDelivery();
+    await company().report(delivery, 'picked_up', { lost: true });
+
+    await tap('Cancel delivery');
+    await tap('Yes, cancel it');
+
+    expect(await screen.findByText(/too late to cancel/)).toBeOnTheScreen();
+    expect(await screen.findByText('On the way to the customer')).toBeOnTheScreen();
+  });
+
+  test('opens from the list while offline', async () => {
+    const seller = await world.openShop();
+    await bookDriver(seller);
+    const phone = await openApp({ as: seller, at: '/deliveries' });
+    await screen.findByText('Noor Hassan');
+    act(() => phone.setAirplaneMode(true));
+
+    await tap(/Noor Hassan/);
+
+    expect(await screen.findByText('Looking for a driver')).toBeOnTheScreen();
+  });
+});
