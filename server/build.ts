@@ -20,6 +20,7 @@ await build({
   entryPoints: ['src/main.ts', 'src/worker.ts'],
   outdir,
   bundle: true,
+  splitting: true,
   external,
   platform: 'node',
   target: 'node20',

@@ -1,6 +1,5 @@
-// A thread does not inherit its parent's TypeScript loader, so this one registers its own.
+// The file worker is a process of its own, so it needs its own TypeScript loader.
 import { register } from 'tsx/esm/api';
 
 register();
-
-export const { countPages, readSheet, writeSheet } = await import('@warraq/server/worker');
+await import('@warraq/server/worker');

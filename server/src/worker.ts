@@ -1,21 +1,31 @@
-// The entry of the file worker's thread: each export is a task that gateways/file-worker.ts runs.
-import { readFile } from 'node:fs/promises';
+// The entry of the file worker's process, which gateways/file-worker.ts starts.
+import { Worker } from 'node:worker_threads';
 
-import type { Language } from '@warraq/domain/language';
+import { fileTasks } from './uploads/file-tasks';
+import type { Task, TaskName, TaskReply } from './uploads/file-tasks';
 
-import { countPdfPages } from './printing/count-pdf-pages';
-import { readMenuSheet } from './spreadsheets/read-menu-sheet';
-import type { Menu } from './spreadsheets/sheet-product';
-import { writeWorkbook } from './spreadsheets/write-workbook';
+const MEGABYTE = 1024 * 1024;
+const MAX_GROWTH_IN_A_TASK = 240 * MEGABYTE;
+const MAX_GROWTH_BETWEEN_TASKS = 88 * MEGABYTE;
 
-export async function countPages(path: string): ReturnType<typeof countPdfPages> {
-  return countPdfPages(await readFile(path));
+// A heap limit does not count buffers, and a small PDF can unpack into gigabytes of them.
+// A task keeps its own thread busy, so another one watches the memory.
+const WATCHDOG = `
+  const { workerData: ceiling } = require('node:worker_threads');
+  setInterval(() => {
+    if (process.memoryUsage.rss() > ceiling) process.kill(process.pid, 'SIGKILL');
+  }, 5);
+`;
+
+const startingMemory = process.memoryUsage.rss();
+new Worker(WATCHDOG, { eval: true, workerData: startingMemory + MAX_GROWTH_IN_A_TASK }).unref();
+
+async function perform<Name extends TaskName>({ name, input }: Task<Name>): Promise<void> {
+  const reply: TaskReply<Name> = {
+    result: await fileTasks[name](input),
+    hasGrown: process.memoryUsage.rss() > startingMemory + MAX_GROWTH_BETWEEN_TASKS,
+  };
+  process.send?.(reply);
 }
 
-export async function readSheet(path: string): ReturnType<typeof readMenuSheet> {
-  return readMenuSheet(await readFile(path));
-}
-
-export function writeSheet(input: { menu: Menu; language: Language }): Promise<Uint8Array> {
-  return writeWorkbook(input.menu, input.language);
-}
+process.on('message', (task: Task<TaskName>) => void perform(task));

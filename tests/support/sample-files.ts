@@ -15,7 +15,7 @@ export function formStart(name: string) {
   );
 }
 
-/** Written by hand, because React Native's FormData replaces Node's under Jest. */
+/** Sends a file as the multipart field `file`. */
 export function upload(
   api: AxiosInstance,
   path: string,
@@ -36,7 +36,7 @@ export async function aPdf(
   return Buffer.from(await document.save());
 }
 
-interface PrintOrder {
+export interface PrintOrder {
   file?: Uint8Array;
   name?: string;
   color?: boolean;

@@ -1,67 +1,84 @@
-import { Piscina } from 'piscina';
+import { fork } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 
-import { oneAtATime } from '../uploads/one-at-a-time';
-import type * as tasks from '../worker';
-
-type Tasks = typeof tasks;
-
-/** Reads and writes PDFs and spreadsheets on another thread, so that no request waits for them. */
-export interface FileWorker {
-  /** Gives `too_heavy` for a file that takes more memory or time than any honest one does. */
-  run: <Name extends keyof Tasks>(
-    name: Name,
-    input: Parameters<Tasks[Name]>[0],
-  ) => Promise<Awaited<ReturnType<Tasks[Name]>> | 'too_heavy'>;
-}
-
-const MAX_HEAP_MB = 192;
-const MAX_GROWTH_BYTES = 256 * 1024 * 1024;
-const MAX_TASK_MS = 30_000;
-const WATCH_EVERY_MS = 10;
-const IDLE_MS = 30_000;
+import type { Task, TaskInput, TaskName, TaskReply, TaskResult } from '../uploads/file-tasks';
 
 /**
- * A thread's heap limit does not count buffers, and a small PDF can unpack into gigabytes of them.
- * So the memory of the whole process is watched while a task runs.
+ * Opens photos, PDFs and spreadsheets one at a time, so that no request waits for them and their
+ * memory never adds up. It is a process, because a thread's memory would stay with the server.
  */
-function watchTask(): { overrun: AbortSignal; stop: () => void } {
-  const controller = new AbortController();
-  const ceiling = process.memoryUsage.rss() + MAX_GROWTH_BYTES;
-  const deadline = performance.now() + MAX_TASK_MS;
-  const timer = setInterval(() => {
-    if (process.memoryUsage.rss() > ceiling || performance.now() > deadline) controller.abort();
-  }, WATCH_EVERY_MS);
-  return { overrun: controller.signal, stop: () => clearInterval(timer) };
+export interface FileWorker {
+  /** Gives `too_heavy` for a file that takes more memory or time than a task may. */
+  run: <Name extends TaskName>(
+    name: Name,
+    input: TaskInput<Name>,
+  ) => Promise<TaskResult<Name> | 'too_heavy'>;
 }
 
-function isOutOfMemory(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_WORKER_OUT_OF_MEMORY';
-}
+const MAX_TASK_MS = 60_000;
+const IDLE_MS = 30_000;
 
-/** `entry` is worker.ts in a form that Node runs. The thread starts on demand and ends when idle. */
-export function createFileWorker(entry: URL): FileWorker {
-  // Piscina has one result type for all tasks. `FileWorker` gives each task its own.
-  const pool = new Piscina<unknown, never>({
-    filename: entry.href,
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_MS,
-    resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
+function start(entry: URL): ChildProcess {
+  const worker = fork(entry, {
+    // A small heap is tidied early.
+    execArgv: ['--max-old-space-size=256', '--max-semi-space-size=4'],
+    // None of the server's secrets, and sharp's remedy for memory that fragments on Linux.
+    env: { MALLOC_ARENA_MAX: '2' },
+    serialization: 'advanced',
   });
-  const inTurn = oneAtATime();
+  // An idle worker does not hold up the server's exit, and ends with it.
+  worker.unref();
+  worker.channel?.unref();
+  return worker;
+}
+
+/** Null if the worker was killed: here for its time, or by its own watchdog for its memory. */
+function ask<Name extends TaskName>(
+  worker: ChildProcess,
+  task: Task<Name>,
+): Promise<TaskReply<Name> | null> {
+  const deadline = setTimeout(() => worker.kill('SIGKILL'), MAX_TASK_MS);
+  return new Promise<TaskReply<Name> | null>((resolve, reject) => {
+    worker.on('message', resolve);
+    worker.on('error', reject);
+    worker.on('exit', (_code, signal) => {
+      if (signal === 'SIGKILL') resolve(null);
+      else reject(new Error(`The file worker ended during ${task.name}`));
+    });
+    worker.send(task);
+  }).finally(() => {
+    clearTimeout(deadline);
+    for (const event of ['message', 'error', 'exit']) worker.removeAllListeners(event);
+  });
+}
+
+/** `entry` is worker.ts in a form that Node runs. The process starts on demand and ends when idle. */
+export function createFileWorker(entry: URL): FileWorker {
+  let worker: ChildProcess | undefined;
+  let idleTimer: NodeJS.Timeout | undefined;
+  let lastTask: Promise<unknown> = Promise.resolve();
+
+  function retire(): void {
+    worker?.kill();
+    worker = undefined;
+  }
+
+  async function perform<Name extends TaskName>(
+    task: Task<Name>,
+  ): Promise<TaskResult<Name> | 'too_heavy'> {
+    clearTimeout(idleTimer);
+    if (!worker?.connected) worker = start(entry);
+    const reply = await ask(worker, task);
+    if (!reply || reply.hasGrown) retire();
+    else idleTimer = setTimeout(retire, IDLE_MS).unref();
+    return reply ? reply.result : 'too_heavy';
+  }
 
   return {
-    run: (name, input) =>
-      inTurn(async () => {
-        const { overrun, stop } = watchTask();
-        try {
-          return await pool.run(input, { name, signal: overrun });
-        } catch (error) {
-          if (overrun.aborted || isOutOfMemory(error)) return 'too_heavy' as const;
-          throw error;
-        } finally {
-          stop();
-        }
-      }),
+    run(name, input) {
+      const result = lastTask.then(() => perform({ name, input }));
+      lastTask = Promise.allSettled([result]);
+      return result;
+    },
   };
 }

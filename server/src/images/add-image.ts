@@ -6,16 +6,16 @@ import type { Context } from '../context';
 import { invalid } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
 import { imageKey, imageUrl } from './image-paths';
-import { renderPhoto } from './render-photo';
 import type { PhotoShape } from './render-photo';
 
 export async function addImage(
-  { db, files, now }: Context,
+  { db, files, fileWorker, now }: Context,
   upload: Upload,
   { shopId, shape }: { shopId: string; shape: PhotoShape },
 ): Promise<{ url: string }> {
   if (!upload.type?.startsWith('image/')) throw invalid({ file: 'image_unreadable' });
-  const photo = await renderPhoto(upload.path, shape);
+  const photo = await fileWorker.run('renderPhoto', { path: upload.path, shape });
+  if (photo === 'too_heavy') throw invalid({ file: 'image_too_many_pixels' });
   if (typeof photo === 'string') throw invalid({ file: photo });
 
   const url = imageUrl(randomUUID());

@@ -1,8 +1,6 @@
 import sharp from 'sharp';
 import type { Metadata, Sharp } from 'sharp';
 
-import { oneAtATime } from '../uploads/one-at-a-time';
-
 export type ImageRefusal = 'image_unreadable' | 'image_too_many_pixels';
 
 const MAX_SIDE = 12_000;
@@ -13,8 +11,6 @@ const MAX_PROGRESSIVE_PIXELS = 25_000_000;
 
 // No image is read twice, so a cache would only hold memory and open files.
 sharp.cache(false);
-
-const inTurn = oneAtATime();
 
 function hasTooManyPixels({ width, height, isProgressive }: Metadata): boolean {
   const maxPixels = isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_PIXELS;
@@ -31,7 +27,7 @@ export async function decodeImage<Result extends object>(
     const image = sharp(path, { failOn: 'error', limitInputPixels: false });
     const metadata = await image.metadata();
     if (hasTooManyPixels(metadata)) return 'image_too_many_pixels';
-    return await inTurn(() => render(image, metadata));
+    return await render(image, metadata);
   } catch {
     return 'image_unreadable';
   }

@@ -5,8 +5,7 @@ import type { Metadata, ResizeOptions, Sharp } from 'sharp';
 import { decodeImage } from './decode-image';
 import type { ImageRefusal } from './decode-image';
 
-export const photoShapes = ['original', 'square'] as const;
-export type PhotoShape = (typeof photoShapes)[number];
+export type PhotoShape = 'original' | 'square';
 
 export interface RenderedPhoto {
   full: Buffer;

@@ -10,10 +10,9 @@ import { receiveUpload } from '../uploads/receive-upload';
 import { sendStoredFile } from '../uploads/send-stored-file';
 import { addImage } from './add-image';
 import { imageKey, imageUrl } from './image-paths';
-import { photoShapes } from './render-photo';
 
 const photoLimit = { subject: 'photo', maxBytes: limits.photoBytes };
-const uploadQuery = recordOf({ shape: choiceField(photoShapes).nullable().optional() });
+const uploadQuery = recordOf({ shape: choiceField(['original', 'square']).nullable().optional() });
 
 export function imageRoutes(app: FastifyInstance, context: Context): void {
   async function sendImage(reply: FastifyReply, url: string): Promise<unknown> {

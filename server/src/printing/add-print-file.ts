@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { open } from 'node:fs/promises';
 
-import type { FieldErrorCode } from '@warraq/domain/field-errors';
-
 import type { Context } from '../context';
-import type { FileWorker } from '../gateways/file-worker';
-import { invalid } from '../http/errors';
-import { decodeImage } from '../images/decode-image';
+import { invalid, Refusal } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
 import { printFileKey } from './print-file-key';
 import { printFileName } from './print-file-name';
@@ -17,18 +13,9 @@ interface AddedPrintFile {
   pages: number;
 }
 
-async function pagesOfPdf(fileWorker: FileWorker, path: string): Promise<number | FieldErrorCode> {
-  const pages = await fileWorker.run('countPages', path);
-  return pages === 'too_heavy' ? 'file_damaged' : pages;
-}
-
-async function pagesOfImage(path: string): Promise<number | FieldErrorCode> {
-  // Shrinking it reads it to the end, which shows that it is whole.
-  const shrunk = await decodeImage(path, (image) =>
-    image.resize(500, 500, { fit: 'fill' }).raw().toBuffer(),
-  );
-  if (typeof shrunk !== 'string') return 1;
-  return shrunk === 'image_unreadable' ? 'file_damaged' : shrunk;
+function tooHeavy(): Refusal {
+  const message = 'This file takes too much memory or time to open. Send a simpler or smaller one.';
+  return new Refusal(413, { code: 'file_too_heavy', message });
 }
 
 export async function addPrintFile(
@@ -38,9 +25,9 @@ export async function addPrintFile(
   if (type !== 'application/pdf' && type !== 'image/jpeg' && type !== 'image/png') {
     throw invalid({ file: 'file_unsupported' });
   }
-  const pages = await (type === 'application/pdf'
-    ? pagesOfPdf(fileWorker, path)
-    : pagesOfImage(path));
+  const task = type === 'application/pdf' ? 'countPdfPages' : 'countImagePages';
+  const pages = await fileWorker.run(task, path);
+  if (pages === 'too_heavy') throw tooHeavy();
   if (typeof pages === 'string') throw invalid({ file: pages });
 
   const id = randomUUID();

@@ -10,7 +10,7 @@ export async function exportMenu(
 ): Promise<Buffer> {
   const products = await selectProducts(db, shopId).orderBy('name').orderBy('id').execute();
   const menu = { shopId, products, sections: await listSections(db, shopId) };
-  const workbook = await fileWorker.run('writeSheet', { menu, language });
+  const workbook = await fileWorker.run('writeWorkbook', { menu, language });
   if (workbook === 'too_heavy') throw new Error('Writing a workbook overran the file worker');
-  return Buffer.from(workbook);
+  return workbook;
 }

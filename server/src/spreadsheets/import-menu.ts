@@ -25,7 +25,7 @@ function refusal(code: SheetRefusal): Refusal {
 }
 
 async function readSheet(fileWorker: FileWorker, path: string): Promise<MenuSheet> {
-  const sheet = await fileWorker.run('readSheet', path);
+  const sheet = await fileWorker.run('readMenuSheet', path);
   if (typeof sheet === 'string') throw refusal(sheet === 'too_heavy' ? 'sheet_too_heavy' : sheet);
   return sheet;
 }

@@ -8,6 +8,8 @@ import { isFilled } from './table';
 import type { Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+/** Enough of a file to hold its titles and headings. */
+const OPENING_LENGTH = 64 * 1024;
 const ENOUGH_ROWS_TO_REFUSE = HEADER_SEARCH_ROWS + limits.productsPerShop + 1;
 
 /** Null unless it is UTF-8: a guess would misread Windows-1256 files that mix Arabic and English. */
@@ -19,7 +21,7 @@ function decode(bytes: Buffer): string | null {
   }
 }
 
-function parse(text: string, delimiter: string, maxRows: number): Table {
+function parse(text: string, delimiter: string): Table {
   const table: Table = [];
   let number = 0;
   Papa.parse<string[]>(text, {
@@ -28,7 +30,7 @@ function parse(text: string, delimiter: string, maxRows: number): Table {
       number += 1;
       if (errors.length > 0) table.push({ number, cells, fault: 'broken_quotes' });
       else if (cells.some(isFilled)) table.push({ number, cells });
-      if (table.length === maxRows) parser.abort();
+      if (table.length === ENOUGH_ROWS_TO_REFUSE) parser.abort();
     },
   });
   return table;
@@ -51,8 +53,8 @@ export function readCsv(bytes: Buffer): Table[] | SheetRefusal {
   const text = decode(bytes)?.replace(/\r\n?/g, '\n');
   if (text === undefined) return 'sheet_encoding';
   for (const delimiter of DELIMITERS) {
-    const header = findHeader(parse(text, delimiter, HEADER_SEARCH_ROWS));
-    if (header) return [markOverlongRows(parse(text, delimiter, ENOUGH_ROWS_TO_REFUSE), header)];
+    const header = findHeader(parse(text.slice(0, OPENING_LENGTH), delimiter));
+    if (header) return [markOverlongRows(parse(text, delimiter), header)];
   }
   return 'sheet_no_headings';
 }

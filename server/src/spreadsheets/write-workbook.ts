@@ -29,7 +29,7 @@ function productRow(product: SheetProduct, section: string, language: Language):
 }
 
 /** The menu as an .xlsx file, section by section. With no products, it is the template. */
-export function writeWorkbook(menu: Menu, language: Language): Promise<Uint8Array> {
+export function writeWorkbook(menu: Menu, language: Language): Promise<Buffer> {
   const header: Row = sheetColumns.map((column) => ({
     value: columnHeadings[language][column],
     fontWeight: 'bold',

@@ -1,0 +1,50 @@
+import { readFile } from 'node:fs/promises';
+
+import type { Language } from '@warraq/domain/language';
+
+import type { PhotoShape } from '../images/render-photo';
+import type { Menu } from '../spreadsheets/sheet-product';
+
+// The worker is often started afresh, so each task loads only its own libraries.
+const tasks = {
+  renderPhoto: async ({ path, shape }: { path: string; shape: PhotoShape }) => {
+    const { renderPhoto } = await import('../images/render-photo');
+    return renderPhoto(path, shape);
+  },
+  countImagePages: async (path: string) => {
+    const { countImagePages } = await import('../printing/count-image-pages');
+    return countImagePages(path);
+  },
+  countPdfPages: async (path: string) => {
+    const { countPdfPages } = await import('../printing/count-pdf-pages');
+    return countPdfPages(await readFile(path));
+  },
+  readMenuSheet: async (path: string) => {
+    const { readMenuSheet } = await import('../spreadsheets/read-menu-sheet');
+    return readMenuSheet(await readFile(path));
+  },
+  writeWorkbook: async ({ menu, language }: { menu: Menu; language: Language }) => {
+    const { writeWorkbook } = await import('../spreadsheets/write-workbook');
+    return writeWorkbook(menu, language);
+  },
+};
+
+export type TaskName = keyof typeof tasks;
+export type TaskInput<Name extends TaskName> = Parameters<(typeof tasks)[Name]>[0];
+export type TaskResult<Name extends TaskName> = Awaited<ReturnType<(typeof tasks)[Name]>>;
+
+export interface Task<Name extends TaskName> {
+  name: Name;
+  input: TaskInput<Name>;
+}
+
+export interface TaskReply<Name extends TaskName> {
+  result: TaskResult<Name>;
+  /** The worker now holds memory that only its end gives back. */
+  hasGrown: boolean;
+}
+
+/** Everything that the file worker does. */
+export const fileTasks: {
+  [Name in TaskName]: (input: TaskInput<Name>) => Promise<TaskResult<Name>>;
+} = tasks;
