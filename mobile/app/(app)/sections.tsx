@@ -7,12 +7,18 @@ import { SectionList } from '../../components/sections/SectionList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
+import { useToast } from '../../contexts/toast';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function SectionsScreen(): ReactNode {
   const { t } = useLocale();
+  const toast = useToast();
   const [adding, setAdding] = useState(false);
-  const stopAdding = (): void => setAdding(false);
+
+  function confirmAdded(): void {
+    setAdding(false);
+    toast(t('menu.sections.added'));
+  }
 
   return (
     <WithMenu title={t('menu.sections.title')}>
@@ -36,7 +42,11 @@ export default function SectionsScreen(): ReactNode {
             <SectionList menu={menu} />
           )}
           {adding && (
-            <NewSectionSheet sections={menu.sections} onAdded={stopAdding} onCancel={stopAdding} />
+            <NewSectionSheet
+              sections={menu.sections}
+              onAdded={confirmAdded}
+              onCancel={() => setAdding(false)}
+            />
           )}
         </Screen>
       )}

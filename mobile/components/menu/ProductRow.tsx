@@ -50,7 +50,7 @@ export const ProductRow = memo(function ProductRow({
         </Pressable>
         {/* Laid over the row, because screen readers cannot reach a control inside another. */}
         {!selecting && (
-          <View className="absolute bottom-2 end-2 flex-row gap-1">
+          <View className="absolute bottom-2 end-2 flex-row gap-0.5">
             <ProductSwitch product={product} flag="soldOut" />
             <ProductSwitch product={product} flag="hidden" />
           </View>

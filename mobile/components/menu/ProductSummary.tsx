@@ -31,13 +31,13 @@ export function ProductSummary({ product, roomForSwitches }: ProductSummaryProps
   const school = schoolLabel(product, language);
 
   return (
-    <View className="flex-1 flex-row items-start gap-3">
+    <View className="flex-1 flex-row items-start gap-2.5">
       <View>
         <Photo
           thumbnail
           url={product.imageUrl}
           waitingPhoto={product.waitingPhoto}
-          size={66}
+          size={68}
           {...tiles[product.kind]}
         />
         {product.waiting && (
@@ -52,7 +52,7 @@ export function ProductSummary({ product, roomForSwitches }: ProductSummaryProps
         </Text>
         {school !== null && <Chip tone="violet" icon="school" label={school} />}
         <View
-          className={`justify-center self-stretch ${roomForSwitches ? 'min-h-11 pe-[116px]' : ''}`}
+          className={`justify-center self-stretch ${roomForSwitches ? 'min-h-11 pe-[110px]' : ''}`}
         >
           <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text variant="strong" weight="bold" color="action">

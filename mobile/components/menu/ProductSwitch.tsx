@@ -48,10 +48,10 @@ export function ProductSwitch({ product, flag }: { product: ShownProduct; flag: 
       aria-label={t(`menu.${flag}Switch`, { name: product.name })}
       aria-checked={isOn}
       onPress={flip}
-      className={`min-h-11 w-14 items-center justify-center rounded-tile active:opacity-60 ${tone ? tintClasses[tone] : 'bg-transparent'}`}
+      className={`min-h-11 w-[54px] items-center justify-center rounded-tile active:opacity-60 ${tone ? tintClasses[tone] : 'bg-transparent'}`}
     >
       <Icon name={icon} size={19} color={tone ?? 'quiet'} />
-      <Text variant="tiny" color={tone ?? 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="tiny" color={tone ?? 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
         {t(word)}
       </Text>
     </Pressable>

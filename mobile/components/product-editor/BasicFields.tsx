@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,7 +12,8 @@ import { FormTextField } from '../ui/FormTextField';
 import { PhotoField } from '../ui/PhotoField';
 import { SectionField } from './SectionField';
 
-/** "25,000" is the most that half a row holds on a small phone. */
+// The most that these fields show on a small phone before they need more room.
+const SHORT_NAME_LENGTH = 22;
 const SHORT_PRICE_LENGTH = 6;
 
 interface BasicFieldsProps {
@@ -22,10 +24,12 @@ interface BasicFieldsProps {
 export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
   const { t } = useLocale();
   const { control, setValue, setFocus } = form;
-  const [imageUrl, photo, name, price] = useWatch({
+  const [imageUrl, photo, price] = useWatch({
     control,
-    name: ['imageUrl', 'photo', 'name', 'price'],
+    name: ['imageUrl', 'photo', 'price'],
   });
+  // An input that turns multiline while it is typed in loses the focus.
+  const [nameAtOpening] = useState(form.getValues('name'));
 
   function removePhoto(): void {
     setValue('photo', null, { shouldDirty: true });
@@ -46,7 +50,8 @@ export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
           control={control}
           name="name"
           label={t('menu.editor.name')}
-          autoFocus={name === ''}
+          autoFocus={nameAtOpening === ''}
+          multiline={nameAtOpening.length > SHORT_NAME_LENGTH}
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('price')}
@@ -58,7 +63,7 @@ export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
           control={control}
           name="price"
           label={t('menu.editor.price')}
-          className={price.length > SHORT_PRICE_LENGTH ? 'w-full' : 'flex-1'}
+          className={price.length > SHORT_PRICE_LENGTH ? 'w-full' : 'min-w-[140px] flex-1'}
         />
         <SectionField form={form} sections={sections} />
       </View>

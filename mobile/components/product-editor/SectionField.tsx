@@ -11,6 +11,9 @@ import type { ShownSection } from '../../services/edits/shown';
 import { SectionPicker } from '../sections/SectionPicker';
 import { SelectField } from '../ui/SelectField';
 
+/** On a small phone, a longer name drops to a line of its own. */
+const SHORT_NAME_LENGTH = 9;
+
 interface SectionFieldProps {
   form: ProductFields;
   sections: ShownSection[];
@@ -25,12 +28,14 @@ export function SectionField({ form, sections }: SectionFieldProps): ReactNode {
   } = useController({ control: form.control, name: 'sectionId' });
   const error = useFieldError(fieldState.error);
   const section = sections.find(({ id }) => id === value);
+  const name = section && sectionName(section, language);
+  const isLong = name !== undefined && name.length > SHORT_NAME_LENGTH;
 
   return (
-    <View className="min-w-32 flex-1">
+    <View className={`flex-1 ${isLong ? 'min-w-40' : 'min-w-32'}`}>
       <SelectField
         label={t('menu.editor.section')}
-        value={section && sectionName(section, language)}
+        value={name}
         placeholder={t(sections.length === 0 ? 'common.add' : 'menu.editor.choose')}
         error={error}
         onPress={() => setChoosing(true)}

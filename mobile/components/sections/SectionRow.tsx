@@ -38,11 +38,15 @@ export function SectionRow({
         aria-label={t('menu.sections.options', { name })}
         aria-valuetext={products}
         onPress={onOptions}
-        className="flex-1 flex-row items-center gap-2.5 p-3 active:opacity-70"
+        className="flex-1 flex-row items-center gap-2.5 py-3 pe-1 ps-3 active:opacity-70"
       >
-        <Icon name="ellipsis-vertical" color="quiet" />
+        <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-amber-tint px-1">
+          <Text variant="label" weight="bold" color="amber">
+            {place + 1}
+          </Text>
+        </View>
         <View className="flex-1">
-          <Text variant="subheading" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-2">
@@ -52,6 +56,7 @@ export function SectionRow({
             {section.waiting && <WaitingMark />}
           </View>
         </View>
+        <Icon name="ellipsis-horizontal" size={18} color="quiet" />
       </Pressable>
       <IconButton
         icon="arrow-up"

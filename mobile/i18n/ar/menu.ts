@@ -109,6 +109,7 @@ export const menu: Translation<typeof english> = {
     add: 'إضافة قسم',
     new: 'قسم جديد',
     create: 'إضافة القسم',
+    added: 'أُضيف القسم',
     name: 'اسم القسم',
     namePlaceholder: 'مثل: الدفاتر',
     englishName: 'الاسم بالإنكليزية',

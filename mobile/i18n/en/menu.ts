@@ -36,7 +36,7 @@ export const menu = {
   tools: {
     title: 'Manage the menu',
     select: 'Select several',
-    selectDetail: 'Hide, mark sold out or move at once',
+    selectDetail: 'Hide, move or mark sold out',
     sectionsDetail: 'Add, rename and reorder',
     spreadsheet: 'Spreadsheet',
     spreadsheetDetail: 'Import or export the whole menu',
@@ -78,6 +78,7 @@ export const menu = {
     add: 'Add a section',
     new: 'New section',
     create: 'Add the section',
+    added: 'Section added',
     name: 'Section name',
     namePlaceholder: 'Such as Notebooks',
     englishName: 'English name',
