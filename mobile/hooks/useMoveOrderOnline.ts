@@ -18,8 +18,8 @@ export interface OrderMover {
   isMoving: boolean;
   /** Why the last move failed, for as long as it can be tried again. */
   error: Error | null;
-  /** The order as the last move found it, if someone else had changed it first. */
-  overtakenBy: Order | null;
+  /** Whether the last move failed because someone else had made the order what it is now. */
+  wasOvertaken: boolean;
   /** Forgets how the last move ended. */
   reset: () => void;
 }
@@ -50,7 +50,7 @@ export function useMoveOrderOnline(order: Order): OrderMover {
     submit: mutateAsync,
     isMoving: isPending,
     error: error && canMove(order, 'seller', variables.to) ? error : null,
-    overtakenBy: data && !isAlreadyMoved(data, variables.to) ? data : null,
+    wasOvertaken: data?.updatedAt === order.updatedAt && !isAlreadyMoved(data, variables.to),
     reset,
   };
 }

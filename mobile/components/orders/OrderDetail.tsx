@@ -15,12 +15,11 @@ import { nextMove } from './order-standing';
 import { OrderActions } from './OrderActions';
 import { OrderBill } from './OrderBill';
 import { OrderExtras } from './OrderExtras';
+import { OrderHeadline } from './OrderHeadline';
 import { OrderOutcome } from './OrderOutcome';
-import { OrderProgress } from './OrderProgress';
 import { OrderQuestion } from './OrderQuestion';
 import type { Question } from './OrderQuestion';
 import { OrderStatusChip } from './OrderStatusChip';
-import { OvertakenBanner } from './OvertakenBanner';
 
 export function OrderDetail({ order }: { order: Order }): ReactNode {
   const { t, format, explain } = useLocale();
@@ -45,13 +44,7 @@ export function OrderDetail({ order }: { order: Order }): ReactNode {
         title={t('orders.numbered', { number: format.orderNumber(order.number) })}
         subtitle={format.dayAndTime(order.createdAt, now)}
         trailing={<OrderStatusChip order={order} now={now} />}
-        controls={
-          mover.overtakenBy ? (
-            <OvertakenBanner latest={mover.overtakenBy} onDismiss={mover.reset} />
-          ) : (
-            <OrderProgress status={order.status} />
-          )
-        }
+        controls={<OrderHeadline order={order} mover={mover} />}
         failure={mover.error && !question ? explain(mover.error) : null}
         footer={
           justMoved ? (

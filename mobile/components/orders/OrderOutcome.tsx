@@ -5,7 +5,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { statusLook } from './status-look';
 
-/** Why an order was rejected or cancelled, or how the seller's own delivery stands. */
+/** Why an order was rejected, or how the seller's own delivery stands. */
 export function OrderOutcome({ order, now }: { order: Order; now: Date }): ReactNode {
   const { t, format } = useLocale();
   const look = statusLook[order.status];
@@ -14,11 +14,6 @@ export function OrderOutcome({ order, now }: { order: Order; now: Date }): React
     const reason = t(`orders.reasons.${order.rejectReason}`);
     const title = t('orders.outcome.rejected', { reason });
     return <Banner {...look} title={title} message={order.rejectNote} />;
-  }
-  if (order.cancelledBy) {
-    const title = t(`orders.outcome.${order.cancelledBy}`);
-    const message = order.cancelNote ?? t('orders.outcome.stop');
-    return <Banner icon={look.icon} tone="red" title={title} message={message} />;
   }
   if (order.deliveryMode !== 'self') return null;
   if (order.status === 'delivered') {

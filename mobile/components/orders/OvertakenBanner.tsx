@@ -7,21 +7,20 @@ import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 
 interface OvertakenBannerProps {
-  latest: Order;
+  order: Order;
   onDismiss: () => void;
 }
 
-function whatChanged({ status, cancelledBy, deliveryMode }: Order, t: Translate): string {
-  if (cancelledBy) return t(`orders.overtaken.${cancelledBy}`);
+function whatChanged({ status, deliveryMode }: Order, t: Translate): string {
   if (deliveryMode === 'driver') return t('orders.overtaken.driver');
   return t('orders.overtaken.elsewhere', { status: t(`orders.status.${status}`) });
 }
 
 /** Says what someone else did to the order before the seller's move reached it. */
-export function OvertakenBanner({ latest, onDismiss }: OvertakenBannerProps): ReactNode {
+export function OvertakenBanner({ order, onDismiss }: OvertakenBannerProps): ReactNode {
   const { t } = useLocale();
   const title = t('orders.overtaken.title');
-  const message = whatChanged(latest, t);
+  const message = whatChanged(order, t);
   useAnnouncement(`${title}. ${message}`);
   return <Banner tone="amber" icon="sync" title={title} message={message} onDismiss={onDismiss} />;
 }

@@ -7,6 +7,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
@@ -31,6 +32,9 @@ export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode 
   const { t } = useLocale();
   const form = useCheckedForm(transitionSchema, blank);
   const reason = useController({ control: form.control, name: 'reason', rules: { deps: 'note' } });
+  const chosen = reason.field.value;
+  // A small phone has no room above the keyboard for both the reasons and the note.
+  const isWritingNote = useKeyboardState(({ isVisible }) => isVisible) && chosen !== null;
   const [isDiscarding, setDiscarding] = useState(false);
 
   function close(): void {
@@ -43,7 +47,7 @@ export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode 
       icon="close-circle-outline"
       tone="red"
       title={t('orders.reject.title')}
-      subtitle={t('orders.reject.subtitle')}
+      subtitle={t(isWritingNote ? `orders.reasons.${chosen}` : 'orders.reject.subtitle')}
       failure={form.failure}
       onClose={close}
       footer={
@@ -64,20 +68,24 @@ export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode 
         </View>
       }
     >
-      <ChoiceGrid
-        label={t('orders.reject.reason')}
-        options={rejectReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) }))}
-        value={reason.field.value}
-        onChange={reason.field.onChange}
-        error={reason.fieldState.error && t('orders.reject.chooseReason')}
-      />
-      <FormTextField
-        control={form.control}
-        name="note"
-        label={t('orders.reject.note')}
-        optional={reason.field.value !== 'other'}
-        limit={limits.noteLength}
-      />
+      {!isWritingNote && (
+        <ChoiceGrid
+          label={t('orders.reject.reason')}
+          options={rejectReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) }))}
+          value={chosen}
+          onChange={reason.field.onChange}
+          error={reason.fieldState.error && t('orders.reject.chooseReason')}
+        />
+      )}
+      {chosen !== null && (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('orders.reject.note')}
+          optional={chosen !== 'other'}
+          limit={limits.noteLength}
+        />
+      )}
       <Dialog
         visible={isDiscarding}
         icon="create-outline"

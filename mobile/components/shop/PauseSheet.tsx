@@ -70,6 +70,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
             tone="green"
             title={title}
             subtitle={format.dayAndTime(end, now)}
+            trailing={null}
             onPress={() => pauseUntil(end)}
           />
         ))}
@@ -84,6 +85,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
           <SettingsRow
             icon="hand-left-outline"
             title={t('orders.pause.byHand')}
+            trailing={null}
             onPress={() => pauseUntil(null)}
           />
         )}

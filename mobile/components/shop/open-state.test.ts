@@ -11,7 +11,7 @@ const nineOn = (day: string) => baghdadInstant(day, '09:00');
 
 function lineFor(availability: Availability, { isUnsent = false, locale = locales.en } = {}) {
   const { word, rest } = describeOpenState(availability, isUnsent, thursdayAfternoon, locale);
-  return word + rest;
+  return (word + rest).replace(/\s/g, ' ');
 }
 
 test.each<[string, Availability]>([

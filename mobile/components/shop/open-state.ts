@@ -16,7 +16,8 @@ export function isTomorrow(instant: Date, now: Date): boolean {
 }
 
 function nameOpening(opensAt: Date, now: Date, { t, format }: Locale): string {
-  const time = format.time(opensAt);
+  // This line may wrap, but not between a time and its AM.
+  const time = format.time(opensAt).replace(' ', '\u00A0');
   if (baghdadDay(opensAt) === baghdadDay(now)) return time;
   if (isTomorrow(opensAt, now)) return t('orders.switch.tomorrowAt', { time });
   return `${format.day(opensAt, now)} ${time}`;
@@ -45,6 +46,6 @@ export function describeOpenState(
 
   const when = availability.opensAt && nameOpening(availability.opensAt, now, locale);
   return state === 'paused'
-    ? { word, rest: when ? t('orders.switch.until', { when }) : '', tone: 'amber' }
+    ? { word, rest: when ? t('orders.switch.reopens', { when }) : '', tone: 'amber' }
     : { word, rest: when ? t('orders.switch.opens', { when }) : '', tone: 'red' };
 }

@@ -14,6 +14,7 @@ export const orders = {
     opening: 'Opening not sent yet',
     until: ' until %{when}',
     opens: ', opens %{when}',
+    reopens: ' until %{when}',
     tomorrowAt: 'tomorrow %{time}',
   },
   pause: {
@@ -78,7 +79,7 @@ export const orders = {
   support: { title: 'Problem with this order?', subtitle: 'Call Warraq support' },
   missing: {
     title: 'This order was not found',
-    message: 'The link may be old, or meant for another shop.',
+    message: 'The link may be for another shop.',
     action: 'Go to Orders',
   },
 
@@ -131,8 +132,6 @@ export const orders = {
   },
   overtaken: {
     title: 'This order had already changed',
-    customer: 'The customer cancelled it.',
-    platform: 'Warraq cancelled it.',
     driver: 'A driver has been requested for it.',
     elsewhere: 'Another phone moved it to “%{status}”.',
   },
