@@ -44,6 +44,7 @@ export function PinField<Typed extends FieldValues, Clean>({
   const { t } = useLocale();
   const latitude = useController({ control, name: lat });
   const longitude = useController({ control, name: lng });
+  const { ref: focusRef } = latitude.field;
   const error = useFieldError(latitude.fieldState.error);
   const [picking, setPicking] = useState(false);
   const pin = pinAt(latitude.field.value, longitude.field.value);
@@ -59,7 +60,7 @@ export function PinField<Typed extends FieldValues, Clean>({
 
   return (
     <View>
-      <Field label={label} hint={hint} error={error}>
+      <Field label={label} hint={hint} error={error} focusRef={focusRef}>
         <Pressable
           role="button"
           aria-label={action}

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { use, useImperativeHandle, useRef } from 'react';
+import type { ReactNode, Ref } from 'react';
+import { Keyboard, View } from 'react-native';
 
+import { RevealContext } from '../../contexts/reveal';
 import { useLocale } from '../../i18n/useLocale';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
@@ -12,6 +14,8 @@ export interface FieldProps {
   hint?: string;
   error?: string;
   className?: string;
+  /** Takes a form's `field.ref`, so that a refused field with no text input scrolls into view. */
+  focusRef?: Ref<{ focus: () => void }>;
 }
 
 /** The label above any kind of input, and the hint or error beneath it. */
@@ -21,12 +25,23 @@ export function Field({
   hint,
   error,
   className = '',
+  focusRef,
   aside,
   children,
 }: FieldProps & { aside?: ReactNode; children: ReactNode }): ReactNode {
   const { t } = useLocale();
+  const reveal = use(RevealContext);
+  const view = useRef<View>(null);
+
+  useImperativeHandle(focusRef, () => ({
+    focus: () => {
+      Keyboard.dismiss();
+      reveal(view.current);
+    },
+  }));
+
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <View ref={view} className={`gap-1.5 ${className}`}>
       <View className="flex-row items-center justify-between gap-2">
         <Text variant="label" color="soft" className="shrink">
           {optional ? t('common.optional', { label }) : label}

@@ -1,10 +1,13 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { HostInstance } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomClearanceContext } from '../../contexts/bottom-clearance';
+import { RevealContext, scrollToView } from '../../contexts/reveal';
 import { FailureBanner } from './FailureBanner';
 
 /** Under the caret: the rest of its field, and the field's error. */
@@ -29,22 +32,30 @@ export function ScreenBody({
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const clearance = footer ? 0 : insets.bottom;
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+
+  function reveal(view: HostInstance | null): void {
+    scrollToView(scrollView.current, content.current, view);
+  }
 
   return (
     <>
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollView}
           bottomOffset={footerHeight + ROOM_UNDER_CARET}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}
           contentContainerStyle={{
             flexGrow: 1,
-            gap: 12,
             padding: 16,
             paddingBottom: clearance + 16,
           }}
         >
-          {children}
+          <View ref={content} className="grow gap-3">
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
         </KeyboardAwareScrollView>
       ) : (
         <BottomClearanceContext value={clearance}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
 import { Scrim } from './Scrim';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
 const DRAG_THAT_CLOSES = 80;
@@ -39,7 +40,7 @@ export function Sheet({ visible = true, ...sheet }: SheetProps & { visible?: boo
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 44 }}
+        style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
       >
         <Scrim onPress={sheet.onClose} />
         <Appear rise={120} style={{ flexShrink: 1 }}>
@@ -95,13 +96,7 @@ function Panel({
             </View>
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerClassName="gap-3 px-5 pb-4"
-        >
-          {children}
-        </ScrollView>
+        <SheetBody>{children}</SheetBody>
         {footer || failure ? (
           <View className="gap-3 px-5 pb-4 pt-1">
             <FailureBanner message={failure} />

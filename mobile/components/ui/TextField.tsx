@@ -11,7 +11,7 @@ import { Field } from './Field';
 import type { FieldProps } from './Field';
 import { Text } from './Text';
 
-export interface TextFieldProps extends FieldProps, BareInputProps {
+export interface TextFieldProps extends Omit<FieldProps, 'focusRef'>, BareInputProps {
   /** Shows a counter. Typing is not cut off, so pasted text loses nothing. */
   limit?: number;
   /** Sits inside the box, after the text. */

@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { fieldErrorMessages } from '@warraq/domain/field-errors';
 import { Linking, StyleSheet } from 'react-native';
 
@@ -64,6 +64,22 @@ describe('signing in', () => {
     await signIn(`\u202A+964 ${number.slice(4, 7)}-${number.slice(7)}\u202C\u200F`, passcode);
 
     expect(await findHeading('Orders')).toBeOnTheScreen();
+  });
+
+  test('a double tap sends one request', async () => {
+    const seller = await world.pendingShop();
+    const phone = await openApp({ at: '/sign-in' });
+    await fillIn('Phone number', seller.phone);
+    await fillIn('Passcode', seller.passcode);
+    const button = screen.getByRole('button', { name: 'Sign in' });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await findHeading('Menu');
+    expect(phone.network.requests.filter((line) => line === 'POST /auth/login')).toHaveLength(1);
   });
 
   test('a wrong passcode is refused', async () => {
