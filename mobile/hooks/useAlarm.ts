@@ -1,4 +1,3 @@
-import type { ShopNotification } from '@warraq/domain/notification';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
@@ -17,17 +16,4 @@ export function useAlarm(): { orderIds: string[]; silence: () => void } {
 export function useMarkOrderOpened(orderId: string): void {
   const { alerts } = useServices();
   useEffect(() => quietOrders(alerts, [orderId]), [alerts, orderId]);
-}
-
-/** The oldest cancellation that the seller has yet to acknowledge. */
-export function useCancellation(): { cancellation?: ShopNotification; dismiss: () => void } {
-  const { alerts } = useServices();
-  const cancellation = useStore(alerts, ({ cancellations }) => cancellations[0]);
-  return {
-    cancellation,
-    dismiss: () =>
-      alerts.setState(({ cancellations }) => ({
-        cancellations: cancellations.filter((other) => other !== cancellation),
-      })),
-  };
 }

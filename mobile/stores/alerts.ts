@@ -52,3 +52,8 @@ export function quietOrders(alerts: AlertsStore, orderIds: string[]): void {
   const mayStillRing = (id: string): boolean => newOrderIds?.includes(id) ?? true;
   alerts.setState({ quietOrderIds: all.filter((id) => mayStillRing(id) || latest.includes(id)) });
 }
+
+export function dismissCancellation(alerts: AlertsStore, seen: ShopNotification): void {
+  const { cancellations } = alerts.getState();
+  alerts.setState({ cancellations: cancellations.filter(({ id }) => id !== seen.id) });
+}

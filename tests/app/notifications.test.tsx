@@ -153,13 +153,14 @@ describe('an order alert', () => {
     expect(phone.sound.ringing).toBe(false);
   });
 
-  test('says which order was cancelled', async () => {
+  test('leads from a cancellation to its order, and then leaves', async () => {
     const { order } = await ringingPhone();
-
     await ok(world.customer.post(`/customer/orders/${order.id}/cancel`, {}));
 
-    expect(await screen.findByRole('button', { name: 'Show the order' })).toBeOnTheScreen();
-    expect(screen.getAllByText(`Order #${order.number} was cancelled`)).not.toHaveLength(0);
+    await tap('Show the order');
+
+    expect(await screen.findByText(order.customerName)).toBeOnTheScreen();
+    expect(screen.queryByText('Show the order')).toBeNull();
   });
 
   test('rings on returning to the app when no message got through', async () => {

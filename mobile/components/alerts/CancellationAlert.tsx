@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useCancellation } from '../../hooks/useAlarm';
+import { useCancellation } from '../../hooks/useCancellation';
 import { useLocale } from '../../i18n/useLocale';
 import { notificationPath } from '../../services/alerts/notification-path';
 import { Banner } from '../ui/Banner';
@@ -10,22 +10,21 @@ import { Floating } from './Floating';
 export function CancellationAlert(): ReactNode {
   const { t } = useLocale();
   const router = useRouter();
-  const { cancellation, dismiss } = useCancellation();
+  const cancellation = useCancellation();
   if (!cancellation) return null;
 
-  const open = (): void => {
-    dismiss();
-    router.navigate(notificationPath(cancellation));
-  };
-
+  const { notification, dismiss } = cancellation;
   return (
-    <Floating announcement={cancellation.title}>
+    <Floating announcement={notification.title}>
       <Banner
         tone="red"
         icon="close-circle"
-        title={cancellation.title}
-        message={cancellation.body}
-        action={{ label: t('alerts.showOrder'), onPress: open }}
+        title={notification.title}
+        message={notification.body}
+        action={{
+          label: t('alerts.showOrder'),
+          onPress: () => router.navigate(notificationPath(notification)),
+        }}
         onDismiss={dismiss}
       />
     </Floating>

@@ -1,4 +1,5 @@
 import type { ShopNotification } from '@warraq/domain/notification';
+import { cleanLine } from '@warraq/domain/text';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -30,7 +31,7 @@ export function NotificationCard({ notification }: { notification: ShopNotificat
       onPress={open}
       spokenLabel={[...(read ? [] : [t('notifications.unread')]), title, body, time].join(', ')}
     >
-      <View className={`flex-row gap-3 p-3.5 ${read ? 'bg-card' : 'bg-accent/10'}`}>
+      <View className={`flex-row gap-3 p-3.5 ${read ? 'bg-card' : 'bg-accent/5'}`}>
         <IconTile round {...kindLooks[kind]} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-start gap-2">
@@ -50,7 +51,7 @@ export function NotificationCard({ notification }: { notification: ShopNotificat
             </View>
           </View>
           <Text variant="detail" color="soft" numberOfLines={2}>
-            {body}
+            {cleanLine(body)}
           </Text>
         </View>
       </View>
