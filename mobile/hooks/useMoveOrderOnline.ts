@@ -32,7 +32,7 @@ function latestOrderIn(error: unknown): Order {
 export function useMoveOrderOnline(order: Order): OrderMover {
   const { http, queryClient } = useServices();
   const key = queryKeys.order(order.id);
-  const { mutate, mutateAsync, isPending, data, error, variables, reset } = useMutation({
+  const { mutate, mutateAsync, isPending, isSuccess, data, error, variables, reset } = useMutation({
     mutationKey: key,
     mutationFn: (transition: Transition) =>
       moveOrder(http, order.id, transition).catch(latestOrderIn),
@@ -50,7 +50,8 @@ export function useMoveOrderOnline(order: Order): OrderMover {
     submit: mutateAsync,
     isMoving: isPending,
     error: error && canMove(order, 'seller', variables.to) ? error : null,
-    wasOvertaken: data?.updatedAt === order.updatedAt && !isAlreadyMoved(data, variables.to),
+    wasOvertaken:
+      isSuccess && data.updatedAt === order.updatedAt && !isAlreadyMoved(data, variables.to),
     reset,
   };
 }

@@ -8,8 +8,8 @@ import { useMoveOrderOnline } from '../../hooks/useMoveOrderOnline';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { OrderDeliveryCard } from '../deliveries/OrderDeliveryCard';
+import { RecipientCard } from '../deliveries/RecipientCard';
 import { Screen } from '../ui/Screen';
-import { CustomerCard } from './CustomerCard';
 import { MovedNotice } from './MovedNotice';
 import { nextMove } from './order-standing';
 import { OrderActions } from './OrderActions';
@@ -56,9 +56,9 @@ export function OrderDetail({ order }: { order: Order }): ReactNode {
       >
         <OrderOutcome order={order} now={now} />
         <OrderDeliveryCard order={order} />
-        {isSellerOnTheWay && <CustomerCard order={order} />}
+        {isSellerOnTheWay && <RecipientCard recipient={order} />}
         <OrderBill order={order} />
-        {!isSellerOnTheWay && <CustomerCard order={order} />}
+        {!isSellerOnTheWay && <RecipientCard recipient={order} />}
         <OrderExtras order={order} />
       </Screen>
       {question && (
