@@ -25,11 +25,17 @@ export function DayBars({ days, chosenDay, onPick }: DayBarsProps): ReactNode {
 
   return (
     <View className="px-2 pb-3">
-      <View aria-hidden className="mx-2 flex-row border-b border-line">
-        <Text variant="tiny" color="quiet">
-          {bestSales > 0 ? formatAmount(bestSales) : t('cash.week.noSales')}
+      {bestSales > 0 ? (
+        <View aria-hidden className="mx-2 flex-row border-b border-line pb-0.5">
+          <Text variant="tiny" color="quiet">
+            {formatAmount(bestSales)}
+          </Text>
+        </View>
+      ) : (
+        <Text variant="detail" color="quiet" className="absolute inset-x-4 top-8 text-center">
+          {t('cash.week.noSales')}
         </Text>
-      </View>
+      )}
       <View role="radiogroup" aria-label={t('cash.week.chart')} className="flex-row">
         {days.map((figures) => (
           <DayBar

@@ -12,7 +12,7 @@ import { SettlementCard } from './SettlementCard';
 
 interface DaySummaryProps {
   query: UseQueryResult<CashDay>;
-  /** The chart's own figures for the day, which show until its rows have come, and offline. */
+  /** The chart's figures for the day. They need no wait for its rows, and are never older. */
   fromWeek: CashFigures | undefined;
   now: Date;
   onRetry: () => unknown;
@@ -21,7 +21,7 @@ interface DaySummaryProps {
 /** Everything about a day that stands above its rows. */
 export function DaySummary({ query, fromWeek, now, onRetry }: DaySummaryProps): ReactNode {
   const { t } = useLocale();
-  const figures = query.data ?? fromWeek;
+  const figures = fromWeek ?? query.data;
   const notLoaded = query.error ? (
     <ErrorState error={query.error} onRetry={onRetry} />
   ) : (

@@ -1,3 +1,4 @@
+import { formatAmount } from '@warraq/domain/amount';
 import type { CashFigures } from '@warraq/domain/cash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,9 +27,14 @@ export function SalesCard({ figures, now }: { figures: CashFigures; now: Date })
         />
       </View>
       <View accessible>
-        <Text variant="display" maxFontSizeMultiplier={1.3}>
-          {format.money(figures.sales)}
-        </Text>
+        <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+          <Text variant="display" maxFontSizeMultiplier={1.3}>
+            {formatAmount(figures.sales)}
+          </Text>
+          <Text variant="subheading" color="soft">
+            {t('common.currency')}
+          </Text>
+        </View>
         <Text variant="detail" color="quiet">
           {t('cash.sales')}
         </Text>

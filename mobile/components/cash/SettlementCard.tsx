@@ -4,19 +4,22 @@ import { View } from 'react-native';
 
 import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
+import { tintClasses } from '../../theme/tints';
+import type { Tone } from '../../theme/tokens';
 import { Card } from '../ui/Card';
-import { Divider } from '../ui/Divider';
 import { FactRow } from '../ui/FactRow';
 import { Text } from '../ui/Text';
 
-function whoOwes(toSettle: number): MessageKey {
-  if (toSettle === 0) return 'cash.settlement.even';
-  return toSettle > 0 ? 'cash.settlement.companyOwes' : 'cash.settlement.shopOwes';
+function balanceOf(toSettle: number): { label: MessageKey; tone: Tone } {
+  if (toSettle > 0) return { label: 'cash.settlement.companyOwes', tone: 'green' };
+  if (toSettle < 0) return { label: 'cash.settlement.shopOwes', tone: 'red' };
+  return { label: 'cash.settlement.even', tone: 'grey' };
 }
 
 export function SettlementCard({ figures }: { figures: CashFigures }): ReactNode {
   const { t, format } = useLocale();
   const { driverCash, driverFees, toSettle, outsideOrdersDelivered } = figures;
+  const balance = balanceOf(toSettle);
 
   return (
     <Card className="gap-2.5">
@@ -32,8 +35,17 @@ export function SettlementCard({ figures }: { figures: CashFigures }): ReactNode
       </View>
       <FactRow label={t('cash.settlement.collected')} value={format.money(driverCash)} />
       <FactRow label={t('cash.settlement.fees')} value={format.money(driverFees)} />
-      <Divider />
-      <FactRow total label={t(whoOwes(toSettle))} value={format.money(Math.abs(toSettle))} />
+      <View
+        accessible
+        className={`flex-row flex-wrap items-center justify-between gap-x-3 rounded-tile px-3 py-2.5 ${tintClasses[balance.tone]}`}
+      >
+        <Text variant="strong" color={balance.tone}>
+          {t(balance.label)}
+        </Text>
+        <Text variant="heading" color={balance.tone}>
+          {format.money(Math.abs(toSettle))}
+        </Text>
+      </View>
     </Card>
   );
 }

@@ -41,9 +41,11 @@ export function WeekChart({ week, query, day, now, onPick }: WeekChartProps): Re
               last: format.date(week.lastDay, now),
             })}
           </Text>
-          <Text variant="caption" color="quiet" className="text-center">
-            {t('cash.week.sales', { amount: sales === undefined ? '–' : format.money(sales) })}
-          </Text>
+          {sales !== undefined && (
+            <Text variant="caption" color="quiet" className="text-center">
+              {t('cash.week.sales', { amount: format.money(sales) })}
+            </Text>
+          )}
         </View>
         <IconButton
           icon="chevron-forward"

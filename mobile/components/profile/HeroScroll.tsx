@@ -5,30 +5,37 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useConnection } from '../../hooks/useConnection';
 import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+import { OfflineBar } from '../ui/OfflineBar';
 
 /** The frame of a tab that starts with a hero under the status bar, in place of a header. */
 export function HeroScroll({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const tabBar = useTabBarFrame();
   const isFocused = useIsFocused();
+  const { offline } = useConnection();
   const [scrolled, setScrolled] = useState(false);
 
   return (
     <View className="flex-1 bg-page">
       {isFocused && <StatusBar style="light" />}
+      {/* Keeps the light status bar readable once the hero has moved from under it. */}
+      <View
+        className={`z-10 ${scrolled || offline ? 'bg-hero' : 'bg-hero/0'}`}
+        style={{ paddingTop: insets.top }}
+      >
+        <OfflineBar />
+      </View>
       <ScrollView
         bounces={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+        style={{ marginTop: -insets.top }}
         contentContainerStyle={{ paddingBottom: tabBar.top + 16 }}
       >
         {children}
       </ScrollView>
-      {/* Keeps the light status bar readable once the hero has moved from under it. */}
-      {scrolled && (
-        <View className="absolute inset-x-0 top-0 bg-hero" style={{ height: insets.top }} />
-      )}
     </View>
   );
 }

@@ -10,6 +10,9 @@ import type { IconName } from '../ui/Icon';
 import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
 
+/** Past so many characters, the name is set smaller. */
+const LONG_NAME = 36;
+
 const statusIcons: Record<ShopStatus, IconName> = {
   approved: 'checkmark-circle',
   pending: 'hourglass',
@@ -46,9 +49,9 @@ export function ProfileHero(): ReactNode {
       </View>
       <Text
         role="heading"
-        variant="title"
+        variant={name.length > LONG_NAME ? 'heading' : 'title'}
         color="on-hero"
-        numberOfLines={2}
+        numberOfLines={3}
         maxFontSizeMultiplier={1.3}
         className="text-center"
       >

@@ -22,24 +22,38 @@ export function TodayFigures(): ReactNode {
       role="button"
       accessibilityHint={t('cash.title')}
       onPress={() => router.navigate('/cash')}
-      className="mx-4 -mt-12 flex-row flex-wrap justify-evenly gap-2 rounded-card border border-line bg-card px-1 py-4 active:bg-page"
+      className="mx-4 -mt-12 flex-row gap-1 rounded-card border border-line bg-card px-2 py-4 active:bg-page"
       style={shadows.floating}
     >
-      <Figure label={t('profile.today.delivered')} value={today?.ordersDelivered} />
-      <Figure label={t('profile.today.sales')} value={today?.sales} />
-      <Figure label={t('profile.today.active')} value={activeOrders} />
+      <Figure
+        label={t('profile.today.delivered')}
+        value={today?.ordersDelivered}
+        className="flex-1"
+      />
+      <Figure label={t('profile.today.sales')} value={today?.sales} className="min-w-24" />
+      <Figure label={t('profile.today.active')} value={activeOrders} className="flex-1" />
     </Pressable>
   );
 }
 
+interface FigureProps {
+  label: string;
+  value: number | undefined;
+  className: string;
+}
+
 /** A figure that is not known shows as a dash, never as zero. */
-function Figure({ label, value }: { label: string; value: number | undefined }): ReactNode {
+function Figure({ label, value, className }: FigureProps): ReactNode {
   return (
-    <View className="min-w-[92px] items-center">
-      <Text variant="heading" color={value === undefined ? 'quiet' : 'ink'}>
+    <View className={`items-center ${className}`}>
+      <Text
+        variant="heading"
+        color={value === undefined ? 'quiet' : 'ink'}
+        maxFontSizeMultiplier={1.5}
+      >
         {value === undefined ? '–' : formatAmount(value)}
       </Text>
-      <Text variant="caption" color="quiet">
+      <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5} className="text-center">
         {label}
       </Text>
     </View>

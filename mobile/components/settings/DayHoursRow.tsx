@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
+import { CopyTimesButton } from './CopyTimesButton';
 import { TimeButton } from './TimeButton';
 import { problemOf } from './week-hours';
 
@@ -16,8 +16,7 @@ interface DayHoursRowProps {
   day: OpeningHours;
   isToday: boolean;
   onChange: (day: OpeningHours) => void;
-  /** Adds "Copy to all days". */
-  onCopy?: () => void;
+  onCopy: (() => void) | undefined;
 }
 
 export function DayHoursRow({ day, isToday, onChange, onCopy }: DayHoursRowProps): ReactNode {
@@ -28,26 +27,15 @@ export function DayHoursRow({ day, isToday, onChange, onCopy }: DayHoursRowProps
   return (
     <View className="px-4 py-1.5">
       <View className="flex-row items-center gap-2">
-        <View accessible className="grow">
-          <Text variant="strong" weight="bold" color={day.closed ? 'quiet' : 'ink'}>
+        <View accessible className="flex-1 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="subheading" color={day.closed ? 'quiet' : 'ink'}>
             {name}
           </Text>
-          {isToday && (
-            <Text variant="tiny" color="action">
-              {t('common.today')}
-            </Text>
-          )}
+          {isToday && <Chip tone="amber" label={t('common.today')} />}
         </View>
-        {day.closed && <Chip tone="grey" label={t('settings.hours.closed')} />}
-        {onCopy && (
-          <Button
-            small
-            variant="plain"
-            label={t('settings.hours.copy')}
-            onPress={onCopy}
-            className="-mx-2 shrink"
-          />
-        )}
+        <Text aria-hidden variant="label" color={day.closed ? 'quiet' : 'action'}>
+          {t(day.closed ? 'settings.hours.closed' : 'settings.hours.open')}
+        </Text>
         <Toggle
           label={t('settings.hours.openOn', { day: name })}
           value={!day.closed}
@@ -72,6 +60,7 @@ export function DayHoursRow({ day, isToday, onChange, onCopy }: DayHoursRowProps
               refused={problem !== undefined}
               onChange={(closesAt) => onChange({ ...day, closesAt })}
             />
+            <CopyTimesButton dayName={name} onPress={onCopy} />
           </View>
           {problem && <FieldError message={t(`errors.fields.${problem}`)} />}
         </View>

@@ -63,6 +63,7 @@ export function ShopDetailsFields({ form }: { form: ShopDetailsForm }): ReactNod
         />
         <FormTextField
           optional
+          multiline
           control={control}
           name="addressText"
           label={t('accounts.shop.landmark')}

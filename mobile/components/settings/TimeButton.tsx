@@ -43,7 +43,7 @@ export function TimeButton({
         aria-label={title}
         aria-valuetext={nextDay ? `${clock} ${t('settings.hours.nextDay')}` : clock}
         onPress={() => setPicking(true)}
-        className={`min-h-[50px] grow justify-center rounded-tile border bg-page px-3 py-1 active:opacity-70 ${refused ? 'border-red' : 'border-line'}`}
+        className={`min-h-[50px] grow justify-center rounded-tile border bg-page px-2.5 py-1 active:opacity-70 ${refused ? 'border-red' : 'border-line'}`}
       >
         <View className="flex-row flex-wrap items-center justify-between gap-x-1">
           <Text variant="caption" color="quiet">

@@ -1,6 +1,5 @@
 import { baghdadDay, weekdayOf } from '@warraq/domain/baghdad-time';
 import type { OpeningHours } from '@warraq/domain/shop';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useToast } from '../../contexts/toast';
@@ -9,7 +8,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/RowGroup';
 import { DayHoursRow } from './DayHoursRow';
-import { fromSaturday, problemOf, withDay, withTimesOf } from './week-hours';
+import { canCopyTimes, fromSaturday, withDay, withTimesOf } from './week-hours';
 
 interface WeekHoursEditorProps {
   week: OpeningHours[];
@@ -20,34 +19,24 @@ export function WeekHoursEditor({ week, onChange }: WeekHoursEditorProps): React
   const { t } = useLocale();
   const toast = useToast();
   const today = weekdayOf(baghdadDay(useNow()));
-  const [lastEdited, setLastEdited] = useState<number | null>(null);
-
-  const days = fromSaturday(week);
-  const openDays = days.filter(({ closed }) => !closed);
-  // One row offers its times to the others: the one that the seller has just set.
-  const dayToCopy = openDays.find(({ weekday }) => weekday === lastEdited) ?? openDays[0];
-
-  function edit(day: OpeningHours): void {
-    setLastEdited(day.weekday);
-    onChange(withDay(week, day));
-  }
+  const openDays = week.filter(({ closed }) => !closed);
 
   function copyToAll(day: OpeningHours): void {
     onChange(withTimesOf(week, day));
-    const allOpen = openDays.length === days.length;
+    const allOpen = openDays.length === week.length;
     toast(t(allOpen ? 'settings.hours.copied' : 'settings.hours.copiedToOpen'), 'info');
   }
 
   return (
     <>
       <RowGroup>
-        {days.map((day) => (
+        {fromSaturday(week).map((day) => (
           <DayHoursRow
             key={day.weekday}
             day={day}
             isToday={day.weekday === today}
-            onChange={edit}
-            onCopy={day === dayToCopy && !problemOf(day) ? () => copyToAll(day) : undefined}
+            onChange={(changed) => onChange(withDay(week, changed))}
+            onCopy={canCopyTimes(week, day) ? () => copyToAll(day) : undefined}
           />
         ))}
       </RowGroup>

@@ -1,31 +1,28 @@
+import { formatAmount } from '@warraq/domain/amount';
 import { check } from '@warraq/domain/check';
 import { printPrice } from '@warraq/domain/printing';
 import { bindingPriceField, pagePriceField } from '@warraq/domain/shop-changes';
 
 export const exampleJob = { pages: 12, copies: 2 };
 
-export interface ExamplePrices {
-  page: number;
-  unbound: number;
-  /** Null without a usable binding price. */
-  bound: number | null;
+export interface WorkedSum {
+  /** 12 × 2 × 100 + 1,000 */
+  working: string;
+  total: number;
 }
 
-/** The example at the prices being typed, or null while the page price would be refused. */
-export function priceExample(
-  typedPagePrice: string,
-  typedBindingPrice: string,
-): ExamplePrices | null {
+/** The example at the prices being typed, or null while one of them would be refused. */
+export function workExample(typedPagePrice: string, typedBindingPrice: string): WorkedSum | null {
   const page = check(pagePriceField, typedPagePrice);
-  if (!page.ok) return null;
   const binding = check(bindingPriceField, typedBindingPrice);
-  const bindingPrice = binding.ok ? binding.value : null;
+  if (!page.ok || !binding.ok) return null;
 
-  const prices = { printPriceBW: page.value, printPriceColor: page.value, bindingPrice };
-  const job = { ...exampleJob, color: false };
+  const printing = `${exampleJob.pages} × ${exampleJob.copies} × ${formatAmount(page.value)}`;
   return {
-    page: page.value,
-    unbound: printPrice(prices, { ...job, binding: false }),
-    bound: bindingPrice === null ? null : printPrice(prices, { ...job, binding: true }),
+    working: binding.value === null ? printing : `${printing} + ${formatAmount(binding.value)}`,
+    total: printPrice(
+      { printPriceBW: page.value, printPriceColor: page.value, bindingPrice: binding.value },
+      { ...exampleJob, color: false, binding: binding.value !== null },
+    ),
   };
 }

@@ -2,7 +2,14 @@ import { weekdays } from '@warraq/domain/shop';
 import type { OpeningHours } from '@warraq/domain/shop';
 import { expect, test } from 'vitest';
 
-import { changedDays, fromSaturday, problemOf, withDay, withTimesOf } from './week-hours';
+import {
+  canCopyTimes,
+  changedDays,
+  fromSaturday,
+  problemOf,
+  withDay,
+  withTimesOf,
+} from './week-hours';
 
 function day(weekday: number, details: Partial<OpeningHours> = {}): OpeningHours {
   return { weekday, closed: false, opensAt: '09:00', closesAt: '21:00', ...details };
@@ -32,6 +39,14 @@ test('copying times to all days leaves a closed day closed', () => {
   const copied = withTimesOf(closedOnFriday, day(6, { opensAt: '08:00' }));
 
   expect(copied.filter(({ closed }) => closed).map(({ weekday }) => weekday)).toEqual([5]);
+});
+
+test('equal times cannot be copied', () => {
+  expect(canCopyTimes(week, day(1, { closesAt: '09:00' }))).toBe(false);
+});
+
+test('times that every open day already has cannot be copied', () => {
+  expect(canCopyTimes(week, day(1))).toBe(false);
 });
 
 test('only the days that changed are sent', () => {

@@ -7,6 +7,10 @@ type Week = readonly OpeningHours[];
 
 const SATURDAY = 6;
 
+function haveSameTimes(a: OpeningHours, b: OpeningHours): boolean {
+  return a.opensAt === b.opensAt && a.closesAt === b.closesAt;
+}
+
 /** Iraq's week starts on Saturday. */
 export function fromSaturday(week: Week): OpeningHours[] {
   return [...week.slice(SATURDAY), ...week.slice(0, SATURDAY)];
@@ -22,6 +26,11 @@ export function withDay(week: Week, changed: OpeningHours): OpeningHours[] {
   return week.map((day) => (day.weekday === changed.weekday ? changed : day));
 }
 
+/** Whether the day's times are usable, and some open day has others. */
+export function canCopyTimes(week: Week, from: OpeningHours): boolean {
+  return !problemOf(from) && week.some((day) => !day.closed && !haveSameTimes(day, from));
+}
+
 /** A closed day takes the times too, and stays closed. */
 export function withTimesOf(week: Week, { opensAt, closesAt }: OpeningHours): OpeningHours[] {
   return week.map((day) => ({ ...day, opensAt, closesAt }));
@@ -32,7 +41,6 @@ export function changedDays(before: Week, after: Week): OpeningHours[] {
   return before.flatMap((old) => {
     const day = after.find(({ weekday }) => weekday === old.weekday) ?? old;
     if (day.closed) return old.closed ? [] : [{ ...old, closed: true }];
-    const isSame = !old.closed && old.opensAt === day.opensAt && old.closesAt === day.closesAt;
-    return isSame ? [] : [day];
+    return !old.closed && haveSameTimes(old, day) ? [] : [day];
   });
 }

@@ -46,7 +46,7 @@ export const profile: Translation<typeof english> = {
       many: '%{count} تعديلاً لم تُرسل بعد',
       other: '%{count} تعديل لم تُرسل بعد',
     },
-    unsentAdvice: 'إن خرجت الآن ضاع ما لم يُرسل. ابقَ متصلاً حتى يكتمل الإرسال.',
+    unsentAdvice: 'كي لا تضيع تعديلاتك، اتصل بالإنترنت وانتظر قليلاً قبل الخروج.',
     confirm: 'نعم، سجّل الخروج',
     confirmLoss: 'تجاهل التعديلات والخروج',
     stay: 'البقاء في الحساب',

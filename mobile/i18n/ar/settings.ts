@@ -23,6 +23,7 @@ export const settings: Translation<typeof english> = {
   hours: {
     title: 'أوقات الدوام',
     subtitle: 'أوقات استقبال الطلبات، بتوقيت بغداد',
+    open: 'مفتوح',
     closed: 'مغلق',
     opens: 'من',
     closes: 'إلى',
@@ -30,7 +31,7 @@ export const settings: Translation<typeof english> = {
     openOn: 'مفتوح يوم %{day}',
     opensOn: 'وقت الفتح يوم %{day}',
     closesOn: 'وقت الإغلاق يوم %{day}',
-    copy: 'نسخ إلى كل الأيام',
+    copy: 'نسخ لكل الأيام',
     copied: 'نُسخت الأوقات إلى كل الأيام',
     copiedToOpen: 'نُسخت الأوقات، وبقيت الأيام المغلقة مغلقة.',
     allClosed: 'كل الأيام مغلقة، فلن يستطيع أي زبون الطلب.',
@@ -47,6 +48,7 @@ export const settings: Translation<typeof english> = {
     binding: 'التجليد',
     bindingHint: 'يُحسب مرة واحدة للملف مهما كان عدد النسخ. اتركه فارغاً إن كنت لا تجلّد.',
     example: 'مثال: %{pages}، %{copies}',
-    needsPrice: 'أدخل سعر الصفحة',
+    boundExample: 'المثال نفسه مع التجليد',
+    needsPrice: 'راجع السعر',
   },
 };

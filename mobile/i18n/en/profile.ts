@@ -23,7 +23,7 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
-  keepAwake: { title: 'Keep the screen on', detail: 'While open, so that orders ring' },
+  keepAwake: { title: 'Keep the screen on', detail: 'While the shop is open' },
   sound: {
     title: 'Test sound',
     detail: 'Hear how a new order rings',
@@ -36,7 +36,7 @@ export const profile = {
     question: 'Sign out of this phone?',
     message: 'New orders will no longer ring here. Signing out does not pause the shop.',
     unsent: { one: '1 edit has not been sent', other: '%{count} edits have not been sent' },
-    unsentAdvice: 'Signing out now discards what is unsent. Stay connected until it has gone.',
+    unsentAdvice: 'To keep your changes, go online and wait before you sign out.',
     confirm: 'Yes, sign out',
     confirmLoss: 'Discard and sign out',
     stay: 'Stay signed in',

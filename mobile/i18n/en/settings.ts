@@ -20,6 +20,7 @@ export const settings = {
   hours: {
     title: 'Hours',
     subtitle: 'When customers can order, in Baghdad time',
+    open: 'Open',
     closed: 'Closed',
     opens: 'Opens',
     closes: 'Closes',
@@ -44,6 +45,7 @@ export const settings = {
     binding: 'Binding',
     bindingHint: 'Charged once a job, however many copies. Leave it empty if you do not bind.',
     example: 'Example: %{pages}, %{copies}',
-    needsPrice: 'Enter a page price',
+    boundExample: 'The same job, with binding',
+    needsPrice: 'Check the price',
   },
 };

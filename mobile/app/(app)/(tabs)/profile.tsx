@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { AlertSetupBanner } from '../../../components/alerts/AlertSetupBanner';
 import { AccountRows } from '../../../components/profile/AccountRows';
 import { AppVersion } from '../../../components/profile/AppVersion';
 import { HelpRows } from '../../../components/profile/HelpRows';
@@ -9,15 +10,16 @@ import { PreferenceRows } from '../../../components/profile/PreferenceRows';
 import { ProfileHero } from '../../../components/profile/ProfileHero';
 import { ShopRows } from '../../../components/profile/ShopRows';
 import { TodayFigures } from '../../../components/profile/TodayFigures';
-import { TabNotices } from '../../../components/ui/TabNotices';
+import { ShopStatusBanner } from '../../../components/ui/ShopStatusBanner';
 
 export default function ProfileScreen(): ReactNode {
   return (
     <HeroScroll>
       <ProfileHero />
       <TodayFigures />
-      <TabNotices />
       <View className="gap-3 px-4 pt-3">
+        <ShopStatusBanner />
+        <AlertSetupBanner />
         <ShopRows />
         <PreferenceRows />
         <HelpRows />

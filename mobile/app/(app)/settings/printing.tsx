@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { PrintExample } from '../../../components/settings/PrintExample';
 import { printingSchema, typedPrinting } from '../../../components/settings/printing-form';
 import type { Printing } from '../../../components/settings/printing-form';
 import { PrintingFields } from '../../../components/settings/PrintingFields';
@@ -34,7 +33,6 @@ export default function PrintingScreen(): ReactNode {
       footer={<Button label={t('common.save')} onPress={() => form.submit(save)} />}
     >
       <PrintingFields control={form.control} />
-      <PrintExample control={form.control} />
       <Dialog {...exit.dialog} />
     </Screen>
   );
