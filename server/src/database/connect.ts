@@ -7,6 +7,8 @@ import type { Tables } from './tables/tables';
 export type Database = Kysely<Tables>;
 
 const CONNECT_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_MS = 10_000;
+const ABANDONED_TRANSACTION_MS = 120_000;
 
 // Rows come back ready to send: amounts as numbers, and times as ISO 8601 text.
 const types = new pg.TypeOverrides();
@@ -22,7 +24,10 @@ export function createPool(databaseUrl: string, maxConnections: number): pg.Pool
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // A server that freezes or loses its network must not keep a shop's rows locked.
+    idle_in_transaction_session_timeout: ABANDONED_TRANSACTION_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_MS,
     types,
   });
   pool.on('error', ignoreDroppedConnection);

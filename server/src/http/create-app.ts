@@ -18,11 +18,21 @@ export interface HttpSettings {
   trustedProxies: string[];
 }
 
+const SLOWEST_UPLOAD_MS = 5 * 60_000;
+
 /** Many clients name a content type on every POST, body or not, and Fastify would refuse that. */
 function allowEmptyBodies(app: FastifyInstance): void {
   app.addHook('onRequest', ({ raw: { headers } }, _reply, done) => {
     const hasBody = Number(headers['content-length']) > 0 || 'transfer-encoding' in headers;
     if (!hasBody) headers['content-type'] = undefined;
+    done();
+  });
+}
+
+/** Fastify closes only the connections that are idle when it starts to close, and waits for the rest. */
+function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
+  app.addHook('onResponse', (_request, _reply, done) => {
+    if (!app.server.listening) app.server.closeIdleConnections();
     done();
   });
 }
@@ -34,11 +44,13 @@ export async function createApp({ log, trustedProxies }: HttpSettings): Promise<
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: limits.jsonBytes,
+    requestTimeout: SLOWEST_UPLOAD_MS,
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     frameworkErrors: handleError,
   });
   logRequests(app);
   allowEmptyBodies(app);
+  closeConnectionsAsTheyFinish(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw notFound('route');

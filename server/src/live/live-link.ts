@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Change, LiveEvents } from '@warraq/domain/sync';
 import type { FastifyInstance } from 'fastify';
@@ -12,6 +14,8 @@ export interface LiveLink {
   tellEveryShop: (changes: Change[]) => void;
   disconnect: (sessions: readonly Pick<Session, 'tokenHash'>[]) => void;
 }
+
+const LAST_MESSAGES_MS = 1_000;
 
 type NoEvents = Record<string, never>;
 
@@ -51,7 +55,8 @@ export function openLiveLink(
   });
   app.addHook('onClose', async () => {
     await io.of('/').adapter.close();
-    await pool.end();
+    // Closed while it is still connecting, the adapter keeps that connection and the pool never ends.
+    await Promise.race([pool.end(), sleep(LAST_MESSAGES_MS, undefined, { ref: false })]);
   });
 
   return {
