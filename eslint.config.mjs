@@ -2,7 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { configs as typescript, parser, plugin } from 'typescript-eslint';
 
-const testFiles = ['tests/**', '**/*.test.{ts,tsx}'];
+const testFiles = ['tests/**', 'bench/**', '**/*.test.{ts,tsx}'];
 
 /** Imports run one way: tests to dev, dev to mobile and server, and those two to domain. */
 function forbidImports(files, folders) {

@@ -17,4 +17,8 @@ export class SmsOutbox implements SmsGateway {
     if (this.outcome === 'sent') this.sent.unshift({ phone, text, code: /\d{6}/.exec(text)?.[0] });
     return Promise.resolve(this.outcome);
   }
+
+  sentTo(phone: string): SentSms[] {
+    return this.sent.filter((message) => message.phone === phone);
+  }
 }

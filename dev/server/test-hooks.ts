@@ -29,7 +29,7 @@ function addHooks(
 ): void {
   app.get('/dev/sms', (request) => {
     const { phone } = parse(smsQuery, request.query);
-    return { items: sms.sent.filter((message) => !phone || message.phone === phone) };
+    return { items: phone ? sms.sentTo(phone) : sms.sent };
   });
 
   app.put('/dev/sms', (request) => {

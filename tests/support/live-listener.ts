@@ -2,7 +2,7 @@ import type { Change } from '@warraq/domain/sync';
 import { io } from 'socket.io-client';
 
 /** A live connection that keeps what it hears. */
-export async function listenLive(url: string, token: string) {
+export async function listenLive(url: string, token: string, onChange?: (change: Change) => void) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
@@ -10,7 +10,10 @@ export async function listenLive(url: string, token: string) {
     reconnection: false,
   });
   const changes: Change[] = [];
-  socket.on('changes', (heard: Change[]) => changes.push(...heard));
+  socket.on('changes', (heard: Change[]) => {
+    changes.push(...heard);
+    if (onChange) heard.forEach(onChange);
+  });
   await new Promise<void>((resolve, reject) =>
     socket.on('connect', resolve).on('connect_error', reject),
   );

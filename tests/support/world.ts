@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { devKeys } from '@warraq/dev-server/keys';
+import type { SentSms } from '@warraq/dev-server/sms-outbox';
 import type { SignUp } from '@warraq/domain/accounts';
 import { baghdadClock } from '@warraq/domain/baghdad-time';
 import { weekdays } from '@warraq/domain/shop';
@@ -26,7 +27,7 @@ export function newPhone() {
 }
 
 /** Hours cannot cover a whole day, so the one closed minute is put six hours into the past. */
-function aroundTheClock() {
+export function aroundTheClock() {
   const hour = String((baghdadClock(new Date()).getHours() + 18) % 24).padStart(2, '0');
   return weekdays.map((weekday) => ({
     weekday,
@@ -36,16 +37,18 @@ function aroundTheClock() {
   }));
 }
 
-/** Everyone who talks to a dev server, over HTTP alone, so that it works under any test runner. */
-export function connectWorld(url: string) {
+/** Lists the SMS sent to a phone, newest first. */
+type SmsReader = (phone: string) => Promise<SentSms[]>;
+
+function smsFromTestHook(url: string): SmsReader {
+  return async (phone) => (await ok(caller(url).get('/dev/sms', { params: { phone } }))).items;
+}
+
+/** Everyone who talks to a server, over HTTP alone, so that it works under any test runner. */
+export function connectWorld(url: string, smsTo = smsFromTestHook(url)) {
   const anyone = caller(url);
   const customer = caller(url, devKeys.customer);
   const backOffice = caller(url, devKeys.admin);
-
-  /** Newest first. */
-  async function smsTo(phone: string): Promise<{ text: string; code?: string }[]> {
-    return (await ok(anyone.get('/dev/sms', { params: { phone } }))).items;
-  }
 
   async function requestCode(phone: string, purpose = 'sign_up') {
     await ok(anyone.post('/auth/sms-code', { phone, purpose, language: 'en' }));

@@ -39,7 +39,7 @@ export async function addSampleShop(
   await sendCode(context, { phone, purpose: 'sign_up', language });
   const { token, shop } = await signUp(context, {
     phone,
-    code: sms.sent.find((message) => message.phone === phone)?.code ?? '',
+    code: sms.sentTo(phone)[0]?.code ?? '',
     passcode: TEST_PASSCODE,
     shop: { name: shopName, addressText, lat: 33.3406, lng: 44.3889, language },
   });

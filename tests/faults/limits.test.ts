@@ -1,0 +1,63 @@
+import { afterAll, expect, test } from 'vitest';
+
+import {
+  pdfThatUnpacksToAGigabyte,
+  pngClaiming,
+  workbookThatUnpacksToAGigabyte,
+} from '../support/hostile-files';
+import { peakMemoryDuring } from '../support/peak-memory';
+import { startPlatform } from '../support/platform';
+import { aPdf, upload } from '../support/sample-files';
+import type { Seller } from '../support/seller';
+
+const platform = await startPlatform();
+afterAll(platform.close);
+const { pid, openShop, customer } = await platform.startServer();
+
+const megabytes = (count: number) => Buffer.alloc(count * 1024 * 1024 + 1);
+const sendPrintFile = (file: Uint8Array) => upload(customer, '/customer/print-files', file);
+
+test.each<[string, number, (seller: Seller) => Promise<{ status: number }>]>([
+  ['a JSON body over 1 MB', 413, ({ api }) => api.put('/shop', { name: 'x'.repeat(1024 * 1024) })],
+  [
+    'a name of 500,000 characters',
+    422,
+    ({ api }) => api.put('/shop', { name: 'م'.repeat(500_000) }),
+  ],
+  [
+    'an order of 300,000 lines',
+    422,
+    () => customer.post('/customer/orders', { items: Array(300_000).fill({}) }),
+  ],
+  [
+    'a change to 300,000 products',
+    422,
+    ({ api }) => api.patch('/products', { ids: Array(300_000).fill(1) }),
+  ],
+  ['a photo over 1 MB', 413, ({ api }) => upload(api, '/images', megabytes(1))],
+  [
+    'a small photo of enormous dimensions',
+    422,
+    async ({ api }) => upload(api, '/images', await pngClaiming(30_000)),
+  ],
+  ['a print file over 50 MB', 413, () => sendPrintFile(megabytes(50))],
+  ['a PDF of 2,001 pages', 422, async () => sendPrintFile(await aPdf(2_001))],
+  [
+    'a PDF that unpacks to a gigabyte',
+    413,
+    async () => sendPrintFile(await pdfThatUnpacksToAGigabyte()),
+  ],
+  ['a spreadsheet over 5 MB', 413, ({ api }) => upload(api, '/products/import', megabytes(5))],
+  [
+    'a workbook that unpacks to a gigabyte',
+    413,
+    async ({ api }) => upload(api, '/products/import', await workbookThatUnpacksToAGigabyte()),
+  ],
+])('%s is refused with %i within 512 MB, file worker included', async (_, status, sendAs) => {
+  const answer = sendAs(await openShop());
+
+  const peak = await peakMemoryDuring(pid, answer);
+
+  expect((await answer).status).toBe(status);
+  expect(peak).toBeLessThan(512);
+});

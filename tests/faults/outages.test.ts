@@ -1,0 +1,96 @@
+import { sql } from 'kysely';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+
+import { listenLive } from '../support/live-listener';
+import { startPlatform } from '../support/platform';
+
+const { db, startServer, setDatabaseAway, cutDatabaseConnections, close } = await startPlatform();
+afterAll(close);
+
+async function newServer() {
+  const server = await startServer();
+  onTestFinished(async () => void (await server.stop()));
+  return server;
+}
+
+async function countConnections(condition: string) {
+  const { rows } =
+    await sql`select from pg_stat_activity where datname = current_database() and ${sql.raw(condition)}`.execute(
+      db,
+    );
+  return rows.length;
+}
+
+test('with the database away, requests get 503', async () => {
+  const server = await newServer();
+  const seller = await server.openShop();
+  onTestFinished(() => setDatabaseAway(false));
+
+  await setDatabaseAway(true);
+
+  const answers = [
+    await server.anyone.get('/health'),
+    await seller.api.get('/orders'),
+    await seller.api.put('/shop', { isOpen: false }),
+  ];
+  expect(answers.map(({ status }) => status)).toEqual([503, 503, 503]);
+});
+
+test('the server recovers by itself when the database is back', async () => {
+  const seller = await (await newServer()).openShop();
+  await setDatabaseAway(true);
+  await seller.api.get('/orders');
+
+  await setDatabaseAway(false);
+
+  await expect.poll(async () => (await seller.api.get('/orders')).status).toBe(200);
+});
+
+test('live messages still cross between servers after the connections are cut again and again', async () => {
+  const [first, second] = await Promise.all([newServer(), newServer()]);
+  const seller = await first.openShop();
+  const listener = await listenLive(second.url, seller.token);
+  onTestFinished(listener.close);
+  for (let cut = 0; cut < 3; cut += 1) {
+    await cutDatabaseConnections();
+    const cutAt = new Date().toISOString();
+    await expect
+      .poll(() => countConnections(`query like 'LISTEN%' and query_start > '${cutAt}'`))
+      .toBe(2);
+  }
+
+  const { id } = await seller.placeOrder();
+
+  await expect.poll(() => listener.changes).toContainEqual({ kind: 'order', id });
+});
+
+test('SIGTERM finishes the request in hand, then exits cleanly', async () => {
+  const server = await newServer();
+  const seller = await server.openShop();
+  onTestFinished((await listenLive(server.url, seller.token)).close);
+  const blocker = await db.startTransaction().execute();
+  await blocker
+    .selectFrom('shops')
+    .select('id')
+    .where('id', '=', seller.shop.id)
+    .forUpdate()
+    .execute();
+  const inHand = seller.api.put('/shop', { name: 'Euphrates' });
+  await expect.poll(() => countConnections(`wait_event_type = 'Lock'`)).toBe(1);
+
+  const exitCode = server.stop('SIGTERM');
+  await expect
+    .poll(() =>
+      server.anyone.get('/health').then(
+        () => 'listening',
+        () => 'closed',
+      ),
+    )
+    .toBe('closed');
+  await blocker.commit().execute();
+
+  expect({ status: (await inHand).status, exitCode: await exitCode }).toEqual({
+    status: 200,
+    exitCode: 0,
+  });
+});

@@ -1,0 +1,37 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+export const serverBundle = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+
+export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
+
+/** The built server, in a process of its own. */
+export async function startProductionServer(
+  settings: Record<string, string>,
+  onLog: (line: string) => void,
+) {
+  const child = spawn(process.execPath, [serverBundle], {
+    env: settings,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'close');
+  const url = await new Promise<string>((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      onLog(line);
+      const address = /Server listening at (http:[^"]+)/.exec(line)?.[1];
+      if (address) resolve(address);
+    });
+    void exited.then(() => reject(new Error('The server ended before it listened')));
+  });
+
+  /** Resolves to the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGKILL') {
+    child.kill(signal);
+    const [code] = await exited;
+    return code;
+  }
+
+  return { url, pid: child.pid, stop, hasCrashed: () => child.exitCode !== null };
+}
