@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { companyOf, deliveriesOf, KUWAIT_CITY, orderWithDriver } from '../support/deliveries';
 import { fillIn, openApp, tap, world } from '../support/open-app';
@@ -71,8 +71,8 @@ describe('9: an outside order with its pin outside Iraq is blocked with a messag
 
     await tap('See the fee');
 
-    // Under the map, and by the button.
-    await waitFor(() => expect(screen.getAllByText('The pin must be inside Iraq')).toHaveLength(2));
+    expect(await screen.findByText('The pin must be inside Iraq')).toBeOnTheScreen();
+    expect(screen.queryByText('Request driver')).toBeNull();
     expect(phone.network.requests).not.toContain('POST /deliveries/quote');
   });
 });

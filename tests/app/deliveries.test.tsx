@@ -179,7 +179,7 @@ describe('Send order to driver', () => {
 
     await tap('See the fee');
 
-    expect(await screen.findAllByText('Place the pin on the map')).not.toHaveLength(0);
+    expect(await screen.findByText('Place the pin on the map')).toBeOnTheScreen();
   });
 
   test('drops a pasted pin when a link without coordinates is pasted over it', async () => {

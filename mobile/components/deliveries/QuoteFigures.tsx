@@ -25,7 +25,7 @@ export function QuoteFigures({ quote, shipment, onExpired }: QuoteFiguresProps):
     replacedFee === null
       ? null
       : t('deliveries.quote.feeChanged', { fee: format.money(replacedFee) });
-  useAnnouncement(feeChange);
+  useAnnouncement(feeChange && `${feeChange} ${format.money(fee)}`);
 
   return (
     <>

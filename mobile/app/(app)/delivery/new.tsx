@@ -3,7 +3,6 @@ import type { OutsideOrder } from '@warraq/domain/delivery-request';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 
 import { blankDraft, draftFrom } from '../../../components/deliveries/outside-order-draft';
 import { OutsideOrderFields } from '../../../components/deliveries/OutsideOrderFields';
@@ -15,16 +14,12 @@ import { Screen } from '../../../components/ui/Screen';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useKnownDelivery } from '../../../hooks/useDeliveries';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useFieldError } from '../../../hooks/useFieldError';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function SendToDriverScreen(): ReactNode {
   const { t } = useLocale();
   const earlier = useKnownDelivery(useLocalSearchParams<{ repeat?: string }>().repeat);
   const form = useCheckedForm(outsideOrderSchema, earlier ? draftFrom(earlier) : blankDraft);
-  // The pin cannot take the focus and scroll into view, so its error also shows by the button.
-  const { errors, isSubmitted } = useFormState({ control: form.control });
-  const pinError = useFieldError(isSubmitted ? errors.lat : undefined);
   const guard = useDiscardGuard(form.isDirty);
   // A sheet that may have booked a driver is hidden, not dropped: a new quote could book a second.
   const [sheet, setSheet] = useState<{ order: OutsideOrder; visible: boolean } | null>(null);
@@ -37,7 +32,6 @@ export default function SendToDriverScreen(): ReactNode {
     <Screen
       title={t('deliveries.send.title')}
       subtitle={t('deliveries.send.subtitle')}
-      failure={pinError}
       footer={<Button label={t('deliveries.send.submit')} onPress={() => form.submit(showQuote)} />}
     >
       <OutsideOrderFields form={form} />
