@@ -2,7 +2,7 @@ import type { PrintOptions } from '@warraq/domain/printing';
 
 import type { Translate } from '../../i18n/translate';
 
-/** "12 pages · B/W · 2 copies · With binding" */
+/** "12 pages · B/W · 2 copies · Binding" */
 export function describePrintOptions(options: PrintOptions, t: Translate): string {
   const facts = [
     t('printing.pages', { count: options.pages }),

@@ -35,7 +35,7 @@ function Change({ column, from, to }: ImportUpdate['changes'][number]): ReactNod
       <Text variant="detail" color="quiet" className="grow">
         {words.column}
       </Text>
-      <Text variant="detail" color="quiet" className="shrink line-through">
+      <Text variant="detail" color="quiet" className="shrink">
         {words.from}
       </Text>
       <View className="shrink flex-row items-center gap-2">

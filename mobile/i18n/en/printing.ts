@@ -4,7 +4,7 @@ export const printing = {
   copies: { one: '1 copy', other: '%{count} copies' },
   blackAndWhite: 'B/W',
   colour: 'Colour',
-  bound: 'With binding',
+  bound: 'Binding',
 
   download: 'Download',
   downloadFile: 'Download %{name}',

@@ -1,0 +1,80 @@
+import { scene } from './scene';
+
+const files = {
+  ar: {
+    notebook: 'دفتر 100 ورقة',
+    notebooks: 'الدفاتر',
+    sound: `الاسم;القسم;السعر;الوصف;مخفي;الباركود
+دفتر 100 ورقة;الدفاتر;1,750;غلاف مقوّى وورق أبيض مسطّر، يناسب المدارس والجامعات;نعم;
+موسوعة تاريخ العراق من الحضارات القديمة إلى العصر الحديث في اثني عشر مجلداً، طبعة فاخرة ومنقّحة;الموسوعات;10,000,000;;;
+قلم حبر أزرق;الأقلام;500;;;`,
+    faulty: `الاسم;القسم;السعر;النوع
+ملزمة الفيزياء;الملازم;8000;ملزمة
+مسطرة;الأدوات;1600;قرطاسية
+ألف ليلة وليلة;الروايات;مجاناً;رواية`,
+  },
+  en: {
+    notebook: 'A4 notebook',
+    notebooks: 'Notebooks',
+    sound: `Name;Section;Price;Description;Hidden;Barcode
+A4 notebook;Notebooks;1,750;A hard cover and ruled white paper, for school and university;Yes;
+The history of Iraq from the first cities to the present day, in twelve bound volumes, revised and illustrated edition;Encyclopaedias;10,000,000;;;
+Blue ink pen;Pens;500;;;`,
+    faulty: `Name;Section;Price;Type
+Physics notes;Study notes;8000;Study notes
+Ruler;Tools;1600;Stationery
+The Thousand and One Nights;Novels;free;Novel`,
+  },
+};
+
+function csv(content: string, encoding: BufferEncoding = 'utf8') {
+  return { name: 'Prices 2027.csv', mimeType: 'text/csv', buffer: Buffer.from(content, encoding) };
+}
+
+scene('spreadsheet', async ({ app, server, language, snap }) => {
+  await app.open('/spreadsheet', { as: await server.pendingShop({ language }) });
+  await app.press('spreadsheet.edit.action');
+  await snap('columns');
+  await app.press('common.done');
+});
+
+scene('spreadsheet-import', async ({ app, server, language, snap }) => {
+  const { notebook, notebooks, sound } = files[language];
+  const seller = await server.pendingShop({ language });
+  await seller.addSection({ nameAr: notebooks });
+  await seller.addProduct({ name: notebook });
+  await app.open('/spreadsheet', { as: seller });
+
+  await app.chooseFile(app.button('spreadsheet.choose'), csv(sound));
+  await app.button('spreadsheet.apply').waitFor();
+  await snap('added');
+
+  await app.tab('spreadsheet.updated').click();
+  await app.scrollToEnd();
+  await snap('changed');
+
+  await app.press('spreadsheet.apply');
+  await app.heading('spreadsheet.done.title').waitFor();
+});
+
+scene('spreadsheet-checking', async ({ app, server, language, snap }) => {
+  const { faulty } = files[language];
+  await app.open('/spreadsheet', { as: await server.pendingShop({ language }) });
+
+  await app.chooseFile(app.button('spreadsheet.choose'), csv(faulty));
+  await app.text('spreadsheet.fixProblems').waitFor();
+  await snap('problems');
+
+  await app.chooseFile(app.button('spreadsheet.chooseAnother'), csv(`\uFEFF${faulty}`, 'utf16le'));
+  await app.heading('spreadsheet.refused').waitFor();
+  await snap('refused');
+
+  await app.goOffline();
+  await app.chooseFile(app.button('spreadsheet.chooseAnother'), csv(faulty));
+  await app.heading('spreadsheet.notChecked').waitFor();
+  await snap('offline');
+
+  await app.mendNetwork();
+  await app.hold('/products/import');
+  await app.press('common.retry');
+});
