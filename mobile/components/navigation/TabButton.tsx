@@ -50,7 +50,7 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        allowFontScaling={false}
       >
         {label}
       </Text>

@@ -44,7 +44,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="quiet">
+            <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           )}

@@ -84,11 +84,16 @@ function Panel({
             <View className="flex-row items-center gap-3">
               {icon && <IconTile icon={icon} tone={tone} size={48} />}
               <View className="flex-1">
-                <Text role="heading" variant="heading" numberOfLines={2}>
+                <Text
+                  role="heading"
+                  variant="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.5}
+                >
                   {title}
                 </Text>
                 {subtitle !== undefined && (
-                  <Text variant="detail" color="quiet">
+                  <Text variant="detail" color="quiet" maxFontSizeMultiplier={1.5}>
                     {subtitle}
                   </Text>
                 )}

@@ -22,11 +22,17 @@ export function TabHeader({ title, subtitle, action, controls }: TabHeaderProps)
     >
       <View className="min-h-11 flex-row items-center gap-3">
         <View className="flex-1">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </Text>
           {typeof subtitle === 'string' ? (
-            <Text variant="detail" color="quiet">
+            <Text variant="detail" color="quiet" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : (
