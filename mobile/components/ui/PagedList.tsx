@@ -30,8 +30,11 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>): ReactNode {
   const refresh = (): Promise<unknown> => query.refetch();
 
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  /** Lets a refresh under way finish first: cancelling it would lose the new rows that it brings. */
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    if (query.isFetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   if (!items) {
@@ -50,8 +53,8 @@ export function PagedList<Item extends { id: string }>({
       getItemType={getItemType}
       renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}
       onRefresh={refresh}
-      onEndReached={loadMore}
-      ListFooterComponent={<NextPage query={query} onRetry={loadMore} />}
+      onEndReached={() => void loadMore()}
+      ListFooterComponent={<NextPage query={query} onRetry={() => void loadMore()} />}
     />
   );
 }
