@@ -39,8 +39,16 @@ export async function refresh(
   queryKey: QueryKey,
   { throwOnError = false } = {},
 ): Promise<void> {
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
-  await queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false, throwOnError });
+  const options = { cancelRefetch: false, throwOnError };
+  const underWay = queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey, fetchStatus: 'idle' }, options),
+    ...underWay.map(async (query) => {
+      const thisOne = { queryKey: query.queryKey, exact: true };
+      await queryClient.refetchQueries(thisOne, { cancelRefetch: false });
+      await queryClient.invalidateQueries(thisOne, options);
+    }),
+  ]);
 }
 
 export function refreshChanged(queryClient: QueryClient, changes: Change[]): void {

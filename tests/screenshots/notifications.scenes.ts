@@ -75,6 +75,7 @@ scene('alert-cancelled', async ({ app, server, language }) => {
 
 scene('alert-refused-edit', async ({ app, server, language }) => {
   const seller = await server.openShop({ language });
+  await seller.addSection({ nameAr: 'دفاتر', nameEn: 'Notebooks' });
   const { id, name } = await seller.addProduct({
     name: language === 'ar' ? 'دفتر 100 ورقة' : 'A4 notebook',
   });

@@ -71,6 +71,20 @@ test('a slow older reply never overwrites a newer change', async () => {
   await expect.poll(app.products).toMatchObject([{ price: 3_000 }]);
 });
 
+test('a slow menu does not hold up the other refetches', async () => {
+  const seller = await openShop();
+  const app = await runServices(url, seller);
+  app.network.holdReply(/^GET \/products$/);
+
+  await app.restart(async () => {
+    app.disk.rows.delete('cache/products');
+    await seller.updateShop({ name: 'Euphrates Books' });
+    app.network.setLiveLinkDown(true);
+  });
+
+  await expect.poll(app.shop).toMatchObject({ name: 'Euphrates Books' });
+});
+
 test('a refetch that failed is made again at the next sync', async () => {
   const seller = await openShop();
   const app = await runServices(url, seller);
