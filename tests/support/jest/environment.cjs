@@ -1,8 +1,12 @@
 const { fork } = require('node:child_process');
+const http = require('node:http');
 
 const { testEnvironment } = require('jest-expo/jest-preset');
 
 const ReactNativeEnvironment = require(testEnvironment);
+
+// While Babel blocks this process, the server may close a socket that was kept for reuse.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 // Jest loads this module once for each worker, so the worker's test files share one server.
 let serverUrl;
