@@ -12,3 +12,6 @@ export interface ErrorBody<Current = unknown> {
   /** The latest record, on a 409. */
   current?: Current;
 }
+
+/** Each try at a queued edit carries a higher number than the session's last. */
+export const EDIT_NUMBER_HEADER = 'x-edit-number';

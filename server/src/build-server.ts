@@ -12,6 +12,7 @@ import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
 import { guardRoutes } from './http/guard';
 import type { ApiKeys } from './http/guard';
+import { refuseOvertakenEdits } from './http/overtaken-edits';
 import { imageRoutes } from './images/routes';
 import { openLiveLink } from './live/live-link';
 import { syncRoutes } from './live/routes';
@@ -68,6 +69,7 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   };
 
   guardRoutes(app, context, keys);
+  refuseOvertakenEdits(app, db);
   for (const addRoutes of subjects) addRoutes(app, context);
   return { app, context };
 }

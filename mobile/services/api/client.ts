@@ -5,6 +5,7 @@ import type { AxiosInstance, AxiosResponse } from 'axios';
 import type { ConnectionStore } from '../../stores/connection';
 import { expireSession } from '../../stores/session';
 import type { SessionStore } from '../../stores/session';
+import { numberEdits } from './number-edits';
 import { noAnswerError, RequestError } from './request-error';
 
 const TIMEOUT_MS = 15_000;
@@ -61,5 +62,6 @@ export function createClient(
     },
   );
 
+  numberEdits(http);
   return http;
 }

@@ -80,6 +80,30 @@ describe('on a bad network', () => {
     expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
   });
 
+  test('a request that arrives after a later edit does not undo it', async () => {
+    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const path = `/products/${product.id}`;
+    app.edits.queueProductChanges(product.id, { price: 1_500 });
+    await app.settled();
+    const late = app.network.lastSent.get(`PATCH ${path}`)!;
+    app.edits.queueProductChanges(product.id, { price: 1_750 });
+    await app.settled();
+
+    await seller.api.patch(path, late.body, { headers: late.headers });
+
+    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+  });
+
+  test("an edit still goes after the phone's clock is set back", async () => {
+    const { seller, product, app, serverProducts } = await shopWithProduct();
+    await seller.api.put('/shop', {}, { headers: { 'x-edit-number': Date.now() * 2 } });
+
+    app.edits.queueProductChanges(product.id, { price: 1_750 });
+    await app.settled();
+
+    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+  });
+
   test('an app killed mid-request applies the edit once', async () => {
     const { product, app, serverProducts } = await shopWithProduct();
     const reply = app.network.holdReply('PUT /products');

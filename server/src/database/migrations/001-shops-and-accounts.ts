@@ -55,7 +55,8 @@ export const shopsAndAccounts: Migration = {
       create table sessions (
         "tokenHash" text primary key,
         "shopId" uuid not null references accounts on delete cascade,
-        "lastUsedAt" timestamptz not null
+        "lastUsedAt" timestamptz not null,
+        "lastEditNumber" bigint not null default 0
       );
       create index on sessions ("shopId");
       create index on sessions ("lastUsedAt");

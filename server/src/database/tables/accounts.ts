@@ -11,7 +11,12 @@ export interface AccountTables {
     /** When the owner last got an SMS about unanswered orders. */
     remindedAt: Time | null;
   };
-  sessions: { tokenHash: string; shopId: string; lastUsedAt: Time };
+  sessions: {
+    tokenHash: string;
+    shopId: string;
+    lastUsedAt: Time;
+    lastEditNumber: Generated<number>;
+  };
   sms_codes: {
     id: string;
     phone: string;
