@@ -9,5 +9,7 @@ export default ({ projectRoot }: ConfigContext): ExpoConfig => ({
   ...createExpoConfig(projectRoot, 'iq.warraq.seller.dev'),
   scheme: 'warraq-dev',
   platforms: ['android', 'ios', 'web'],
+  // Expo Go runs no config plugins, and reads this instead.
+  extra: { supportsRTL: false },
   web: { output: 'single', favicon: '../../mobile/assets/mark.png' },
 });

@@ -20,7 +20,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual<typeof import('react')>('react');
-  return class extends Component {
+  return class NativeMap extends Component {
     animateToRegion = jest.fn();
     render = () => null;
   };

@@ -1,14 +1,17 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
+import Constants from 'expo-constants';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 
+import { builtInSettings } from './built-in-settings';
 import { keepAwake } from './keep-awake';
 import { network } from './network';
 import { phoneLanguage } from './phone-language';
 import { tokenStore } from './token-store';
 
+jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-keep-awake');
 jest.mock('expo-localization');
@@ -83,4 +86,15 @@ test.each([
 ])('a phone set to %s starts the app in %s', (languageCode, language) => {
   jest.mocked<() => unknown>(getLocales).mockReturnValue([{ languageCode }]);
   expect(phoneLanguage()).toBe(language);
+});
+
+test('the app reads its settings and version from the build’s config', () => {
+  const extra = {
+    serverUrl: 'https://api.warraq.example',
+    supportPhone: '6060',
+    customerAppUrl: 'https://warraq.example/get',
+  };
+  Constants.expoConfig = { name: 'Warraq', slug: 'warraq', version: '1.2.3', extra };
+
+  expect(builtInSettings()).toEqual({ ...extra, version: '1.2.3' });
 });

@@ -38,7 +38,7 @@ export function DraggableMap({ focus, onMoved }: MovableMapProps): ReactNode {
 
   return (
     <div className="draggable-map" onPointerDown={grab} onPointerMove={move} onPointerUp={release}>
-      <DrawnMap centre={centre} origin={focus} />
+      <DrawnMap centre={centre} origin={focus} tilePixels={720} />
     </div>
   );
 }

@@ -5,17 +5,28 @@ import type { ReactNode } from 'react';
 import { mapTile } from './map-tile';
 
 export const PIXELS_PER_DEGREE = 70_000;
+// From the river in the middle of the tile to its south bank.
+const PIXELS_TO_BANK = 28;
 
 interface DrawnMapProps {
   centre: Pin;
-  /** The place that lies in the middle of the tile, beside the river. */
+  /** The place that is drawn on the river bank. */
   origin?: Pin;
+  tilePixels?: number;
 }
 
-export function DrawnMap({ centre, origin = centre }: DrawnMapProps): ReactNode {
+export function DrawnMap({ centre, origin = centre, tilePixels = 400 }: DrawnMapProps): ReactNode {
   const { scheme } = useTheme();
   const x = (origin.lng - centre.lng) * PIXELS_PER_DEGREE;
-  const y = (centre.lat - origin.lat) * PIXELS_PER_DEGREE;
-  const backgroundPosition = `calc(50% + ${x}px) calc(50% + ${y}px)`;
-  return <div style={{ flex: 1, backgroundImage: mapTile(scheme), backgroundPosition }} />;
+  const y = (centre.lat - origin.lat) * PIXELS_PER_DEGREE - PIXELS_TO_BANK;
+  return (
+    <div
+      style={{
+        flex: 1,
+        backgroundImage: mapTile(scheme),
+        backgroundSize: tilePixels,
+        backgroundPosition: `calc(50% + ${x}px) calc(50% + ${y}px)`,
+      }}
+    />
+  );
 }
