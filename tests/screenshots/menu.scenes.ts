@@ -177,6 +177,16 @@ scene('product-new', async (stage) => {
   await app.text('menu.editor.addedSoFar', { count: 1 }).waitFor();
 });
 
+scene('product-no-stage', async ({ app, server, language }) => {
+  const seller = await server.pendingShop({ language });
+  await seller.addSection({ nameAr: 'الملازم', nameEn: 'Notes' });
+  await app.open('/product/new', { as: seller });
+  await app.fill('menu.editor.name', wording[language].longName);
+  await app.fill('menu.editor.price', '8000');
+  await app.press('common.save');
+  await app.text('errors.fields.stage_required').waitFor();
+});
+
 scene('product-edit', async (stage) => {
   const { app, snap } = stage;
   const seller = await stockedShop(stage);

@@ -1,6 +1,5 @@
 import { limits } from '@warraq/domain/limits';
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 
 import type { ProductEditor } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
@@ -12,8 +11,6 @@ import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
 import { BasicFields } from './BasicFields';
 import { SchoolFields } from './SchoolFields';
-
-const requiredChoices = ['sectionId', 'stage'] as const;
 
 interface ProductFormProps extends ScreenHeaderProps {
   editor: ProductEditor;
@@ -27,15 +24,9 @@ interface ProductFormProps extends ScreenHeaderProps {
 export function ProductForm({ editor, sections, children, ...frame }: ProductFormProps): ReactNode {
   const { t } = useLocale();
   const { form } = editor;
-  const { errors } = useFormState({ control: form.control, name: requiredChoices });
-  // A refused text field scrolls into view as it takes the focus. A choice may stay out of sight.
-  const missingChoice = requiredChoices.find((name) => errors[name]);
 
   return (
-    <Screen
-      {...frame}
-      failure={missingChoice ? t(`menu.editor.notChosen.${missingChoice}`) : form.failure}
-    >
+    <Screen {...frame} failure={form.failure}>
       {children}
       <BasicFields form={form} sections={sections} />
       <SchoolFields form={form} />

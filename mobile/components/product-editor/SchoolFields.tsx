@@ -9,7 +9,7 @@ import {
 } from '@warraq/domain/school';
 import { branchNames, gradeName, kindNames, stageNames } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { useFieldError } from '../../hooks/useFieldError';
 import type { ProductFields } from '../../hooks/useProductEditor';
@@ -25,8 +25,12 @@ export function SchoolFields({ form }: { form: ProductFields }): ReactNode {
   const { t, language } = useLocale();
   const { control, getValues, setValue } = form;
   const [kind, stage, grade, branch] = useWatch({ control, name: fieldNames });
-  const { errors, isSubmitted } = useFormState({ control });
-  const stageError = useFieldError(errors.stage);
+  const {
+    field: { ref: stageRef },
+    fieldState,
+    formState: { isSubmitted },
+  } = useController({ control, name: 'stage' });
+  const stageError = useFieldError(fieldState.error);
 
   function choose(choice: Partial<ProductDraft>): void {
     const chosen = { ...getValues(), ...choice };
@@ -49,6 +53,7 @@ export function SchoolFields({ form }: { form: ProductFields }): ReactNode {
         <ChoiceGrid
           label={t('menu.editor.stage')}
           error={stageError}
+          focusRef={stageRef}
           options={schoolStages.map((value) => ({ value, label: stageNames[language][value] }))}
           value={stage}
           onChange={(value) => choose({ stage: value })}

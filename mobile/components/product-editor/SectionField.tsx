@@ -23,7 +23,7 @@ export function SectionField({ form, sections }: SectionFieldProps): ReactNode {
   const { t, language } = useLocale();
   const [choosing, setChoosing] = useState(false);
   const {
-    field: { value, onChange },
+    field: { value, onChange, ref: focusRef },
     fieldState,
   } = useController({ control: form.control, name: 'sectionId' });
   const error = useFieldError(fieldState.error);
@@ -38,6 +38,7 @@ export function SectionField({ form, sections }: SectionFieldProps): ReactNode {
         value={name}
         placeholder={t(sections.length === 0 ? 'common.add' : 'menu.editor.choose')}
         error={error}
+        focusRef={focusRef}
         onPress={() => setChoosing(true)}
       />
       {choosing && (

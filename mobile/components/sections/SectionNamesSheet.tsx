@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { CheckedForm } from '../../hooks/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
-import { Dialog } from '../ui/Dialog';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 
@@ -55,14 +55,8 @@ export function SectionNamesSheet({
         enterKeyHint="done"
         onSubmitEditing={save}
       />
-      <Dialog
+      <DiscardDialog
         visible={askingToDiscard}
-        icon="create-outline"
-        tone="red"
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
         onConfirm={onClose}
         onCancel={() => setAskingToDiscard(false)}
       />

@@ -154,10 +154,6 @@ export const menu: Translation<typeof english> = {
     kind: 'النوع',
     generalBooks: 'للروايات والكتب العامة اختر «أخرى».',
     stage: 'المرحلة الدراسية',
-    notChosen: {
-      sectionId: 'لم يُحفظ المنتج: ينقصه القسم.',
-      stage: 'لم يُحفظ المنتج: تنقصه المرحلة الدراسية.',
-    },
     grade: 'الصف',
     year: 'السنة الدراسية',
     branch: 'الفرع',

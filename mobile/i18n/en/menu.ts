@@ -116,10 +116,6 @@ export const menu = {
     kind: 'Type',
     generalBooks: 'Novels and general books go under Other.',
     stage: 'School stage',
-    notChosen: {
-      sectionId: 'Not saved: the section is missing.',
-      stage: 'Not saved: the school stage is missing.',
-    },
     grade: 'Grade',
     year: 'Year',
     branch: 'Branch',
