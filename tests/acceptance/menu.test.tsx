@@ -95,5 +95,5 @@ test('12. a price edited in airplane mode syncs on reconnecting', async () => {
   act(() => phone.setAirplaneMode(false));
 
   await untilStored(seller, [{ price: 1_750 }]);
-  await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
 });

@@ -49,7 +49,7 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: 'Waiting' })).toHaveTextContent(/Physics/);
 
     act(() => phone.setAirplaneMode(false));
-    await waitFor(() => expect(screen.queryByText('Waiting')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting')).not.toBeOnTheScreen());
   });
 
   test('a menu that failed to load offers Retry and does not look empty', async () => {
@@ -166,7 +166,7 @@ describe('a long menu', () => {
     const drawnBefore = soldOutSwitches().map(({ props }) => props);
 
     await tap('Sold out: Pen 0003', 'switch');
-    await waitFor(() => expect(screen.queryByText('Waiting')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Waiting')).not.toBeOnTheScreen());
 
     const drawnAfter = soldOutSwitches().map(({ props }) => props);
     expect(drawnBefore.filter((props) => !drawnAfter.includes(props))).toHaveLength(1);
@@ -246,7 +246,7 @@ describe('sections', () => {
     await tap('Options for Notebooks');
 
     expect(await screen.findByText('Move or delete its products first')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Delete the section' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete the section' })).not.toBeOnTheScreen();
   });
 
   test('the 201st section is refused on the phone', async () => {

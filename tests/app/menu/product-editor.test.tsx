@@ -41,7 +41,7 @@ async function takePhoto(phone: Awaited<ReturnType<typeof openApp>>) {
   phone.camera.next = tinyJpeg;
   await tap('Photo');
   await tap('Take a photo');
-  await waitFor(() => expect(screen.queryByText('Take a photo')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Take a photo')).not.toBeOnTheScreen());
 }
 
 describe('a new product', () => {
@@ -61,6 +61,17 @@ describe('a new product', () => {
     await tap('Save');
 
     expect(await screen.findByHintText('Use a multiple of 250')).toHaveDisplayValue('1600');
+  });
+
+  test('choosing a stage takes away its error', async () => {
+    await startNotebook();
+    await tap('Book', 'radio');
+    await tap('Save');
+    await screen.findByText('Choose a school stage');
+
+    await tap('Primary', 'radio');
+
+    await waitFor(() => expect(screen.queryByText('Choose a school stage')).not.toBeOnTheScreen());
   });
 
   test('a double tap on Save adds one product', async () => {
