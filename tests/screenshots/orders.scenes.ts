@@ -79,6 +79,11 @@ scene('orders-pause', async (stage) => {
   await snap('choices');
   await app.press('orders.pause.tomorrow');
   await snap('timed');
+  await app.press('orders.pause.change');
+  await app.press('orders.pause.date');
+  await app.fill('orders.pause.dateTitle', '2027-01-24');
+  await app.press('common.done');
+  await snap('holiday');
 
   await app.toggle('orders.switch.label').click();
   await app.settle();

@@ -37,6 +37,9 @@ export function OrderCard({ order, now, showsPhone = false }: OrderCardProps): R
   const { id, status, items, createdAt } = order;
   const isFromToday = baghdadDay(createdAt) === baghdadDay(now);
   const placed = isFromToday ? format.time(createdAt) : format.dayAndTime(createdAt, now);
+  const products = items.filter(({ printJob }) => !printJob);
+  // The Print chip stands for the files, unless they are all that there is.
+  const named = products.length > 0 ? products : items;
   const carrier = whoCarries(order);
 
   return (
@@ -59,7 +62,7 @@ export function OrderCard({ order, now, showsPhone = false }: OrderCardProps): R
       <Inset>
         <IconLine
           icon="bag-outline"
-          text={items.map(({ name }) => name).join(t('orders.listSeparator'))}
+          text={named.map(({ name }) => name).join(t('orders.listSeparator'))}
           numberOfLines={1}
           trailing={
             items.some(({ printJob }) => printJob) && (

@@ -50,7 +50,7 @@ export const orders = {
   },
   beforeApproval: {
     title: 'Orders start after approval',
-    message: 'Once your shop is approved, customers see it and their orders arrive here.',
+    message: 'Customers will then see your shop, and their orders will arrive here.',
   },
 
   status: {

@@ -1,6 +1,9 @@
+import { palettes } from '../../theme/tokens';
+
 /** Black on white, and as narrow as its paper: from a receipt roll to A4. */
 export const slipStyle = `
   @page { margin: 6mm; }
+  html { color-scheme: only light; background: ${palettes.light.card}; }
   * { box-sizing: border-box; margin: 0; }
   body { max-width: 120mm; margin: 0 auto; padding: 4mm 1mm; font: 13px/1.55 system-ui, sans-serif; }
   bdi { overflow-wrap: anywhere; }
