@@ -28,9 +28,6 @@ export interface Device {
 export interface KeyValueStore {
   getAllKeys: () => Promise<readonly string[]>;
   getItem: (key: string) => Promise<string | null>;
-  setItem: (key: string, value: string) => Promise<void>;
-  removeItem: (key: string) => Promise<void>;
-  multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
   multiSet: (entries: [string, string][]) => Promise<void>;
   multiRemove: (keys: string[]) => Promise<void>;
 }

@@ -28,8 +28,6 @@ export function createAndroidStorage() {
   const storage: KeyValueStore = {
     getAllKeys: async () => [...disk.rows.keys()],
     getItem: async (key) => read(key),
-    multiGet: async (keys) => keys.map((key) => [key, read(key)]),
-    setItem: (key, value) => storage.multiSet([[key, value]]),
     async multiSet(entries) {
       if (disk.full || bytesOf(new Map([...disk.rows, ...entries]).values()) > DATABASE_BYTES) {
         throw new Error('database or disk is full');
@@ -37,7 +35,6 @@ export function createAndroidStorage() {
       for (const [key, value] of entries) disk.rows.set(key, value);
       disk.bytesWritten += bytesOf(entries.flat());
     },
-    removeItem: (key) => storage.multiRemove([key]),
     async multiRemove(keys) {
       for (const key of keys) disk.rows.delete(key);
     },
