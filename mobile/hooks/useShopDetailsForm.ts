@@ -26,6 +26,7 @@ export function useShopDetailsForm(): ShopDetailsForm {
   const edits = useEdits();
   const [saved, setSaved] = useState<ShopDetails>(shop);
   const [newLogo, setNewLogo] = useState<Logo | null>(null);
+  const hasSavedLogo = shop.logoUrl !== null || shop.waitingPhoto !== undefined;
   const form = useCheckedForm(shopDetailsSchema, {
     name: shop.name,
     phone: formatPhone(shop.phone),
@@ -50,7 +51,7 @@ export function useShopDetailsForm(): ShopDetailsForm {
     isDirty: form.isDirty || newLogo !== null,
     logo: newLogo ?? shop,
     pickLogo: (waitingPhoto) => setNewLogo({ logoUrl: null, waitingPhoto }),
-    removeLogo: () => setNewLogo({ logoUrl: null }),
+    removeLogo: () => setNewLogo(hasSavedLogo ? { logoUrl: null } : null),
     queueChanges,
   };
 }

@@ -98,17 +98,35 @@ describe('Shop settings', () => {
     await expectStored(seller, dueEast);
   });
 
-  test('a logo from the library is saved', async () => {
-    const seller = await world.openShop();
-    const phone = await openSetting('Shop settings', seller);
+  async function saveLogo(phone: FakePhone) {
     phone.camera.next = tinyJpeg;
-
     await tap('Logo');
     await tap('Choose from the library');
-    await waitFor(() => expect(screen.queryByText('Choose from the library')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('Choose from the library')).not.toBeOnTheScreen(),
+    );
     await tap('Save');
+  }
+
+  test('a logo from the library is saved', async () => {
+    const seller = await world.openShop();
+
+    await saveLogo(await openSetting('Shop settings', seller));
 
     await expectStored(seller, { logoUrl: expect.stringMatching(/^\/images\//) });
+  });
+
+  test('a saved logo can be removed', async () => {
+    const seller = await world.openShop();
+    await saveLogo(await openSetting('Shop settings', seller));
+    await expectStored(seller, { logoUrl: expect.any(String) });
+
+    await tap('Shop settings');
+    await tap('Logo');
+    await tap('Remove the photo');
+    await tap('Save');
+
+    await expectStored(seller, { logoUrl: null });
   });
 
   test('the switch pauses the shop without Save', async () => {
