@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
 
+import { waitForBlockedQueries } from '../support/blocked-queries';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
-const { openShop, pendingShop, customer, setClock } = await serverForThisFile();
+const { openShop, pendingShop, customer, setClock, db } = await serverForThisFile();
 
 async function tryOrder(seller: Seller, details = {}) {
   return customer.post('/customer/orders', await seller.orderRequest(details));
@@ -80,6 +81,23 @@ describe('refusals', () => {
     await seller.updateShop({ isOpen: false });
 
     expect(await tryOrder(seller)).toMatchObject(shopClosed);
+  });
+
+  test('an order that waits behind a pause is refused', async () => {
+    const seller = await openShop();
+    const request = await seller.orderRequest();
+    const pausing = await db.startTransaction().execute();
+    await pausing
+      .updateTable('shops')
+      .set({ isOpen: false })
+      .where('id', '=', seller.shop.id)
+      .execute();
+    const answer = customer.post('/customer/orders', request);
+    await waitForBlockedQueries(db, 1);
+
+    await pausing.commit().execute();
+
+    expect(await answer).toMatchObject(shopClosed);
   });
 
   test('a shop takes no orders outside its hours', async () => {
