@@ -6,7 +6,7 @@ import pg from 'pg';
 import { createDatabaseIfMissing, databaseName, devDatabaseUrl } from './database';
 import { startDevServer } from './dev-server';
 import { devKeys } from './keys';
-import { addSampleShopsOnce } from './samples/sample-shop';
+import { addMissingSampleShops } from './samples/sample-shop';
 
 function exitWithoutDatabase(databaseUrl: string, error: unknown): never {
   const { host } = new URL(databaseUrl);
@@ -37,7 +37,7 @@ export async function launchDevServer(): Promise<string> {
       customer: process.env.CUSTOMER_API_KEY ?? devKeys.customer,
       admin: process.env.ADMIN_API_KEY ?? devKeys.admin,
     },
-    beforeListening: addSampleShopsOnce,
+    beforeListening: addMissingSampleShops,
   });
   scheduleTimedWork(server.context);
 

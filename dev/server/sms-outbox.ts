@@ -14,7 +14,8 @@ export class SmsOutbox implements SmsGateway {
   outcome: SmsOutcome = 'sent';
 
   send(phone: string, text: string): Promise<SmsOutcome> {
-    if (this.outcome === 'sent') this.sent.unshift({ phone, text, code: /\d{6}/.exec(text)?.[0] });
+    const arrives = this.outcome === 'sent' || this.outcome === 'unconfirmed';
+    if (arrives) this.sent.unshift({ phone, text, code: /\d{6}/.exec(text)?.[0] });
     return Promise.resolve(this.outcome);
   }
 

@@ -40,6 +40,10 @@ test('every wrong field is reported at once', () => {
   });
 });
 
+test('a null stage is no stage', () => {
+  expect(errorsOf({ stage: null })).toEqual({});
+});
+
 test('an emoji counts as one character', () => {
   expect(errorsOf({ name: '📚'.repeat(120) })).toEqual({});
 });

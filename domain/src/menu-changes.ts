@@ -50,7 +50,7 @@ export function applySectionOrder(sections: readonly Section[], ids: readonly st
 }
 
 const kindField = choiceField(productKinds);
-const stageField = choiceField(stages);
+const stageField = choiceField(stages).transform((stage: unknown) => stage ?? 'none');
 
 const productFields = recordOf({
   sectionId: idField,

@@ -7,6 +7,7 @@ import type { Context } from './context';
 import { connectDatabase } from './database/connect';
 import { migrate } from './database/migrate';
 import { deliveryRoutes } from './deliveries/routes';
+import type { SmsGateway } from './gateways/sms';
 import { withHourlyCeiling } from './gateways/sms-ceiling';
 import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
@@ -25,9 +26,10 @@ import { shopRoutes } from './shops/routes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
 
 interface ServerParts
-  extends HttpSettings, Pick<Context, 'now' | 'sms' | 'courier' | 'files' | 'fileWorker'> {
+  extends HttpSettings, Pick<Context, 'now' | 'courier' | 'files' | 'fileWorker'> {
   databaseUrl: string;
   keys: ApiKeys;
+  sms: SmsGateway;
   smsPerHour: number;
 }
 
@@ -54,9 +56,9 @@ const subjects = [
 /** Migrates the database and builds a server that is ready to listen. */
 export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   const { databaseUrl, keys, smsPerHour, log, trustedProxies, now, ...gateways } = parts;
-  const db = connectDatabase(databaseUrl);
-  await migrate(db);
+  await migrate(databaseUrl);
 
+  const db = connectDatabase(databaseUrl);
   const app = await createApp({ log, trustedProxies });
   app.addHook('onClose', () => db.destroy());
   const context: Context = {

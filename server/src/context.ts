@@ -4,14 +4,14 @@ import type { Database } from './database/connect';
 import type { Courier } from './gateways/courier';
 import type { FileStore } from './gateways/file-store';
 import type { FileWorker } from './gateways/file-worker';
-import type { SmsGateway } from './gateways/sms';
+import type { CappedSms } from './gateways/sms-ceiling';
 import type { LiveLink } from './live/live-link';
 
 /** Everything that an action may use. */
 export interface Context {
   db: Database;
   now: () => Date;
-  sms: SmsGateway;
+  sms: CappedSms;
   courier: Courier;
   files: FileStore;
   fileWorker: FileWorker;

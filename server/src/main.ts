@@ -54,10 +54,9 @@ const { app, context } = await buildServer({
   log: { level: settings.LOG_LEVEL },
 });
 
-const stopTimedWork = scheduleTimedWork(context);
+app.addHook('onClose', scheduleTimedWork(context));
 closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
   if (err) app.log.error({ err }, 'stopping after an unexpected error');
-  await stopTimedWork();
   await app.close();
 });
 await app.listen({ host: settings.HOST, port: settings.PORT });

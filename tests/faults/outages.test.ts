@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { waitForBlockedQueries } from '../support/blocked-queries';
 import { listenLive } from '../support/live-listener';
 import { startPlatform } from '../support/platform';
 
@@ -13,11 +14,12 @@ async function newServer() {
   return server;
 }
 
-async function countConnections(condition: string) {
-  const { rows } =
-    await sql`select from pg_stat_activity where datname = current_database() and ${sql.raw(condition)}`.execute(
-      db,
-    );
+async function countListeningSince(instant: Date) {
+  const { rows } = await sql`
+    select from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN%' and query_start > ${instant}`.execute(
+    db,
+  );
   return rows.length;
 }
 
@@ -53,10 +55,8 @@ test('live messages still cross between servers after the connections are cut ag
   onTestFinished(listener.close);
   for (let cut = 0; cut < 3; cut += 1) {
     await cutDatabaseConnections();
-    const cutAt = new Date().toISOString();
-    await expect
-      .poll(() => countConnections(`query like 'LISTEN%' and query_start > '${cutAt}'`))
-      .toBe(2);
+    const cutAt = new Date();
+    await expect.poll(() => countListeningSince(cutAt)).toBe(2);
   }
 
   const { id } = await seller.placeOrder();
@@ -76,7 +76,7 @@ test('SIGTERM finishes the request in hand, then exits cleanly', async () => {
     .forUpdate()
     .execute();
   const inHand = seller.api.put('/shop', { name: 'Euphrates' });
-  await expect.poll(() => countConnections(`wait_event_type = 'Lock'`)).toBe(1);
+  await waitForBlockedQueries(db, 1);
 
   const exitCode = server.stop('SIGTERM');
   await expect

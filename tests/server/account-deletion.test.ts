@@ -5,6 +5,7 @@ import { addDays } from 'date-fns';
 import { sql } from 'kysely';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { waitForBlockedQueries } from '../support/blocked-queries';
 import { ok } from '../support/caller';
 import { bookDriver, companyOf, outsideOrder, quoteFor } from '../support/deliveries';
 import { orderPrintJob, upload } from '../support/sample-files';
@@ -12,7 +13,7 @@ import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 import { newPhone, PASSCODE } from '../support/world';
 
-const { openShop, pendingShop, anyone, customer, setClock, db, filesFolder } =
+const { openShop, pendingShop, anyone, customer, requestCode, setClock, db, filesFolder } =
   await serverForThisFile();
 const company = companyOf(anyone);
 beforeEach(() => company.behave({ mode: 'manual' }));
@@ -61,6 +62,27 @@ describe('refusals', () => {
       data: { code: 'own_delivery_active', current: { id } },
     });
   });
+});
+
+test('a passcode reset during a deletion waits for it', async () => {
+  const seller = await pendingShop();
+  const { phone, shop } = seller;
+  const code = await requestCode(phone, 'reset');
+  const blocker = await db.startTransaction().execute();
+  await blocker
+    .selectFrom('accounts')
+    .selectAll()
+    .where('shopId', '=', shop.id)
+    .forUpdate()
+    .execute();
+  const deletion = deleteAccount(seller);
+  await waitForBlockedQueries(db, 1);
+  const reset = anyone.post('/auth/reset', { phone, code, passcode: 'brand-new' });
+  await waitForBlockedQueries(db, 2);
+
+  await blocker.commit().execute();
+
+  expect([(await deletion).status, (await reset).status]).toEqual([204, 422]);
 });
 
 describe('afterwards', () => {

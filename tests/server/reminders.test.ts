@@ -81,3 +81,12 @@ test('a reminder that the gateway could not take is sent when it is back', async
 
   expect(await reminders()).toHaveLength(1);
 });
+
+test('a reminder that may have gone is not sent again', async () => {
+  const { reminders } = await shopWithNewOrder();
+  sms.outcome = 'unconfirmed';
+
+  for (const minute of [2, 3]) await atMinute(minute);
+
+  expect(await reminders()).toHaveLength(1);
+});

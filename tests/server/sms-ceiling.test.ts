@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { serverForThisFile } from '../support/server-per-file';
 import { newPhone } from '../support/world';
 
-const { anyone, setClock, sms } = await serverForThisFile({ smsPerHour: 2 });
+const { anyone, openShop, setClock, sms, smsTo } = await serverForThisFile({ smsPerHour: 3 });
 
 async function askForCodes(count: number) {
   const ask = () =>
@@ -12,7 +12,7 @@ async function askForCodes(count: number) {
   return answers.map(({ status }) => status).sort();
 }
 
-test('no more SMS than the ceiling go out in an hour', async () => {
+test("codes stop short of the hour's ceiling", async () => {
   await setClock('2027-01-09T09:10Z');
 
   expect(await askForCodes(4)).toEqual([200, 200, 429, 429]);
@@ -33,4 +33,15 @@ test('tries while the gateway is down do not use up the hour', async () => {
   sms.outcome = 'sent';
 
   expect(await askForCodes(2)).toEqual([200, 200]);
+});
+
+test('a flood of codes leaves room for a reminder', async () => {
+  await setClock('2027-01-12T09:10Z');
+  const seller = await openShop();
+  await seller.placeOrder();
+  await askForCodes(4);
+
+  await setClock('2027-01-12T09:12Z');
+
+  expect((await smsTo(seller.phone))[0].text).toContain('a new order is waiting');
 });

@@ -90,14 +90,25 @@ describe('sending', () => {
     });
   });
 
-  test('after the gateway fails the seller can retry at once', async () => {
+  test('a code that the gateway never confirmed works if it arrives', async () => {
     const phone = newPhone();
-    sms.outcome = 'unavailable';
+    sms.outcome = 'unconfirmed';
     await askForCode(phone);
-    sms.outcome = 'sent';
 
-    expect((await askForCode(phone)).status).toBe(200);
+    expect((await verify(phone, (await smsTo(phone))[0].code)).status).toBe(200);
   });
+
+  test.each(['unavailable', 'unconfirmed'] as const)(
+    'after an %s SMS the seller can retry at once',
+    async (outcome) => {
+      const phone = newPhone();
+      sms.outcome = outcome;
+      await askForCode(phone);
+      sms.outcome = 'sent';
+
+      expect((await askForCode(phone)).status).toBe(200);
+    },
+  );
 
   test('a code is stored only as a hash', async () => {
     const phone = newPhone();

@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { ok } from '../support/caller';
@@ -5,7 +6,7 @@ import { listenLive } from '../support/live-listener';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
-const { url, anyone, openShop, pendingShop, requestCode, db } = await serverForThisFile();
+const { url, anyone, openShop, pendingShop, requestCode, setClock, db } = await serverForThisFile();
 
 const sync = (seller: Seller, since?: string) => ok(seller.api.get('/sync', { params: { since } }));
 
@@ -121,6 +122,23 @@ describe('the live link', () => {
     const { isConnected } = await listen(seller.token);
 
     await seller.api.post('/auth/logout');
+
+    await expect.poll(isConnected).toBe(false);
+  });
+
+  test('it ends when the account is deleted', async () => {
+    const { token, api, passcode } = await pendingShop();
+    const { isConnected } = await listen(token);
+
+    await api.delete('/account', { data: { passcode } });
+
+    await expect.poll(isConnected).toBe(false);
+  });
+
+  test('it ends when the session has been idle for 30 days', async () => {
+    const { isConnected } = await listen((await pendingShop()).token);
+
+    await setClock(addDays(new Date(), 31));
 
     await expect.poll(isConnected).toBe(false);
   });

@@ -96,13 +96,9 @@ export class Company {
     const { status, driverName, driverPhone } =
       happening.status === 'assigned' ? { ...USUAL_DRIVER, ...happening } : happening;
     const events = this.eventsOf(reference);
-    const earlier = events.find(
-      (event) =>
-        event.status === status &&
-        event.driverName === driverName &&
-        event.driverPhone === driverPhone,
-    );
-    if (earlier) return earlier;
+    const earlier = events.findLast((event) => event.status === status);
+    const isSameDriver = earlier?.driverName === driverName && earlier?.driverPhone === driverPhone;
+    if (earlier && isSameDriver) return earlier;
 
     const sequence = events.length + 1;
     const event = { reference, sequence, status, at: at.toISOString(), driverName, driverPhone };

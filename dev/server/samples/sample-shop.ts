@@ -6,6 +6,7 @@ import { sendNote } from '@warraq/server/notifications/send-note';
 import { reviewShop } from '@warraq/server/shops/review-shop';
 import { updateShop } from '@warraq/server/shops/update-shop';
 import { subDays } from 'date-fns/subDays';
+import { sql } from 'kysely';
 
 import type { BuiltDevServer } from '../dev-server';
 import { TEST_PASSCODE, testLogins } from '../test-logins';
@@ -64,12 +65,17 @@ export async function addSampleShop(
   return { token, shop: approved };
 }
 
-export async function addSampleShopsOnce(server: BuiltDevServer): Promise<void> {
-  const anyShop = await server.context.db
-    .selectFrom('shops')
-    .select('id')
-    .limit(1)
-    .executeTakeFirst();
-  if (anyShop) return;
-  for (const login of testLogins) await addSampleShop(server, login);
+/** Adds the shop of each test login that has none. Servers that start together take turns. */
+export async function addMissingSampleShops(server: BuiltDevServer): Promise<void> {
+  await server.context.db.transaction().execute(async (trx) => {
+    await sql`select pg_advisory_xact_lock(hashtext('sample shops'))`.execute(trx);
+    for (const login of testLogins) {
+      const account = await trx
+        .selectFrom('accounts')
+        .select('shopId')
+        .where('phone', '=', login.phone)
+        .executeTakeFirst();
+      if (!account) await addSampleShop(server, login);
+    }
+  });
 }

@@ -3,16 +3,19 @@ import { uploadImage } from '../api/images';
 import { noAnswerError, RequestError } from '../api/request-error';
 import type { Core } from '../core';
 
+// The server removes a photo that nothing uses after a day.
+const REUSE_MS = 60 * 60_000;
+
 /** Takes the name of a photo on the phone, and gives its path on the server. */
 export type UploadPhoto = (photo: string, shape: PhotoShape) => Promise<string>;
 
 export function createPhotoUploader({ device, http, session }: Core): UploadPhoto {
   const { account } = session.getState();
   // An edit that is retried after its photo got through does not send the photo again.
-  let last: { photo: string; url: string } | undefined;
+  let last: { photo: string; url: string; sentAt: number } | undefined;
 
   return async (photo, shape) => {
-    if (last?.photo === photo) return last.url;
+    if (last?.photo === photo && Date.now() - last.sentAt < REUSE_MS) return last.url;
     const part = await device.photos.uploadPart(photo);
     if (session.getState().account !== account) throw noAnswerError();
     if (!part) {
@@ -22,7 +25,7 @@ export function createPhotoUploader({ device, http, session }: Core): UploadPhot
         fields: { file: 'image_missing' },
       });
     }
-    last = { photo, url: await uploadImage(http, part, shape) };
+    last = { photo, url: await uploadImage(http, part, shape), sentAt: Date.now() };
     return last.url;
   };
 }

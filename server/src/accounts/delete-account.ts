@@ -8,6 +8,7 @@ import { moveOrders } from '../orders/move-orders';
 import { purgePrintFiles } from '../printing/purge-print-files';
 import { lockShop } from '../shops/get-shop';
 import { anonymiseShop } from './anonymise-shop';
+import { lockPhone } from './lock-phone';
 import { tryPasscode } from './try-passcode';
 
 async function refuseWhileDelivering(trx: Database, shopId: string): Promise<void> {
@@ -48,6 +49,7 @@ export async function deleteAccount(
 
   const at = context.now();
   const endedSessions = await db.transaction().execute(async (trx) => {
+    await lockPhone(trx, account.phone);
     await lockShop(trx, shopId, at);
     await refuseWhileDelivering(trx, shopId);
     await moveOrders(

@@ -29,7 +29,7 @@ async function refuseIfTooSoon(
 ): Promise<void> {
   const lastHour = await trx
     .selectFrom('sms_codes')
-    .select(['purpose', 'createdAt'])
+    .select(['purpose', 'state', 'createdAt'])
     .where('phone', '=', phone)
     .where('createdAt', '>', subHours(now, 1).toISOString())
     .orderBy('createdAt', 'desc')
@@ -44,7 +44,8 @@ async function refuseIfTooSoon(
       waitMs,
     );
   }
-  const latest = lastHour.find((code) => code.purpose === purpose);
+  // The seller was told that an unconfirmed code failed, so may retry at once.
+  const latest = lastHour.find((code) => code.purpose === purpose && code.state !== 'unconfirmed');
   const waitMs = latest
     ? differenceInMilliseconds(addSeconds(latest.createdAt, RESEND_AFTER_SECONDS), now)
     : 0;
@@ -73,14 +74,15 @@ export async function sendCode({ db, sms, now }: Context, request: CodeRequest):
       .execute();
   });
 
-  const outcome = await sms.send(phone, smsText[language](code));
-  if (outcome === 'sent') {
-    await db.updateTable('sms_codes').set({ state: 'sent' }).where('id', '=', id).execute();
-    return { resendAfterSeconds: RESEND_AFTER_SECONDS };
+  const outcome = await sms.send(phone, smsText[language](code), 'code');
+  if (outcome === 'sent' || outcome === 'unconfirmed') {
+    await db.updateTable('sms_codes').set({ state: outcome }).where('id', '=', id).execute();
+  } else {
+    // A code that never left does not count against the phone.
+    await db.deleteFrom('sms_codes').where('id', '=', id).execute();
   }
 
-  // A code that never left does not count, so the seller can retry at once.
-  await db.deleteFrom('sms_codes').where('id', '=', id).execute();
+  if (outcome === 'sent') return { resendAfterSeconds: RESEND_AFTER_SECONDS };
   if (outcome === 'over_ceiling') {
     const waitMs = differenceInMilliseconds(addHours(startOfHour(now()), 1), now());
     throw tooOften('sms_ceiling', 'No more SMS can be sent this hour.', waitMs);

@@ -53,7 +53,7 @@ async function tryCode(
     .where('createdAt', '>', subMinutes(now, CODE_LIFE_MINUTES).toISOString())
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
-  if (latest?.state !== 'sent' || latest.wrongTries >= TRIES_PER_CODE) return false;
+  if (!latest || latest.state === 'used' || latest.wrongTries >= TRIES_PER_CODE) return false;
 
   const isRight = sha256(latest.id + code) === latest.codeHash;
   await trx

@@ -1,7 +1,7 @@
 import { Migrator } from 'kysely';
 import type { Migration } from 'kysely';
 
-import type { Database } from './connect';
+import { connectDatabase } from './connect';
 import { shopsAndAccounts } from './migrations/001-shops-and-accounts';
 import { files } from './migrations/002-files';
 import { menu } from './migrations/003-menu';
@@ -20,11 +20,13 @@ const migrations: Record<string, Migration> = {
 };
 
 /** Kysely holds a lock while it migrates, so servers may start together. */
-export async function migrate(db: Database): Promise<void> {
+export async function migrate(databaseUrl: string): Promise<void> {
+  // A migration may work for a long time without a word.
+  const db = connectDatabase(databaseUrl, { silenceMs: 0 });
   const migrator = new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateToLatest().finally(() => db.destroy());
   if (error) throw new Error('The database could not be migrated.', { cause: error });
 }

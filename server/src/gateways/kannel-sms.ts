@@ -14,7 +14,7 @@ const TIMEOUT_MS = 4_000;
 const RETRY_DELAY_MS = 300;
 
 export function createKannelSms({ url, username, password, sender }: KannelSettings): SmsGateway {
-  async function submit(to: string, text: string): Promise<number | 'no answer'> {
+  async function submit(to: string, text: string): Promise<number | 'timed out' | 'unreachable'> {
     const address = new URL(url);
     // Arabic needs both: UCS-2 on the air, and the charset that this request is written in.
     const query = { username, password, from: sender, to, text, coding: '2', charset: 'UTF-8' };
@@ -23,9 +23,9 @@ export function createKannelSms({ url, username, password, sender }: KannelSetti
       const response = await fetch(address, { signal: AbortSignal.timeout(TIMEOUT_MS) });
       await response.body?.cancel();
       return response.status;
-    } catch {
+    } catch (error) {
       // The error is dropped because it can quote the address, which holds the code.
-      return 'no answer';
+      return error instanceof Error && error.name === 'TimeoutError' ? 'timed out' : 'unreachable';
     }
   }
 
@@ -37,6 +37,7 @@ export function createKannelSms({ url, username, password, sender }: KannelSetti
         status = await submit(phone, text);
       }
       if (status === 202) return 'sent';
+      if (status === 'timed out') return 'unconfirmed';
       return status === 400 || status === 403 ? 'refused' : 'unavailable';
     },
   };

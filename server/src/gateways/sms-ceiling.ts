@@ -1,7 +1,7 @@
 import { startOfHour } from 'date-fns/startOfHour';
 
 import type { Database } from '../database/connect';
-import type { SmsGateway } from './sms';
+import type { SmsGateway, SmsOutcome } from './sms';
 
 interface Ceiling {
   db: Database;
@@ -9,10 +9,21 @@ interface Ceiling {
   perHour: number;
 }
 
+// Anyone can ask for codes, so a flood of them must leave room for the owners' reminders.
+const shareOfCeiling = { code: 0.8, reminder: 1 };
+
+export interface CappedSms {
+  send: (
+    phone: string,
+    text: string,
+    kind: keyof typeof shareOfCeiling,
+  ) => Promise<SmsOutcome | 'over_ceiling'>;
+}
+
 /** Caps what all servers together send in one clock hour, so that abuse has a known cost. */
-export function withHourlyCeiling(gateway: SmsGateway, { db, now, perHour }: Ceiling): SmsGateway {
+export function withHourlyCeiling(gateway: SmsGateway, { db, now, perHour }: Ceiling): CappedSms {
   return {
-    async send(phone, text) {
+    async send(phone, text, kind) {
       const hour = startOfHour(now());
       const claimed = await db
         .insertInto('sms_counts')
@@ -21,7 +32,7 @@ export function withHourlyCeiling(gateway: SmsGateway, { db, now, perHour }: Cei
           conflict
             .column('hour')
             .doUpdateSet((eb) => ({ count: eb('sms_counts.count', '+', 1) }))
-            .where('sms_counts.count', '<', perHour),
+            .where('sms_counts.count', '<', Math.floor(perHour * shareOfCeiling[kind])),
         )
         .returning('count')
         .executeTakeFirst();

@@ -7,7 +7,7 @@ import { createPool } from '../database/connect';
  * This pool takes it back, or a few database restarts would leave no connection to listen on.
  */
 export function createAdapterPool(databaseUrl: string): Pool {
-  const pool = createPool(databaseUrl, 3);
+  const pool = createPool(databaseUrl, { maxConnections: 3 });
   const inUse = new Set<PoolClient>();
   pool.on('acquire', (client) => inUse.add(client));
   pool.on('release', (_error, client) => inUse.delete(client));

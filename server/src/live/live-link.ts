@@ -8,7 +8,7 @@ import { Server } from 'socket.io';
 import type { Session } from '../accounts/sessions';
 import { createAdapterPool } from './adapter-pool';
 
-/** Call these after the commit. A lost message costs only time, since phones also poll. */
+/** Call these after the commit. A message between servers can be lost, so phones also poll. */
 export interface LiveLink {
   tell: (shopId: string, changes: Change[]) => void;
   tellEveryShop: (changes: Change[]) => void;

@@ -21,7 +21,7 @@ export const ordersQuery = recordOf({
 // Fewer digits than this would match most phones.
 const SHORTEST_PHONE_PART = 4;
 
-function matchesDigits(digits: string): RawBuilder<boolean> {
+function digitsCondition(digits: string): RawBuilder<boolean> {
   const isNumber = sql<boolean>`number::text = ${digits}`;
   if (digits.length < SHORTEST_PHONE_PART) return isNumber;
   const asDialledInIraq = digits.replace(/^(?:\+964|00964|964(?=0?7\d{9}$))0?/, '0');
@@ -29,11 +29,11 @@ function matchesDigits(digits: string): RawBuilder<boolean> {
 }
 
 /** `#42` is an order's number, other digits are a number or part of a phone, and words are a name. */
-function matchesSearch(search: string): RawBuilder<boolean> {
+function searchCondition(search: string): RawBuilder<boolean> {
   const compact = compactPhone(search);
   if (/^#\d+$|^\d+#$/.test(compact))
     return sql<boolean>`number::text = ${compact.replace('#', '')}`;
-  if (/^\+?\d+$/.test(compact)) return matchesDigits(compact);
+  if (/^\+?\d+$/.test(compact)) return digitsCondition(compact);
   const hasWords = searchWords(search).map((word) => sql`strpos("foldedName", ${word}) > 0`);
   return sql<boolean>`${sql.join([sql`true`, ...hasWords], sql` and `)}`;
 }
@@ -47,7 +47,7 @@ export async function listOrders(
   const oldestFirst = segment === 'new' || segment === 'active';
   let query = db.selectFrom('orders').select(orderColumns).where('shopId', '=', shopId);
   if (segment) query = query.where('segment', '=', segment);
-  if (q) query = query.where(matchesSearch(q));
+  if (q) query = query.where(searchCondition(q));
   if (cursor)
     query = query.where('number', oldestFirst ? '>' : '<', sql<number>`${cursor}::bigint`);
   const rows = await query

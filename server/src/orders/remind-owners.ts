@@ -63,10 +63,10 @@ async function sendReminder(
   { db, sms, log }: Context,
   { shopId, phone, language, remindedBefore }: Reminder,
 ): Promise<void> {
-  const outcome = await sms.send(phone, smsText[language]);
+  const outcome = await sms.send(phone, smsText[language], 'reminder');
   if (outcome === 'sent') return;
   log.warn({ shopId, outcome }, 'reminder not sent');
-  if (outcome === 'refused') return;
+  if (outcome === 'refused' || outcome === 'unconfirmed') return;
   await db
     .updateTable('accounts')
     .set({ remindedAt: remindedBefore })

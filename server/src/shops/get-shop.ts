@@ -44,7 +44,7 @@ export async function getShop(db: Database, id: string, now: Date): Promise<Shop
   return asOf(await query.executeTakeFirstOrThrow(() => notFound('shop')), now);
 }
 
-/** Locks are taken in one order, so none can deadlock: the shop, then the order, then the delivery. */
+/** To avoid deadlocks, take locks in this order: the phone, the shop, the order, the delivery. */
 export async function lockShop(trx: Database, id: string, now: Date): Promise<Shop> {
   const query = selectShops(trx).where('id', '=', id).forNoKeyUpdate();
   return asOf(await query.executeTakeFirstOrThrow(() => notFound('shop')), now);

@@ -66,7 +66,7 @@ export const shopsAndAccounts: Migration = {
         phone text not null,
         purpose text not null check (purpose in ('sign_up', 'reset')),
         "codeHash" text not null,
-        state text not null check (state in ('sending', 'sent', 'used')),
+        state text not null check (state in ('sending', 'sent', 'unconfirmed', 'used')),
         "wrongTries" integer not null default 0,
         "lastWrongTryAt" timestamptz,
         "createdAt" timestamptz not null

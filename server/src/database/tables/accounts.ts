@@ -22,7 +22,7 @@ export interface AccountTables {
     phone: string;
     purpose: CodePurpose;
     codeHash: string;
-    state: 'sending' | 'sent' | 'used';
+    state: 'sending' | 'sent' | 'unconfirmed' | 'used';
     wrongTries: Generated<number>;
     lastWrongTryAt: Time | null;
     createdAt: Time;
