@@ -51,6 +51,21 @@ describe('uploading', async () => {
     expect(await ok(send(await aPdf(2_000)))).toMatchObject({ pages: 2_000 });
   });
 
+  test('names a file that came with no name', async () => {
+    const part =
+      'Content-Disposition: form-data; name="file"\r\nContent-Type: application/octet-stream';
+    const form = Buffer.concat([
+      Buffer.from(`--b\r\n${part}\r\n\r\n`),
+      pdf,
+      Buffer.from('\r\n--b--'),
+    ]);
+    const headers = { 'content-type': 'multipart/form-data; boundary=b' };
+
+    const added = await ok(customer.post('/customer/print-files', form, { headers }));
+
+    expect(added.fileName).toBe('file.pdf');
+  });
+
   test('drops the folders from a name', async () => {
     expect(await ok(send(pdf, '../x.pdf'))).toMatchObject({ fileName: 'x.pdf' });
   });

@@ -33,12 +33,12 @@ function isDiskFailure(error: unknown): boolean {
   return error instanceof Error && 'syscall' in error;
 }
 
-/** Writes the form's `file` to the path, and returns the name that it came with. */
+/** Writes the form's `file` to the path, and returns the name that it came with, if any. */
 async function saveFile(
   request: FastifyRequest,
   limit: UploadLimit,
   path: string,
-): Promise<string> {
+): Promise<string | undefined> {
   const refusal = tooLarge(limit.subject, limit.maxBytes);
   if (Number(request.headers['content-length']) > limit.maxBytes + FORM_BYTES) throw refusal;
   try {
@@ -49,8 +49,7 @@ async function saveFile(
     // A sender that states no length is stopped here, and not at the end of its file.
     part.file.once('limit', () => part.file.destroy(refusal));
     await pipeline(part.file, createWriteStream(path));
-    // A part may come with no name, whatever its type says.
-    return part.filename || '';
+    return part.filename;
   } catch (error) {
     if (error instanceof Refusal || isDiskFailure(error)) throw error;
     throw invalid({ file: 'required' });
@@ -69,7 +68,7 @@ export async function receiveUpload<Result>(
   const folder = await mkdtemp(join(tmpdir(), 'warraq-upload-'));
   const path = join(folder, 'file');
   try {
-    const name = await saveFile(request, limit, path);
+    const name = (await saveFile(request, limit, path)) ?? '';
     const { size } = await stat(path);
     const type = fileTypeOf(await buffer(createReadStream(path, { end: SIGNATURE_BYTES })));
     return await handle({ path, name, size, type });
