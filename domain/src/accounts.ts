@@ -14,7 +14,7 @@ import { limits } from './limits';
 import { shopAddressField } from './shop-changes';
 import { cleanText, countCharacters, toLatinDigits } from './text';
 
-export const codePurposes = ['sign_up', 'reset'] as const;
+const codePurposes = ['sign_up', 'reset'] as const;
 export type CodePurpose = (typeof codePurposes)[number];
 
 /** A passcode that is being tried: one of the wrong length is simply wrong. */

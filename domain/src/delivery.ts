@@ -10,11 +10,7 @@ export const deliveryStatuses = [
 ] as const;
 export type DeliveryStatus = (typeof deliveryStatuses)[number];
 
-export const activeDeliveryStatuses: readonly DeliveryStatus[] = [
-  'requested',
-  'assigned',
-  'picked_up',
-];
+const activeDeliveryStatuses: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_up'];
 
 export interface DeliveryEvent {
   status: DeliveryStatus;

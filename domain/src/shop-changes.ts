@@ -32,7 +32,7 @@ export const bindingPriceField = wholeNumberField(
 const blankAsEmpty = (text: unknown): unknown => (text === null ? '' : text);
 
 export const shopAddressField = textField('address').transform(blankAsEmpty);
-export const prepNoteField = textField('note').transform(blankAsEmpty);
+const prepNoteField = textField('note').transform(blankAsEmpty);
 
 export const openingHoursSchema = recordOf({
   weekday: choiceField(weekdays),

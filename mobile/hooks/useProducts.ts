@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 
 import { useServices } from '../contexts/services';
 import { productsQuery } from '../services/cache/shop-queries';
-import { showProduct, showProducts } from '../services/edits/shown';
+import { showProducts } from '../services/edits/shown';
 import type { ShownProduct } from '../services/edits/shown';
 import { remember } from '../services/remember';
 import { useWaitingEdits } from './useEdits';
@@ -19,14 +19,4 @@ export function useProducts(): UseQueryResult<ShownProduct[]> {
     [edits],
   );
   return useQuery({ ...productsQuery(services), select: ({ pieces }) => show(pieces) });
-}
-
-/** Its data is null when the menu has no such product. */
-export function useProduct(id: string): UseQueryResult<ShownProduct | null> {
-  const services = useServices();
-  const edits = useWaitingEdits('products');
-  return useQuery({
-    ...productsQuery(services),
-    select: ({ pieces }) => showProduct(pieces, edits, id),
-  });
 }
