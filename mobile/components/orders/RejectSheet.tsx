@@ -13,7 +13,7 @@ import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
-import { Dialog } from '../ui/Dialog';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 
@@ -86,14 +86,8 @@ export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode 
           limit={limits.noteLength}
         />
       )}
-      <Dialog
+      <DiscardDialog
         visible={isDiscarding}
-        icon="create-outline"
-        tone="red"
-        title={t('common.discard.title')}
-        message={t('common.discard.message')}
-        confirmLabel={t('common.discard.confirm')}
-        cancelLabel={t('common.discard.cancel')}
         onConfirm={onClose}
         onCancel={() => setDiscarding(false)}
       />
