@@ -78,6 +78,7 @@ export const rowProblemMessages = {
   repeated_id: 'An earlier row has the same ID. Leave it empty for a new product',
   repeated_column: 'An earlier column means the same. Keep one of them',
   extra_cells: 'This row has more cells than headings. Put quotes around a value with a comma',
+  split_price: 'A comma may have split the price. Remove it, or save as .xlsx if the row is right',
   broken_quotes: 'A quotation mark in this row is out of place or never closed',
 };
 export type RowProblemCode = keyof typeof rowProblemMessages;

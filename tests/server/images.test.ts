@@ -10,7 +10,7 @@ import { upload } from '../support/sample-files';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
-const { pendingShop, anyone, setClock } = await serverForThisFile();
+const { pendingShop, openShop, anyone, customer, setClock } = await serverForThisFile();
 
 function aPicture(width = 800, height = 600, background = 'teal') {
   return sharp({ create: { width, height, channels: 4, background } });
@@ -72,6 +72,15 @@ describe('an uploaded photo', () => {
     const url = await addImage(await pendingShop(), aPicture(900, 600).jpeg(), '?shape=square');
 
     expect(await metadataOf(url)).toMatchObject({ width: 600, height: 600 });
+  });
+
+  test('reaches customers as the logo', async () => {
+    const seller = await openShop();
+    const logoUrl = await addImage(seller);
+
+    await seller.updateShop({ logoUrl });
+
+    expect(await ok(customer.get(`/customer/shops/${seller.shop.id}`))).toMatchObject({ logoUrl });
   });
 
   test('has a thumbnail for lists', async () => {

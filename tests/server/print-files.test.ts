@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
@@ -5,7 +6,7 @@ import { purgePrintFiles } from '@warraq/server/printing/purge-print-files';
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import sharp from 'sharp';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { ok } from '../support/caller';
 import { aPdf, orderPrintJob, upload } from '../support/sample-files';
@@ -85,6 +86,62 @@ describe('uploading', async () => {
     ['an empty file', 'file_unsupported', Buffer.alloc(0)],
   ])('refuses %s as %s', async (_kind, code, bytes) => {
     expect(await send(bytes)).toMatchObject({ status: 422, data: { fields: { file: code } } });
+  });
+});
+
+describe('ordering', () => {
+  test.each([
+    ['does not print', { printingEnabled: false }],
+    ['does not bind', { bindingPrice: null }],
+  ])('a bound job from a shop that %s is refused', async (_kind, changes) => {
+    const seller = await openShop();
+    const { items } = await orderPrintJob(customer, seller, { binding: true });
+    await seller.updateShop(changes);
+
+    const answer = await customer.post('/customer/orders', await seller.orderRequest({ items }));
+
+    expect(answer).toMatchObject({ status: 409, data: { code: 'printing_unavailable' } });
+  });
+
+  test('a file that the server does not have is refused', async () => {
+    const seller = await openShop();
+    await seller.updateShop({ printingEnabled: true });
+    const items = [{ printJob: { fileId: randomUUID(), color: false, copies: 1, binding: false } }];
+
+    const answer = await customer.post('/customer/orders', await seller.orderRequest({ items }));
+
+    expect(answer).toMatchObject({ status: 422, data: { fields: { items: 'file_missing' } } });
+  });
+
+  test('fixes the price, whatever the page prices become', async () => {
+    const seller = await openShop();
+    const { order } = await orderPrintJob(customer, seller, { file: pdf, copies: 2 });
+
+    await seller.updateShop({ printPriceBW: 150 });
+
+    expect(await seller.getOrder(order.id)).toMatchObject({
+      subtotal: 2_400,
+      items: [{ printJob: { price: 2_400 } }],
+    });
+  });
+});
+
+describe('with the file store away', () => {
+  const refused = Object.assign(new Error('connect ECONNREFUSED'), { code: 'ECONNREFUSED' });
+  const storeAway = { status: 502, data: { code: 'file_store_unavailable' } };
+
+  test('an upload is 502', async () => {
+    vi.spyOn(context.files, 'put').mockRejectedValueOnce(refused);
+
+    expect(await send(pdf)).toMatchObject(storeAway);
+  });
+
+  test('a download is 502', async () => {
+    const seller = await openShop();
+    const { fileUrl } = await orderPrintJob(customer, seller);
+    vi.spyOn(context.files, 'get').mockRejectedValueOnce(refused);
+
+    expect(await seller.api.get(fileUrl)).toMatchObject(storeAway);
   });
 });
 

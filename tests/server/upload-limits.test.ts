@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 
 import { describe, expect, test } from 'vitest';
@@ -14,7 +17,7 @@ import { serverForThisFile } from '../support/server-per-file';
 
 const MEGABYTE = 1024 * 1024;
 
-const { pendingShop, customer } = await serverForThisFile();
+const { pendingShop, customer, anyone, context, filesFolder } = await serverForThisFile();
 
 async function senderTo(path: string) {
   return path.startsWith('/customer') ? customer : (await pendingShop()).api;
@@ -106,5 +109,31 @@ test('a sound PDF is counted after the worker was stopped over another', async (
 
   expect(await ok(upload(customer, '/customer/print-files', await aPdf(3)))).toMatchObject({
     pages: 3,
+  });
+});
+
+describe('the file worker', () => {
+  async function pdfOnDisk(pages: number) {
+    const path = join(filesFolder, randomUUID());
+    await writeFile(path, await aPdf(pages, { ownerPassword: 'teacher' }));
+    return path;
+  }
+
+  test("lets another request be answered while it counts a large PDF's pages", async () => {
+    const counting = context.fileWorker.run('countPdfPages', await pdfOnDisk(2_000));
+
+    const first = await Promise.race([counting, anyone.get('/health')]);
+
+    expect(first).toMatchObject({ status: 200 });
+    await counting;
+  });
+
+  test('turns a file away with 429 while 32 are waiting', async () => {
+    const path = await pdfOnDisk(1);
+    const count = () => context.fileWorker.run('countPdfPages', path);
+    const waiting = Array.from({ length: 32 }, count);
+
+    await expect(count()).rejects.toMatchObject({ status: 429 });
+    await Promise.all(waiting);
   });
 });

@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
 
+import { tooOften } from '../http/errors';
 import type { Task, TaskInput, TaskName, TaskReply, TaskResult } from '../uploads/file-tasks';
 
 /**
@@ -17,6 +18,8 @@ export interface FileWorker {
 
 const MAX_TASK_MS = 60_000;
 const IDLE_MS = 30_000;
+const MAX_UNFINISHED_TASKS = 32;
+const RETRY_AFTER_MS = 5_000;
 
 function start(entry: URL): ChildProcess {
   const worker = fork(entry, {
@@ -56,6 +59,7 @@ function ask<Name extends TaskName>(
 export function createFileWorker(entry: URL): FileWorker {
   let worker: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
+  let unfinishedTasks = 0;
   let lastTask: Promise<unknown> = Promise.resolve();
 
   function retire(): void {
@@ -76,7 +80,14 @@ export function createFileWorker(entry: URL): FileWorker {
 
   return {
     run(name, input) {
-      const result = lastTask.then(() => perform({ name, input }));
+      if (unfinishedTasks >= MAX_UNFINISHED_TASKS) {
+        const message = 'Too many files are waiting to be read.';
+        return Promise.reject(tooOften('too_many_files', message, RETRY_AFTER_MS));
+      }
+      unfinishedTasks += 1;
+      const result = lastTask
+        .then(() => perform({ name, input }))
+        .finally(() => (unfinishedTasks -= 1));
       lastTask = Promise.allSettled([result]);
       return result;
     },

@@ -5,14 +5,16 @@ import { thumbnailUrl } from '@warraq/domain/image-url';
 import type { Context } from '../context';
 import { invalid } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
+import { storeFile } from '../uploads/stored-files';
 import { imageKey, imageUrl } from './image-paths';
 import type { PhotoShape } from './render-photo';
 
 export async function addImage(
-  { db, files, fileWorker, now }: Context,
+  context: Context,
   upload: Upload,
   { shopId, shape }: { shopId: string; shape: PhotoShape },
 ): Promise<{ url: string }> {
+  const { db, fileWorker, now } = context;
   if (!upload.type?.startsWith('image/')) throw invalid({ file: 'image_unreadable' });
   const photo = await fileWorker.run('renderPhoto', { path: upload.path, shape });
   if (photo === 'too_heavy') throw invalid({ file: 'image_too_many_pixels' });
@@ -21,7 +23,7 @@ export async function addImage(
   const url = imageUrl(randomUUID());
   // The row comes first, so that the purge knows of every file, even after a crash here.
   await db.insertInto('images').values({ url, shopId, createdAt: now() }).execute();
-  await files.put(imageKey(url), photo.full);
-  await files.put(imageKey(thumbnailUrl(url)), photo.thumbnail);
+  await storeFile(context, imageKey(url), photo.full);
+  await storeFile(context, imageKey(thumbnailUrl(url)), photo.thumbnail);
   return { url };
 }

@@ -7,7 +7,7 @@ import type { Context } from '../context';
 import { forAnyone } from '../http/guard';
 import { parse, pathId } from '../http/input';
 import { receiveUpload } from '../uploads/receive-upload';
-import { sendStoredFile } from '../uploads/send-stored-file';
+import { sendStoredFile } from '../uploads/stored-files';
 import { addImage } from './add-image';
 import { imageKey, imageUrl } from './image-paths';
 
@@ -15,8 +15,8 @@ const photoLimit = { subject: 'photo', maxBytes: limits.photoBytes };
 const uploadQuery = recordOf({ shape: choiceField(['original', 'square']).nullable().optional() });
 
 export function imageRoutes(app: FastifyInstance, context: Context): void {
-  async function sendImage(reply: FastifyReply, url: string): Promise<unknown> {
-    return sendStoredFile(reply, await context.files.get(imageKey(url)), {
+  function sendImage(reply: FastifyReply, url: string): Promise<unknown> {
+    return sendStoredFile(context, reply, imageKey(url), {
       'content-type': 'image/jpeg',
       // Another photo gets another path, so a phone never has to ask twice.
       'cache-control': 'public, max-age=31536000, immutable',

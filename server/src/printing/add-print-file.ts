@@ -4,6 +4,7 @@ import { open } from 'node:fs/promises';
 import type { Context } from '../context';
 import { invalid, Refusal } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
+import { storeFile } from '../uploads/stored-files';
 import { printFileKey } from './print-file-key';
 import { printFileName } from './print-file-name';
 
@@ -19,9 +20,10 @@ function tooHeavy(): Refusal {
 }
 
 export async function addPrintFile(
-  { db, files, fileWorker, now }: Context,
+  context: Context,
   { path, name, size, type }: Upload,
 ): Promise<AddedPrintFile> {
+  const { db, fileWorker, now } = context;
   if (type !== 'application/pdf' && type !== 'image/jpeg' && type !== 'image/png') {
     throw invalid({ file: 'file_unsupported' });
   }
@@ -38,8 +40,8 @@ export async function addPrintFile(
     .values({ id, fileName, mimeType: type, pages, createdAt: now() })
     .execute();
   const file = await open(path);
-  await files
-    .put(printFileKey(id), { stream: file.createReadStream(), size })
-    .finally(() => file.close());
+  await storeFile(context, printFileKey(id), { stream: file.createReadStream(), size }).finally(
+    () => file.close(),
+  );
   return { fileId: id, fileName, pages };
 }

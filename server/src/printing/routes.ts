@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { forCustomers } from '../http/guard';
 import { ownId } from '../http/input';
 import { receiveUpload } from '../uploads/receive-upload';
-import { sendStoredFile } from '../uploads/send-stored-file';
+import { sendStoredFile } from '../uploads/stored-files';
 import { addPrintFile } from './add-print-file';
 import { getPrintFile } from './get-print-file';
 import { printFileKey } from './print-file-key';
@@ -21,7 +21,7 @@ export function printingRoutes(app: FastifyInstance, context: Context): void {
   app.get('/print-files/:id', async (request, reply) => {
     const own = ownId(request);
     const { fileName, mimeType } = await getPrintFile(context.db, own);
-    return sendStoredFile(reply, await context.files.get(printFileKey(own.id)), {
+    return sendStoredFile(context, reply, printFileKey(own.id), {
       'content-type': mimeType,
       'content-disposition': contentDisposition(fileName),
       'cache-control': 'no-store',

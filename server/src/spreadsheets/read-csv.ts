@@ -1,10 +1,11 @@
+import { parseAmount } from '@warraq/domain/amount';
 import { limits } from '@warraq/domain/limits';
 import type { SheetRefusal } from '@warraq/domain/spreadsheet';
 import Papa from 'papaparse';
 
 import { findHeader, HEADER_SEARCH_ROWS } from './header';
 import type { Header } from './header';
-import { isFilled } from './table';
+import { isFilled, textOf } from './table';
 import type { Table } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -37,6 +38,18 @@ function parse(text: string, delimiter: string): Table {
 }
 
 /** An unquoted 250,000 makes two cells, and would be read as a price of 250. */
+function markSplitPrices(table: Table, header: Header): Table {
+  const priceAt = header.columns.indexOf('price');
+  if (priceAt === -1) return table;
+  return table.map((row) => {
+    const [price = '', next = ''] = row.cells.slice(priceAt, priceAt + 2).map(textOf);
+    const joined = parseAmount(`${price},${next}`);
+    const isSplit = joined !== null && joined % limits.price.step === 0;
+    return isSplit ? { fault: 'split_price', ...row } : row;
+  });
+}
+
+/** An unquoted delimiter in a value moves the cells after it under the wrong headings. */
 function markOverlongRows(table: Table, header: Header): Table {
   const widths = table.filter((row) => row.number > header.number).map((row) => row.cells.length);
   // Some programs end every row with a delimiter.
@@ -54,7 +67,9 @@ export function readCsv(bytes: Buffer): Table[] | SheetRefusal {
   if (text === undefined) return 'sheet_encoding';
   for (const delimiter of DELIMITERS) {
     const header = findHeader(parse(text.slice(0, OPENING_LENGTH), delimiter));
-    if (header) return [markOverlongRows(parse(text, delimiter), header)];
+    if (!header) continue;
+    const table = markOverlongRows(parse(text, delimiter), header);
+    return [delimiter === ',' ? markSplitPrices(table, header) : table];
   }
   return 'sheet_no_headings';
 }

@@ -56,6 +56,24 @@ describe('a CSV file as people save it', () => {
     expect(await readCsv(text)).toMatchObject(problem(3, null, 'extra_cells'));
   });
 
+  test.each(['250,000', '٢٥٠,٠٠٠ د.ع', '1,500'])(
+    'reports an unquoted %s that spills into an omitted last cell',
+    async (price) => {
+      const text = `Name,Section,Price,Description\nAtlas,Books,${price}`;
+
+      expect(await readCsv(text)).toMatchObject(problem(2, null, 'split_price'));
+    },
+  );
+
+  test.each(['120', '500 sheets'])(
+    'reads a price of 250 beside a cell that holds %s',
+    async (next) => {
+      const text = `Name,Price,Description\nPaper,250,${next}`;
+
+      expect(await readCsv(text)).toMatchObject(rowWith({ price: 250 }));
+    },
+  );
+
   test('reports a quote that is never closed, which would swallow the rows after it', async () => {
     const text = 'Name,Price,Description\nPen,500,"Blue\nRuler,750,Long';
 
