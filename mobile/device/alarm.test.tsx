@@ -5,9 +5,11 @@ import { Vibration } from 'react-native';
 import { createAlarm } from './alarm';
 
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn() }));
+jest.useFakeTimers();
 
 function setUp() {
   jest.clearAllMocks();
+  jest.clearAllTimers();
   const player = {
     loop: false,
     playing: false,
@@ -53,6 +55,32 @@ test('a stopped alarm rings again', () => {
   alarm.stop();
   alarm.ring();
   expect(state()).toMatchObject({ playing: true, loop: true });
+});
+
+test('a stopped alarm stays silent', () => {
+  const { alarm, state } = setUp();
+  alarm.ring();
+  alarm.stop();
+  jest.runOnlyPendingTimers();
+  expect(state()).toMatchObject({ playing: false, vibration: 'still' });
+});
+
+test('during a phone call, when iOS refuses to play, the alarm still vibrates', () => {
+  const { alarm, player, state } = setUp();
+  player.play = () => {
+    throw new Error('Session activation failed');
+  };
+  alarm.ring();
+  expect(state()).toMatchObject({ playing: false, vibration: 'repeating' });
+});
+
+test('ringing that the system has cut short starts again', () => {
+  const { alarm, player, state } = setUp();
+  alarm.ring();
+  player.pause();
+  Vibration.cancel();
+  jest.runOnlyPendingTimers();
+  expect(state()).toEqual({ playing: true, loop: true, vibration: 'repeating' });
 });
 
 test('a chime sounds and vibrates once', () => {
