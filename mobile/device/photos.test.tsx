@@ -13,7 +13,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const manipulator = jest.mocked<{ manipulate: (uri: string) => unknown }>(ImageManipulator);
@@ -35,8 +35,14 @@ function manipulate(uri: string) {
     },
     async renderAsync() {
       const { data, info } = await steps.clone().raw().toBuffer({ resolveWithObject: true });
-      async function saveAsync({ format, compress }: { format: 'jpeg'; compress: number }) {
-        const file = new File(Paths.cache, `rendered-${compress}`);
+      async function saveAsync({
+        format,
+        compress = 1,
+      }: {
+        format: 'jpeg' | 'png';
+        compress?: number;
+      }) {
+        const file = new File(Paths.cache, `rendered-${compress}.${format}`);
         const encoded = sharp(data, { raw: info }).toFormat(format, { quality: compress * 100 });
         file.write(await encoded.toBuffer());
         return { uri: file.uri };
@@ -54,9 +60,10 @@ function plain(width: number, height: number, background = 'white') {
 
 async function pick(image: Sharp, shape: PhotoShape = 'original', source: PhotoSource = 'library') {
   const original = new File(Paths.cache, 'original');
-  original.write(await image.toBuffer());
+  const { data, info } = await image.toBuffer({ resolveWithObject: true });
+  original.write(data);
   const launch = source === 'camera' ? launchCamera : launchLibrary;
-  launch.mockResolvedValue({ assets: [{ uri: original.uri }] });
+  launch.mockResolvedValue({ assets: [{ uri: original.uri, mimeType: `image/${info.format}` }] });
 
   const picked = await photos.pick(source, shape);
   assert(typeof picked === 'object');
@@ -96,8 +103,13 @@ test('a photo full of detail loses quality until it fits the limit', async () =>
 });
 
 test('a photo in another format is saved as JPEG', async () => {
-  const { saved } = await pick(plain(40, 30).png());
+  const { saved } = await pick(plain(40, 30).tiff());
   expect((await saved.metadata()).format).toBe('jpeg');
+});
+
+test('a logo keeps its clear background', async () => {
+  const { saved } = await pick(plain(40, 40, 'black').ensureAlpha(0).png(), 'square');
+  expect((await saved.stats()).isOpaque).toBe(false);
 });
 
 test('a logo ends square even when the editor left it oblong', async () => {

@@ -28,8 +28,8 @@ export const photos: Photos = {
     const original = picked.assets?.[0];
     if (!original) return 'cancelled';
 
-    const compressed = await compressPhoto(original.uri, shape);
-    const name = `${randomUUID()}.jpg`;
+    const compressed = await compressPhoto(original, shape);
+    const name = randomUUID() + compressed.extension;
     folder().create({ idempotent: true });
     await compressed.move(fileOf(name));
     return { name };
@@ -39,7 +39,8 @@ export const photos: Photos = {
 
   uploadPart(name) {
     const { exists, uri } = fileOf(name);
-    return Promise.resolve(exists ? { uri, name, type: 'image/jpeg' } : null);
+    const type = name.endsWith('.png') ? 'image/png' : 'image/jpeg';
+    return Promise.resolve(exists ? { uri, name, type } : null);
   },
 
   list() {
