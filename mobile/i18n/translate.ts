@@ -1,7 +1,7 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { Language } from '@warraq/domain/language';
 import { I18n, useMakePlural as pluralizerFrom } from 'i18n-js';
-import { ar as arabicPluralForm } from 'make-plural/cardinals';
+import { ar as arabicPluralForm } from 'make-plural';
 
 import { arabic } from './arabic';
 import { english } from './english';
