@@ -17,7 +17,7 @@ export function MapPreview({ pin }: { pin: Pin }): ReactNode {
       aria-label={t('location.map')}
       className="h-32 overflow-hidden rounded-row border border-line bg-well"
     >
-      <View pointerEvents="none" style={{ flex: 1, direction: 'ltr' }}>
+      <View aria-hidden pointerEvents="none" style={{ flex: 1, direction: 'ltr' }}>
         <Still centre={{ lat: pin.lat, lng: pin.lng }} />
       </View>
       <CentrePin />

@@ -64,11 +64,12 @@ export function PinField<Typed extends FieldValues, Clean>({
         <Pressable
           role="button"
           aria-label={action}
+          accessibilityHint={label}
           onPress={() => setPicking(true)}
           className="active:opacity-70"
         >
           {pin ? (
-            <>
+            <View aria-hidden>
               <MapPreview pin={pin} />
               <View
                 className="absolute end-2 top-2 flex-row items-center gap-1 rounded-full bg-surface px-3 py-1.5"
@@ -79,7 +80,7 @@ export function PinField<Typed extends FieldValues, Clean>({
                   {action}
                 </Text>
               </View>
-            </>
+            </View>
           ) : (
             <View className="min-h-24 items-center justify-center gap-1 rounded-row border border-dashed border-green bg-green-tint p-3">
               <Icon name="location-outline" size={26} color="green" />

@@ -9,6 +9,7 @@ import { useTabBarFrame } from '../../hooks/useTabBarFrame';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
+import { TabList } from '../ui/TabList';
 import { TabButton } from './TabButton';
 import { tabs } from './tabs';
 
@@ -27,8 +28,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         locations={[0, 0.7]}
         style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: top }}
       />
-      <View
-        role="tablist"
+      <TabList
         className="absolute inset-x-2.5 flex-row rounded-bar px-2.5"
         style={[shadows.floating, { bottom, height }]}
       >
@@ -45,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               onPress={() => navigation.navigate(name)}
             />
           ))}
-      </View>
+      </TabList>
     </>
   );
 }

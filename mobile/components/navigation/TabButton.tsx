@@ -27,7 +27,8 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
     <Pressable
       role="tab"
       aria-label={label}
-      aria-valuetext={badge > 0 ? String(badge) : undefined}
+      // Given undefined, Android would go on saying the last count.
+      aria-valuetext={badge > 0 ? String(badge) : ''}
       aria-selected={selected}
       // Five labels leave no room to grow, so iOS shows a large one on a long press.
       accessibilityShowsLargeContentViewer

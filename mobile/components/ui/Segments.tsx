@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-n
 import { useLocale } from '../../i18n/useLocale';
 import { motion, shadows } from '../../theme/tokens';
 import { CountBadge } from './CountBadge';
+import { TabList } from './TabList';
 import { Text } from './Text';
 
 interface SegmentsProps<Value> {
@@ -28,7 +29,7 @@ export function Segments<Value extends string>({
   }));
 
   return (
-    <View role="tablist" className="flex-row rounded-button bg-well px-[3px]">
+    <TabList className="flex-row rounded-button bg-well px-[3px]">
       <View className="absolute inset-[3px] flex-row">
         <Animated.View style={[{ width: `${100 / options.length}%` }, slide]}>
           <View className="flex-1 rounded-tile bg-thumb" style={shadows.raised} />
@@ -53,6 +54,6 @@ export function Segments<Value extends string>({
           <CountBadge count={option.badge ?? 0} />
         </Pressable>
       ))}
-    </View>
+    </TabList>
   );
 }
