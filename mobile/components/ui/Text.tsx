@@ -28,7 +28,9 @@ export function Text({
   const { colors } = useTheme();
   // An Arabic name keeps its own type, and the room that it needs, on an English screen.
   const isArabic = typeof props.children === 'string' && ARABIC_LETTER.test(props.children);
-  const type = textStyle(isArabic ? 'ar' : language, variant, weight);
+  const { lineHeight, ...font } = textStyle(isArabic ? 'ar' : language, variant, weight);
+  // iOS cannot shrink a set line height, so a box rounded a hair too low would get 4-point text.
+  const type = props.adjustsFontSizeToFit ? font : { ...font, lineHeight };
 
   return (
     <NativeText
