@@ -1,9 +1,11 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import MapView from 'react-native-maps';
 
+import { OverlayHost } from '../components/ui/OverlayHost';
 import { MovableMap } from './MovableMap';
 import { DatePicker, TimePicker } from './Pickers';
 import { StillMap } from './StillMap';
@@ -12,6 +14,7 @@ jest.mock('../hooks/usePreferences', () => ({
   usePreferences: () => ({ appearance: 'dark' }),
   useLanguage: () => 'en',
 }));
+jest.mock('expo-router', () => ({ usePathname: () => '/settings/hours' }));
 jest.mock('@expo/vector-icons/Ionicons', () => 'Icon');
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -92,45 +95,46 @@ describe('the pickers', () => {
       fireEvent(wheel(), 'valueChange', event, date);
       fireEvent.press(screen.getByRole('button', { name: 'Done' }));
     },
-    close: () => fireEvent(wheel(), 'requestClose'),
+    close: () => fireEvent(wheel(), 'accessibilityEscape'),
   };
   const picker = Platform.OS === 'android' ? android : ios;
+  const show = (element: ReactElement) => render(element, { wrapper: OverlayHost });
   const newProps = () => ({ title: 'Opens', onPick: jest.fn(), onDismiss: jest.fn() });
 
   test('the time picker opens at the given time on the phone’s own clock', () => {
-    render(<TimePicker value="21:30" {...newProps()} />);
+    show(<TimePicker value="21:30" {...newProps()} />);
     expect(picker.shown()?.value.toTimeString()).toMatch(/^21:30/);
   });
 
   test('a picked time is read from the phone’s own clock', () => {
     const props = newProps();
-    render(<TimePicker value="21:30" {...props} />);
+    show(<TimePicker value="21:30" {...props} />);
     picker.choose(new Date(2027, 0, 9, 0, 5));
     expect(props.onPick.mock.calls).toEqual([['00:05']]);
   });
 
   test('closing a picker dismisses it', () => {
     const props = newProps();
-    render(<TimePicker value="21:30" {...props} />);
+    show(<TimePicker value="21:30" {...props} />);
     picker.close();
     expect(props.onDismiss).toHaveBeenCalledTimes(1);
   });
 
   test('a picker that is drawn again is not closed and reopened', () => {
-    render(<TimePicker value="21:30" {...newProps()} />);
+    show(<TimePicker value="21:30" {...newProps()} />);
     screen.rerender(<TimePicker value="21:30" {...newProps()} />);
     expect(DateTimePickerAndroid.dismiss).not.toHaveBeenCalled();
   });
 
   test('a picked day is read from the phone’s own calendar', () => {
     const props = newProps();
-    render(<DatePicker value="2027-01-10" earliest="2027-01-09" {...props} />);
+    show(<DatePicker value="2027-01-10" earliest="2027-01-09" {...props} />);
     picker.choose(new Date(2027, 2, 21, 23, 59));
     expect(props.onPick.mock.calls).toEqual([['2027-03-21']]);
   });
 
   test('the date picker offers no day before the earliest', () => {
-    render(<DatePicker value="2027-01-10" earliest="2027-01-09" {...newProps()} />);
+    show(<DatePicker value="2027-01-10" earliest="2027-01-09" {...newProps()} />);
     expect(picker.shown()?.minimumDate).toEqual(new Date(2027, 0, 9));
   });
 });

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { Linking } from 'react-native';
@@ -128,8 +128,7 @@ describe('the quote sheet', () => {
     await tap('Request driver');
     await screen.findByText(/company did not answer/);
 
-    const [, inTheSheet] = screen.getAllByRole('button', { name: 'Deliver myself' });
-    fireEvent.press(inTheSheet);
+    await tap('Deliver myself');
 
     expect(await screen.findByText('Deliver this order yourself?')).toBeOnTheScreen();
   });

@@ -3,12 +3,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Alerts } from '../../components/alerts/Alerts';
+import { OverlayHost } from '../../components/ui/OverlayHost';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
 export default function ShopLayout(): ReactNode {
   return (
     <View className="flex-1">
-      <Stack screenOptions={useStackOptions()} />
+      <OverlayHost>
+        <Stack screenOptions={useStackOptions()} />
+      </OverlayHost>
       <Alerts />
     </View>
   );

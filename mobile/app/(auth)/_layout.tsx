@@ -1,8 +1,13 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { OverlayHost } from '../../components/ui/OverlayHost';
 import { useStackOptions } from '../../hooks/useStackOptions';
 
 export default function AuthLayout(): ReactNode {
-  return <Stack screenOptions={useStackOptions()} />;
+  return (
+    <OverlayHost>
+      <Stack screenOptions={useStackOptions()} />
+    </OverlayHost>
+  );
 }

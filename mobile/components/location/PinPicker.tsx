@@ -42,7 +42,7 @@ export function PinPicker({
   const outside = !isInIraq(pin);
 
   return (
-    <Overlay onClose={onClose}>
+    <Overlay title={title} onClose={onClose}>
       <View className="flex-1 bg-well" style={{ direction: 'ltr' }}>
         <Movable focus={focus} onMoved={moveByHand} />
         <CentrePin refused={outside} />

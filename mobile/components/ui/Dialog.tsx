@@ -50,9 +50,8 @@ export function Dialog({
   if (!visible) return null;
 
   return (
-    <Overlay onClose={onCancel}>
+    <Overlay title={title} onClose={onCancel}>
       <View
-        onAccessibilityEscape={onCancel}
         className="flex-1 items-center justify-center px-6"
         style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
       >

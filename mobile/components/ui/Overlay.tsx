@@ -1,27 +1,41 @@
-import { useEffect } from 'react';
+import { usePathname } from 'expo-router';
+import { useId, useLayoutEffect, useState } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { ThemeRoot } from './ThemeRoot';
+import { useSetLayer } from '../../contexts/overlays';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 interface OverlayProps {
-  /** Android's back button was pressed. */
+  /** What a screen reader says as it opens. */
+  title: string;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /**
- * Covers the whole screen while it is mounted. Its content animates itself, because iOS
- * drops a modal that opens while the system is still animating another away.
+ * Covers the screen that opened it, for as long as it is mounted. The OverlayHost draws the
+ * children, so they get the app's contexts and not the screen's.
  */
-export function Overlay({ onClose, children }: OverlayProps): ReactNode {
-  useEffect(() => {
-    if (Keyboard.isVisible()) Keyboard.dismiss();
-  }, []);
+export function Overlay({ title, onClose, children }: OverlayProps): null {
+  const id = useId();
+  const setLayer = useSetLayer();
+  const pathname = usePathname();
+  const [openedOn] = useState(pathname);
+  const isShown = pathname === openedOn;
+  useAnnouncement(isShown ? title : null);
 
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
-      <ThemeRoot>{children}</ThemeRoot>
-    </Modal>
-  );
+  // Whether it comes or goes, the input in use ends up out of sight.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, [isShown]);
+
+  useLayoutEffect(() => {
+    setLayer(id, { content: children, isShown, onClose });
+  }, [children, id, isShown, onClose, setLayer]);
+
+  useLayoutEffect(() => () => setLayer(id, null), [id, setLayer]);
+
+  return null;
 }

@@ -28,7 +28,7 @@ interface PhotoSheetProps {
   onClose: () => void;
 }
 
-/** Stays open under the system's picker, which iOS would close along with it. */
+/** Stays open under the system's picker, so that it can say why no photo came. */
 export function PhotoSheet({
   title,
   shape,

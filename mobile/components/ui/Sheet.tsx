@@ -27,7 +27,7 @@ interface SheetProps {
   tone?: Tone;
   /** Buttons that stay in view while the children scroll. */
   footer?: ReactNode;
-  /** Why the footer's action failed. A toast would be hidden behind the sheet. */
+  /** Why the footer's action failed. */
   failure?: string | null;
   children: ReactNode;
 }
@@ -36,7 +36,7 @@ export function Sheet({ visible = true, ...sheet }: SheetProps & { visible?: boo
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Overlay onClose={sheet.onClose}>
+    <Overlay title={sheet.title} onClose={sheet.onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -73,11 +73,7 @@ function Panel({
 
   return (
     <Animated.View style={[{ flexShrink: 1 }, followFinger]}>
-      <View
-        onAccessibilityEscape={onClose}
-        className="shrink rounded-t-sheet bg-surface"
-        style={{ paddingBottom: insets.bottom }}
-      >
+      <View className="shrink rounded-t-sheet bg-surface" style={{ paddingBottom: insets.bottom }}>
         <GestureDetector gesture={drag}>
           <View collapsable={false} className="gap-3 px-5 pb-3 pt-2.5">
             <View className="h-1 w-9 self-center rounded-full bg-outline/40" />

@@ -18,7 +18,7 @@ function variablesOf(palette: Palette): Record<string, string> {
 
 const colorVariables = { light: variablesOf(palettes.light), dark: variablesOf(palettes.dark) };
 
-/** Gives a native window (the app's own, or a modal's) its colours, direction and gestures. */
+/** Gives the app its colours, direction and gestures. */
 export function ThemeRoot({ children }: { children: ReactNode }): ReactNode {
   const { direction } = useLocale();
   const { scheme } = useTheme();
