@@ -22,11 +22,13 @@ export type CacheRow =
 
 type NamedRow = [name: string, row: CacheRow];
 
-/** The start of a list, as far as it fits in a row. */
-const firstPages = remember(({ pages, pageParams }: InfiniteData<unknown>) => {
+/** The start of a list, as far as it fits in a row. An uncut list stays the same object. */
+const firstPages = remember((list: InfiniteData<unknown>) => {
+  const { pages, pageParams } = list;
   for (let count = SAVED_PAGES; count > 0; count -= 1) {
     const start = { pages: pages.slice(0, count), pageParams: pageParams.slice(0, count) };
-    if (JSON.stringify(start).length <= MAX_ROW_CHARACTERS) return start;
+    if (JSON.stringify(start).length <= MAX_ROW_CHARACTERS)
+      return count < pages.length ? start : list;
   }
   return null;
 });

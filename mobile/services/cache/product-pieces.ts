@@ -36,8 +36,9 @@ export function applyDelta({ pieces }: ProductPieces, delta: ProductDelta): Prod
   function update(product: Product): Product[] {
     const latest = unplaced.get(product.id);
     unplaced.delete(product.id);
-    if (latest) return [keepIfEqual(product, latest)];
-    return deletedIds.has(product.id) ? [] : [product];
+    if (!latest) return deletedIds.has(product.id) ? [] : [product];
+    // Comparing every field of thousands of products is slow, and the time settles most.
+    return [latest.updatedAt === product.updatedAt ? keepIfEqual(product, latest) : latest];
   }
 
   const isNamed = ({ id }: Product): boolean => unplaced.has(id) || deletedIds.has(id);

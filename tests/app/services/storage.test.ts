@@ -60,6 +60,17 @@ describe('the saved cache', () => {
     expect(app.cached(queryKeys.deliveryList)).toEqual({ pages: [1, 2, 3], pageParams: [1, 2, 3] });
   });
 
+  test('does not write a list again after a restart', async () => {
+    const app = await runServices(url, await pendingShop());
+    const pages = ['a'.repeat(50_000)];
+    app.services.queryClient.setQueryData(queryKeys.deliveryList, { pages, pageParams: [1] });
+    await app.restart(() => (app.disk.bytesWritten = 0));
+
+    await app.settled();
+
+    expect(app.disk.bytesWritten).toBeLessThan(50_000);
+  });
+
   test('keeps fewer pages when Android could not read them back', async () => {
     const app = await runServices(url, await pendingShop());
     const pages = Array(3).fill('م'.repeat(500_000));
