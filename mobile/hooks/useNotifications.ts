@@ -6,6 +6,7 @@ import type {
   UseQueryResult,
 } from '@tanstack/react-query';
 import type { NotificationPage, ShopNotification } from '@warraq/domain/notification';
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '../contexts/services';
@@ -26,6 +27,8 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
     queryFn: ({ pageParam }: { pageParam: string | null }) => fetchNotifications(http, pageParam),
     initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
+    // The tab stays mounted, and every order would fetch again each page that was scrolled to.
+    subscribed: useIsFocused(),
   });
 }
 
