@@ -45,6 +45,8 @@ export interface Quote {
   fee: number;
   expiresAt: string;
   expiresInSeconds: number;
+  /** An unfinished delivery of this shop's to the same phone, which this one may repeat. */
+  activeDeliveryId: string | null;
 }
 
 export function isActiveDelivery({ status }: Pick<Delivery, 'status'>): boolean {

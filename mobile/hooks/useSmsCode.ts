@@ -17,7 +17,8 @@ export interface SmsCode {
 
 /** A code sent moments ago, as when the reply was lost, is still the one to enter. */
 function waitAfterRecentCode(error: unknown): number {
-  if (isRequestError(error) && error.code === 'resend_too_soon') return error.retryAfterSeconds ?? 0;
+  if (isRequestError(error) && error.code === 'resend_too_soon')
+    return error.retryAfterSeconds ?? 0;
   throw error;
 }
 

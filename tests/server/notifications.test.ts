@@ -23,6 +23,19 @@ test('a new order is worded with its number and total', async () => {
   });
 });
 
+test('marking those about one order leaves the others unread', async () => {
+  const seller = await openShop();
+  const [opened, other] = [await seller.placeOrder(), await seller.placeOrder()];
+
+  await ok(seller.api.put('/notifications', { read: true, refId: opened.id }));
+
+  expect(await seller.notifications()).toMatchObject([
+    { refId: other.id, read: false },
+    { refId: opened.id, read: true },
+    { kind: 'approval', read: false },
+  ]);
+});
+
 test('old notifications follow a change of language', async () => {
   const seller = await openShop({ language: 'en' });
 

@@ -28,6 +28,22 @@ async function destinationOf(
   return { customerName, customerPhone, addressText, lat, lng, cashToCollect: total, note: null };
 }
 
+async function activeDeliveryTo(
+  db: Database,
+  shopId: string,
+  customerPhone: string,
+): Promise<string | null> {
+  const delivery = await db
+    .selectFrom('deliveries')
+    .select('id')
+    .where('shopId', '=', shopId)
+    .where('endedAt', 'is', null)
+    .where('customerPhone', '=', customerPhone)
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirst();
+  return delivery?.id ?? null;
+}
+
 export async function quoteDelivery(
   { db, courier, now }: Context,
   shopId: string,
@@ -57,5 +73,11 @@ export async function quoteDelivery(
       .returning('id')
       .executeTakeFirstOrThrow();
   });
-  return { quoteId: id, fee: offer.fee, expiresAt, expiresInSeconds: QUOTE_LIFE_SECONDS };
+  return {
+    quoteId: id,
+    fee: offer.fee,
+    expiresAt,
+    expiresInSeconds: QUOTE_LIFE_SECONDS,
+    activeDeliveryId: await activeDeliveryTo(db, shopId, destination.customerPhone),
+  };
 }

@@ -1,9 +1,9 @@
 import type { Context } from '../context';
 
-/** Marks one notification, or without an id all of the shop's. */
+/** Marks one notification, those about one order or delivery, or else all of the shop's. */
 export async function markNotifications(
   { db, live }: Context,
-  which: { shopId: string; id?: string },
+  which: { shopId: string; id?: string; refId?: string },
   read: boolean,
 ): Promise<void> {
   await db

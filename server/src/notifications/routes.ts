@@ -1,4 +1,4 @@
-import { flagField, recordOf } from '@warraq/domain/fields';
+import { flagField, idField, recordOf } from '@warraq/domain/fields';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
@@ -10,6 +10,7 @@ import { getNotification, listNotifications } from './read-notifications';
 import { noteSchema, sendNote } from './send-note';
 
 const markSchema = recordOf({ read: flagField });
+const markManySchema = recordOf({ read: flagField, refId: idField.optional() });
 
 export function notificationRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
@@ -23,7 +24,8 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
   app.put('/notifications', async (request) => {
     const { shopId } = request.session;
     const paging = parse(pagingSchema, request.query);
-    await markNotifications(context, { shopId }, parse(markSchema, request.body).read);
+    const { read, refId } = parse(markManySchema, request.body);
+    await markNotifications(context, { shopId, refId }, read);
     return listNotifications(db, shopId, paging);
   });
 

@@ -25,6 +25,33 @@ describe('a quote', () => {
     expect(await quoteFor(seller)).toMatchObject({ fee: 3_500, expiresInSeconds: 600 });
   });
 
+  test('names an unfinished delivery to the same phone', async () => {
+    const seller = await openShop();
+    const delivery = await bookDriver(seller);
+
+    expect((await quoteFor(seller)).activeDeliveryId).toBe(delivery.id);
+  });
+
+  test('names no delivery that has ended', async () => {
+    const seller = await openShop();
+    await company.report(await bookDriver(seller), 'delivered');
+
+    expect((await quoteFor(seller)).activeDeliveryId).toBeNull();
+  });
+
+  test('names no delivery to another phone', async () => {
+    const seller = await openShop();
+    await bookDriver(seller, { ...outsideOrder, customerPhone: '+9647700000178' });
+
+    expect((await quoteFor(seller)).activeDeliveryId).toBeNull();
+  });
+
+  test("names no delivery of another shop's", async () => {
+    await bookDriver(await openShop());
+
+    expect((await quoteFor(await openShop())).activeDeliveryId).toBeNull();
+  });
+
   test('keeps its fee until its last second', async () => {
     const seller = await openShop();
     const quote = await quoteFor(seller);
