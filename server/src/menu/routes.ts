@@ -69,12 +69,10 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
     listProductChanges(db, request.session.shopId, parse(sinceSchema, request.query).since),
   );
 
-  app.patch('/products', async (request) => {
+  app.patch('/products', async (request, reply) => {
     const changes = parse(bulkProductChangesSchema, request.body);
-    return {
-      items: await updateSeveralProducts(context, request.session.shopId, changes),
-      nextCursor: null,
-    };
+    await updateSeveralProducts(context, request.session.shopId, changes);
+    return reply.status(204).send();
   });
 
   app.put('/products/:id', (request) =>

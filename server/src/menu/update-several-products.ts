@@ -1,31 +1,27 @@
-import type { Product } from '@warraq/domain/menu';
 import type { BulkProductChanges } from '@warraq/domain/menu-changes';
 import { sql } from 'kysely';
 
 import type { Context } from '../context';
 import { refuseMissingReference } from '../http/missing-reference';
 import { lockShop } from '../shops/get-shop';
-import { productColumns } from './read-menu';
 import { refuseForeign } from './refuse-foreign';
 
 export async function updateSeveralProducts(
   { db, live, now }: Context,
   shopId: string,
   { ids, ...changes }: BulkProductChanges,
-): Promise<Product[]> {
+): Promise<void> {
   await refuseForeign(db, 'products', shopId, ids);
-  const products = await db.transaction().execute(async (trx) => {
+  await db.transaction().execute(async (trx) => {
     // Two of these, or one and an import, would lock the same rows in different orders.
     await lockShop(trx, shopId, now());
-    return trx
+    await trx
       .updateTable('products')
       .set({ ...changes, updatedAt: now() })
       .where('id', '=', sql<string>`any(${ids})`)
       .where('shopId', '=', shopId)
-      .returning(productColumns)
       .execute()
       .catch(refuseMissingReference);
   });
   live.tell(shopId, [{ kind: 'products' }]);
-  return products;
 }
