@@ -7,7 +7,7 @@ import type {
 } from '@tanstack/react-query';
 import type { NotificationPage, ShopNotification } from '@warraq/domain/notification';
 import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../contexts/services';
 import {
@@ -15,8 +15,10 @@ import {
   fetchNotifications,
   markAllNotificationsRead,
   markNotificationRead,
+  markNotificationsReadAbout,
 } from '../services/api/notifications';
 import { queryKeys } from '../services/query-keys';
+import { useCounts } from './useCounts';
 
 type NotificationPages = InfiniteData<NotificationPage>;
 
@@ -32,9 +34,20 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
   });
 }
 
-export function useMarkReadOnline(): UseMutationResult<void, Error, string> {
+/** Showing an order or a delivery makes its notifications read, and again at each new `step`. */
+export function useMarkReadAbout(refId: string, step?: number): void {
   const { http } = useServices();
-  return useMutation({ mutationFn: (id: string) => markNotificationRead(http, id) });
+  const { unreadNotifications } = useCounts();
+  const isFocused = useIsFocused();
+  const { mutate } = useMutation({ mutationFn: () => markNotificationsReadAbout(http, refId) });
+
+  // A rise in the count marks nothing: a cancellation that is read at once would never sound.
+  const markRead = useEffectEvent(() => {
+    if (unreadNotifications > 0) mutate();
+  });
+  useEffect(() => {
+    if (isFocused) markRead();
+  }, [isFocused, refId, step]);
 }
 
 export function useMarkAllReadOnline(): UseMutationResult<void, Error, void> {
@@ -45,7 +58,7 @@ export function useMarkAllReadOnline(): UseMutationResult<void, Error, void> {
 /** A note that is on screen, which makes it read. One that the list holds opens offline too. */
 export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
   const { http, queryClient } = useServices();
-  const { mutate: markRead } = useMarkReadOnline();
+  const { mutate: markRead } = useMutation({ mutationFn: () => markNotificationRead(http, id) });
   const query = useQuery({
     queryKey: queryKeys.notification(id),
     queryFn: () => fetchNotification(http, id),
@@ -58,7 +71,7 @@ export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
 
   const isUnread = query.data?.read === false;
   useEffect(() => {
-    if (isUnread) markRead(id);
+    if (isUnread) markRead();
   }, [id, isUnread, markRead]);
 
   return query;

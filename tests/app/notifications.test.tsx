@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { ok } from '../support/caller';
-import { openApp, tap, world } from '../support/open-app';
+import { bookDriver, companyOf } from '../support/deliveries';
+import { goTo, openApp, tap, world } from '../support/open-app';
 import type { FakePhone } from '../support/phone/fake-phone';
 import type { Seller } from '../support/seller';
 
@@ -117,6 +118,52 @@ describe('the Notifications tab', () => {
   });
 });
 
+describe('a notification becomes read', () => {
+  function expectUnread(seller: Seller, kinds: string[]) {
+    return waitFor(async () => {
+      const unread = (await seller.notifications()).filter(({ read }) => !read);
+      expect(unread.map(({ kind }) => kind)).toEqual(kinds);
+    });
+  }
+
+  async function openAssignedDelivery() {
+    const seller = await world.openShop();
+    const company = companyOf(world.anyone);
+    await company.behave({ mode: 'manual' });
+    const delivery = await bookDriver(seller);
+    await company.report(delivery, 'assigned');
+    await openNotifications(seller);
+    await goTo(`/delivery/${delivery.id}`);
+    return { seller, company, delivery };
+  }
+
+  test('when its order is opened', async () => {
+    const seller = await world.openShop();
+    const order = await seller.placeOrder();
+    await openNotifications(seller);
+
+    await tap('You have a new order');
+
+    await screen.findByText(order.customerName);
+    await expectUnread(seller, ['approval']);
+  });
+
+  test('when its delivery is opened', async () => {
+    const { seller } = await openAssignedDelivery();
+
+    await expectUnread(seller, ['approval']);
+  });
+
+  test('when its step appears on the open delivery', async () => {
+    const { seller, company, delivery } = await openAssignedDelivery();
+    await expectUnread(seller, ['approval']);
+
+    await company.report(delivery, 'picked_up');
+
+    await expectUnread(seller, ['approval']);
+  });
+});
+
 describe('an order alert', () => {
   async function ringingPhone() {
     const seller = await world.openShop();
@@ -161,6 +208,18 @@ describe('an order alert', () => {
 
     expect(await screen.findByText(order.customerName)).toBeOnTheScreen();
     expect(screen.queryByText('Show the order')).toBeNull();
+  });
+
+  test('sounds for the cancellation of the order on screen', async () => {
+    const { phone, order } = await ringingPhone();
+    const marking = phone.network.holdReply('PUT /notifications');
+    await tap('You have a new order');
+    await screen.findByRole('button', { name: 'Accept' });
+    await marking.reached.then(marking.release);
+
+    await ok(world.customer.post(`/customer/orders/${order.id}/cancel`, {}));
+
+    await waitFor(() => expect(phone.sound.chimes).toBe(1));
   });
 
   test('rings on returning to the app when no message got through', async () => {

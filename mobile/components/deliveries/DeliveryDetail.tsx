@@ -3,6 +3,7 @@ import type { Delivery } from '@warraq/domain/delivery';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useMarkReadAbout } from '../../hooks/useNotifications';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/FactRow';
@@ -17,6 +18,7 @@ export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode 
   const locale = useLocale();
   const { t, format } = locale;
   const { orderId } = delivery;
+  useMarkReadAbout(delivery.id, delivery.events.length);
 
   return (
     <>

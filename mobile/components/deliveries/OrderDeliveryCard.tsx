@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDelivery } from '../../hooks/useDeliveries';
+import { useMarkReadAbout } from '../../hooks/useNotifications';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -30,6 +31,7 @@ function LatestDelivery({
 }): ReactNode {
   const { t, explain } = useLocale();
   const { data: delivery, error } = useDelivery(id);
+  useMarkReadAbout(id, delivery?.events.length);
 
   return (
     <Card className="gap-3">

@@ -4,7 +4,6 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMarkReadOnline } from '../../hooks/useNotifications';
 import { useLocale } from '../../i18n/useLocale';
 import { notificationPath } from '../../services/alerts/notification-path';
 import { Card } from '../ui/Card';
@@ -13,22 +12,15 @@ import { Text } from '../ui/Text';
 import { kindLooks } from './kind-looks';
 
 export function NotificationCard({ notification }: { notification: ShopNotification }): ReactNode {
-  const { id, kind, title, body, refId, read, createdAt } = notification;
+  const { kind, title, body, read, createdAt } = notification;
   const { t, format } = useLocale();
   const router = useRouter();
-  const { mutate: markRead } = useMarkReadOnline();
   const time = format.time(createdAt);
-
-  function open(): void {
-    // A note's own screen marks it.
-    if (!read && refId) markRead(id);
-    router.navigate(notificationPath(notification));
-  }
 
   return (
     <Card
       flush
-      onPress={open}
+      onPress={() => router.navigate(notificationPath(notification))}
       spokenLabel={[...(read ? [] : [t('notifications.unread')]), title, body, time].join(', ')}
     >
       <View className={`flex-row gap-3 p-3.5 ${read ? 'bg-card' : 'bg-accent/5'}`}>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 
 import { useJustMoved } from '../../hooks/useJustMoved';
 import { useMoveOrderOnline } from '../../hooks/useMoveOrderOnline';
+import { useMarkReadAbout } from '../../hooks/useNotifications';
 import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { OrderDeliveryCard } from '../deliveries/OrderDeliveryCard';
@@ -29,6 +30,7 @@ export function OrderDetail({ order }: { order: Order }): ReactNode {
   const [question, setQuestion] = useState<Question | null>(null);
   const next = nextMove(order);
   const isSellerOnTheWay = next === 'delivered';
+  useMarkReadAbout(order.id);
 
   // A question closes once its move is made, or someone else has ruled it out.
   if (question && question !== 'driver' && !canMove(order, 'seller', question)) setQuestion(null);

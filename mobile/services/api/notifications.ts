@@ -22,6 +22,15 @@ export async function markNotificationRead(http: AxiosInstance, id: string): Pro
   await http.put(`/notifications/${encodeURIComponent(id)}`, { read: true });
 }
 
+/** `refId` is an order's or a delivery's id. */
+export async function markNotificationsReadAbout(
+  http: AxiosInstance,
+  refId: string,
+): Promise<void> {
+  // The reply is a page of the list, which nothing here reads.
+  await http.put('/notifications', { read: true, refId }, { params: { limit: 1 } });
+}
+
 export async function markAllNotificationsRead(http: AxiosInstance): Promise<void> {
   await http.put('/notifications', { read: true });
 }
