@@ -5,12 +5,8 @@ import { useRef } from 'react';
 
 import { useServices } from '../contexts/services';
 import { signIn } from '../services/api/auth';
-import { isRequestError } from '../services/api/request-error';
+import { mayHaveSucceeded } from '../services/api/unknown-outcome';
 import { useSession } from './useSession';
-
-function mayHaveSucceeded(error: unknown): boolean {
-  return isRequestError(error) && (error.status === null || error.status >= 500);
-}
 
 /**
  * Trades an SMS code for a session. A code works once, so after a lost reply it may be

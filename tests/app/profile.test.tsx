@@ -224,6 +224,44 @@ describe('Delete account', () => {
     expect((await world.customer.get(`/customer/shops/${seller.shop.id}`)).status).toBe(404);
   });
 
+  test('a lost reply still ends in the news that the account is deleted', async () => {
+    const seller = await world.openShop();
+    const phone = await openApp({ as: seller, at: '/profile' });
+    phone.network.loseReply('DELETE /account');
+
+    await deleteWith(seller.passcode);
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    expect(screen.queryByText(/session has ended/)).toBeNull();
+  });
+
+  test('a lost reply leaves nothing of the account on the phone, not even an unsent edit', async () => {
+    const seller = await world.openShop();
+    const phone = await openApp({ as: seller, at: '/profile' });
+    phone.network.holdRequest('PUT /shop');
+    await tap('Hours');
+    await tap('Open on Friday', 'switch');
+    await tap('Save');
+    phone.network.loseReply('DELETE /account');
+
+    await deleteWith(seller.passcode);
+
+    await waitFor(() => expect(JSON.stringify([...phone.disk.rows])).not.toContain(seller.shop.id));
+    expect(phone.keychain.token).toBeNull();
+  });
+
+  test('a lost request leaves the seller signed in, to try again', async () => {
+    const seller = await world.openShop();
+    const phone = await openApp({ as: seller, at: '/profile' });
+    phone.network.loseRequest('DELETE /account');
+    await deleteWith(seller.passcode);
+    await screen.findByText(/^No connection/);
+
+    await tap('Delete my account');
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+  });
+
   test('in Arabic the word is the Arabic one', async () => {
     await openApp({ as: await world.openShop(), language: 'ar', at: '/settings/delete-account' });
     await fillIn(/اكتب كلمة/, 'DELETE');

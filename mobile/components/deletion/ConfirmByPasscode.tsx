@@ -18,14 +18,13 @@ export function ConfirmByPasscode(): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
   const form = useCheckedForm(accountDeletionSchema, { passcode: '' });
-  const deletion = useDeleteAccountOnline();
+  const deletion = useDeleteAccountOnline(() => toast(t('profile.deletion.done'), 'success'));
   const obstacle = obstacleIn(deletion.error);
 
   function submit(): void {
     form.submit(async ({ passcode }) => {
       Keyboard.dismiss();
       await deletion.mutateAsync(passcode);
-      toast(t('profile.deletion.done'), 'success');
     });
   }
 
