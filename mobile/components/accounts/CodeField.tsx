@@ -28,7 +28,11 @@ export function CodeField({ control, onComplete }: CodeFieldProps): ReactNode {
   const error = useFieldError(fieldState.error);
 
   function type(text: string): void {
-    const digits = toLatinDigits(text).replace(/\D/g, '').slice(0, places.length);
+    const typed = toLatinDigits(text).replace(/\D/g, '');
+    // What is typed or pasted after a refused code replaces it, with no six backspaces first.
+    const startsOver =
+      error !== undefined && code.length === places.length && typed.startsWith(code);
+    const digits = typed.slice(startsOver ? code.length : 0).slice(0, places.length);
     if (digits === code) return;
     onChange(digits);
     if (digits.length === places.length) onComplete();

@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { ok } from '../../support/caller';
 import { fillIn, openApp, tap, world } from '../../support/open-app';
 import { newPhone, PASSCODE } from '../../support/world';
-import { enterCode, enterWrongCode, findHeading } from './steps';
+import { codeSentTo, enterCode, enterWrongCode, findHeading } from './steps';
 
 const BASRA = { lat: 30.5085, lng: 47.7804 };
 const MOSUL = { lat: 36.345, lng: 43.145 };
@@ -157,6 +157,18 @@ describe('the code', () => {
     await enterWrongCode(await askForCode());
 
     expect(await screen.findByText('This code is wrong or has expired')).toBeOnTheScreen();
+  });
+
+  test('a code typed after a refused one replaces it', async () => {
+    await openApp({ at: '/sign-up' });
+    const number = await askForCode();
+    await enterWrongCode(number);
+    await screen.findByText('This code is wrong or has expired');
+    const refused = screen.getByLabelText('SMS code').props.value;
+
+    await fillIn('SMS code', refused + (await codeSentTo(number)));
+
+    expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
   });
 
   test('when the SMS gateway is down, the seller is told and can retry at once', async () => {

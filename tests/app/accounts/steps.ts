@@ -6,7 +6,7 @@ export function findHeading(name: string) {
   return screen.findByRole('heading', { name });
 }
 
-async function codeSentTo(number: string) {
+export async function codeSentTo(number: string) {
   await findHeading('Enter the code');
   const [latest] = await world.smsTo(number);
   return latest?.code ?? '';
