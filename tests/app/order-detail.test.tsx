@@ -88,7 +88,7 @@ describe('moves', () => {
     await tap('Mark delivered');
 
     const dialog = await screen.findByLabelText('Is the order delivered?');
-    expect(dialog).toHaveTextContent(/Cash to take4,500 IQD/);
+    expect(dialog).toHaveTextContent(/Cash to collect4,500 IQD/);
   });
 
   test('rejecting for another reason needs a note', async () => {

@@ -42,7 +42,7 @@ export const cash: Translation<typeof english> = {
     even: 'لا لك ولا عليك',
   },
 
-  rows: { title: 'تفاصيل المبالغ', bySeller: 'وصّلته بنفسك' },
+  rows: { title: 'تفاصيل المبالغ', bySeller: 'أوصلته بنفسك' },
 
   empty: {
     title: 'لم يُسلَّم شيء في هذا اليوم',

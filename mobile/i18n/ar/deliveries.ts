@@ -46,7 +46,7 @@ export const deliveries: Translation<typeof english> = {
     agreedFee: 'أجرة التوصيل على الزبون',
     cash: 'المبلغ المطلوب من الزبون',
     yours: 'الصافي لك',
-    youPay: 'تدفع أنت للشركة',
+    youPay: 'عليك للشركة',
   },
 
   list: {
@@ -62,18 +62,18 @@ export const deliveries: Translation<typeof english> = {
     fee: 'الأجرة %{fee}',
     none: {
       title: 'لا توجد توصيلات بعد',
-      message: 'اطلب مندوباً من طلب جاهز، أو أرسل طلباً وصلك من خارج التطبيق.',
+      message: 'اطلب مندوباً لطلب جاهز، أو أرسل طلباً وصلك من خارج التطبيق.',
     },
     notApproved: {
-      title: 'يبدأ التوصيل بعد الموافقة',
-      message: 'بعد الموافقة على مكتبتك يمكنك طلب المندوبين ومتابعتهم من هنا.',
+      title: 'يبدأ التوصيل بعد اعتماد مكتبتك',
+      message: 'عندها يمكنك طلب المندوبين ومتابعتهم من هنا.',
     },
   },
 
   send: {
     title: 'إرسال طلب إلى مندوب',
     subtitle: 'لطلب وصلك من خارج التطبيق',
-    afterApproval: 'متاح بعد الموافقة',
+    afterApproval: 'متاح بعد الاعتماد',
     whileSuspended: 'غير متاح والمكتبة موقوفة',
     name: 'اسم الزبون',
     phone: 'هاتف الزبون',
@@ -97,14 +97,19 @@ export const deliveries: Translation<typeof english> = {
   quote: {
     title: 'اطلب مندوباً',
     asking: 'جارٍ حساب الأجرة',
-    validFor: 'السعر ثابت لمدة %{time}',
+    validFor: 'الأجرة ثابتة لمدة %{time}',
     feeChanged: 'تغيّرت أجرة المندوب من %{fee} إلى',
     confirmNewFee: 'تأكيد الأجرة الجديدة',
     deliverMyself: 'سأوصله بنفسي',
     unanswered: {
-      title: 'ربما وصل طلبك',
-      message: 'انقطع الاتصال قبل وصول الرد. المحاولة من جديد لا تحجز مندوباً ثانياً.',
-      action: 'حاول من جديد',
+      title: 'ربما حُجز مندوب بالفعل',
+      message: 'انقطع الاتصال قبل وصول الرد. إعادة المحاولة لا تحجز مندوباً ثانياً.',
+      action: 'إعادة المحاولة',
+    },
+    samePhone: {
+      title: 'لديك توصيل جارٍ إلى الرقم نفسه',
+      message: 'لا تتابع إلا إذا كان هذا طلباً آخر.',
+      confirm: 'احجز مندوباً آخر',
     },
     orderChanged: {
       title: 'تغيّر هذا الطلب',
@@ -124,7 +129,7 @@ export const deliveries: Translation<typeof english> = {
     courier_refused: 'لا تستطيع شركة التوصيل قبول هذا الطلب الآن. لم يُحجز مندوب.',
     courier_unreachable: 'لم تردّ شركة التوصيل. لم يُحجز مندوب.',
     cancel_refused: 'رفضت الشركة الإلغاء، والتوصيل مستمر.',
-    cancel_unanswered: 'لم تردّ الشركة، وقد يأتي المندوب. حاول من جديد.',
+    cancel_unanswered: 'لم تردّ الشركة، وقد يأتي المندوب. أعد المحاولة.',
     too_late_to_cancel: 'فات وقت إلغاء هذا التوصيل.',
   },
 };

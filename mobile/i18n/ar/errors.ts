@@ -26,7 +26,7 @@ export const errors: Translation<typeof english> = {
     phone_invalid: `أدخل رقم موبايل عراقياً، مثل ${leftToRight('0770 123 4567')}`,
     phone_taken: 'لهذا الرقم حساب مسجّل',
     phone_unknown: 'لا يوجد حساب بهذا الرقم',
-    passcode_length: `استخدم ${between(limits.passcodeLength)} خانة`,
+    passcode_length: `استخدم ${between(limits.passcodeLength)} حرفاً أو رقماً`,
     passcode_mismatch: 'الرمزان غير متطابقين',
     passcode_wrong: 'الرمز السري غير صحيح',
     sign_in_wrong: 'رقم الهاتف أو الرمز السري غير صحيح',
@@ -34,7 +34,7 @@ export const errors: Translation<typeof english> = {
     code_wrong: 'رمز التحقق غير صحيح أو انتهت صلاحيته',
     confirmation_mismatch: 'اكتب الكلمة كما تظهر تماماً',
 
-    amount_invalid: 'أدخل عدداً صحيحاً، مثل 1,500',
+    amount_invalid: 'أدخل رقماً بلا كسور، مثل 1,500',
     price_out_of_range: `أدخل سعراً ${between(limits.price)}`,
     price_not_multiple: `استخدم مضاعفات ${formatAmount(limits.price.step)}`,
     page_price_out_of_range: `أدخل سعراً ${between(limits.pagePrice)}`,
@@ -69,7 +69,7 @@ export const errors: Translation<typeof english> = {
   loadFailed: 'تعذّر التحميل',
 
   noAnswer: 'لا يوجد اتصال. تحقق من الإنترنت وأعد المحاولة.',
-  signedOut: 'انتهت جلستك. سجّل الدخول من جديد.',
+  signedOut: 'انتهت صلاحية دخولك. سجّل الدخول من جديد.',
   notApproved: 'هذا متاح للمكتبات المعتمدة فقط.',
   missing: 'لم يعد هذا موجوداً.',
   conflict: 'تغيّر هذا من مكان آخر. راجعه وأعد المحاولة.',

@@ -77,7 +77,7 @@ export const menu: Translation<typeof english> = {
       other: '%{count} منتج محدد',
     },
     all: 'تحديد الكل',
-    none: 'إلغاء الكل',
+    none: 'إلغاء التحديد',
     end: 'إنهاء التحديد',
     actions: {
       soldOut: 'نفد',
@@ -111,7 +111,7 @@ export const menu: Translation<typeof english> = {
     create: 'إضافة القسم',
     added: 'أُضيف القسم',
     name: 'اسم القسم',
-    namePlaceholder: 'مثل: الدفاتر',
+    namePlaceholder: 'مثلاً: الدفاتر',
     englishName: 'الاسم بالإنكليزية',
     englishNameHint: 'يظهر لمن يستخدم اللغة الإنكليزية.',
     options: 'خيارات قسم %{name}',

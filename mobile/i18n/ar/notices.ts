@@ -11,7 +11,7 @@ export const notices: Translation<typeof english> = {
     many: '%{count} تعديلاً بانتظار الإرسال',
     other: '%{count} تعديل بانتظار الإرسال',
   },
-  pending: 'حسابك قيد المراجعة؛ يمكنك تجهيز منتجاتك',
+  pending: 'مكتبتك قيد المراجعة؛ يمكنك تجهيز منتجاتك',
   rejected: 'لم تُعتمد مكتبتك',
   resubmit: 'تعديل وإعادة الإرسال',
   suspended: 'مكتبتك موقوفة ولا تصلها طلبات جديدة',

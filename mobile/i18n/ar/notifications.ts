@@ -15,7 +15,7 @@ export const notifications: Translation<typeof english> = {
   markAllRead: 'قرأت الكل',
   empty: {
     title: 'لا توجد إشعارات بعد',
-    message: 'تظهر هنا الطلبات الجديدة وأخبار التوصيل ورسائل إدارة المنصة.',
+    message: 'تظهر هنا الطلبات الجديدة وتحديثات التوصيل ورسائل إدارة ورّاق.',
   },
-  note: { title: 'رسالة من الإدارة', sender: 'فريق ورّاق' },
+  note: { title: 'رسالة من الإدارة', sender: 'إدارة ورّاق' },
 };

@@ -52,8 +52,8 @@ export const orders: Translation<typeof english> = {
     seeActive: 'عرض الطلبات الجارية',
   },
   beforeApproval: {
-    title: 'تبدأ الطلبات بعد الموافقة',
-    message: 'فور الموافقة تظهر مكتبتك للزبائن، وتصلك طلباتهم هنا.',
+    title: 'تبدأ الطلبات بعد اعتماد مكتبتك',
+    message: 'عندها تظهر للزبائن، وتصلك طلباتهم هنا.',
   },
 
   status: {
@@ -90,7 +90,7 @@ export const orders: Translation<typeof english> = {
   missing: {
     title: 'لم نجد هذا الطلب',
     message: 'قد يكون الرابط قديماً أو يخص مكتبة أخرى.',
-    action: 'الذهاب إلى الطلبات',
+    action: 'عرض الطلبات',
   },
 
   moves: {
@@ -167,7 +167,7 @@ export const orders: Translation<typeof english> = {
     printHint: 'ليوضع مع الطلب',
     share: 'مشاركة الوصل',
     shareHint: 'بصيغة PDF',
-    failed: 'تعذّر إعداد الوصل. حاول مرة أخرى.',
+    failed: 'تعذّر إعداد الوصل. أعد المحاولة.',
     item: 'المادة',
     quantity: 'العدد',
     amount: 'المبلغ',

@@ -29,5 +29,5 @@ export const printing: Translation<typeof english> = {
   print: 'طباعة',
   printFile: 'طباعة %{name}',
   fileGone: 'لم يعد هذا الملف محفوظاً. اطلب من الزبون إرساله مرة أخرى.',
-  cannotOpen: 'تعذّر فتح الملف على هذا الهاتف. حاول مرة أخرى.',
+  cannotOpen: 'تعذّر فتح الملف على هذا الهاتف. أعد المحاولة.',
 };

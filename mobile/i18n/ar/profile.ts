@@ -18,7 +18,7 @@ export const profile: Translation<typeof english> = {
   printingOff: 'غير مفعّلة',
   cashDetails: 'لكل يوم، مع أجور المندوبين',
 
-  languageNote: 'تصلك الإشعارات والرسائل بها أيضاً',
+  languageNote: 'تصلك الإشعارات والرسائل باللغة نفسها',
   appearance: {
     title: 'المظهر',
     note: 'على هذا الهاتف فقط',
@@ -43,8 +43,8 @@ export const profile: Translation<typeof english> = {
       one: 'تعديل واحد لم يُرسل بعد',
       two: 'تعديلان لم يُرسلا بعد',
       few: '%{count} تعديلات لم تُرسل بعد',
-      many: '%{count} تعديلاً لم تُرسل بعد',
-      other: '%{count} تعديل لم تُرسل بعد',
+      many: '%{count} تعديلاً لم يُرسل بعد',
+      other: '%{count} تعديل لم يُرسل بعد',
     },
     unsentAdvice: 'كي لا تضيع تعديلاتك، اتصل بالإنترنت وانتظر قليلاً قبل الخروج.',
     confirm: 'نعم، سجّل الخروج',
@@ -117,7 +117,7 @@ export const profile: Translation<typeof english> = {
     blocked: {
       title: 'لا يمكن حذف الحساب الآن',
       delivery: 'هذا التوصيل ما زال جارياً. افتحه لمتابعته، أو لإلغائه قبل أن يستلمه المندوب.',
-      order: 'ما زلت توصّل هذا الطلب. افتحه وأكّد تسليمه أولاً.',
+      order: 'ما زلت توصل هذا الطلب. افتحه وأكّد تسليمه أولاً.',
     },
   },
 };

@@ -118,7 +118,7 @@ export const spreadsheet: Translation<typeof english> = {
   },
   fixProblems: 'صحّح الملف ثم اختره مرة أخرى. لن يُحفظ شيء منه قبل ذلك.',
   problems: {
-    type_unknown: 'اكتب كتاب دراسي أو ملزمة أو قرطاسية أو أخرى',
+    type_unknown: 'اكتب «كتاب دراسي» أو «ملزمة» أو «قرطاسية» أو «أخرى»',
     stage_unknown: 'اكتب الابتدائية أو المتوسطة أو الإعدادية أو الجامعية',
     grade_unknown: 'اكتب الصف رقماً من 1 إلى 6',
     branch_unknown: 'اكتب العلمي أو الأدبي',

@@ -49,8 +49,9 @@ export const common = {
     library: 'Choose from the library',
     remove: 'Remove the photo',
     denied: {
-      camera: 'Warraq may not use the camera. Allow it in settings, or go on without a photo.',
-      library: 'Warraq may not see your photos. Allow it in settings, or go on without a photo.',
+      camera: 'Warraq has no access to the camera. Allow it in settings, or go on without a photo.',
+      library:
+        'Warraq has no access to your photos. Allow it in settings, or go on without a photo.',
     },
     failed: 'This photo could not be used. Try another.',
   },

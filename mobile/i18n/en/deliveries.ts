@@ -55,7 +55,7 @@ export const deliveries = {
     },
     notApproved: {
       title: 'Deliveries start after approval',
-      message: 'Once your shop is approved, you can call drivers and follow them here.',
+      message: 'Once your shop is approved, you can request drivers and follow them here.',
     },
   },
 
@@ -96,6 +96,11 @@ export const deliveries = {
       message:
         'The connection dropped before the answer came. Trying again never books a second driver.',
       action: 'Try again',
+    },
+    samePhone: {
+      title: 'A delivery to this phone is already in progress',
+      message: 'Go on only if this is another order.',
+      confirm: 'Book another driver',
     },
     orderChanged: {
       title: 'This order has changed',

@@ -5,6 +5,6 @@ export const location = {
   instruction: 'Move the map until the pin is on the door.',
   confirm: 'Confirm location',
   locate: 'Go to my location',
-  denied: 'Warraq may not use your location. Move the map by hand.',
+  denied: 'Warraq has no access to your location. Move the map by hand.',
   unavailable: 'Your location could not be found. Move the map by hand.',
 };

@@ -80,7 +80,7 @@ export const menu = {
     create: 'Add the section',
     added: 'Section added',
     name: 'Section name',
-    namePlaceholder: 'Such as Notebooks',
+    namePlaceholder: 'For example: Notebooks',
     englishName: 'English name',
     englishNameHint: 'Shown in its place to those who read English.',
     options: 'Options for %{name}',
@@ -148,7 +148,7 @@ export const menu = {
     advice: {
       products: 'Add what you sell',
       hours: 'Open on at least one day',
-      logo: 'Help customers know you',
+      logo: 'Help customers recognise you',
       prepNote: 'Say how long an order takes',
     },
     openDays: { one: 'Open 1 day a week', other: 'Open %{count} days a week' },

@@ -5,7 +5,7 @@ export const notifications = {
   markAllRead: 'Mark all read',
   empty: {
     title: 'No notifications yet',
-    message: 'New orders, delivery updates and notes from the platform appear here.',
+    message: 'New orders, delivery updates and notes from Warraq appear here.',
   },
-  note: { title: 'Note from the platform', sender: 'The Warraq team' },
+  note: { title: 'Note from Warraq', sender: 'The Warraq team' },
 };

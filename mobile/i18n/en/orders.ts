@@ -79,7 +79,7 @@ export const orders = {
   support: { title: 'Problem with this order?', subtitle: 'Call Warraq support' },
   missing: {
     title: 'This order was not found',
-    message: 'The link may be for another shop.',
+    message: 'The link may be old, or for another shop.',
     action: 'Go to Orders',
   },
 
@@ -103,7 +103,7 @@ export const orders = {
     cancelled: 'Order cancelled',
   },
   confirm: {
-    cash: 'Cash to take',
+    cash: 'Cash to collect',
     out_for_delivery: {
       title: 'Deliver this order yourself?',
       message: 'The customer will see that it is on its way. You cannot request a driver later.',
