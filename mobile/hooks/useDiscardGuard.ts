@@ -2,21 +2,20 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
+import type { ComponentProps } from 'react';
 
-import type { DialogProps } from '../components/ui/Dialog';
-import { useLocale } from '../i18n/useLocale';
+import type { DiscardDialog } from '../components/ui/DiscardDialog';
 import { useGoBack } from './useGoBack';
 
-interface DiscardGuard {
-  /** Spread on a Dialog. */
-  dialog: DialogProps;
+export interface DiscardGuard {
+  /** Spread on a DiscardDialog. */
+  dialog: ComponentProps<typeof DiscardDialog>;
   /** Leaves with no question, as after a save. It goes back unless told how to navigate. */
   leave: (navigate?: () => void) => void;
 }
 
 /** Asks before any way out of the screen (button, swipe, Android's back) loses unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
-  const { t } = useLocale();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
@@ -33,12 +32,6 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     leave: (navigate) => setExit((earlier) => earlier ?? { navigate: navigate ?? goBack }),
     dialog: {
       visible: heldAction !== null,
-      icon: 'create-outline',
-      tone: 'red',
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
       onCancel: () => setHeldAction(null),
       onConfirm: () => {
         setHeldAction(null);

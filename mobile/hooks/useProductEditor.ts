@@ -2,7 +2,6 @@ import { newProductSchema } from '@warraq/domain/menu-changes';
 import type { NewProduct } from '@warraq/domain/menu-changes';
 import { useRef } from 'react';
 
-import type { DialogProps } from '../components/ui/Dialog';
 import { useToast } from '../contexts/toast';
 import { useLocale } from '../i18n/useLocale';
 import type { ShownProduct } from '../services/edits/shown';
@@ -13,13 +12,14 @@ import type { ProductDraft } from '../services/menu/product-draft';
 import { useCheckedForm } from './useCheckedForm';
 import type { CheckedForm } from './useCheckedForm';
 import { useDiscardGuard } from './useDiscardGuard';
+import type { DiscardGuard } from './useDiscardGuard';
 import { useEdits } from './useEdits';
 
 export type ProductFields = CheckedForm<ProductDraft, NewProduct>;
 
 export interface ProductEditor {
   form: ProductFields;
-  discardDialog: DialogProps;
+  discardDialog: DiscardGuard['dialog'];
   /** Queues the product and calls `onSaved`, or shows on its fields why it cannot. */
   save: (onSaved: () => void) => void;
   /** Goes back with no question about unsaved changes. */

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { Quote } from '@warraq/domain/delivery';
 import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import { addSeconds } from 'date-fns/addSeconds';
 import { useState } from 'react';
@@ -7,9 +8,7 @@ import { useState } from 'react';
 import { useServices } from '../contexts/services';
 import { fetchQuote } from '../services/api/deliveries';
 
-export interface ShownQuote {
-  quoteId: string;
-  fee: number;
+export interface ShownQuote extends Pick<Quote, 'quoteId' | 'fee' | 'activeDeliveryId'> {
   /** The fee that this quote replaced, if that was another. */
   replacedFee: number | null;
   /** By the phone's clock, so that the time left is right even when that clock is wrong. */
@@ -26,10 +25,11 @@ export function useQuote(request: QuoteRequest): UseQueryResult<ShownQuote> {
     queryFn: async ({ queryKey }) => {
       const askedAt = new Date();
       const shown = queryClient.getQueryData<ShownQuote>(queryKey);
-      const { quoteId, fee, expiresInSeconds } = await fetchQuote(http, request);
+      const { quoteId, fee, activeDeliveryId, expiresInSeconds } = await fetchQuote(http, request);
       return {
         quoteId,
         fee,
+        activeDeliveryId,
         replacedFee: shown && shown.fee !== fee ? shown.fee : null,
         holdsUntil: addSeconds(askedAt, expiresInSeconds),
       };

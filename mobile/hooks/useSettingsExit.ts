@@ -1,12 +1,12 @@
-import type { DialogProps } from '../components/ui/Dialog';
 import { useToast } from '../contexts/toast';
 import { useLocale } from '../i18n/useLocale';
 import { useConnection } from './useConnection';
 import { useDiscardGuard } from './useDiscardGuard';
+import type { DiscardGuard } from './useDiscardGuard';
 
 interface SettingsExit {
-  /** Spread on a Dialog, which asks before unsaved changes are lost. */
-  dialog: DialogProps;
+  /** Spread on a DiscardDialog, which asks before unsaved changes are lost. */
+  dialog: DiscardGuard['dialog'];
   /** Goes back, saying that the changes are saved unless there is other news. */
   leaveSaved: (news?: string) => void;
 }

@@ -27,11 +27,15 @@ async function openReadyOrder() {
   return { seller, order, phone: await openApp({ as: seller, at: `/order/${order.id}` }) };
 }
 
+async function fillInForm(details?: { cash: string }) {
+  await fillInOutsideOrder(details);
+  await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3361&z=17');
+}
+
 async function openFilledForm(details?: { cash: string }) {
   const seller = await world.openShop();
   const phone = await openApp({ as: seller, at: '/delivery/new' });
-  await fillInOutsideOrder(details);
-  await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3361&z=17');
+  await fillInForm(details);
   return { seller, phone };
 }
 
@@ -157,6 +161,45 @@ describe('the quote sheet', () => {
 
     await deliveryScreen();
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
+  });
+});
+
+describe('an outside order typed again after a lost answer and a restart', () => {
+  async function typeItAgain() {
+    const { seller, phone } = await openFilledForm();
+    phone.network.loseReply(CONFIRM_REQUEST);
+    await tap('See the fee');
+    await tap('Confirm');
+    await screen.findByText('Your request may have gone through');
+    await phone.restart('/delivery/new');
+    await fillInForm();
+    await tap('See the fee');
+    return seller;
+  }
+
+  test('warns of the delivery in progress in place of a plain Confirm', async () => {
+    await typeItAgain();
+
+    expect(await screen.findByText(/to this phone is already in progress/)).toBeOnTheScreen();
+    expect(button('Confirm')).toBeNull();
+  });
+
+  test('leads to that delivery without booking another', async () => {
+    const seller = await typeItAgain();
+
+    await tap('View the delivery');
+
+    await deliveryScreen();
+    expect(await company().driversBookedBy(seller)).toHaveLength(1);
+  });
+
+  test('books a second driver when the seller asks for one', async () => {
+    const seller = await typeItAgain();
+
+    await tap('Book another driver');
+
+    await deliveryScreen();
+    expect(await company().driversBookedBy(seller)).toHaveLength(2);
   });
 });
 

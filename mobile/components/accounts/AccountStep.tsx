@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
-import { Dialog } from '../ui/Dialog';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { PhoneField } from '../ui/PhoneField';
 import { AuthScreen } from './AuthScreen';
 import { NewPasscodeFields } from './NewPasscodeFields';
@@ -57,7 +57,7 @@ export function AccountStep({ form, onContinue }: AccountStepProps): ReactNode {
         label={t('accounts.signIn.action')}
         onPress={signInInstead}
       />
-      <Dialog {...guard.dialog} />
+      <DiscardDialog {...guard.dialog} />
     </AuthScreen>
   );
 }

@@ -1,4 +1,3 @@
-import type { Delivery } from '@warraq/domain/delivery';
 import type { Order } from '@warraq/domain/order';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -19,7 +18,7 @@ export function OrderQuoteSheet({
   onClose,
   onDeliverMyself,
 }: OrderQuoteSheetProps): ReactNode {
-  function showDelivery({ id }: Delivery): void {
+  function showDelivery(id: string): void {
     onClose();
     router.navigate(`/delivery/${id}`);
   }
@@ -27,7 +26,8 @@ export function OrderQuoteSheet({
   return (
     <QuoteSheet
       shipment={platformShipment(order)}
-      onBooked={showDelivery}
+      onBooked={({ id }) => showDelivery(id)}
+      onViewDelivery={showDelivery}
       onClose={() => onClose()}
       onDeliverMyself={onDeliverMyself}
     />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { DriverRequest } from '../../hooks/useDriverRequestOnline';
+import type { ShownQuote } from '../../hooks/useQuote';
+import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 
@@ -8,6 +10,11 @@ interface QuoteActionsProps {
   driverRequest: DriverRequest;
   onDeliverMyself: (() => void) | undefined;
   onClose: () => void;
+}
+
+function confirmLabel({ activeDeliveryId, replacedFee }: ShownQuote): MessageKey {
+  if (activeDeliveryId) return 'deliveries.quote.samePhone.confirm';
+  return replacedFee === null ? 'common.confirm' : 'deliveries.quote.confirmNewFee';
 }
 
 export function QuoteActions({
@@ -25,9 +32,7 @@ export function QuoteActions({
       )}
       {stage.name === 'quoted' && (
         <Button
-          label={t(
-            stage.quote.replacedFee === null ? 'common.confirm' : 'deliveries.quote.confirmNewFee',
-          )}
+          label={t(confirmLabel(stage.quote))}
           busy={isConfirming}
           onPress={() => confirm(stage.quote)}
         />

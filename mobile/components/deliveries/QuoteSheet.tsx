@@ -23,6 +23,8 @@ interface QuoteSheetProps {
   onBooked: (delivery: Delivery) => void;
   onClose: (outcome: { mayHaveBooked: boolean }) => void;
   onDeliverMyself?: () => void;
+  /** For the unfinished delivery that already goes to this phone. */
+  onViewDelivery: (id: string) => void;
 }
 
 /** Asks for a quote as it mounts, and books the driver on Confirm. */
@@ -32,6 +34,7 @@ export function QuoteSheet({
   onBooked,
   onClose,
   onDeliverMyself,
+  onViewDelivery,
 }: QuoteSheetProps): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
@@ -41,6 +44,7 @@ export function QuoteSheet({
     onBooked(delivery);
   });
   const { stage, isConfirming, quoteAgain } = driverRequest;
+  const activeDeliveryId = stage.name === 'quoted' ? stage.quote.activeDeliveryId : null;
 
   function close(): void {
     if (!isConfirming) onClose({ mayHaveBooked: stage.name === 'unanswered' });
@@ -62,6 +66,18 @@ export function QuoteSheet({
         />
       }
     >
+      {activeDeliveryId && (
+        <Banner
+          tone="amber"
+          icon="alert-circle-outline"
+          title={t('deliveries.quote.samePhone.title')}
+          message={t('deliveries.quote.samePhone.message')}
+          action={{
+            label: t('deliveries.viewDelivery'),
+            onPress: () => onViewDelivery(activeDeliveryId),
+          }}
+        />
+      )}
       <Inset>
         <StopRow end="from" name={shop.name} address={shop.addressText} />
         <StopRow

@@ -5,7 +5,7 @@ import type { ProductEditor } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
 import type { ShownSection } from '../../services/edits/shown';
 import { Card } from '../ui/Card';
-import { Dialog } from '../ui/Dialog';
+import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
@@ -41,7 +41,7 @@ export function ProductForm({ editor, sections, children, ...frame }: ProductFor
           limit={limits.descriptionLength}
         />
       </Card>
-      <Dialog {...editor.discardDialog} />
+      <DiscardDialog {...editor.discardDialog} />
     </Screen>
   );
 }

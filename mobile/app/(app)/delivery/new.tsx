@@ -9,7 +9,7 @@ import { OutsideOrderFields } from '../../../components/deliveries/OutsideOrderF
 import { QuoteSheet } from '../../../components/deliveries/QuoteSheet';
 import { outsideShipment } from '../../../components/deliveries/shipment';
 import { Button } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
+import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useKnownDelivery } from '../../../hooks/useDeliveries';
@@ -42,13 +42,17 @@ export default function SendToDriverScreen(): ReactNode {
           onClose={({ mayHaveBooked }) =>
             setSheet(mayHaveBooked ? { ...sheet, visible: false } : null)
           }
+          onViewDelivery={(id) => {
+            setSheet(null);
+            router.push(`/delivery/${id}`);
+          }}
           onBooked={({ id }) => {
             setSheet(null);
             guard.leave(() => router.replace(`/delivery/${id}`));
           }}
         />
       )}
-      <Dialog {...guard.dialog} />
+      <DiscardDialog {...guard.dialog} />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { changedDays, problemOf } from '../../../components/settings/week-hours';
 import { WeekHoursEditor } from '../../../components/settings/WeekHoursEditor';
 import { Button } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
+import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useEdits } from '../../../hooks/useEdits';
 import { useSettingsExit } from '../../../hooks/useSettingsExit';
@@ -40,7 +40,7 @@ export default function HoursScreen(): ReactNode {
       footer={<Button label={t('common.save')} onPress={save} />}
     >
       <WeekHoursEditor week={week} onChange={setWeek} />
-      <Dialog {...exit.dialog} />
+      <DiscardDialog {...exit.dialog} />
     </Screen>
   );
 }

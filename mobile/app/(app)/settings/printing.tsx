@@ -5,7 +5,7 @@ import { printingSchema, typedPrinting } from '../../../components/settings/prin
 import type { Printing } from '../../../components/settings/printing-form';
 import { PrintingFields } from '../../../components/settings/PrintingFields';
 import { Button } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
+import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useCheckedForm } from '../../../hooks/useCheckedForm';
 import { useEdits } from '../../../hooks/useEdits';
@@ -33,7 +33,7 @@ export default function PrintingScreen(): ReactNode {
       footer={<Button label={t('common.save')} onPress={() => form.submit(save)} />}
     >
       <PrintingFields control={form.control} />
-      <Dialog {...exit.dialog} />
+      <DiscardDialog {...exit.dialog} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { ResubmitFooter } from '../../../components/settings/ResubmitFooter';
 import { ShopDetailsFields } from '../../../components/settings/ShopDetailsFields';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { Dialog } from '../../../components/ui/Dialog';
+import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useSettingsExit } from '../../../hooks/useSettingsExit';
 import { useResubmitShopOnline, useShop } from '../../../hooks/useShop';
@@ -59,7 +59,7 @@ export default function ShopSettingsScreen(): ReactNode {
         <OpenSwitchCard />
       )}
       <ShopDetailsFields form={form} />
-      <Dialog {...exit.dialog} />
+      <DiscardDialog {...exit.dialog} />
     </Screen>
   );
 }
