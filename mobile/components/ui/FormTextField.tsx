@@ -13,11 +13,14 @@ export interface FormTextFieldProps<Typed extends FieldValues, Clean> extends Om
   control: Control<Typed, unknown, Clean>;
   /** A field that holds text. */
   name: Path<Typed>;
+  /** Changes the text as it is typed. It must keep the length, or the caret would jump. */
+  rewrite?: (typed: string) => string;
 }
 
 export function FormTextField<Typed extends FieldValues, Clean>({
   control,
   name,
+  rewrite,
   ...props
 }: FormTextFieldProps<Typed, Clean>): ReactNode {
   const {
@@ -29,7 +32,7 @@ export function FormTextField<Typed extends FieldValues, Clean>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(typed) => onChange(rewrite ? rewrite(typed) : typed)}
       onBlur={onBlur}
       error={error}
       {...props}

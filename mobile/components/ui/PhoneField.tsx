@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@warraq/domain/text';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
@@ -15,6 +16,8 @@ export function PhoneField<Typed extends FieldValues, Clean>(
       inputMode="tel"
       placeholder="07XX XXX XXXX"
       autoComplete="off"
+      // Groups of Arabic digits show in reverse order, even in a left-to-right input.
+      rewrite={toLatinDigits}
       // iOS's phone pad has no enter key, and the button that stands in for it is named in English.
       inputAccessoryViewButtonLabel={props.enterKeyHint && t('common.continue')}
       {...props}

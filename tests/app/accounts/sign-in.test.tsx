@@ -32,6 +32,14 @@ function directionOf(element: ReturnType<typeof screen.getByText> | null): strin
   return StyleSheet.flatten(element.props.style)?.direction ?? directionOf(element.parent);
 }
 
+test('a phone typed in Arabic digits shows in Latin ones, so its groups keep their order', async () => {
+  await openApp({ at: '/sign-in' });
+
+  await fillIn('Phone number', '٠٧٧٠ ٥٥٥ ١٢٣٤');
+
+  expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('0770 555 1234');
+});
+
 describe('Welcome', () => {
   test('choosing Arabic turns the screen right to left at once', async () => {
     await openApp();
