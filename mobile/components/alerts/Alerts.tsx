@@ -11,6 +11,9 @@ import { DiskProblemAlert } from './DiskProblemAlert';
 import { NewOrderAlert } from './NewOrderAlert';
 import { RefusedEditAlert } from './RefusedEditAlert';
 
+/** Leaves Back, the title and the open switch within reach. */
+const HEADER_CLEARANCE = 72;
+
 /** What must reach the seller on whichever screen is open. It floats over the top of them all. */
 export function Alerts(): ReactNode {
   const { push } = useServices().device;
@@ -24,7 +27,7 @@ export function Alerts(): ReactNode {
     <View
       pointerEvents="box-none"
       className="absolute inset-x-2 gap-2"
-      style={{ top: insets.top + 4 }}
+      style={{ top: insets.top + HEADER_CLEARANCE }}
     >
       <NewOrderAlert />
       <CancellationAlert />

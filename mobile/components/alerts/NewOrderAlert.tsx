@@ -18,7 +18,7 @@ export function NewOrderAlert(): ReactNode {
   const title = t('alerts.newOrders', { count: orderIds.length });
   return (
     <Floating announcement={title}>
-      <View className="flex-row items-center rounded-row bg-hero pe-2">
+      <View className="flex-row items-center rounded-row border border-accent bg-hero pe-2">
         <Pressable
           role="button"
           aria-label={title}
