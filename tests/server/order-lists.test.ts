@@ -59,6 +59,10 @@ describe('segments', () => {
   });
 });
 
+test("a phone's HTTP cache may not keep a list of customers", async () => {
+  expect((await (await openShop()).api.get('/orders')).headers['cache-control']).toBe('no-store');
+});
+
 describe('search', () => {
   test.each([
     ['2', [2]],

@@ -29,6 +29,14 @@ function allowEmptyBodies(app: FastifyInstance): void {
   });
 }
 
+/** A phone's own HTTP cache would keep customers' details after sign-out. A route may allow more. */
+function forbidCaching(app: FastifyInstance): void {
+  app.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+}
+
 /** Fastify closes only the connections that are idle when it starts to close, and waits for the rest. */
 function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
   app.addHook('onResponse', (_request, _reply, done) => {
@@ -50,6 +58,7 @@ export async function createApp({ log, trustedProxies }: HttpSettings): Promise<
   });
   logRequests(app);
   allowEmptyBodies(app);
+  forbidCaching(app);
   closeConnectionsAsTheyFinish(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
