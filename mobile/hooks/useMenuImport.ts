@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { useServices } from '../contexts/services';
 import { importSpreadsheet } from '../services/api/spreadsheet';
 import type { SpreadsheetFile } from '../services/api/spreadsheet';
+import { refresh } from '../services/query-client';
+import { queryKeys } from '../services/query-keys';
 import { useLanguage } from './usePreferences';
 
 type ImportStep =
@@ -41,7 +43,7 @@ function stepOf(check: Sending, apply: Sending): ImportStep {
 
 /** A file is sent twice: once for the preview, and again to apply it. */
 export function useMenuImport(): MenuImport {
-  const { device, http } = useServices();
+  const { device, http, queryClient } = useServices();
   const language = useLanguage();
   const [progress, setProgress] = useState(0);
 
@@ -55,6 +57,12 @@ export function useMenuImport(): MenuImport {
   });
   const apply = useMutation({
     mutationFn: (file: SpreadsheetFile) => send(file, { dryRun: false }),
+    // Awaited, so that the menu holds the new products by the time the screen says so.
+    onSuccess: () =>
+      Promise.all([
+        refresh(queryClient, queryKeys.sections),
+        refresh(queryClient, queryKeys.products),
+      ]),
   });
   const pick = useMutation({
     mutationFn: () => device.files.pickSpreadsheet(),

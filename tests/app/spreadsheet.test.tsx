@@ -57,6 +57,20 @@ test('a pending shop applies a file and finds its products in the menu', async (
   expect(screen.getByText('1,750 IQD')).toBeOnTheScreen();
 });
 
+test('the menu is up to date as soon as the screen says so', async () => {
+  const { phone } = await openWith(PRICES);
+  await tap('Choose a file');
+  await screen.findByText('1 new section');
+  phone.network.holdRequest('GET /sync');
+
+  await tap('Apply the changes');
+  await screen.findByText('Your menu is up to date');
+  phone.setAirplaneMode(true);
+  await tap('Open the menu');
+
+  expect(await screen.findByText('1,750 IQD')).toBeOnTheScreen();
+});
+
 test('applying shows its progress', async () => {
   const { phone } = await openWith(PRICES);
   phone.network.holdReply(APPLY);
