@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../contexts/services';
 import { notificationPath } from '../services/alerts/notification-path';
 import { dismissCancellation } from '../stores/alerts';
+import { useMarkReadOnline } from './useNotifications';
 
 interface Cancellation {
   notification: ShopNotification;
@@ -16,6 +17,7 @@ interface Cancellation {
 export function useCancellation(): Cancellation | null {
   const { alerts } = useServices();
   const pathname = usePathname();
+  const { mutate: markRead } = useMarkReadOnline();
   const cancellations = useStore(alerts, (state) => state.cancellations);
   const onScreen = cancellations.find(
     (cancellation) => notificationPath(cancellation) === pathname,
@@ -23,8 +25,10 @@ export function useCancellation(): Cancellation | null {
   const notification = cancellations.find((cancellation) => cancellation !== onScreen);
 
   useEffect(() => {
-    if (onScreen) dismissCancellation(alerts, onScreen);
-  }, [alerts, onScreen]);
+    if (!onScreen) return;
+    dismissCancellation(alerts, onScreen);
+    markRead(onScreen.id);
+  }, [alerts, onScreen, markRead]);
 
   if (!notification) return null;
   return { notification, dismiss: () => dismissCancellation(alerts, notification) };

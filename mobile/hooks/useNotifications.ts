@@ -34,6 +34,11 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
   });
 }
 
+export function useMarkReadOnline(): UseMutationResult<void, Error, string> {
+  const { http } = useServices();
+  return useMutation({ mutationFn: (id: string) => markNotificationRead(http, id) });
+}
+
 /** Showing an order or a delivery makes its notifications read, and again at each new `step`. */
 export function useMarkReadAbout(refId: string, step?: number): void {
   const { http } = useServices();
@@ -58,7 +63,7 @@ export function useMarkAllReadOnline(): UseMutationResult<void, Error, void> {
 /** A note that is on screen, which makes it read. One that the list holds opens offline too. */
 export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
   const { http, queryClient } = useServices();
-  const { mutate: markRead } = useMutation({ mutationFn: () => markNotificationRead(http, id) });
+  const { mutate: markRead } = useMarkReadOnline();
   const query = useQuery({
     queryKey: queryKeys.notification(id),
     queryFn: () => fetchNotification(http, id),
@@ -71,7 +76,7 @@ export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
 
   const isUnread = query.data?.read === false;
   useEffect(() => {
-    if (isUnread) markRead();
+    if (isUnread) markRead(id);
   }, [id, isUnread, markRead]);
 
   return query;

@@ -23,6 +23,13 @@ function gone(text: string) {
   return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 }
 
+function expectUnread(seller: Seller, kinds: string[]) {
+  return waitFor(async () => {
+    const unread = (await seller.notifications()).filter(({ read }) => !read);
+    expect(unread.map(({ kind }) => kind)).toEqual(kinds);
+  });
+}
+
 describe('the Notifications tab', () => {
   test('shows a new note as unread, on its badge too', async () => {
     const seller = await world.pendingShop();
@@ -119,13 +126,6 @@ describe('the Notifications tab', () => {
 });
 
 describe('a notification becomes read', () => {
-  function expectUnread(seller: Seller, kinds: string[]) {
-    return waitFor(async () => {
-      const unread = (await seller.notifications()).filter(({ read }) => !read);
-      expect(unread.map(({ kind }) => kind)).toEqual(kinds);
-    });
-  }
-
   async function openAssignedDelivery() {
     const seller = await world.openShop();
     const company = companyOf(world.anyone);
@@ -171,7 +171,7 @@ describe('an order alert', () => {
     const order = await seller.placeOrder();
     await waitFor(() => expect(phone.notifications.shown).toHaveLength(1));
     await waitFor(() => expect(phone.sound.ringing).toBe(true));
-    return { phone, order };
+    return { seller, phone, order };
   }
 
   test('opens the order from its banner, which stops the ringing', async () => {
@@ -210,16 +210,24 @@ describe('an order alert', () => {
     expect(screen.queryByText('Show the order')).toBeNull();
   });
 
-  test('sounds for the cancellation of the order on screen', async () => {
-    const { phone, order } = await ringingPhone();
-    const marking = phone.network.holdReply('PUT /notifications');
+  async function cancelOrderOnScreen() {
+    const { seller, phone, order } = await ringingPhone();
     await tap('You have a new order');
-    await screen.findByRole('button', { name: 'Accept' });
-    await marking.reached.then(marking.release);
-
+    await expectUnread(seller, ['approval']);
     await ok(world.customer.post(`/customer/orders/${order.id}/cancel`, {}));
+    return { seller, phone };
+  }
+
+  test('sounds for the cancellation of the order on screen', async () => {
+    const { phone } = await cancelOrderOnScreen();
 
     await waitFor(() => expect(phone.sound.chimes).toBe(1));
+  });
+
+  test('counts the cancellation of the order on screen as read', async () => {
+    const { seller } = await cancelOrderOnScreen();
+
+    await expectUnread(seller, ['approval']);
   });
 
   test('rings on returning to the app when no message got through', async () => {
