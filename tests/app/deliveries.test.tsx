@@ -13,6 +13,7 @@ import {
 } from '../support/deliveries';
 import { fillIn, openApp, tap, world } from '../support/open-app';
 import { fillInOutsideOrder } from '../support/outside-order-form';
+import type { FakePhone } from '../support/phone/fake-phone';
 
 const CONFIRM_REQUEST = /^POST \/deliveries$/;
 const company = () => companyOf(world.anyone);
@@ -37,6 +38,13 @@ async function openFilledForm(details?: { cash: string }) {
   const phone = await openApp({ as: seller, at: '/delivery/new' });
   await fillInForm(details);
   return { seller, phone };
+}
+
+async function loseAnswerToConfirm(phone: FakePhone) {
+  phone.network.loseReply(CONFIRM_REQUEST);
+  await tap('See the fee');
+  await tap('Confirm');
+  await screen.findByText('Your request may have gone through');
 }
 
 async function openDelivery() {
@@ -150,10 +158,7 @@ describe('the quote sheet', () => {
 
   test('books one driver when the answer to Confirm is lost and the seller starts again', async () => {
     const { seller, phone } = await openFilledForm();
-    phone.network.loseReply(CONFIRM_REQUEST);
-    await tap('See the fee');
-    await tap('Confirm');
-    await screen.findByText('Your request may have gone through');
+    await loseAnswerToConfirm(phone);
     await tap('Not now');
 
     await tap('See the fee');
@@ -167,10 +172,7 @@ describe('the quote sheet', () => {
 describe('an outside order typed again after a lost answer and a restart', () => {
   async function typeItAgain() {
     const { seller, phone } = await openFilledForm();
-    phone.network.loseReply(CONFIRM_REQUEST);
-    await tap('See the fee');
-    await tap('Confirm');
-    await screen.findByText('Your request may have gone through');
+    await loseAnswerToConfirm(phone);
     await phone.restart('/delivery/new');
     await fillInForm();
     await tap('See the fee');
@@ -231,6 +233,18 @@ describe('Send order to driver', () => {
 
     expect(await screen.findByText('Place the pin on the map')).toBeOnTheScreen();
     expect(screen.getByText(/^This link holds no coordinates/)).toBeOnTheScreen();
+  });
+
+  test('says on leaving after a lost answer that a driver may be booked', async () => {
+    const phone = await openApp({ as: await world.openShop(), at: '/deliveries' });
+    await tap('Send order to driver');
+    await fillInForm();
+    await loseAnswerToConfirm(phone);
+    await tap('Not now');
+
+    await tap('Back');
+
+    expect(await screen.findByText(/^Look in My deliveries/)).toBeOnTheScreen();
   });
 
   test('stays open when a lost answer turns out to have been a refusal', async () => {

@@ -105,6 +105,9 @@ export const deliveries: Translation<typeof english> = {
       title: 'ربما حُجز مندوب بالفعل',
       message: 'انقطع الاتصال قبل وصول الرد. إعادة المحاولة لا تحجز مندوباً ثانياً.',
       action: 'إعادة المحاولة',
+      beforeLeaving: 'راجع «توصيلاتي» قبل أن ترسل هذا الطلب من جديد.',
+      leave: 'مغادرة الصفحة',
+      stay: 'البقاء هنا',
     },
     samePhone: {
       title: 'لديك توصيل جارٍ إلى الرقم نفسه',

@@ -96,6 +96,9 @@ export const deliveries = {
       message:
         'The connection dropped before the answer came. Trying again never books a second driver.',
       action: 'Try again',
+      beforeLeaving: 'Look in My deliveries before you send this order again.',
+      leave: 'Leave the form',
+      stay: 'Stay here',
     },
     samePhone: {
       title: 'A delivery to this phone is already in progress',

@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { MayHaveBookedDialog } from '../../../components/deliveries/MayHaveBookedDialog';
 import { blankDraft, draftFrom } from '../../../components/deliveries/outside-order-draft';
 import { OutsideOrderFields } from '../../../components/deliveries/OutsideOrderFields';
 import { QuoteSheet } from '../../../components/deliveries/QuoteSheet';
@@ -20,9 +21,10 @@ export default function SendToDriverScreen(): ReactNode {
   const { t } = useLocale();
   const earlier = useKnownDelivery(useLocalSearchParams<{ repeat?: string }>().repeat);
   const form = useCheckedForm(outsideOrderSchema, earlier ? draftFrom(earlier) : blankDraft);
-  const guard = useDiscardGuard(form.isDirty);
   // A sheet that may have booked a driver is hidden, not dropped: a new quote could book a second.
   const [sheet, setSheet] = useState<{ order: OutsideOrder; visible: boolean } | null>(null);
+  const isUnanswered = sheet?.visible === false;
+  const guard = useDiscardGuard(form.isDirty || isUnanswered);
 
   function showQuote(order: OutsideOrder): void {
     setSheet({ order: sheet?.order ?? order, visible: true });
@@ -52,7 +54,11 @@ export default function SendToDriverScreen(): ReactNode {
           }}
         />
       )}
-      <DiscardDialog {...guard.dialog} />
+      {isUnanswered ? (
+        <MayHaveBookedDialog {...guard.dialog} />
+      ) : (
+        <DiscardDialog {...guard.dialog} />
+      )}
     </Screen>
   );
 }
