@@ -172,6 +172,27 @@ describe('the open switch', () => {
     expect(await shopFront(seller)).toMatchObject({ acceptingOrders: true });
   });
 
+  test('an unsent pause does not make the empty list say that the shop is closed', async () => {
+    const phone = await openApp({ as: await world.openShop() });
+    await screen.findByText('No new orders');
+    phone.setAirplaneMode(true);
+
+    await tap('Taking orders', 'switch');
+
+    await screen.findByText(/Customers may still order/);
+    expect(screen.getByText('Your phone rings when a customer orders.')).toBeOnTheScreen();
+  });
+
+  test('a shop that is switched on but outside its hours is offered the hours', async () => {
+    const seller = await world.openShop();
+    await seller.updateShop({ hours: seller.shop.hours.map((day) => ({ ...day, closed: true })) });
+    await openApp({ as: seller });
+
+    await tap('Change the hours');
+
+    expect(await screen.findByRole('switch', { name: 'Open on Friday' })).toBeOnTheScreen();
+  });
+
   test('a pause that has not reached the server says so', async () => {
     const phone = await openApp({ as: await world.openShop() });
     phone.setAirplaneMode(true);

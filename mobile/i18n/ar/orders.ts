@@ -26,7 +26,7 @@ export const orders: Translation<typeof english> = {
     choose: 'حدّد موعد العودة',
     change: 'غيّر موعد العودة',
     question: 'متى تعود لاستقبال الطلبات؟',
-    promise: 'تُفتح في موعدها ولو كان التطبيق مغلقاً',
+    promise: 'تُفتح المكتبة تلقائياً ولو كان التطبيق مغلقاً',
     halfHour: 'بعد 30 دقيقة',
     hour: 'بعد ساعة',
     tomorrow: 'بداية دوام الغد',
@@ -49,6 +49,7 @@ export const orders: Translation<typeof english> = {
       message: 'تجد هنا الطلبات المسلَّمة والمرفوضة والملغاة.',
     },
     notOpen: 'يستطيع الزبائن الطلب عندما تفتح مكتبتك من جديد.',
+    changeHours: 'تعديل أوقات الدوام',
     seeActive: 'عرض الطلبات الجارية',
   },
   beforeApproval: {

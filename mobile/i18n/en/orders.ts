@@ -46,6 +46,7 @@ export const orders = {
       message: 'Delivered, rejected and cancelled orders are kept here.',
     },
     notOpen: 'Customers can order again once your shop is open.',
+    changeHours: 'Change the hours',
     seeActive: 'See active orders',
   },
   beforeApproval: {
