@@ -2,7 +2,7 @@ import { choiceField, instantField, phoneField, recordOf } from '@warraq/domain/
 import type { WarraqServer } from '@warraq/server/build-server';
 import { forAnyone } from '@warraq/server/http/guard';
 import { parse } from '@warraq/server/http/input';
-import { runDueWork } from '@warraq/server/timed-work';
+import { timedTasks } from '@warraq/server/timed-work';
 import type { FastifyInstance } from 'fastify';
 
 import type { DevClock } from './clock';
@@ -41,7 +41,7 @@ function addHooks(
     const { now } = parse(clockSchema, request.body);
     clock.stoppedAt = now === null ? null : new Date(now);
     await courier.sendDueEvents();
-    await runDueWork(context);
+    for (const task of timedTasks) await task.run(context);
     return { now: clock.now() };
   });
 

@@ -8,13 +8,13 @@ import { purgeImages } from './images/purge-images';
 import { remindOwners } from './orders/remind-owners';
 import { purgePrintFiles } from './printing/purge-print-files';
 
-/** Each task claims its due rows in the database, so any number of servers can run it. */
+/** The due rows are a task's only state, so any number of servers can run it at once. */
 interface Task {
   run: (context: Context) => Promise<void>;
   everySeconds: number;
 }
 
-const tasks: Task[] = [
+export const timedTasks: Task[] = [
   { run: checkDueDeliveries, everySeconds: 5 },
   { run: remindOwners, everySeconds: 10 },
   { run: purgeSignInRecords, everySeconds: 600 },
@@ -23,10 +23,6 @@ const tasks: Task[] = [
   { run: purgePrintFiles, everySeconds: 600 },
   { run: purgeDeletedShops, everySeconds: 600 },
 ];
-
-export async function runDueWork(context: Context): Promise<void> {
-  for (const { run } of tasks) await run(context);
-}
 
 async function repeat(
   { run, everySeconds }: Task,
@@ -45,7 +41,7 @@ async function repeat(
 /** Returns a function that stops the schedule and waits for the work in hand. */
 export function scheduleTimedWork(context: Context): () => Promise<void> {
   const stopping = new AbortController();
-  const running = Promise.all(tasks.map((task) => repeat(task, context, stopping.signal)));
+  const running = Promise.all(timedTasks.map((task) => repeat(task, context, stopping.signal)));
   return async () => {
     stopping.abort();
     await running;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { signatureHeaders } from '@warraq/dev-server/courier/signature';
 import { startSession } from '@warraq/server/accounts/sessions';
-import { signatureHeaders } from '@warraq/server/gateways/courier-signature';
 import {
   assert,
   asyncProperty,

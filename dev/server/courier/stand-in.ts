@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CourierEvent } from '@warraq/server/gateways/courier';
-import { signatureHeaders } from '@warraq/server/gateways/courier-signature';
 import type { HttpCourierSettings } from '@warraq/server/gateways/http-courier';
 import { fastify } from 'fastify';
 
 import { Company } from './company';
 import { addProtocolRoutes } from './protocol-routes';
+import { signatureHeaders } from './signature';
 
 const TICK_MS = 500;
 const EVENT_TIMEOUT_MS = 10_000;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { signatureHeaders } from '@warraq/dev-server/courier/signature';
 import type { Delivery } from '@warraq/domain/delivery';
-import { signatureHeaders } from '@warraq/server/gateways/courier-signature';
 import { addMinutes } from 'date-fns/addMinutes';
 import { beforeEach, describe, expect, test } from 'vitest';
 
