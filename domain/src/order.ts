@@ -76,3 +76,7 @@ export interface Order extends Pin {
 export function itemCount({ items }: Pick<Order, 'items'>): number {
   return items.reduce((count, { qty }) => count + qty, 0);
 }
+
+export function lineTotal({ qty, unitPrice }: OrderItem): number {
+  return qty * unitPrice;
+}

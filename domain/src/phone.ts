@@ -13,6 +13,12 @@ export function parsePhone(typed: string): string | null {
   return nationalNumber ? `+964${nationalNumber}` : null;
 }
 
+/** Any number that a phone can dial: a landline or a short code too. */
+export function parseAnyPhone(typed: string): string | null {
+  const number = parsePhone(typed) ?? compactPhone(typed);
+  return /^\+?\d{3,15}$/.test(number) ? number : null;
+}
+
 /** +9647701234567 as Iraqis write it: 0770 123 4567. */
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+964(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3');

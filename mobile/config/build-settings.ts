@@ -1,6 +1,6 @@
 import { URL } from 'node:url';
 
-import { compactPhone, parsePhone } from '@warraq/domain/phone';
+import { parseAnyPhone } from '@warraq/domain/phone';
 
 import { hasNativeProject, settingsError } from './native-project';
 
@@ -18,12 +18,6 @@ function parseServerUrl(text: string): string | null {
   return href === `${origin}/` ? origin : null;
 }
 
-// Support may also answer on a landline or a short code.
-function parseSupportPhone(text: string): string | null {
-  const number = parsePhone(text) ?? compactPhone(text);
-  return /^\+?\d{3,15}$/.test(number) ? number : null;
-}
-
 const SETTINGS = [
   {
     key: 'serverUrl',
@@ -34,7 +28,7 @@ const SETTINGS = [
   {
     key: 'supportPhone',
     variable: 'SUPPORT_PHONE',
-    parse: parseSupportPhone,
+    parse: parseAnyPhone,
     expected: 'a phone number, such as 0770 123 4567',
   },
   {

@@ -1,3 +1,4 @@
+import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
@@ -10,7 +11,7 @@ const PDF = 'application/pdf';
 
 // Android's file managers and chat apps label a CSV in any of these ways.
 const SPREADSHEET_TYPES = [
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  WORKBOOK_TYPE,
   'application/vnd.ms-excel',
   'application/csv',
   'application/octet-stream',

@@ -1,8 +1,10 @@
+import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
+
 const EXTENSIONS: Record<string, string> = {
   'application/pdf': '.pdf',
   'image/jpeg': '.jpg',
   'image/png': '.png',
-  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet': '.xlsx',
+  [WORKBOOK_TYPE]: '.xlsx',
 };
 const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|xlsx)\s*$/i;
 // A slash would leave the folder, and brackets and bars throw on Android.

@@ -1,10 +1,11 @@
 // The entry of the file worker's process, which gateways/file-worker.ts starts.
 import { Worker } from 'node:worker_threads';
 
+import { MEGABYTE } from '@warraq/domain/limits';
+
 import { fileTasks } from './uploads/file-tasks';
 import type { Task, TaskName, TaskReply } from './uploads/file-tasks';
 
-const MEGABYTE = 1024 * 1024;
 const MAX_GROWTH_IN_A_TASK = 240 * MEGABYTE;
 const MAX_GROWTH_BETWEEN_TASKS = 88 * MEGABYTE;
 

@@ -3,6 +3,7 @@ import { reportedStatuses } from '@warraq/domain/delivery-progress';
 import {
   cashField,
   choiceField,
+  field,
   idField,
   instantField,
   listOf,
@@ -11,15 +12,15 @@ import {
   textField,
   wholeNumberField,
 } from '@warraq/domain/fields';
-import { compactPhone, parsePhone } from '@warraq/domain/phone';
+import { parseAnyPhone } from '@warraq/domain/phone';
 
 const MAX_EVENTS = 1_000;
 
 // Not only mobiles: a company may hide its drivers behind a switchboard or a short number.
-const driverPhoneField = patternField(
-  /^\+?\d{3,15}$/,
+const driverPhoneField = field(
+  (value): value is string => typeof value === 'string' && parseAnyPhone(value) !== null,
   'phone_invalid',
-  (typed) => parsePhone(typed) ?? compactPhone(typed),
+  (typed) => parseAnyPhone(typed) ?? typed,
 );
 
 export const reportFields = {

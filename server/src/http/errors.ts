@@ -1,6 +1,7 @@
 import type { ErrorBody } from '@warraq/domain/api';
 import { fieldErrorMessages } from '@warraq/domain/field-errors';
 import type { FieldErrors } from '@warraq/domain/field-errors';
+import { MEGABYTE } from '@warraq/domain/limits';
 
 /** An answer that refuses the request. Throw it anywhere; the error handler sends it. */
 export class Refusal extends Error {
@@ -30,7 +31,7 @@ export function conflict(code: string, message: string, current?: unknown): Refu
 }
 
 export function tooLarge(subject: string, maxBytes: number): Refusal {
-  const message = `A ${subject} is at most ${maxBytes / (1024 * 1024)} MB.`;
+  const message = `A ${subject} is at most ${maxBytes / MEGABYTE} MB.`;
   return new Refusal(413, { code: 'too_large', message });
 }
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { thumbnailUrl } from '@warraq/domain/image-url';
+import type { PhotoShape } from '@warraq/domain/image-url';
 
 import type { Context } from '../context';
 import { invalid } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
 import { storeFile } from '../uploads/stored-files';
 import { imageKey, imageUrl } from './image-paths';
-import type { PhotoShape } from './render-photo';
 
 export async function addImage(
   context: Context,

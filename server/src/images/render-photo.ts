@@ -1,11 +1,10 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
 import sharp from 'sharp';
 import type { Metadata, ResizeOptions, Sharp } from 'sharp';
 
 import { decodeImage } from './decode-image';
 import type { ImageRefusal } from './decode-image';
-
-export type PhotoShape = 'original' | 'square';
 
 export interface RenderedPhoto {
   full: Buffer;

@@ -1,5 +1,5 @@
 import { choiceField, recordOf } from '@warraq/domain/fields';
-import { thumbnailUrl } from '@warraq/domain/image-url';
+import { photoShapes, thumbnailUrl } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
@@ -12,7 +12,7 @@ import { addImage } from './add-image';
 import { imageKey, imageUrl } from './image-paths';
 
 const photoLimit = { subject: 'photo', maxBytes: limits.photoBytes };
-const uploadQuery = recordOf({ shape: choiceField(['original', 'square']).nullable().optional() });
+const uploadQuery = recordOf({ shape: choiceField(photoShapes).nullable().optional() });
 
 export function imageRoutes(app: FastifyInstance, context: Context): void {
   function sendImage(reply: FastifyReply, url: string): Promise<unknown> {

@@ -1,4 +1,5 @@
 import { availabilityOf } from '@warraq/domain/availability';
+import { lineTotal } from '@warraq/domain/order';
 import type { Shop } from '@warraq/domain/shop';
 
 import type { Context } from '../context';
@@ -16,7 +17,7 @@ import type { Bill } from './store-order';
 async function drawUpBill(db: Database, shop: Shop, request: OrderRequest): Promise<Bill> {
   const { deliveryFee, expectedTotal } = request;
   const items = await priceItems(db, shop, request);
-  const subtotal = items.reduce((sum, { qty, unitPrice }) => sum + qty * unitPrice, 0);
+  const subtotal = items.reduce((sum, item) => sum + lineTotal(item), 0);
   const bill = { items, subtotal, deliveryFee, total: subtotal + deliveryFee };
   if ((expectedTotal ?? bill.total) !== bill.total) {
     throw conflict('price_changed', `The total is now ${bill.total}.`, bill);

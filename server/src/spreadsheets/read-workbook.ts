@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@warraq/domain/limits';
 import type { SheetRefusal } from '@warraq/domain/spreadsheet';
 import readXlsxFile from 'read-excel-file/node';
 import type { CellValue, SheetData } from 'read-excel-file/node';
@@ -7,7 +8,7 @@ import { isFilled } from './table';
 import type { Cell, Table } from './table';
 
 /** A full menu with the longest Arabic names and descriptions unpacks to about 30 MB. */
-const MAX_UNPACKED_BYTES = 40 * 1024 * 1024;
+const MAX_UNPACKED_BYTES = 40 * MEGABYTE;
 
 /** From the archive's own list of contents, without unpacking anything. */
 async function unpackedSize(bytes: Buffer): Promise<number> {

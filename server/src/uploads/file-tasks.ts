@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
+import type { PhotoShape } from '@warraq/domain/image-url';
 import type { Language } from '@warraq/domain/language';
 
-import type { PhotoShape } from '../images/render-photo';
 import type { Menu } from '../spreadsheets/sheet-product';
 
 // The worker is often started afresh, so each task loads only its own libraries.
