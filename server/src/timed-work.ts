@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { purgeDeletedShops, purgeSignInRecords } from './accounts/purge-expired';
+import { purgeDeletedShops } from './accounts/purge-deleted-shops';
+import { purgeSignInRecords } from './accounts/purge-sign-in-records';
 import type { Context } from './context';
 import { checkDueDeliveries } from './deliveries/check-due-deliveries';
 import { purgeQuotes } from './deliveries/purge-quotes';

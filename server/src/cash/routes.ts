@@ -7,6 +7,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import { parse } from '../http/input';
+import { onlyPage } from '../http/paging';
 import { readCashDay, readCashWeek } from './read-cash';
 
 function isDay(value: unknown): value is BaghdadDay {
@@ -22,8 +23,7 @@ export function cashRoutes(app: FastifyInstance, { db, now }: Context): void {
 
   app.get('/cash', (request) => readCashDay(db, request.session.shopId, dayOf(request)));
 
-  app.get('/cash/week', async (request) => ({
-    items: await readCashWeek(db, request.session.shopId, dayOf(request)),
-    nextCursor: null,
-  }));
+  app.get('/cash/week', async (request) =>
+    onlyPage(await readCashWeek(db, request.session.shopId, dayOf(request))),
+  );
 }

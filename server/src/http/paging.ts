@@ -32,3 +32,8 @@ export function toPage<Row>(
   const last = items.at(-1);
   return { items, nextCursor: last && rows.length > limit ? String(cursorOf(last)) : null };
 }
+
+/** A list that always comes whole, in the shape of the paged ones. */
+export function onlyPage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

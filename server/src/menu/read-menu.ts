@@ -7,6 +7,7 @@ import type { Database } from '../database/connect';
 import type { MenuTable } from '../database/tables/menu';
 import type { Tables } from '../database/tables/tables';
 import { conflict } from '../http/errors';
+import { onlyPage } from '../http/paging';
 import { changedSince, currentCursor } from '../live/sync-cursor';
 
 export const sectionColumns = ['id', 'shopId', 'nameAr', 'nameEn', 'sortOrder'] as const;
@@ -47,7 +48,7 @@ export function listSections(db: Database, shopId: string): Promise<Section[]> {
 export async function listProducts(db: Database, shopId: string): Promise<ProductList> {
   const syncCursor = await currentCursor(db);
   const items = await selectProducts(db, shopId).orderBy('name').orderBy('id').execute();
-  return { items, nextCursor: null, syncCursor };
+  return { ...onlyPage(items), syncCursor };
 }
 
 export async function listProductChanges(

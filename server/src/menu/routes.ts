@@ -14,6 +14,7 @@ import type { Context } from '../context';
 import { sendVersioned } from '../http/etag';
 import { forCustomers } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
+import { onlyPage } from '../http/paging';
 import { sinceSchema } from '../live/sync-cursor';
 import { getApprovedShop } from '../shops/shop-front';
 import { createProduct } from './create-product';
@@ -37,15 +38,14 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
 
   app.get('/sections', async ({ session: { shopId } }, reply) =>
-    sendVersioned(reply, await menuVersion(db, 'sections', shopId), async () => ({
-      items: await listSections(db, shopId),
-      nextCursor: null,
-    })),
+    sendVersioned(reply, await menuVersion(db, 'sections', shopId), async () =>
+      onlyPage(await listSections(db, shopId)),
+    ),
   );
 
   app.put('/sections', async (request) => {
     const { ids } = parse(sectionOrderSchema, request.body);
-    return { items: await reorderSections(context, request.session.shopId, ids), nextCursor: null };
+    return onlyPage(await reorderSections(context, request.session.shopId, ids));
   });
 
   app.put('/sections/:id', (request) =>

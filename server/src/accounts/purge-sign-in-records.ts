@@ -4,8 +4,6 @@ import { subHours } from 'date-fns/subHours';
 import type { Context } from '../context';
 import { idleLimit } from './sessions';
 
-const KEEP_ANONYMISED_ORDERS_DAYS = 90;
-
 /** Removes idle sessions, and the codes and counts that no limit looks at any more. */
 export async function purgeSignInRecords({ db, live, now }: Context): Promise<void> {
   live.disconnect(
@@ -24,15 +22,4 @@ export async function purgeSignInRecords({ db, live, now }: Context): Promise<vo
     .deleteFrom('passcode_tries')
     .where('nextTryAt', '<', subDays(now(), 1).toISOString())
     .execute();
-}
-
-/** The shop's anonymised orders and deliveries go with it. */
-export async function purgeDeletedShops({ db, now }: Context): Promise<void> {
-  const due = db
-    .selectFrom('shops')
-    .select('id')
-    .where('deletedAt', '<=', subDays(now(), KEEP_ANONYMISED_ORDERS_DAYS).toISOString())
-    .forUpdate()
-    .skipLocked();
-  await db.deleteFrom('shops').where('id', 'in', due).execute();
 }
