@@ -8,12 +8,13 @@ import { Photo } from './Photo';
 import { PhotoSheet } from './PhotoSheet';
 import { Text } from './Text';
 
+const SIDE = 76;
+
 interface PhotoFieldProps {
   label: string;
   url: string | null;
   waitingPhoto?: string;
   shape?: PhotoShape;
-  size?: number;
   /** Gets the name under which the photo waits on the phone. */
   onPick: (photo: string) => void;
   onRemove: () => void;
@@ -24,7 +25,6 @@ export function PhotoField({
   url,
   waitingPhoto,
   shape = 'original',
-  size = 76,
   onPick,
   onRemove,
 }: PhotoFieldProps): ReactNode {
@@ -38,7 +38,7 @@ export function PhotoField({
         aria-label={label}
         onPress={() => setChoosing(true)}
         className="active:opacity-70"
-        style={{ width: size, height: size }}
+        style={{ width: SIDE, height: SIDE }}
       >
         {hasPhoto ? (
           <>
@@ -46,7 +46,7 @@ export function PhotoField({
               thumbnail
               url={url}
               waitingPhoto={waitingPhoto}
-              size={size}
+              size={SIDE}
               icon="image-outline"
             />
             <View className="absolute -bottom-1 -end-1 rounded-full border-2 border-card bg-action p-1">

@@ -13,11 +13,10 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 /** Drawn here because the system's switch follows the phone's direction and not the app's. */
-export function Toggle({ label, value, onChange, disabled = false }: ToggleProps): ReactNode {
+export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
   const { direction } = useLocale();
   const travel = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const slide = useAnimatedStyle(() => ({
@@ -34,9 +33,9 @@ export function Toggle({ label, value, onChange, disabled = false }: ToggleProps
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
+
       onPress={toggle}
-      className={`min-h-11 justify-center active:opacity-70 ${disabled ? 'opacity-40' : ''}`}
+      className="min-h-11 justify-center active:opacity-70"
     >
       <View
         className={`w-[52px] flex-row rounded-full p-[3px] ${value ? 'bg-accent' : 'bg-outline'}`}
