@@ -6,7 +6,7 @@ interface FakePush extends PushGateway {
   emitDeliveryUpdate: (deliveryId: string) => void;
 }
 
-/** The given gateway, with messages of your own on demand. */
+/** The given gateway, with messages of your own on demand. Each makes the app sync at once. */
 export function createFakePush(gateway: PushGateway): FakePush {
   const handlers = new Set<(changes: Change[]) => void>();
   const emit = (change: Change): void =>

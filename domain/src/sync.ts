@@ -3,7 +3,7 @@ export type Change =
   | { kind: 'order' | 'delivery'; id: string }
   | { kind: 'shop' | 'sections' | 'products' | 'notifications' | 'everything' };
 
-/** What the server sends over the live link. */
+/** What the server sends over the live link. A message can be lost, so only `GET /sync` is whole. */
 export interface LiveEvents {
   changes: (changes: Change[]) => void;
 }

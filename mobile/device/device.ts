@@ -148,6 +148,7 @@ export interface LocalAlert {
 
 export interface PushGateway {
   register: (registration: PushRegistration) => Unsubscribe;
+  /** The app takes a message only as a cue to sync, which also names what lost messages did. */
   onMessage: (handler: (changes: Change[]) => void) => Unsubscribe;
   permissionState: () => Promise<PermissionState>;
   /** `channelName` is what Android's settings call these alerts. */

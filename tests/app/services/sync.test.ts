@@ -5,7 +5,7 @@ import { serverForThisFile } from '../../support/server-per-file';
 
 const { url, openShop } = await serverForThisFile();
 
-test('a live message refetches what it names', async () => {
+test('a live message brings a change with no wait for the poll', async () => {
   const seller = await openShop();
   const app = await runServices(url, seller);
 
