@@ -6,6 +6,7 @@ import { describe, expect, test } from 'vitest';
 import { ok } from '../support/caller';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
+import { storedProducts } from '../support/stored';
 
 const { pendingShop, openShop, customer, db } = await serverForThisFile();
 
@@ -16,7 +17,6 @@ const physicsNotes = {
   grade: 6,
   branch: 'scientific',
 } as const;
-const productsOf = async (seller: Seller) => (await ok(seller.api.get('/products'))).items;
 
 describe('creating and deleting', () => {
   test('a repeated create does not undo a later change', async () => {
@@ -26,7 +26,7 @@ describe('creating and deleting', () => {
 
     await ok(seller.api.put(`/products/${product.id}`, product));
 
-    expect(await productsOf(seller)).toMatchObject([{ price: 1_750 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_750 }]);
   });
 
   test('a repeated create does not bring back a deleted product', async () => {
@@ -36,7 +36,7 @@ describe('creating and deleting', () => {
 
     await seller.api.put(`/products/${product.id}`, product);
 
-    expect(await productsOf(seller)).toEqual([]);
+    expect(await storedProducts(seller)).toEqual([]);
   });
 
   test('deleting what is gone succeeds', async () => {
@@ -84,7 +84,7 @@ describe('changing', () => {
       seller.api.patch(`/products/${id}`, { soldOut: true }),
     ]);
 
-    expect(await productsOf(seller)).toMatchObject([{ grade: 5, soldOut: true }]);
+    expect(await storedProducts(seller)).toMatchObject([{ grade: 5, soldOut: true }]);
   });
 
   test.each([
@@ -131,7 +131,7 @@ describe('changing', () => {
 
     await seller.api.patch('/products', { ids: [first.id, second.id, randomUUID()], hidden: true });
 
-    expect((await productsOf(seller)).map(({ hidden }) => hidden)).toEqual([true, true, false]);
+    expect((await storedProducts(seller)).map(({ hidden }) => hidden)).toEqual([true, true, false]);
   });
 });
 

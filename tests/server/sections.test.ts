@@ -5,11 +5,12 @@ import { expect, test } from 'vitest';
 import { ok } from '../support/caller';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
+import { storedSections } from '../support/stored';
 
 const { pendingShop, db } = await serverForThisFile();
 
 async function sectionNames(seller: Seller) {
-  return (await ok(seller.api.get('/sections'))).items.map(({ nameAr }) => nameAr);
+  return (await storedSections(seller)).map(({ nameAr }) => nameAr);
 }
 
 test('a new section goes last', async () => {

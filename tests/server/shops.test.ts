@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { ok } from '../support/caller';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
+import { storedShop } from '../support/stored';
 
 const { pendingShop, customer, backOffice, setClock } = await serverForThisFile();
 // A Saturday.
@@ -38,7 +39,7 @@ describe('editing', () => {
       seller.updateShop({ prepNote: 'One hour' }),
     ]);
 
-    expect(await ok(seller.api.get('/shop'))).toMatchObject({
+    expect(await storedShop(seller)).toMatchObject({
       name: 'Euphrates',
       prepNote: 'One hour',
     });
@@ -161,7 +162,7 @@ describe('a timed pause', () => {
 
     await setClock(halfPastTwelve);
 
-    expect(await ok(seller.api.get('/shop'))).toMatchObject({ isOpen: true, pausedUntil: null });
+    expect(await storedShop(seller)).toMatchObject({ isOpen: true, pausedUntil: null });
   });
 
   test('a later plain pause is not ended by it', async () => {
@@ -205,7 +206,7 @@ describe('review', () => {
 
     await seller.review('rejected', 'Wrong pin');
 
-    expect(await ok(seller.api.get('/shop'))).toMatchObject({
+    expect(await storedShop(seller)).toMatchObject({
       status: 'rejected',
       rejectReason: 'Wrong pin',
     });

@@ -1,4 +1,3 @@
-import type { Product } from '@warraq/domain/menu';
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
 
@@ -6,6 +5,7 @@ import { ok } from '../support/caller';
 import { upload } from '../support/sample-files';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
+import { storedProducts, storedSections } from '../support/stored';
 
 const { pendingShop } = await serverForThisFile();
 
@@ -16,10 +16,6 @@ const apply = (seller: Seller, file: string | Buffer) =>
 
 function exported(seller: Seller, query = '') {
   return ok(seller.api.get<Buffer>(`/products/export${query}`, { responseType: 'arraybuffer' }));
-}
-
-async function productsOf(seller: Seller): Promise<Product[]> {
-  return (await ok(seller.api.get('/products'))).items;
 }
 
 function csvOf(rows: number) {
@@ -84,7 +80,7 @@ describe('an export', () => {
     const report = await ok(apply(seller, await exported(seller)));
 
     expect(report).toMatchObject({ added: 0, updated: 0, unchanged: 1, problems: [] });
-    expect(await productsOf(seller)).toEqual([product]);
+    expect(await storedProducts(seller)).toEqual([product]);
   });
 
   test('copies the menu when another shop imports it', async () => {
@@ -93,7 +89,7 @@ describe('an export', () => {
 
     await ok(apply(second, await exported(first)));
 
-    expect(await productsOf(second)).toMatchObject([physicsNotes]);
+    expect(await storedProducts(second)).toMatchObject([physicsNotes]);
   });
 });
 
@@ -124,7 +120,7 @@ describe('a preview', () => {
 
     await ok(preview(seller, file));
 
-    expect(await productsOf(seller)).toEqual([]);
+    expect(await storedProducts(seller)).toEqual([]);
   });
 
   test('counts every problem and lists the first 500', async () => {
@@ -151,7 +147,7 @@ describe('an import', () => {
 
     await ok(apply(seller, 'Name,Section,Price\nA4 notebook,Notebooks,1750\nBlue pen,Pens,500'));
 
-    expect(await productsOf(seller)).toMatchObject([
+    expect(await storedProducts(seller)).toMatchObject([
       { name: 'A4 notebook', price: 1_750 },
       { name: 'Blue pen', price: 500 },
       { name: 'Ruler', price: 750 },
@@ -167,7 +163,7 @@ describe('an import', () => {
       added: 0,
       problems: [{ row: 3, column: 'price', code: 'price_not_multiple' }],
     });
-    expect((await ok(seller.api.get('/sections'))).items).toEqual([]);
+    expect(await storedSections(seller)).toEqual([]);
   });
 
   test('sent twice at once adds each product once', async () => {
@@ -175,7 +171,7 @@ describe('an import', () => {
 
     await Promise.all([ok(apply(seller, csvOf(300))), ok(apply(seller, csvOf(300)))]);
 
-    expect(await productsOf(seller)).toHaveLength(300);
+    expect(await storedProducts(seller)).toHaveLength(300);
   });
 
   test("leaves another shop's product alone when given its id", async () => {
@@ -184,7 +180,7 @@ describe('an import', () => {
 
     await ok(apply(stranger, `ID,Name,Section,Price\n${product.id},Mine now,Pens,250`));
 
-    expect(await productsOf(owner)).toEqual([product]);
+    expect(await storedProducts(owner)).toEqual([product]);
   });
 
   test("reaches the shop's other phones as changes", async () => {
@@ -204,7 +200,7 @@ describe('an import', () => {
 
     await ok(apply(seller, csvOf(10_000)));
 
-    expect(await productsOf(seller)).toHaveLength(10_000);
+    expect(await storedProducts(seller)).toHaveLength(10_000);
   });
 
   test('refuses 10,001 rows, and names the limit', async () => {

@@ -1,10 +1,9 @@
-import type { Product } from '@warraq/domain/menu';
 import { describe, expect, test } from 'vitest';
 
-import { ok } from '../../support/caller';
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
 import { runServices } from '../../support/run-services';
 import { serverForThisFile } from '../../support/server-per-file';
+import { storedProducts, storedShop } from '../../support/stored';
 
 const { url, openShop } = await serverForThisFile();
 
@@ -14,10 +13,7 @@ async function shopWithProduct() {
   const seller = await openShop();
   const product = await seller.addProduct({ price: 1_000 });
   const app = await runServices(url, seller);
-  const serverProducts = async (): Promise<Product[]> =>
-    (await ok(seller.api.get('/products'))).items;
-  const serverShop = () => ok(seller.api.get('/shop'));
-  return { seller, product, app, serverProducts, serverShop };
+  return { seller, product, app };
 }
 
 describe('a waiting edit', () => {
@@ -40,7 +36,7 @@ describe('a waiting edit', () => {
   });
 
   test("leaves another phone's change to another field alone", async () => {
-    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     app.setAirplaneMode(true);
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await seller.api.patch(`/products/${product.id}`, { hidden: true });
@@ -48,24 +44,24 @@ describe('a waiting edit', () => {
     app.setAirplaneMode(false);
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ price: 1_500, hidden: true }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_500, hidden: true }]);
   });
 
   test('changes several products in one request', async () => {
-    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     const other = await seller.addProduct();
 
     app.edits.queueBulkProductChanges({ ids: [product.id, other.id], hidden: true });
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ hidden: true }, { hidden: true }]);
+    expect(await storedProducts(seller)).toMatchObject([{ hidden: true }, { hidden: true }]);
     expect(app.network.requests.filter((line) => line.startsWith('PATCH'))).toHaveLength(1);
   });
 });
 
 describe('on a bad network', () => {
   test('1500 then 1750, with the first request slow, ends at 1750', async () => {
-    const { product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     app.setAirplaneMode(true);
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     app.edits.queueProductChanges(product.id, { price: 1_750 });
@@ -73,15 +69,15 @@ describe('on a bad network', () => {
 
     app.setAirplaneMode(false);
     await slow.reached;
-    expect(await serverProducts()).toMatchObject([{ price: 1_000 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_000 }]);
     slow.release();
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_750 }]);
   });
 
   test('a request that arrives after a later edit does not undo it', async () => {
-    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     const path = `/products/${product.id}`;
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await app.settled();
@@ -91,21 +87,21 @@ describe('on a bad network', () => {
 
     await seller.api.patch(path, late.body, { headers: late.headers });
 
-    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_750 }]);
   });
 
   test("an edit still goes after the phone's clock is set back", async () => {
-    const { seller, product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     await seller.api.put('/shop', {}, { headers: { 'x-edit-number': Date.now() * 2 } });
 
     app.edits.queueProductChanges(product.id, { price: 1_750 });
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ price: 1_750 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_750 }]);
   });
 
   test('an app killed mid-request applies the edit once', async () => {
-    const { product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     const reply = app.network.holdReply('PUT /products');
     const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
     await reply.reached;
@@ -113,23 +109,23 @@ describe('on a bad network', () => {
     await app.restart();
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ id: product.id }, { id }]);
-    expect(app.products()).toEqual(await serverProducts());
+    expect(await storedProducts(seller)).toMatchObject([{ id: product.id }, { id }]);
+    expect(app.products()).toEqual(await storedProducts(seller));
   });
 
   test('a lost reply to a create leaves one product and no error', async () => {
-    const { product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     app.network.loseReply('PUT /products');
 
     const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ id: product.id }, { id }]);
+    expect(await storedProducts(seller)).toMatchObject([{ id: product.id }, { id }]);
     expect(app.refused()).toEqual([]);
   });
 
   test('a section, a product, its photo and a sold-out tap survive a restart and sync', async () => {
-    const { app, serverProducts } = await shopWithProduct();
+    const { seller, app } = await shopWithProduct();
     app.setAirplaneMode(true);
     const sectionId = app.edits.queueNewSection({ nameAr: 'أقلام' });
     const id = app.edits.queueNewProduct({ ...pen, sectionId });
@@ -140,7 +136,7 @@ describe('on a bad network', () => {
     app.setAirplaneMode(false);
     await app.settled();
 
-    expect((await serverProducts()).at(-1)).toMatchObject({
+    expect((await storedProducts(seller)).at(-1)).toMatchObject({
       id,
       sectionId,
       soldOut: true,
@@ -149,26 +145,26 @@ describe('on a bad network', () => {
   });
 
   test('a photo that got through is not uploaded again when its edit is retried', async () => {
-    const { app, serverShop } = await shopWithProduct();
+    const { seller, app } = await shopWithProduct();
     app.network.loseRequest('PUT /shop');
 
     app.edits.queueLogo(app.camera.keep(tinyJpeg));
     await app.settled();
 
-    expect((await serverShop()).logoUrl).not.toBeNull();
+    expect((await storedShop(seller)).logoUrl).not.toBeNull();
     expect(app.network.requests.filter((line) => line.startsWith('POST'))).toEqual([
       'POST /images?shape=square',
     ]);
   });
 
   test.each([400, 429, 503])('an edit answered with %i is sent again', async (status) => {
-    const { product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     app.network.answer('PATCH /products', status);
 
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ price: 1_500 }]);
+    expect(await storedProducts(seller)).toMatchObject([{ price: 1_500 }]);
   });
 
   test("a slow reply to an edit does not undo another phone's later change", async () => {
@@ -201,13 +197,13 @@ describe('a refused edit', () => {
   });
 
   test('does not block the next one', async () => {
-    const { product, app, serverProducts } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
 
     app.edits.queueSectionDeletion(product.sectionId);
     app.edits.queueProductChanges(product.id, { soldOut: true });
     await app.settled();
 
-    expect(await serverProducts()).toMatchObject([{ soldOut: true }]);
+    expect(await storedProducts(seller)).toMatchObject([{ soldOut: true }]);
   });
 
   test('is what a photo that has gone from the phone becomes', async () => {
@@ -243,14 +239,14 @@ test('a restart removes from the phone only the photos that no edit needs', asyn
 
 describe('the open switch', () => {
   test('never waits behind a photo', async () => {
-    const { product, app, serverShop } = await shopWithProduct();
+    const { seller, product, app } = await shopWithProduct();
     const upload = app.network.holdRequest('POST /images');
     app.edits.queueProductPhoto(product.id, app.camera.keep(tinyJpeg));
     await upload.reached;
 
     app.edits.queueSwitch({ isOpen: false });
 
-    await expect.poll(serverShop).toMatchObject({ isOpen: false });
+    await expect.poll(() => storedShop(seller)).toMatchObject({ isOpen: false });
   });
 
   test('keeps only its last position while offline', async () => {

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { ok } from '../../support/caller';
 import { runServices } from '../../support/run-services';
 import type { RunningApp } from '../../support/run-services';
 import { serverForThisFile } from '../../support/server-per-file';
+import { storedProducts, storedSections, storedShop } from '../../support/stored';
 
 const { url, pendingShop } = await serverForThisFile();
 
@@ -96,9 +96,9 @@ test(
         products: app.products(),
       });
       const onServer = async () => ({
-        shop: await ok(seller.api.get('/shop')),
-        sections: (await ok(seller.api.get('/sections'))).items,
-        products: (await ok(seller.api.get('/products'))).items,
+        shop: await storedShop(seller),
+        sections: await storedSections(seller),
+        products: await storedProducts(seller),
       });
 
       for (const [step, choice] of [['addSection', 0], ['addProduct', 0], ...story] as const) {

@@ -5,6 +5,7 @@ import { ok } from '../../support/caller';
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
 import { runServices } from '../../support/run-services';
 import { serverForThisFile } from '../../support/server-per-file';
+import { storedShop } from '../../support/stored';
 
 const { url, pendingShop, anyone } = await serverForThisFile();
 
@@ -140,5 +141,5 @@ test("signing in gives the shop the phone's language", async () => {
 
   await runServices(url, seller);
 
-  expect(await ok(seller.api.get('/shop'))).toMatchObject({ language: 'en' });
+  expect(await storedShop(seller)).toMatchObject({ language: 'en' });
 });
