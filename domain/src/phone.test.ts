@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { formatPhone, parsePhone } from './phone';
+import { formatPhone, parseAnyPhone, parsePhone } from './phone';
 
 test.each([
   '0770 123 4567',
@@ -28,4 +28,13 @@ test.each([
 
 test('a phone is shown as Iraqis write it', () => {
   expect(formatPhone('+9647701234567')).toBe('0770 123 4567');
+});
+
+test.each([
+  ['0770 123 4567', '+9647701234567'],
+  ['01 719 1234', '017191234'],
+  ['٦٠٦٠', '6060'],
+  ['call us', null],
+])('where any number will do, %s is %s', (typed, number) => {
+  expect(parseAnyPhone(typed)).toBe(number);
 });

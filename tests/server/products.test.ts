@@ -163,10 +163,16 @@ describe("the customer's menu", () => {
   const menuOf = async (seller: Seller, params = {}) =>
     (await ok(customer.get(`/customer/shops/${seller.shop.id}/menu`, { params }))).products;
 
-  test('it shows what is sold out and leaves out what is hidden', async () => {
+  test('it leaves out what is hidden', async () => {
+    const seller = await openShop();
+    await seller.addProduct({ hidden: true });
+
+    expect(await menuOf(seller)).toEqual([]);
+  });
+
+  test('it shows what is sold out', async () => {
     const seller = await openShop();
     await seller.addProduct({ name: 'Gone for now', soldOut: true });
-    await seller.addProduct({ name: 'Last year', hidden: true });
 
     expect(await menuOf(seller)).toMatchObject([{ name: 'Gone for now', soldOut: true }]);
   });

@@ -67,12 +67,16 @@ describe('editing', () => {
   });
 
   test.each([
-    [{ hours: [{ ...friday, closesAt: '09:00' }] }, { 'hours[0].closesAt': 'hours_equal' }],
-    [{ prepNote: 'x'.repeat(201) }, { prepNote: 'note_too_long' }],
-    [{ lng: 60 }, { lat: 'pin_required' }],
-    [{ printPriceBW: 0 }, { printPriceBW: 'page_price_out_of_range' }],
-    [{ pausedUntil: '2027-02-30T10:00Z' }, { pausedUntil: 'invalid' }],
-  ])('a bad change is refused on its field: %#', async (changes, fields) => {
+    [
+      'equal opening and closing times',
+      { hours: [{ ...friday, closesAt: '09:00' }] },
+      { 'hours[0].closesAt': 'hours_equal' },
+    ],
+    ['a long note', { prepNote: 'x'.repeat(201) }, { prepNote: 'note_too_long' }],
+    ['half a pin', { lng: 60 }, { lat: 'pin_required' }],
+    ['a free page', { printPriceBW: 0 }, { printPriceBW: 'page_price_out_of_range' }],
+    ['a pause until 30 February', { pausedUntil: '2027-02-30T10:00Z' }, { pausedUntil: 'invalid' }],
+  ])('a change with %s is refused on its field', async (_what, changes, fields) => {
     const seller = await pendingShop();
 
     expect((await seller.api.put('/shop', changes)).data.fields).toEqual(fields);

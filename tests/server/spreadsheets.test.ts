@@ -140,17 +140,24 @@ describe('a preview', () => {
 });
 
 describe('an import', () => {
-  test('adds and changes products, and never deletes one', async () => {
+  test('never deletes a product that the file lacks', async () => {
+    const seller = await pendingShop();
+    const ruler = await seller.addProduct({ name: 'Ruler' });
+
+    await ok(apply(seller, 'Name,Section,Price\nBlue pen,Pens,500'));
+
+    expect(await storedProducts(seller)).toMatchObject([{ name: 'Blue pen' }, ruler]);
+  });
+
+  test("stores the file's new and changed products", async () => {
     const seller = await pendingShop();
     await seller.addProduct({ name: 'A4 notebook', price: 1_500 });
-    await seller.addProduct({ name: 'Ruler', price: 750 });
 
     await ok(apply(seller, 'Name,Section,Price\nA4 notebook,Notebooks,1750\nBlue pen,Pens,500'));
 
     expect(await storedProducts(seller)).toMatchObject([
       { name: 'A4 notebook', price: 1_750 },
       { name: 'Blue pen', price: 500 },
-      { name: 'Ruler', price: 750 },
     ]);
   });
 

@@ -183,14 +183,22 @@ describe('on a bad network', () => {
 });
 
 describe('a refused edit', () => {
-  test('is undone, and keeps its reason across a restart', async () => {
+  test('is undone', async () => {
+    const { product, app } = await shopWithProduct();
+
+    app.edits.queueSectionDeletion(product.sectionId);
+    await app.settled();
+
+    expect(app.sections()).toMatchObject([{ id: product.sectionId }]);
+  });
+
+  test('keeps its reason across a restart', async () => {
     const { product, app } = await shopWithProduct();
     app.edits.queueSectionDeletion(product.sectionId);
     await app.settled();
 
     await app.restart();
 
-    expect(app.sections()).toMatchObject([{ id: product.sectionId }]);
     expect(app.refused()).toMatchObject([
       { subject: 'Notebooks', refusal: { code: 'section_not_empty' } },
     ]);
@@ -216,8 +224,9 @@ describe('a refused edit', () => {
   });
 });
 
-test('deleting what is already gone is a success', async () => {
+test('a delete that is answered with 404 is a success', async () => {
   const { app } = await shopWithProduct();
+  app.network.answer('DELETE /products', 404);
 
   app.edits.queueProductDeletion(app.device.newId());
   await app.settled();

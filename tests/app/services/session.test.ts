@@ -47,16 +47,24 @@ describe('signing out', () => {
     expect(app.device.photos.list()).toEqual([]);
   });
 
-  test('lets shop B see and send nothing of shop A', async () => {
+  async function shopBAfterShopA() {
     const { product, app } = await shopWithUnsentEdit();
-    const shopB = await pendingShop();
     await app.services.signOut();
-
     app.setAirplaneMode(false);
-    await app.signIn(shopB);
+    await app.signIn(await pendingShop());
+    return { productOfA: product, app };
+  }
+
+  test('lets shop B see nothing of shop A', async () => {
+    const { app } = await shopBAfterShopA();
 
     expect(app.products()).toEqual([]);
-    expect(app.network.requests.join()).not.toContain(product.id);
+  });
+
+  test("lets shop B send none of shop A's edits", async () => {
+    const { productOfA, app } = await shopBAfterShopA();
+
+    expect(app.network.requests.join()).not.toContain(productOfA.id);
   });
 
   test("drops a reply to shop A that arrives in shop B's session", async () => {

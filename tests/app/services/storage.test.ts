@@ -24,6 +24,14 @@ async function shopWithProducts(count: number) {
   return { seller, app: await runServices(url, seller) };
 }
 
+async function editOnTwoPhones({ seller, app }: Awaited<ReturnType<typeof shopWithProducts>>) {
+  const [first, second] = app.products();
+  await seller.api.delete(`/products/${first.id}`);
+  app.edits.queueProductChanges(second.id, { soldOut: true });
+  await app.settled();
+  expect(app.products()[0]).toMatchObject({ id: second.id, soldOut: true });
+}
+
 describe('a menu of 5,000 products', () => {
   test("opens offline within Android's storage limits", async () => {
     const { app } = await shopWithProducts(5_000);
@@ -34,19 +42,25 @@ describe('a menu of 5,000 products', () => {
     expect(app.products()).toHaveLength(5_000);
   });
 
-  test('is neither downloaded nor written again for an edit, here or on another phone', async () => {
-    const { seller, app } = await shopWithProducts(5_000);
-    const [first, second] = app.products();
-    const before = { disk: app.disk.bytesWritten, requests: app.network.requests.length };
+  test('is not written again for an edit', async () => {
+    const shop = await shopWithProducts(5_000);
+    const { disk } = shop.app;
+    const wholeMenu = disk.bytesWritten;
 
-    await seller.api.delete(`/products/${first.id}`);
-    app.edits.queueProductChanges(second.id, { soldOut: true });
-    await app.settled();
+    await editOnTwoPhones(shop);
 
-    expect(app.products()[0]).toMatchObject({ id: second.id, soldOut: true });
-    expect(app.disk.bytesWritten - before.disk).toBeLessThan(before.disk / 20);
-    expect(app.network.requests.slice(before.requests)).not.toContain('GET /products');
+    expect(disk.bytesWritten - wholeMenu).toBeLessThan(wholeMenu / 20);
   });
+});
+
+test('a menu is not downloaded again for an edit', async () => {
+  const shop = await shopWithProducts(2);
+  const { requests } = shop.app.network;
+  requests.length = 0;
+
+  await editOnTwoPhones(shop);
+
+  expect(requests).not.toContain('GET /products');
 });
 
 describe('the saved cache', () => {
