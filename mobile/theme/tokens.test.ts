@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { channelsOf, palettes, tones } from './tokens';
 import type { ColorName } from './tokens';
@@ -36,7 +36,7 @@ function contrast(...colors: [string, string]) {
 }
 
 describe.each(Object.entries(palettes))('the %s palette', (_scheme, palette) => {
-  it.each(textPairs)('gives %s text on %s a contrast of at least 4.5', (text, ground) => {
+  test.each(textPairs)('gives %s text on %s a contrast of at least 4.5', (text, ground) => {
     expect(contrast(palette[text], palette[ground])).toBeGreaterThanOrEqual(4.5);
   });
 });

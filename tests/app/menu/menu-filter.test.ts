@@ -1,6 +1,6 @@
 import { filterProducts, isFiltering, noFilter } from '@warraq/mobile/services/menu/menu-filter';
 import type { MenuFilter } from '@warraq/mobile/services/menu/menu-filter';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { product } from './records';
 
@@ -10,7 +10,7 @@ const filtered = (products: Product[], filter: Partial<MenuFilter>) =>
   filterProducts(products, { ...noFilter, ...filter });
 
 describe('search', () => {
-  it.each([
+  test.each([
     ['فيزياء ملزمه', 'ملزمة الفيزياء'],
     ['الكيمياء', 'ملزمة كيمياء'],
     ['احياء', 'ملزمة الأَحْيـــاء'],
@@ -23,11 +23,11 @@ describe('search', () => {
     expect(filtered([product({ name: 'Blue pens' }), wanted], { search })).toEqual([wanted]);
   });
 
-  it('needs every word to match', () => {
+  test('needs every word to match', () => {
     expect(filtered([product({ name: 'Physics notes' })], { search: 'physics book' })).toEqual([]);
   });
 
-  it.each([
+  test.each([
     '6th preparatory',
     'sixth grade',
     'scientific physics',
@@ -46,33 +46,33 @@ describe('search', () => {
     expect(filtered([third, sixth], { search })).toEqual([sixth]);
   });
 
-  it('finds a university year as students say it', () => {
+  test('finds a university year as students say it', () => {
     const second = product({ stage: 'university', grade: 2 });
     const first = product({ stage: 'university', grade: 1 });
     expect(filtered([first, second], { search: 'مرحله ثانيه' })).toEqual([second]);
   });
 
-  it('finds study notes by their type when the name leaves it out', () => {
+  test('finds study notes by their type when the name leaves it out', () => {
     const notes = product({ name: 'الفيزياء', kind: 'notes', stage: 'preparatory' });
     const book = product({ name: 'الفيزياء', kind: 'book', stage: 'preparatory' });
     expect(filtered([book, notes], { search: 'ملزمه فيزياء' })).toEqual([notes]);
   });
 
-  it('finds a renamed product by its new name', () => {
+  test('finds a renamed product by its new name', () => {
     const before = product({ name: 'Sketch pad' });
     filtered([before], { search: 'sketch' });
     const after = { ...before, name: 'Drawing pad' };
     expect(filtered([after], { search: 'drawing' })).toEqual([after]);
   });
 
-  it('reads a name once, however many searches follow', () => {
+  test('reads a name once, however many searches follow', () => {
     const notebook = product();
     const readName = vi.spyOn(notebook, 'name', 'get').mockReturnValue('Notebook');
     for (const search of ['n', 'no', 'note']) filtered([notebook], { search });
     expect(readName).toHaveBeenCalledOnce();
   });
 
-  it('is no filter while it holds only spaces', () => {
+  test('is no filter while it holds only spaces', () => {
     expect(isFiltering({ ...noFilter, search: '  ' })).toBe(false);
   });
 });
@@ -85,7 +85,7 @@ describe('filters', () => {
   const sixthPreparatory = product({ stage: 'preparatory', grade: 6 });
   const products = [soldOut, hidden, sixthPrimary, fifthPreparatory, sixthPreparatory];
 
-  it.each<[string, Partial<MenuFilter>, Product[]]>([
+  test.each<[string, Partial<MenuFilter>, Product[]]>([
     ['nothing', {}, products],
     ['sold out', { status: 'soldOut' }, [soldOut, fifthPreparatory]],
     ['hidden', { status: 'hidden' }, [hidden]],

@@ -1,5 +1,5 @@
 import { hasRoomForSection, productRefusal } from '@warraq/mobile/services/menu/menu';
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { product, section } from './records';
 
@@ -8,29 +8,29 @@ const menuOf = (productCount: number) => ({
   products: Array(productCount).fill(product()),
 });
 
-it('takes the 10,000th product', () => {
+test('it takes the 10,000th product', () => {
   expect(productRefusal(menuOf(9_999), { sectionId: 'pens', isNew: true })).toBeNull();
 });
 
-it('refuses the 10,001st product', () => {
+test('it refuses the 10,001st product', () => {
   expect(productRefusal(menuOf(10_000), { sectionId: 'pens', isNew: true })?.code).toBe(
     'too_many_products',
   );
 });
 
-it('takes a change to a product of a full menu', () => {
+test('it takes a change to a product of a full menu', () => {
   expect(productRefusal(menuOf(10_000), { sectionId: 'pens', isNew: false })).toBeNull();
 });
 
-it('refuses a product whose section was deleted meanwhile', () => {
+test('it refuses a product whose section was deleted meanwhile', () => {
   expect(productRefusal(menuOf(1), { sectionId: 'bags', isNew: true })?.code).toBe(
     'section_missing',
   );
 });
 
-it.each([
+test.each([
   [199, true],
   [200, false],
-])('has room for another section after %i: %s', (count, hasRoom) => {
+])('it has room for another section after %i: %s', (count, hasRoom) => {
   expect(hasRoomForSection(Array(count).fill(section('pens')))).toBe(hasRoom);
 });

@@ -1,7 +1,7 @@
 import { isHeading, menuRows } from '@warraq/mobile/services/menu/menu-rows';
 import type { MenuRow } from '@warraq/mobile/services/menu/menu-rows';
 import { orderAfterMove } from '@warraq/mobile/services/menu/section-order';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { product, section } from './records';
 
@@ -16,7 +16,7 @@ describe('the rows of the menu', () => {
   const wordsOf = (row: MenuRow) =>
     isHeading(row) ? `${row.section.nameAr} ${row.count}` : row.name;
 
-  it('put each product under its counted heading, in the order of the sections', () => {
+  test('put each product under its counted heading, in the order of the sections', () => {
     const rows = menuRows(sections, products, { withEmptySections: false });
     expect(rows.map(wordsOf)).toEqual([
       'pens 1',
@@ -27,14 +27,14 @@ describe('the rows of the menu', () => {
     ]);
   });
 
-  it('keep the heading of an empty section when asked to', () => {
+  test('keep the heading of an empty section when asked to', () => {
     const rows = menuRows(sections, products, { withEmptySections: true });
     expect(rows.map(wordsOf)).toContain('bags 0');
   });
 });
 
 describe('moving a section', () => {
-  it.each([
+  test.each([
     ['notebooks', 0, ['notebooks', 'pens', 'bags']],
     ['notebooks', 2, ['pens', 'bags', 'notebooks']],
     ['bags', 0, ['bags', 'pens', 'notebooks']],
