@@ -35,6 +35,8 @@ export function useQuote(request: QuoteRequest): UseQueryResult<ShownQuote> {
       };
     },
     staleTime: 'static',
+    // Sync retries failed queries, but a failed quote waits for the seller's Retry.
+    enabled: (query) => query.state.status !== 'error',
     gcTime: 0,
     retry: false,
   });

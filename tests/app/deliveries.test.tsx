@@ -131,6 +131,20 @@ describe('the quote sheet', () => {
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
   });
 
+  test('keeps a refusal on screen through a sync', async () => {
+    const { seller, phone } = await openReadyOrder();
+    await company().behave({ mode: 'refuse' });
+    await tap('Request driver');
+    await screen.findByText(/cannot take this trip/);
+    await company().behave({ mode: 'manual' });
+
+    await seller.placeOrder();
+    phone.returnToApp();
+
+    await screen.findByText('You have a new order');
+    expect(screen.getByText(/cannot take this trip/)).toBeOnTheScreen();
+  });
+
   test('offers Deliver myself when the quote times out', async () => {
     const { phone } = await openReadyOrder();
     phone.network.answer('POST /deliveries/quote', 504, {

@@ -20,7 +20,7 @@ async function openNotifications(seller: Seller, prepare?: (phone: FakePhone) =>
 }
 
 function gone(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 function expectUnread(seller: Seller, kinds: string[]) {
