@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { BackHandler } from 'react-native';
 
 import type { ShownProduct } from '../services/edits/shown';
+import { useBackButton } from './useBackButton';
 
 export interface ProductSelection {
   /** Null while the seller is not selecting. It outlasts a change of search or filter. */
@@ -16,7 +16,7 @@ export interface ProductSelection {
 
 export function useProductSelection(): ProductSelection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const selecting = ids !== null;
+  const isFocused = useIsFocused();
 
   const toggle = useCallback((id: string) => {
     setIds((current) => {
@@ -27,23 +27,14 @@ export function useProductSelection(): ProductSelection {
     });
   }, []);
 
-  // Android's back button ends the selection before it leaves the tab.
-  useFocusEffect(
-    useCallback(() => {
-      if (!selecting) return;
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(null);
-        return true;
-      });
-      return () => listener.remove();
-    }, [selecting]),
-  );
+  const end = useCallback(() => setIds(null), []);
+  useBackButton(isFocused && ids !== null ? end : undefined);
 
   return {
     ids,
     toggle,
     add: (products) => setIds(new Set([...(ids ?? []), ...products.map(({ id }) => id)])),
     selectNone: () => setIds(new Set()),
-    end: () => setIds(null),
+    end,
   };
 }
