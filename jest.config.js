@@ -5,24 +5,30 @@ const presets = {
 
 function project(platform) {
   const { watchPlugins, ...preset } = presets[platform];
-  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
-  const babel = { configFile: require.resolve('./mobile/babel.config.js'), caller };
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
+  const appBabel = {
+    configFile: require.resolve('./mobile/babel.config.js'),
+    caller: { ...caller, supportsReactCompiler: true },
+  };
+  const libraryBabel = {
+    configFile: require.resolve('./tests/support/jest/libraries.babel.cjs'),
+    caller: { ...caller, isNodeModule: true },
+  };
   return {
     ...preset,
     displayName: platform,
     roots: ['<rootDir>/mobile', '<rootDir>/tests'],
     testMatch: ['**/*.test.tsx'],
+    clearMocks: true,
     testEnvironment: '<rootDir>/tests/support/jest/environment.cjs',
     resolver: '<rootDir>/tests/support/jest/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/native-mocks.ts'],
+    // Expo Router is published already compiled.
+    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/expo-router/build/.+\\.js$'],
     transform: {
-      // Metro, too, keeps React Compiler out of libraries.
-      '/node_modules/.+\\.[jt]sx?$': [
-        'babel-jest',
-        { ...babel, caller: { ...caller, isNodeModule: true } },
-      ],
+      '/node_modules/.+\\.[jt]sx?$': ['babel-jest', libraryBabel],
       ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', babel],
+      '\\.[jt]sx?$': ['babel-jest', appBabel],
       '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
     },
   };
@@ -30,6 +36,8 @@ function project(platform) {
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  // One for each platform, also on two cores, where Jest would choose one for both.
+  maxWorkers: 2,
   // The first screen of a run waits for Babel to compile React Native.
   testTimeout: 120_000,
 };

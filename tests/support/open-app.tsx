@@ -1,5 +1,5 @@
-import { afterEach, beforeAll, expect, jest } from '@jest/globals';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { afterEach, beforeAll, jest } from '@jest/globals';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Language } from '@warraq/domain/language';
 import type { SignedIn } from '@warraq/domain/shop';
 import { App } from '@warraq/mobile/App';
@@ -56,7 +56,7 @@ async function launch({ device, settings }: FakePhone, path = '/') {
     .spyOn(jest.requireMock<typeof import('expo-linking')>('expo-linking'), 'getLinkingURL')
     .mockReturnValue(link);
   render(<App device={device} settings={settings} />);
-  await waitFor(() => expect(screen.queryAllByText(/./)).not.toHaveLength(0), { timeout: 100_000 });
+  await screen.findAllByText(/./, { includeHiddenElements: true }, { timeout: 100_000 });
 }
 
 /** Opens the real app on a new fake phone, against the real server. Call it once in a test. */

@@ -28,8 +28,10 @@ function startServer() {
 }
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
-  async setup() {
-    await super.setup();
+  constructor(config, context) {
+    super(config, context);
+    // Babel writes this into the code that it compiles. Expo Router reads it as it runs.
+    this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
     this.global.workerServerUrl = () => (serverUrl ??= startServer());
   }
 };
