@@ -1,6 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
-  // With nothing cached, exporting both bundles takes minutes.
-  test: { testTimeout: 120_000, hookTimeout: 900_000 },
+  test: {
+    // Two Expo processes in one checkout overwrite each other's generated files.
+    fileParallelism: false,
+    testTimeout: 120_000,
+    // With nothing cached, exporting both bundles takes minutes.
+    hookTimeout: 900_000,
+  },
 });
