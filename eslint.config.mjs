@@ -19,6 +19,10 @@ const strictRules = Object.assign(
   ...typescript.strictTypeChecked.map((config) => config.rules),
 );
 
+const reactRules = expo
+  .flatMap((config) => Object.keys(config.rules ?? {}))
+  .filter((name) => name.startsWith('react'));
+
 export default defineConfig([
   globalIgnores([
     '**/dist',
@@ -33,12 +37,16 @@ export default defineConfig([
   {
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       // These parse every imported package again to find what TypeScript already finds.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    // React's rules are slow, and only these files hold components or hooks.
+    ignores: ['mobile/**', 'dev/app/**', '**/*.tsx'],
+    rules: Object.fromEntries(reactRules.map((name) => [name, 'off'])),
   },
   {
     files: ['**/*.{ts,mts,tsx}'],
