@@ -38,9 +38,8 @@ describe('the Notifications tab', () => {
     await sendNote(seller);
 
     expect(await screen.findByRole('button', { name: /^Unread, Eid hours/ })).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Notifications' })).toHaveAccessibilityValue({
-      text: '1',
-    });
+    const tab = screen.getByRole('tab', { name: 'Notifications' });
+    await waitFor(() => expect(tab).toHaveAccessibilityValue({ text: '1' }));
   });
 
   test('groups by Baghdad day, newest first', async () => {
