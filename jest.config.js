@@ -23,8 +23,12 @@ function project(platform) {
     testEnvironment: '<rootDir>/tests/support/jest/environment.cjs',
     resolver: '<rootDir>/tests/support/jest/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/tests/support/jest/native-mocks.ts'],
-    // Expo Router is published already compiled.
-    transformIgnorePatterns: [...preset.transformIgnorePatterns, '/expo-router/build/.+\\.js$'],
+    // These large parts are published already compiled.
+    transformIgnorePatterns: [
+      ...preset.transformIgnorePatterns,
+      '/expo-router/build/.+\\.js$',
+      '/react-native/Libraries/Renderer/implementations/',
+    ],
     transform: {
       '/node_modules/.+\\.[jt]sx?$': ['babel-jest', libraryBabel],
       ...preset.transform,
