@@ -3,8 +3,8 @@ import type { UseMutationResult } from '@tanstack/react-query';
 
 import { useServices } from '../contexts/services';
 import { deleteAccount } from '../services/api/account';
+import { isUnsettled } from '../services/api/request-error';
 import { fetchShop } from '../services/api/shop';
-import { mayHaveSucceeded } from '../services/api/unknown-outcome';
 
 const RECHECK_MS = 2_000;
 
@@ -27,7 +27,7 @@ export function useDeleteAccountOnline(
   // A mutation, so that it goes on asking after the screen has closed.
   const { mutate: askUntilAnswered } = useMutation({
     mutationFn: () => fetchShop(http),
-    retry: (_failures, error) => mayHaveSucceeded(error),
+    retry: (_failures, error) => isUnsettled(error),
     retryDelay: RECHECK_MS,
     onError: finishIfSessionEnded,
   });
@@ -35,6 +35,6 @@ export function useDeleteAccountOnline(
   return useMutation({
     mutationFn: (passcode) => deleteAccount(http, passcode),
     onSuccess: finish,
-    onError: (error) => (mayHaveSucceeded(error) ? askUntilAnswered() : finishIfSessionEnded()),
+    onError: (error) => (isUnsettled(error) ? askUntilAnswered() : finishIfSessionEnded()),
   });
 }

@@ -4,7 +4,7 @@ import type { QuoteRequest } from '@warraq/domain/delivery-request';
 
 import { useServices } from '../contexts/services';
 import { bookDelivery } from '../services/api/deliveries';
-import { isRequestError } from '../services/api/request-error';
+import { hasCode, isRequestError, isUnsettled } from '../services/api/request-error';
 import { storeReply } from '../services/query-client';
 import { queryKeys } from '../services/query-keys';
 import { useQuote } from './useQuote';
@@ -29,12 +29,8 @@ export interface DriverRequest {
 const mutationKey = ['bookDelivery'];
 
 function mayHaveBooked(error: Error): boolean {
-  if (!isRequestError(error) || error.status === null) return true;
-  return error.status >= 500 && error.code !== 'courier_refused';
-}
-
-function hasCode(error: unknown, code: string): boolean {
-  return isRequestError(error) && error.code === code;
+  if (!isRequestError(error)) return true;
+  return isUnsettled(error) && !hasCode(error, 'courier_refused');
 }
 
 /** From a quote to a booked driver. */

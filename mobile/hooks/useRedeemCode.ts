@@ -5,7 +5,7 @@ import { useRef } from 'react';
 
 import { useServices } from '../contexts/services';
 import { signIn } from '../services/api/auth';
-import { mayHaveSucceeded } from '../services/api/unknown-outcome';
+import { isUnsettled } from '../services/api/request-error';
 import { useSession } from './useSession';
 
 /**
@@ -20,7 +20,7 @@ export function useRedeemCode<Request extends SignIn>(
   const replyWasLost = useRef(false);
 
   async function recover(request: Request, error: unknown): Promise<SignedIn> {
-    if (mayHaveSucceeded(error)) replyWasLost.current = true;
+    if (isUnsettled(error)) replyWasLost.current = true;
     const signedIn = replyWasLost.current && (await signIn(http, request).catch(() => null));
     if (!signedIn) throw error;
     return signedIn;

@@ -2,13 +2,9 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 import type { QueryKey } from '@tanstack/react-query';
 import type { Change } from '@warraq/domain/sync';
 
-import { isRequestError } from './api/request-error';
+import { isUnsettled } from './api/request-error';
 import { keysChangedBy } from './query-keys';
 import type { QueryName } from './query-keys';
-
-function isWorthRetrying(error: unknown): boolean {
-  return isRequestError(error) && (error.status === null || error.status >= 500);
-}
 
 /**
  * Nothing goes stale with time: sync.ts says what changed, also on reconnecting and on returning
@@ -21,7 +17,7 @@ export function createQueryClient(): QueryClient {
         networkMode: 'always',
         staleTime: Infinity,
         gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && isWorthRetrying(error),
+        retry: (failures, error) => failures < 1 && isUnsettled(error),
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },

@@ -1,5 +1,5 @@
 import type { Locale } from '../../i18n/locales';
-import { isRequestError } from '../../services/api/request-error';
+import { hasCode } from '../../services/api/request-error';
 
 const explainedCodes = [
   'courier_refused',
@@ -10,7 +10,7 @@ const explainedCodes = [
 ] as const;
 
 export function explainDeliveryFailure({ t, explain }: Locale, error: unknown): string {
-  const code = explainedCodes.find((known) => isRequestError(error) && error.code === known);
+  const code = explainedCodes.find((known) => hasCode(error, known));
   return code ? t(`deliveries.failures.${code}`) : explain(error);
 }
 

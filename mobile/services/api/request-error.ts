@@ -33,3 +33,12 @@ export function isRequestError<Current = unknown>(error: unknown): error is Requ
 export function noAnswerError(): RequestError {
   return new RequestError(null, { code: 'no_answer', message: 'The server did not answer' });
 }
+
+export function hasCode(error: unknown, code: string): boolean {
+  return isRequestError(error) && error.code === code;
+}
+
+/** No answer, or a server fault: what was asked may have been done, and asking again may work. */
+export function isUnsettled(error: unknown): boolean {
+  return isRequestError(error) && (error.status === null || error.status >= 500);
+}

@@ -5,7 +5,7 @@ import type { Shop } from '@warraq/domain/shop';
 
 import type { Unsubscribe } from '../../device/device';
 import { fetchProductChanges, fetchProducts } from '../api/products';
-import { isRequestError } from '../api/request-error';
+import { hasCode } from '../api/request-error';
 import { fetchSections } from '../api/sections';
 import { fetchShop } from '../api/shop';
 import { stopTogether } from '../core';
@@ -38,7 +38,7 @@ async function fetchLatestProducts({ http, queryClient }: Core): Promise<Product
     const delta = await fetchProductChanges(http, state.data.syncCursor, { patient });
     return applyDelta(state.data, delta);
   } catch (error) {
-    if (!isRequestError(error) || error.code !== 'cursor_expired') throw error;
+    if (!hasCode(error, 'cursor_expired')) throw error;
     return cutIntoPieces(await fetchProducts(http));
   }
 }
