@@ -1,6 +1,6 @@
 import { check } from '@warraq/domain/check';
 import type { Checker } from '@warraq/domain/check';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { get, set, useForm, useFormState } from 'react-hook-form';
 import type {
   DefaultValues,
@@ -13,6 +13,7 @@ import type {
 
 import { useLocale } from '../i18n/useLocale';
 import { isRequestError } from '../services/api/request-error';
+import { useOneAtATime } from './useOneAtATime';
 
 type FormMethods =
   'control' | 'getValues' | 'setValue' | 'setError' | 'setFocus' | 'reset' | 'trigger';
@@ -55,8 +56,7 @@ export function useCheckedForm<Typed extends FieldValues, Clean>(
     useForm<Typed, unknown, Clean>({ defaultValues, resolver: resolverFor(schema) });
   const { isDirty, isSubmitting } = useFormState({ control });
   const [failure, setFailure] = useState<string | null>(null);
-  // A second tap can land before the render that disables the button.
-  const sending = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   function isField(path: string): path is Path<Typed> {
     return get(getValues(), path) !== undefined;
@@ -70,14 +70,10 @@ export function useCheckedForm<Typed extends FieldValues, Clean>(
   }
 
   function submit(send: (value: Clean) => unknown): void {
-    if (sending.current) return;
-    sending.current = true;
-    setFailure(null);
-    void handleSubmit((value) => send(value))()
-      .catch(showRefusal)
-      .finally(() => {
-        sending.current = false;
-      });
+    oneAtATime(() => {
+      setFailure(null);
+      return handleSubmit((value) => send(value))().catch(showRefusal);
+    });
   }
 
   return {

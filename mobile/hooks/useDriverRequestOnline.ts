@@ -7,6 +7,7 @@ import { bookDelivery } from '../services/api/deliveries';
 import { hasCode, isRequestError, isUnsettled } from '../services/api/request-error';
 import { storeReply } from '../services/query-client';
 import { queryKeys } from '../services/query-keys';
+import { useOneAtATime } from './useOneAtATime';
 import { useQuote } from './useQuote';
 import type { ShownQuote } from './useQuote';
 
@@ -26,8 +27,6 @@ export interface DriverRequest {
   quoteAgain: () => void;
 }
 
-const mutationKey = ['bookDelivery'];
-
 function mayHaveBooked(error: Error): boolean {
   if (!isRequestError(error)) return true;
   return isUnsettled(error) && !hasCode(error, 'courier_refused');
@@ -40,6 +39,7 @@ export function useDriverRequestOnline(
 ): DriverRequest {
   const { http, queryClient } = useServices();
   const quoting = useQuote(request);
+  const oneAtATime = useOneAtATime();
 
   /** Null when the quote had expired and no new one came at the same fee. */
   async function book(quote: ShownQuote): Promise<Delivery | null> {
@@ -52,7 +52,6 @@ export function useDriverRequestOnline(
   }
 
   const booking = useMutation({
-    mutationKey,
     mutationFn: book,
     onSuccess: async (delivery) => {
       if (!delivery) return;
@@ -75,10 +74,7 @@ export function useDriverRequestOnline(
   return {
     stage: currentStage(),
     isConfirming: booking.isPending,
-    confirm(quote) {
-      // A second tap can land before the render that disables the button.
-      if (queryClient.isMutating({ mutationKey }) === 0) booking.mutate(quote);
-    },
+    confirm: (quote) => oneAtATime(() => booking.mutateAsync(quote)),
     quoteAgain() {
       if (booking.isPending) return;
       booking.reset();

@@ -8,6 +8,7 @@ import { importSpreadsheet } from '../services/api/spreadsheet';
 import type { SpreadsheetFile } from '../services/api/spreadsheet';
 import { refresh } from '../services/query-client';
 import { queryKeys } from '../services/query-keys';
+import { useOneAtATime } from './useOneAtATime';
 import { useLanguage } from './usePreferences';
 
 type ImportStep =
@@ -45,6 +46,7 @@ function stepOf(check: Sending, apply: Sending): ImportStep {
 export function useMenuImport(): MenuImport {
   const { device, http, queryClient } = useServices();
   const language = useLanguage();
+  const oneAtATime = useOneAtATime();
   const [progress, setProgress] = useState(0);
 
   function send(file: SpreadsheetFile, { dryRun }: { dryRun: boolean }): Promise<ImportReport> {
@@ -78,9 +80,7 @@ export function useMenuImport(): MenuImport {
     progress,
     pickFailed: pick.isError,
     applyError: apply.error,
-    choose: () => {
-      if (!pick.isPending) pick.mutate();
-    },
+    choose: () => oneAtATime(pick.mutateAsync),
     checkOnline: check.mutate,
     applyOnline: apply.mutate,
     startOver: () => {

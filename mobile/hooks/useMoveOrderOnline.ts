@@ -9,6 +9,7 @@ import { moveOrder } from '../services/api/orders';
 import { isRequestError } from '../services/api/request-error';
 import { storeReply } from '../services/query-client';
 import { queryKeys } from '../services/query-keys';
+import { useOneAtATime } from './useOneAtATime';
 
 export interface OrderMover {
   /** Does nothing while another move is under way. */
@@ -31,22 +32,18 @@ function latestOrderIn(error: unknown): Order {
 
 export function useMoveOrderOnline(order: Order): OrderMover {
   const { http, queryClient } = useServices();
-  const key = queryKeys.order(order.id);
-  const { mutate, mutateAsync, isPending, isSuccess, data, error, variables, reset } = useMutation({
-    mutationKey: key,
+  const oneAtATime = useOneAtATime();
+  const { mutateAsync, isPending, isSuccess, data, error, variables, reset } = useMutation({
     mutationFn: (transition: Transition) =>
       moveOrder(http, order.id, transition).catch(latestOrderIn),
     onSuccess: (latest, { to }) => {
       if (isAlreadyMoved(latest, to)) lightTap();
-      return storeReply(queryClient, key, latest);
+      return storeReply(queryClient, queryKeys.order(order.id), latest);
     },
   });
 
   return {
-    move(transition) {
-      // A second tap can land before the render that disables the button.
-      if (queryClient.isMutating({ mutationKey: key }) === 0) mutate(transition);
-    },
+    move: (transition) => oneAtATime(() => mutateAsync(transition)),
     submit: mutateAsync,
     isMoving: isPending,
     error: error && canMove(order, 'seller', variables.to) ? error : null,

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '../contexts/services';
 import type { LocalFile } from '../device/device';
+import { useOneAtATime } from './useOneAtATime';
 
 type Destination = 'share' | 'print';
 
@@ -18,7 +19,7 @@ interface PrintFile {
 export function usePrintFile({ fileUrl, fileName, mimeType }: PrintJob): PrintFile {
   const { device, download } = useServices();
   const [progress, setProgress] = useState<number | null>(null);
-  const isOpening = useRef(false);
+  const oneAtATime = useOneAtATime();
   const downloaded = useRef<LocalFile | null>(null);
 
   function fetchFile(): Promise<LocalFile> {
@@ -27,7 +28,7 @@ export function usePrintFile({ fileUrl, fileName, mimeType }: PrintJob): PrintFi
     return download(request).finally(() => setProgress(null));
   }
 
-  const { mutate, error, isPending } = useMutation({
+  const { mutateAsync, error, isPending } = useMutation({
     mutationFn: async (destination: Destination) => {
       const file = downloaded.current ?? (await fetchFile());
       await (destination === 'print'
@@ -38,15 +39,12 @@ export function usePrintFile({ fileUrl, fileName, mimeType }: PrintJob): PrintFi
     onSettled: (file) => {
       // After a failure it is fetched again, since the system may have cleared its cache.
       downloaded.current = file ?? null;
-      isOpening.current = false;
     },
   });
 
-  function openOnline(destination: Destination): void {
-    if (isOpening.current) return;
-    isOpening.current = true;
-    mutate(destination);
-  }
-
-  return { openOnline, progress: isPending ? progress : null, error };
+  return {
+    openOnline: (destination) => oneAtATime(() => mutateAsync(destination)),
+    progress: isPending ? progress : null,
+    error,
+  };
 }

@@ -1,10 +1,10 @@
 import type { Order } from '@warraq/domain/order';
-import { useRef } from 'react';
 
 import { useServices } from '../contexts/services';
 import { useToast } from '../contexts/toast';
 import { useLocale } from '../i18n/useLocale';
 import { slipHtml } from '../services/slip/slip-html';
+import { useOneAtATime } from './useOneAtATime';
 import { useShop } from './useShop';
 
 export function useSlip(order: Order): { print: () => void; share: () => void } {
@@ -12,17 +12,14 @@ export function useSlip(order: Order): { print: () => void; share: () => void } 
   const locale = useLocale();
   const toast = useToast();
   const shop = useShop();
-  // Laying the page out takes a moment, in which a second tap would open a second dialog.
-  const isOpening = useRef(false);
+  const oneAtATime = useOneAtATime();
 
   function open(destination: (html: string) => Promise<void>): void {
-    if (isOpening.current) return;
-    isOpening.current = true;
-    destination(slipHtml(order, shop, locale))
-      .catch(() => toast(locale.t('orders.slip.failed'), 'failure'))
-      .finally(() => {
-        isOpening.current = false;
-      });
+    oneAtATime(() =>
+      destination(slipHtml(order, shop, locale)).catch(() =>
+        toast(locale.t('orders.slip.failed'), 'failure'),
+      ),
+    );
   }
 
   return {
