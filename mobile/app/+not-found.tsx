@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../components/ui/EmptyState';
@@ -7,7 +7,6 @@ import { useLocale } from '../i18n/useLocale';
 
 export default function NotFoundScreen(): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   return (
     <ScrollBody>
       <EmptyState

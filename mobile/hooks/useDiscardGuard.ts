@@ -4,8 +4,8 @@ import type { NavigationAction } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import type { ComponentProps } from 'react';
 
+import { goBack } from '../components/navigation/go-back';
 import type { DiscardDialog } from '../components/ui/DiscardDialog';
-import { useGoBack } from './useGoBack';
 
 export interface DiscardGuard {
   /** Spread on a DiscardDialog. */
@@ -17,7 +17,6 @@ export interface DiscardGuard {
 /** Asks before any way out of the screen (button, swipe, Android's back) loses unsaved changes. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const goBack = useGoBack();
   const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
   const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
 

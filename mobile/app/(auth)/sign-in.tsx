@@ -1,5 +1,5 @@
 import { signInSchema } from '@warraq/domain/accounts';
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AuthScreen } from '../../components/accounts/AuthScreen';
@@ -18,7 +18,6 @@ export default function SignInScreen(): ReactNode {
   const { t } = useLocale();
   const { http } = useServices();
   const { begin } = useSession();
-  const router = useRouter();
   const { phone } = useLocalSearchParams<{ phone?: string }>();
   const form = useCheckedForm(signInSchema, { phone: phone ?? '', passcode: '' });
 

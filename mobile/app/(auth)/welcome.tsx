@@ -1,5 +1,5 @@
 import { languages } from '@warraq/domain/language';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking, ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -20,7 +20,6 @@ export default function WelcomeScreen(): ReactNode {
   const { language, setLanguage } = usePreferences();
   const { expired } = useSession();
   const { settings } = useServices();
-  const router = useRouter();
 
   return (
     <Backdrop>

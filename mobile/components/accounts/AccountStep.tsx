@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
@@ -18,7 +18,6 @@ interface AccountStepProps {
 
 export function AccountStep({ form, onContinue }: AccountStepProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const guard = useDiscardGuard(form.isDirty);
 
   function signInInstead(): void {

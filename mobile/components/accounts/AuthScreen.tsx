@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useGoBack } from '../../hooks/useGoBack';
 import { useLocale } from '../../i18n/useLocale';
+import { goBack } from '../navigation/go-back';
 import { Appear } from '../ui/Appear';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -35,7 +35,6 @@ export function AuthScreen({
 }: AuthScreenProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const goBack = useGoBack();
   useAnnouncement(title);
 
   return (

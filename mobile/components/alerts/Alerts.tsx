@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,11 +17,10 @@ const HEADER_CLEARANCE = 72;
 /** What must reach the seller on whichever screen is open. It floats over the top of them all. */
 export function Alerts(): ReactNode {
   const { push } = useServices().device;
-  const router = useRouter();
   const insets = useSafeAreaInsets();
 
   useKeepAwakeWhileOpen();
-  useEffect(() => push.onAlertOpened((path) => router.navigate(path)), [push, router]);
+  useEffect(() => push.onAlertOpened((path) => router.navigate(path)), [push]);
 
   return (
     <View

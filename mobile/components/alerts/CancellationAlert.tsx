@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCancellation } from '../../hooks/useCancellation';
@@ -9,7 +9,6 @@ import { Floating } from './Floating';
 
 export function CancellationAlert(): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const cancellation = useCancellation();
   if (!cancellation) return null;
 

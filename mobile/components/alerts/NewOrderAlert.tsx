@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
@@ -10,7 +10,6 @@ import { Floating } from './Floating';
 
 export function NewOrderAlert(): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const { orderIds, silence } = useAlarm();
   const [oldestId] = orderIds;
   if (!oldestId) return null;

@@ -47,7 +47,7 @@ export function ConfirmByWord({ onConfirmed }: { onConfirmed: () => void }): Rea
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}
-          returnKeyType="next"
+          enterKeyHint="next"
           onSubmitEditing={submit}
         />
       </Card>

@@ -38,7 +38,7 @@ export function OutsideOrderFields({ form }: OutsideOrderFieldsProps): ReactNode
           label={t('deliveries.send.name')}
           autoCapitalize="words"
           autoComplete="off"
-          returnKeyType="next"
+          enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('customerPhone')}
         />

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -19,7 +19,6 @@ interface EmptyMenuProps {
 
 export function EmptyMenu({ menu, onRefresh }: EmptyMenuProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   return (
     <TabScreen title={t('menu.title')} subtitle={describeMenu(menu, t)} action={<MenuActions />}>
       <ScrollBody onRefresh={onRefresh}>

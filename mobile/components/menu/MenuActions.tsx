@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -21,7 +21,6 @@ interface MenuActionsProps {
 /** Add, and one button for the tools that are needed less often. */
 export function MenuActions({ sectionId, onSelect }: MenuActionsProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const [toolsOpen, setToolsOpen] = useState(false);
 
   function choose(tool: () => void): void {

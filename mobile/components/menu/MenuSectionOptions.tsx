@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
@@ -24,7 +24,6 @@ export function MenuSectionOptions({
   ...sheet
 }: MenuSectionOptionsProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const listed = matches.filter(({ sectionId }) => sectionId === sheet.section.id);
 
   const options: SectionOption[] = [

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -21,7 +21,6 @@ export const ProductRow = memo(function ProductRow({
   selected,
   onToggle,
 }: ProductRowProps): ReactNode {
-  const router = useRouter();
   const selecting = selected !== undefined;
 
   function toggle(): void {

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,7 +26,6 @@ const lines: Record<ReadinessStep, { icon: IconName; tone: Tone; screen: Href }>
 /** What a shop can prepare while it waits for approval. */
 export function ReadinessChecklist(): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const shop = useShop();
   const productCount = useProducts().data?.length ?? 0;
   const finished = finishedSteps(shop, productCount);

@@ -1,6 +1,6 @@
 import { formatAmount } from '@warraq/domain/amount';
 import { sectionName } from '@warraq/domain/menu';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -25,7 +25,6 @@ export const SectionHeading = memo(function SectionHeading({
   onOptions,
 }: SectionHeadingProps): ReactNode {
   const { t, language } = useLocale();
-  const router = useRouter();
   const name = sectionName(section, language);
 
   return (

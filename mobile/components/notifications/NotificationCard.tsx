@@ -1,6 +1,6 @@
 import type { ShopNotification } from '@warraq/domain/notification';
 import { cleanLine } from '@warraq/domain/text';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -14,7 +14,6 @@ import { kindLooks } from './kind-looks';
 export function NotificationCard({ notification }: { notification: ShopNotification }): ReactNode {
   const { kind, title, body, read, createdAt } = notification;
   const { t, format } = useLocale();
-  const router = useRouter();
   const time = format.time(createdAt);
 
   return (

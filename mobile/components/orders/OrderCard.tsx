@@ -1,7 +1,7 @@
 import { baghdadDay } from '@warraq/domain/baghdad-time';
 import { itemCount } from '@warraq/domain/order';
 import type { Order } from '@warraq/domain/order';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -33,7 +33,6 @@ function whoCarries({ status, deliveryMode }: Order): MessageKey | null {
 
 export function OrderCard({ order, now, showsPhone = false }: OrderCardProps): ReactNode {
   const { t, format } = useLocale();
-  const router = useRouter();
   const { id, status, items, createdAt } = order;
   const isFromToday = baghdadDay(createdAt) === baghdadDay(now);
   const placed = isFromToday ? format.time(createdAt) : format.dayAndTime(createdAt, now);

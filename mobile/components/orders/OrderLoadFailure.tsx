@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
@@ -14,7 +14,6 @@ interface OrderLoadFailureProps {
 /** Offers Retry, unless the order is not this shop's and no retry would find it. */
 export function OrderLoadFailure({ error, onRetry }: OrderLoadFailureProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const isMissing = isRequestError(error) && error.status === 404;
 
   if (!isMissing) return <ErrorState error={error} onRetry={onRetry} />;

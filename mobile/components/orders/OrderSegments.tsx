@@ -1,5 +1,5 @@
 import type { OrderSegment } from '@warraq/domain/order';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +16,6 @@ interface OrderSegmentsProps {
 /** New, Active and Done with their counts, and the search that looks through all three. */
 export function OrderSegments({ value, onChange }: OrderSegmentsProps): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const { newOrders, activeOrders } = useCounts();
   const active = t('orders.segments.active');
 

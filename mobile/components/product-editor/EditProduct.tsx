@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
@@ -24,7 +24,6 @@ export function EditProduct({ menu, productId }: { menu: Menu; productId: string
 
 function OpenedProduct({ menu, opened }: { menu: Menu; opened: ShownProduct }): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const toast = useToast();
   const { queueProductDeletion } = useEdits();
   const [deletion, setDeletion] = useState<'asked' | 'confirmed' | null>(null);

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
@@ -7,7 +7,6 @@ import { Screen } from '../ui/Screen';
 
 export function MissingProduct(): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   return (
     <Screen title={t('menu.editor.editTitle')}>
       <EmptyState

@@ -1,5 +1,5 @@
 import type { ImportReport } from '@warraq/domain/spreadsheet';
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +17,6 @@ function canBeApplied({ problemCount, added, updated }: ImportReport): boolean {
 /** The one thing to do next, or the progress of what is being done. */
 export function ImportAction({ menuImport }: { menuImport: MenuImport }): ReactNode {
   const { t } = useLocale();
-  const router = useRouter();
   const editsWaiting = useMenuEditsWaiting();
   const { step, progress, choose, checkOnline, applyOnline } = menuImport;
 

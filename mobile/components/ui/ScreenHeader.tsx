@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGoBack } from '../../hooks/useGoBack';
 import { useLocale } from '../../i18n/useLocale';
+import { goBack } from '../navigation/go-back';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,7 +24,6 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
-  const goBack = useGoBack();
 
   return (
     <View

@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
@@ -11,7 +11,6 @@ export function ShopStatusBanner(): ReactNode {
   const { t } = useLocale();
   const { status, rejectReason } = useShop();
   const { settings } = useServices();
-  const router = useRouter();
   const call = useCall();
 
   switch (status) {
