@@ -6,6 +6,7 @@ import type { Delivery } from './delivery';
 import { cashField, idField, phoneField, pinFields, recordOf, textField } from './fields';
 import type { Order } from './order';
 import type { Shop } from './shop';
+import { awaitsApproval } from './shop';
 
 export const QUOTE_LIFE_SECONDS = 10 * 60;
 
@@ -46,6 +47,6 @@ export function canSendAgain(delivery: Delivery, shop: Pick<Shop, 'status'>): bo
 }
 
 /** A suspended shop still finishes the orders that it has. */
-export function canSendPlatformOrders({ status }: Pick<Shop, 'status'>): boolean {
-  return status === 'approved' || status === 'suspended';
+export function canSendPlatformOrders(shop: Pick<Shop, 'status'>): boolean {
+  return !awaitsApproval(shop);
 }

@@ -42,3 +42,7 @@ export interface SignedIn {
   token: string;
   shop: Shop;
 }
+
+export function awaitsApproval({ status }: Pick<Shop, 'status'>): boolean {
+  return status === 'pending' || status === 'rejected';
+}

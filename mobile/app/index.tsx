@@ -1,3 +1,4 @@
+import { awaitsApproval } from '@warraq/domain/shop';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
@@ -11,6 +12,6 @@ export default function Start(): ReactNode {
 
 /** A shop that awaits approval has no orders yet, and a menu to build. */
 function FirstTab(): ReactNode {
-  const { status } = useShop();
-  return <Redirect href={status === 'pending' || status === 'rejected' ? '/menu' : '/orders'} />;
+  const shop = useShop();
+  return <Redirect href={awaitsApproval(shop) ? '/menu' : '/orders'} />;
 }

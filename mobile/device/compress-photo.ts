@@ -1,10 +1,10 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageRef, SaveOptions } from 'expo-image-manipulator';
 import type { ImagePickerAsset } from 'expo-image-picker';
 
-import type { PhotoShape } from './device';
 import { JPEG_QUALITIES, planPhoto } from './photo-size';
 
 /** Android's JPEG turns a clear background black. A PNG keeps it, and the server makes it white. */

@@ -1,4 +1,5 @@
 import type { BaghdadDay } from '@warraq/domain/baghdad-time';
+import type { PhotoShape } from '@warraq/domain/image-url';
 import type { Language } from '@warraq/domain/language';
 import type { Pin } from '@warraq/domain/pin';
 import type { Change } from '@warraq/domain/sync';
@@ -62,7 +63,6 @@ export interface Maps {
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
 export type PhotoSource = 'camera' | 'library';
-export type PhotoShape = 'original' | 'square';
 
 /** Photos wait on the phone, under a name that outlives a restart, until they are sent. */
 export interface Photos {

@@ -1,6 +1,5 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
-
-import type { PhotoShape } from './device';
 
 /** Tried in turn until the photo fits its limit. */
 export const JPEG_QUALITIES = [0.8, 0.6, 0.4, 0.2, 0.1];

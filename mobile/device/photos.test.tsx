@@ -1,4 +1,5 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
@@ -6,7 +7,7 @@ import * as ImagePicker from 'expo-image-picker';
 import assert from 'node:assert';
 import sharp, { type Sharp } from 'sharp';
 
-import type { PhotoShape, PhotoSource } from './device';
+import type { PhotoSource } from './device';
 import { photos } from './photos';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));

@@ -1,5 +1,5 @@
 import { formatAmount } from '@warraq/domain/amount';
-import { baghdadClock } from '@warraq/domain/baghdad-time';
+import { baghdadClock, baghdadDay } from '@warraq/domain/baghdad-time';
 import type { Language } from '@warraq/domain/language';
 import { formatPhone } from '@warraq/domain/phone';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -29,6 +29,8 @@ export interface Formatters {
   day: (moment: Moment, now: Date) => string;
   /** Today, 4:12 PM */
   dayAndTime: (moment: Moment, now: Date) => string;
+  /** 4:12 PM for a moment of today, and with its day for any other. */
+  recentTime: (moment: Moment, now: Date) => string;
   /** 4 min, 2 hr, 3 days: the largest whole unit. */
   wait: (seconds: number) => string;
   /** 9:41 */
@@ -74,6 +76,10 @@ export function formattersFor(language: Language): Formatters {
     return Math.abs(daysAhead) < weekdays.length ? weekday(local.getDay()) : date(moment, now);
   }
 
+  function dayAndTime(moment: Moment, now: Date): string {
+    return t('common.dayAndTime', { day: day(moment, now), time: time(moment) });
+  }
+
   function wait(seconds: number): string {
     const minutes = Math.floor(Math.max(0, seconds) / 60);
     const hours = Math.floor(minutes / 60);
@@ -96,8 +102,9 @@ export function formattersFor(language: Language): Formatters {
     shortWeekday: (index) => shortWeekdays[index] ?? '',
     date,
     day,
-    dayAndTime: (moment, now) =>
-      t('common.dayAndTime', { day: day(moment, now), time: time(moment) }),
+    dayAndTime,
+    recentTime: (moment, now) =>
+      baghdadDay(moment) === baghdadDay(now) ? time(moment) : dayAndTime(moment, now),
     wait,
     countdown,
     phone: (phone) => leftToRight(formatPhone(phone)),

@@ -1,5 +1,6 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { limits } from '@warraq/domain/limits';
-import type { Photos, PhotoShape } from '@warraq/mobile/device/device';
+import type { Photos } from '@warraq/mobile/device/device';
 import { JPEG_QUALITIES, planPhoto } from '@warraq/mobile/device/photo-size';
 
 import { chooseFile } from './choose-file';

@@ -16,10 +16,7 @@ export function RefusedEditAlert(): ReactNode {
   const title = subject
     ? t('alerts.refused.subject', { name: subject })
     : t(`alerts.refused.${edit.resource}`);
-  const reason =
-    refusal.code === 'section_not_empty'
-      ? t('alerts.refused.sectionNotEmpty')
-      : explain(new RequestError(refusal.status, { ...refusal, message: title }));
+  const reason = explain(new RequestError(refusal.status, { ...refusal, message: title }));
   const more = others.length > 0 ? [t('alerts.refused.more', { count: others.length })] : [];
 
   return (

@@ -10,7 +10,7 @@ import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
 
 interface RecipientCardProps {
-  /** An order or a recipient. */
+  /** An order or a delivery. */
   recipient: Pick<Delivery, 'customerName' | 'customerPhone' | 'addressText' | 'lat' | 'lng'>;
   note?: string | null;
 }

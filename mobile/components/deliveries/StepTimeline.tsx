@@ -1,4 +1,3 @@
-import { baghdadDay } from '@warraq/domain/baghdad-time';
 import type { Delivery } from '@warraq/domain/delivery';
 import { timelineOf } from '@warraq/domain/delivery-timeline';
 import type { TimelineStep } from '@warraq/domain/delivery-timeline';
@@ -33,8 +32,7 @@ function Step({ step, next, now }: StepProps): ReactNode {
   const { t, format } = useLocale();
   const { status, reached, at } = step;
   const name = t(`deliveries.state.${status}`);
-  const time =
-    at && (baghdadDay(at) === baghdadDay(now) ? format.time(at) : format.dayAndTime(at, now));
+  const time = at && format.recentTime(at, now);
   const spokenTime = time ?? t(reached ? 'common.done' : 'deliveries.stepToCome');
 
   return (

@@ -17,5 +17,5 @@ export function explainDeliveryFailure({ t, explain }: Locale, error: unknown): 
 /** "Order #1042", or "Outside order" for one taken outside the platform. */
 export function orderName({ t, format }: Locale, orderNumber: number | null): string {
   if (orderNumber === null) return t('deliveries.outsideOrder');
-  return t('deliveries.order', { number: format.orderNumber(orderNumber) });
+  return t('orders.numbered', { number: format.orderNumber(orderNumber) });
 }

@@ -1,4 +1,3 @@
-import { baghdadDay } from '@warraq/domain/baghdad-time';
 import { itemCount } from '@warraq/domain/order';
 import type { Order } from '@warraq/domain/order';
 import { router } from 'expo-router';
@@ -34,8 +33,7 @@ function whoCarries({ status, deliveryMode }: Order): MessageKey | null {
 export function OrderCard({ order, now, showsPhone = false }: OrderCardProps): ReactNode {
   const { t, format } = useLocale();
   const { id, status, items, createdAt } = order;
-  const isFromToday = baghdadDay(createdAt) === baghdadDay(now);
-  const placed = isFromToday ? format.time(createdAt) : format.dayAndTime(createdAt, now);
+  const placed = format.recentTime(createdAt, now);
   const products = items.filter(({ printJob }) => !printJob);
   // The Print chip stands for the files, unless they are all that there is.
   const named = products.length > 0 ? products : items;

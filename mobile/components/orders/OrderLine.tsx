@@ -1,5 +1,6 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { OrderItem } from '@warraq/domain/order';
+import { lineTotal } from '@warraq/domain/order';
 import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -36,7 +37,7 @@ export function OrderLine({ item }: { item: OrderItem }): ReactNode {
             </Text>
           </View>
         </View>
-        <Text variant="strong">{formatAmount(item.qty * item.unitPrice)}</Text>
+        <Text variant="strong">{formatAmount(lineTotal(item))}</Text>
       </View>
     </View>
   );

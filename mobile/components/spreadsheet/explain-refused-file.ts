@@ -1,4 +1,4 @@
-import { limits } from '@warraq/domain/limits';
+import { limits, MEGABYTE } from '@warraq/domain/limits';
 import { isSheetRefusal } from '@warraq/domain/spreadsheet';
 
 import type { Translate } from '../../i18n/translate';
@@ -8,7 +8,7 @@ import { isRequestError } from '../../services/api/request-error';
 export function explainRefusedFile(error: Error, t: Translate): string | null {
   if (!isRequestError(error)) return null;
   if (error.code === 'too_large') {
-    return t('spreadsheet.tooLarge', { megabytes: limits.spreadsheetBytes / (1024 * 1024) });
+    return t('spreadsheet.tooLarge', { megabytes: limits.spreadsheetBytes / MEGABYTE });
   }
   return isSheetRefusal(error.code) ? t(`spreadsheet.refusals.${error.code}`) : null;
 }

@@ -1,8 +1,8 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { PhotoShape } from '../../device/device';
 import { Icon } from './Icon';
 import { Photo } from './Photo';
 import { PhotoSheet } from './PhotoSheet';

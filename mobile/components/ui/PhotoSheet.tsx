@@ -1,9 +1,10 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { useServices } from '../../contexts/services';
-import type { PhotoShape, PhotoSource } from '../../device/device';
+import type { PhotoSource } from '../../device/device';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from './Banner';
 import { Button } from './Button';

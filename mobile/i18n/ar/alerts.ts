@@ -32,7 +32,6 @@ export const alerts: Translation<typeof english> = {
     shop: 'أُلغي تعديل على بيانات مكتبتك',
     sections: 'أُلغي تعديل على الأقسام',
     products: 'أُلغي تعديل على المنتجات',
-    sectionNotEmpty: 'ما زالت في هذا القسم منتجات.',
     more: {
       zero: 'لم يُلغَ تعديل آخر',
       one: 'أُلغي تعديل آخر أيضاً',

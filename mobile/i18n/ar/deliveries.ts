@@ -5,7 +5,6 @@ import type { Translation } from '../translation';
 export const deliveries: Translation<typeof english> = {
   title: 'توصيلاتي',
   detailTitle: 'التوصيل',
-  order: 'طلب %{number}',
   outsideOrder: 'طلب خارجي',
   driver: 'المندوب',
   customer: 'الزبون',

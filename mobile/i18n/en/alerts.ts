@@ -22,7 +22,6 @@ export const alerts = {
     shop: 'A change to your shop was undone',
     sections: 'A change to your sections was undone',
     products: 'A change to your products was undone',
-    sectionNotEmpty: 'This section still has products.',
     more: { one: '1 more was undone too', other: '%{count} more were undone too' },
   },
   disk: {

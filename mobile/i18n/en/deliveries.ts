@@ -1,7 +1,6 @@
 export const deliveries = {
   title: 'My deliveries',
   detailTitle: 'Delivery',
-  order: 'Order %{number}',
   outsideOrder: 'Outside order',
   driver: 'Driver',
   customer: 'Customer',

@@ -13,6 +13,8 @@ const TIMEOUT_MS = 15_000;
 /** For a photo, a spreadsheet or a whole menu on a weak network. */
 export const TRANSFER_TIMEOUT_MS = 180_000;
 
+export const PAGE_SIZE = 20;
+
 function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body;
 }

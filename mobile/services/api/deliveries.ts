@@ -3,13 +3,15 @@ import type { Delivery, Quote } from '@warraq/domain/delivery';
 import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import type { AxiosInstance } from 'axios';
 
+import { PAGE_SIZE } from './client';
 import { RequestError } from './request-error';
 
 export async function fetchDeliveries(
   http: AxiosInstance,
   cursor: string | null,
 ): Promise<Page<Delivery>> {
-  return (await http.get<Page<Delivery>>('/deliveries', { params: { cursor, limit: 20 } })).data;
+  return (await http.get<Page<Delivery>>('/deliveries', { params: { cursor, limit: PAGE_SIZE } }))
+    .data;
 }
 
 export async function fetchDelivery(http: AxiosInstance, id: string): Promise<Delivery> {

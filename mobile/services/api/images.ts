@@ -1,6 +1,7 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import type { AxiosInstance } from 'axios';
 
-import type { PhotoShape, UploadPart } from '../../device/device';
+import type { UploadPart } from '../../device/device';
 import { postFile } from './upload';
 
 export async function uploadImage(

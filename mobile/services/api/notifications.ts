@@ -1,7 +1,7 @@
 import type { NotificationPage, ShopNotification } from '@warraq/domain/notification';
 import type { AxiosInstance } from 'axios';
 
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from './client';
 
 export async function fetchNotifications(
   http: AxiosInstance,

@@ -3,7 +3,7 @@ import type { Order, OrderSegment } from '@warraq/domain/order';
 import type { Transition } from '@warraq/domain/order-moves';
 import type { AxiosInstance } from 'axios';
 
-const PAGE_SIZE = 20;
+import { PAGE_SIZE } from './client';
 
 /** One segment, or a search of all history. */
 export type OrderFilter = { segment: OrderSegment } | { q: string };

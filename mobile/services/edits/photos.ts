@@ -1,4 +1,5 @@
-import type { PhotoShape } from '../../device/device';
+import type { PhotoShape } from '@warraq/domain/image-url';
+
 import { uploadImage } from '../api/images';
 import { noAnswerError, RequestError } from '../api/request-error';
 import type { Core } from '../core';

@@ -1,5 +1,6 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { Order, OrderItem } from '@warraq/domain/order';
+import { lineTotal } from '@warraq/domain/order';
 import { schoolLabel } from '@warraq/domain/school-words';
 import type { Shop } from '@warraq/domain/shop';
 import escapeHtml from 'escape-html';
@@ -26,7 +27,7 @@ function lineHtml(item: OrderItem, locale: Locale): string {
   return `<tr>
     <td class="quantity">${item.qty}</td>
     <td>${typed(item.name)}<small>${detailsOf(item, locale)}</small></td>
-    <td class="amount">${formatAmount(item.qty * item.unitPrice)}</td>
+    <td class="amount">${formatAmount(lineTotal(item))}</td>
   </tr>`;
 }
 
