@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/services';
 import { waitingEntries } from '../stores/edit-queue';
-import { useShopId } from './useEdits';
+import { useShopId } from './useSession';
 
 export function useConnection(): { offline: boolean; waitingEdits: number } {
   const { connection, queue } = useServices();

@@ -5,13 +5,10 @@ import { useServices } from '../contexts/services';
 import type { Edit } from '../services/edits/edit';
 import type { EditActions } from '../services/edits/edit-actions';
 import { waitingEdits } from '../stores/edit-queue';
+import { useShopId } from './useSession';
 
 export function useEdits(): EditActions {
   return useServices().edits;
-}
-
-export function useShopId(): string | undefined {
-  return useStore(useServices().session, ({ account }) => account?.shop.id);
 }
 
 /** The same array for as long as that resource's waiting edits stay the same. */

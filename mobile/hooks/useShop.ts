@@ -11,7 +11,8 @@ import type { ShownShop } from '../services/edits/shown';
 import { storeReply } from '../services/query-client';
 import { queryKeys } from '../services/query-keys';
 import { waitingEdits } from '../stores/edit-queue';
-import { useShopId, useWaitingEdits } from './useEdits';
+import { useWaitingEdits } from './useEdits';
+import { useShopId } from './useSession';
 
 export function useShop(): ShownShop {
   const services = useServices();

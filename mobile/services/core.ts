@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
-import type { Device, Unsubscribe } from '../device/device';
+import type { Device } from '../device/device';
 import type { AlertsStore } from '../stores/alerts';
 import type { ConnectionStore } from '../stores/connection';
 import type { EditQueue } from '../stores/edit-queue';
@@ -22,10 +22,4 @@ export interface Core {
   preferences: PreferencesStore;
   queue: EditQueue;
   alerts: AlertsStore;
-}
-
-export function stopTogether(stops: Unsubscribe[]): Unsubscribe {
-  return () => {
-    for (const stop of stops) stop();
-  };
 }

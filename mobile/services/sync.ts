@@ -2,10 +2,10 @@ import type { Change, SyncState } from '@warraq/domain/sync';
 
 import { announceNotifications } from './alerts/announce';
 import { fetchSyncState } from './api/sync';
-import { stopTogether } from './core';
 import type { Core } from './core';
 import { refreshChanged } from './query-client';
 import { queryKeys } from './query-keys';
+import { stopTogether } from './stop-together';
 
 const POLL_MS = 30_000;
 const RETRY_MS = 4_000;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useRefusedEdits } from '../../hooks/useSaveProblems';
+import { useRefusedEdits } from '../../hooks/useRefusedEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { RequestError } from '../../services/api/request-error';
 import { Banner } from '../ui/Banner';

@@ -7,12 +7,12 @@ import { useLocale } from '../../i18n/useLocale';
 import { Appear } from '../ui/Appear';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
-import { statusLook } from './status-look';
+import { statusLooks } from './status-looks';
 
 /** Stands in the buttons' place for a moment after a move. */
 export function MovedNotice({ status }: { status: OrderStatus }): ReactNode {
   const { t } = useLocale();
-  const { icon, tone } = statusLook[status];
+  const { icon, tone } = statusLooks[status];
   const message = t(`orders.moved.${status}`);
   useAnnouncement(message);
 

@@ -15,7 +15,7 @@ import { Inset } from '../ui/Inset';
 import { Text } from '../ui/Text';
 import { isCalledOff } from './order-standing';
 import { OrderStatusChip } from './OrderStatusChip';
-import { statusLook } from './status-look';
+import { statusLooks } from './status-looks';
 
 interface OrderCardProps {
   order: Order;
@@ -42,7 +42,7 @@ export function OrderCard({ order, now, showsPhone = false }: OrderCardProps): R
   return (
     <Card onPress={() => router.navigate(`/order/${id}`)} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <IconTile icon="receipt-outline" tone={statusLook[status].tone} size={48} />
+        <IconTile icon="receipt-outline" tone={statusLooks[status].tone} size={48} />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="subheading">

@@ -5,9 +5,9 @@ import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { describePrintOptions } from '../../i18n/describe-print-options';
 import { leftToRight } from '../../i18n/left-to-right';
 import { useLocale } from '../../i18n/useLocale';
-import { describePrintOptions } from '../printing/describe-print-options';
 import { Text } from '../ui/Text';
 
 /** The name is never cut short: its last words may be all that tells two study notes apart. */

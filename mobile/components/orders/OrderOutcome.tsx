@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
-import { statusLook } from './status-look';
+import { statusLooks } from './status-looks';
 
 /** Why an order was rejected, or how the seller's own delivery stands. */
 export function OrderOutcome({ order, now }: { order: Order; now: Date }): ReactNode {
   const { t, format } = useLocale();
-  const look = statusLook[order.status];
+  const look = statusLooks[order.status];
 
   if (order.rejectReason) {
     const reason = t(`orders.reasons.${order.rejectReason}`);

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
 import { Chip } from '../ui/Chip';
-import { statusLook } from './status-look';
+import { statusLooks } from './status-looks';
 
 /** A new order also says how long its customer has waited, from the first full minute. */
 export function OrderStatusChip({ order, now }: { order: Order; now: Date }): ReactNode {
@@ -15,5 +15,5 @@ export function OrderStatusChip({ order, now }: { order: Order; now: Date }): Re
     const label = t('orders.card.waiting', { wait: format.wait(waited) });
     return <Chip tone="amber" icon="time" label={label} />;
   }
-  return <Chip {...statusLook[order.status]} label={t(`orders.status.${order.status}`)} />;
+  return <Chip {...statusLooks[order.status]} label={t(`orders.status.${order.status}`)} />;
 }

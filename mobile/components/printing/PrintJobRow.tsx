@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { usePrintFile } from '../../hooks/usePrintFile';
+import { describePrintOptions } from '../../i18n/describe-print-options';
 import type { Locale } from '../../i18n/locales';
 import { useLocale } from '../../i18n/useLocale';
 import { isRequestError } from '../../services/api/request-error';
@@ -12,7 +13,6 @@ import { FailureBanner } from '../ui/FailureBanner';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { TransferProgress } from '../ui/TransferProgress';
-import { describePrintOptions } from './describe-print-options';
 
 function explainFileFailure(error: Error, { t, explain }: Locale): string {
   if (!isRequestError(error)) return t('printing.cannotOpen');

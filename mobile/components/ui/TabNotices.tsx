@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { AlertSetupBanner } from '../alerts/AlertSetupBanner';
+import { ShopStatusBanner } from '../shop/ShopStatusBanner';
 import { OfflineBar } from './OfflineBar';
-import { ShopStatusBanner } from './ShopStatusBanner';
 
 /** What every tab says under its header. Long banners in large text scroll, to leave the tab room. */
 export function TabNotices(): ReactNode {

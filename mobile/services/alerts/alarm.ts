@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../../device/device';
 import { ringingOrderIds } from '../../stores/alerts';
-import { stopTogether } from '../core';
 import type { Core } from '../core';
+import { stopTogether } from '../stop-together';
 
 /** Rings for as long as a new order is neither opened nor silenced. */
 export function startAlarm({ device, alerts }: Core): Unsubscribe {

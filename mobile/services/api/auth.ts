@@ -17,3 +17,7 @@ export async function signIn(http: AxiosInstance, { phone, passcode }: SignIn): 
 export async function resetPasscode(http: AxiosInstance, reset: PasscodeReset): Promise<SignedIn> {
   return (await http.post<SignedIn>('/auth/reset', reset)).data;
 }
+
+export async function endSession(http: AxiosInstance): Promise<void> {
+  await http.post('/auth/logout', {});
+}

@@ -8,10 +8,10 @@ import { fetchProductChanges, fetchProducts } from '../api/products';
 import { hasCode } from '../api/request-error';
 import { fetchSections } from '../api/sections';
 import { fetchShop } from '../api/shop';
-import { stopTogether } from '../core';
 import type { Core } from '../core';
 import { refreshChanged } from '../query-client';
 import { queryKeys } from '../query-keys';
+import { stopTogether } from '../stop-together';
 import { applyDelta, cutIntoPieces } from './product-pieces';
 import type { ProductPieces } from './product-pieces';
 

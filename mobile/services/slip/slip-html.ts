@@ -5,7 +5,7 @@ import { schoolLabel } from '@warraq/domain/school-words';
 import type { Shop } from '@warraq/domain/shop';
 import escapeHtml from 'escape-html';
 
-import { describePrintOptions } from '../../components/printing/describe-print-options';
+import { describePrintOptions } from '../../i18n/describe-print-options';
 import type { Locale } from '../../i18n/locales';
 import { slipStyle } from './slip-style';
 

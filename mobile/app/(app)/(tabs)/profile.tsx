@@ -10,7 +10,7 @@ import { PreferenceRows } from '../../../components/profile/PreferenceRows';
 import { ProfileHero } from '../../../components/profile/ProfileHero';
 import { ShopRows } from '../../../components/profile/ShopRows';
 import { TodayFigures } from '../../../components/profile/TodayFigures';
-import { ShopStatusBanner } from '../../../components/ui/ShopStatusBanner';
+import { ShopStatusBanner } from '../../../components/shop/ShopStatusBanner';
 
 export default function ProfileScreen(): ReactNode {
   return (

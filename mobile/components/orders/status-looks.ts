@@ -3,7 +3,7 @@ import type { OrderStatus } from '@warraq/domain/order';
 import type { Tone } from '../../theme/tokens';
 import type { IconName } from '../ui/Icon';
 
-export const statusLook: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
+export const statusLooks: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
   new: { tone: 'green', icon: 'sparkles' },
   accepted: { tone: 'blue', icon: 'checkmark-circle' },
   preparing: { tone: 'amber', icon: 'cube' },

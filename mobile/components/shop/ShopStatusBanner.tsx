@@ -5,7 +5,7 @@ import { useServices } from '../../contexts/services';
 import { useCall } from '../../hooks/useCall';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
-import { Banner } from './Banner';
+import { Banner } from '../ui/Banner';
 
 export function ShopStatusBanner(): ReactNode {
   const { t } = useLocale();

@@ -2,9 +2,8 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { useServices } from '../contexts/services';
-import type { DiskProblem } from '../services/disk';
 import type { QueueEntry } from '../stores/edit-queue';
-import { useShopId } from './useEdits';
+import { useShopId } from './useSession';
 
 /** Oldest first. Each is kept, across restarts too, until it is dismissed. */
 export function useRefusedEdits(): { refused: QueueEntry[]; dismiss: (entry: QueueEntry) => void } {
@@ -17,9 +16,4 @@ export function useRefusedEdits(): { refused: QueueEntry[]; dismiss: (entry: Que
     ),
   );
   return { refused, dismiss: (seen) => queue.getState().removeWhere((entry) => entry === seen) };
-}
-
-export function useDiskProblem(): { problem: DiskProblem | null; dismiss: () => void } {
-  const { disk } = useServices();
-  return { problem: useStore(disk.problem), dismiss: () => disk.problem.setState(null) };
 }

@@ -1,6 +1,6 @@
 import type { PrintOptions } from '@warraq/domain/printing';
 
-import type { Translate } from '../../i18n/translate';
+import type { Translate } from './translate';
 
 /** "12 pages · B/W · 2 copies · Binding" */
 export function describePrintOptions(options: PrintOptions, t: Translate): string {
