@@ -1,4 +1,4 @@
-import { afterEach, describe, expect, it, vi } from 'vitest';
+import { afterEach, describe, expect, test, vi } from 'vitest';
 
 import { formattersFor } from './formatters';
 
@@ -9,7 +9,7 @@ const thursdayNoon = new Date('2027-01-07T09:00Z');
 afterEach(() => vi.unstubAllEnvs());
 
 describe('times and days', () => {
-  it('shows 2027-01-09T22:00Z as Sunday 1:00 AM on a phone set to Los Angeles', () => {
+  test('shows 2027-01-09T22:00Z as Sunday 1:00 AM on a phone set to Los Angeles', () => {
     vi.stubEnv('TZ', 'America/Los_Angeles');
     const instant = new Date('2027-01-09T22:00Z');
 
@@ -17,7 +17,7 @@ describe('times and days', () => {
     expect(english.dayAndTime(instant, thursdayNoon)).toBe('Sunday, 1:00 AM');
   });
 
-  it.each([
+  test.each([
     ['00:00', '12:00 AM', '12:00 ص'],
     ['09:05', '9:05 AM', '9:05 ص'],
     ['12:00', '12:00 PM', '12:00 م'],
@@ -26,7 +26,7 @@ describe('times and days', () => {
     expect([english.clock(time), arabic.clock(time)]).toEqual([inEnglish, inArabic]);
   });
 
-  it.each([
+  test.each([
     ['2027-01-06T20:59Z', 'Yesterday'],
     ['2027-01-06T21:00Z', 'Today'],
     ['2027-01-07T21:00Z', 'Tomorrow'],
@@ -37,13 +37,20 @@ describe('times and days', () => {
     expect(english.day(moment, thursdayNoon)).toBe(name);
   });
 
-  it("gives a month Iraq's name for it", () => {
+  test.each([
+    ['2027-01-06T21:00Z', '12:00 AM'],
+    ['2027-01-06T20:59Z', 'Yesterday, 11:59 PM'],
+  ])('names the day of the recent time %s only if it is not today', (moment, time) => {
+    expect(english.recentTime(moment, thursdayNoon)).toBe(time);
+  });
+
+  test("gives a month Iraq's name for it", () => {
     expect(arabic.date('2027-01-20')).toBe('20 كانون الثاني 2027');
   });
 });
 
 describe('waits', () => {
-  it.each([
+  test.each([
     [-5, 'under a minute'],
     [59, 'under a minute'],
     [299, '4 min'],
@@ -53,7 +60,7 @@ describe('waits', () => {
     expect(english.wait(seconds)).toBe(wait);
   });
 
-  it.each([
+  test.each([
     [1, 'دقيقة'],
     [2, 'دقيقتين'],
     [4, '4 دقائق'],
@@ -62,21 +69,21 @@ describe('waits', () => {
     expect(arabic.wait(minutes * 60)).toBe(wait);
   });
 
-  it('counts down in minutes and seconds, and stops at zero', () => {
+  test('counts down in minutes and seconds, and stops at zero', () => {
     expect([581, 60, 0.2, -3].map(english.countdown)).toEqual(['9:41', '1:00', '0:01', '0:00']);
   });
 });
 
 describe('figures', () => {
-  it('writes money with Latin digits in both languages', () => {
+  test('writes money with Latin digits in both languages', () => {
     expect([english.money(12_500), arabic.money(12_500)]).toEqual(['12,500 IQD', '12,500 د.ع']);
   });
 
-  it('keeps a phone number left to right', () => {
+  test('keeps a phone number left to right', () => {
     expect(arabic.phone('+9647701234567')).toBe('\u20660770 123 4567\u2069');
   });
 
-  it('keeps an order number left to right', () => {
+  test('keeps an order number left to right', () => {
     expect(arabic.orderNumber(1042)).toBe('\u2066#1042\u2069');
   });
 });

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { arabic } from './arabic';
 import { english } from './english';
@@ -14,21 +14,21 @@ function placeholdersIn(messages: object, path = ''): string[] {
   });
 }
 
-it('fills the same placeholders in both languages', () => {
+test('it fills the same placeholders in both languages', () => {
   expect(new Set(placeholdersIn(arabic))).toEqual(new Set(placeholdersIn(english)));
 });
 
-it.each([
+test.each([
   [0, 'لا تعديلات'],
   [1, 'تعديل واحد'],
   [2, 'تعديلان'],
   [3, '3 تعديلات'],
   [11, '11 تعديلاً'],
   [100, '100 تعديل'],
-])('gives a count of %i its own Arabic form', (count, form) => {
+])('it gives a count of %i its own Arabic form', (count, form) => {
   expect(translatorFor('ar')('notices.waitingEdits', { count })).toBe(`${form} بانتظار الإرسال`);
 });
 
-it('separates the thousands of a count', () => {
+test('it separates the thousands of a count', () => {
   expect(translatorFor('en')('notices.waitingEdits', { count: 5000 })).toBe('5,000 edits waiting');
 });

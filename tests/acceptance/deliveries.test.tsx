@@ -9,7 +9,7 @@ const company = () => companyOf(world.anyone);
 
 beforeEach(() => company().behave({ mode: 'manual', fee: 2_750 }));
 
-test('2: a pending shop is told that orders start after approval, and cannot send one to a driver', async () => {
+test('check 2: a pending shop is told that orders start after approval, and cannot send one to a driver', async () => {
   await openApp({ as: await world.pendingShop() });
 
   await tap(/Orders/, 'tab');
@@ -19,7 +19,7 @@ test('2: a pending shop is told that orders start after approval, and cannot sen
   expect(screen.getByText('Available after approval')).toBeOnTheScreen();
 });
 
-test('7: a ready order gets a quote, and Confirm puts a requested delivery in My deliveries', async () => {
+test('check 7: a ready order gets a quote, and Confirm puts a requested delivery in My deliveries', async () => {
   const seller = await world.openShop();
   const order = await seller.orderIn('ready');
   await openApp({ as: seller, at: `/order/${order.id}` });
@@ -36,7 +36,7 @@ test('7: a ready order gets a quote, and Confirm puts a requested delivery in My
   expect(await deliveriesOf(seller)).toMatchObject([{ orderId: order.id, status: 'requested' }]);
 });
 
-test('8: assigned and picked up show on the timeline with their times, and make notifications', async () => {
+test('check 8: assigned and picked up show on the timeline with their times, and make notifications', async () => {
   const { seller, delivery } = await orderWithDriver(await world.openShop());
   await openApp({ as: seller, at: `/delivery/${delivery.id}` });
   await screen.findByLabelText('Driver assigned: Not yet');
@@ -52,7 +52,7 @@ test('8: assigned and picked up show on the timeline with their times, and make 
   expect(screen.getByRole('button', { name: /Picked up by the driver/ })).toBeOnTheScreen();
 });
 
-describe('9: an outside order with its pin outside Iraq is blocked with a message', () => {
+describe('check 9: an outside order with its pin outside Iraq is blocked with a message', () => {
   test('when the pin is moved there', async () => {
     const phone = await openApp({ as: await world.openShop(), at: '/deliveries' });
     await tap('Send order to driver');

@@ -28,7 +28,7 @@ function setPhoneClock(now: string) {
 
 afterEach(() => void jest.useRealTimers());
 
-test('11: with Sunday set to closed, an open shop is closed to customers on Sunday', async () => {
+test('check 11: with Sunday set to closed, an open shop is closed to customers on Sunday', async () => {
   await world.setClock(SUNDAY_NOON);
   setPhoneClock(SUNDAY_NOON);
   const seller = await world.pendingShop();

@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 
-import { storedProducts, untilStored } from '../support/menu';
+import { untilStored } from '../support/menu';
 import { fillIn, openApp, tap, world } from '../support/open-app';
+import { storedProducts } from '../support/stored';
 import { newPhone, PASSCODE } from '../support/world';
 
 async function signUp() {
@@ -21,7 +22,7 @@ async function signUp() {
 
 const notebookRow = () => screen.findByRole('button', { name: /^A4 notebook/ });
 
-test('1. a new shop adds a section and a product while it is under review', async () => {
+test('check 1: a new shop adds a section and a product while it is under review', async () => {
   await openApp();
   await signUp();
 
@@ -40,7 +41,7 @@ test('1. a new shop adds a section and a product while it is under review', asyn
   expect(screen.getByText('Under review; you can prepare your menu')).toBeOnTheScreen();
 });
 
-test('3. a product marked sold out cannot be ordered until a second tap restores it', async () => {
+test('check 3: a product marked sold out cannot be ordered until a second tap restores it', async () => {
   const seller = await world.openShop();
   const { id: productId } = await seller.addProduct();
   const order = async () =>
@@ -63,7 +64,7 @@ test('3. a product marked sold out cannot be ordered until a second tap restores
   expect((await order()).data.status).toBe('new');
 });
 
-test('4. study notes with no stage get an error on the stage', async () => {
+test('check 4: study notes with no stage get an error on the stage', async () => {
   const seller = await world.pendingShop();
   await seller.addSection();
   await openApp({ as: seller, at: '/product/new' });
@@ -77,7 +78,7 @@ test('4. study notes with no stage get an error on the stage', async () => {
   expect(await storedProducts(seller)).toEqual([]);
 });
 
-test('12. a price edited in airplane mode syncs on reconnecting', async () => {
+test('check 12: a price edited in airplane mode syncs on reconnecting', async () => {
   const seller = await world.openShop();
   await seller.addProduct({ price: 1_500 });
   const phone = await openApp({ as: seller, at: '/menu' });

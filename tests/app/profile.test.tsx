@@ -4,9 +4,9 @@ import { baghdadDay, baghdadInstant, shiftDay } from '@warraq/domain/baghdad-tim
 import { locales } from '@warraq/mobile/i18n/locales';
 import { Linking } from 'react-native';
 
-import { ok } from '../support/caller';
 import { bookDriver, companyOf } from '../support/deliveries';
 import { fillIn, openApp, tap, world } from '../support/open-app';
+import { storedShop } from '../support/stored';
 import { takingsOf } from '../support/takings';
 
 describe('My profile', () => {
@@ -34,7 +34,7 @@ describe('My profile', () => {
     await tap('العربية', 'radio');
 
     expect(await screen.findByText('إعدادات المكتبة')).toBeOnTheScreen();
-    await waitFor(async () => expect((await ok(seller.api.get('/shop'))).language).toBe('ar'));
+    await waitFor(async () => expect((await storedShop(seller)).language).toBe('ar'));
   });
 
   test('the chosen appearance outlives a restart', async () => {

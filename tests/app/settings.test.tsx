@@ -1,16 +1,11 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import type { Shop } from '@warraq/domain/shop';
 
-import { ok } from '../support/caller';
 import { fillIn, openApp, tap, world } from '../support/open-app';
 import type { FakePhone } from '../support/phone/fake-phone';
 import { tinyJpeg } from '../support/phone/tiny-jpeg';
 import type { Seller } from '../support/seller';
-
-function storedShop(seller: Seller) {
-  return ok(seller.api.get<Shop>('/shop'));
-}
+import { storedShop } from '../support/stored';
 
 function expectStored(seller: Seller, fields: Record<string, unknown>) {
   return waitFor(async () => expect(await storedShop(seller)).toMatchObject(fields));

@@ -3,8 +3,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { Language } from '@warraq/domain/language';
 import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
 
-import { ok } from '../support/caller';
 import { goTo, openApp, tap, world } from '../support/open-app';
+import { storedProducts } from '../support/stored';
 
 const PREVIEW = 'POST /products/import?dryRun=true';
 const APPLY = 'POST /products/import?dryRun=false';
@@ -91,7 +91,7 @@ test('applying again after a lost reply adds nothing twice', async () => {
   await tap('Apply the changes');
 
   await screen.findByText('Your menu is up to date');
-  expect((await ok(seller.api.get('/products'))).items).toHaveLength(2);
+  expect(await storedProducts(seller)).toHaveLength(2);
 });
 
 test.each([

@@ -1,18 +1,9 @@
 import { expect } from '@jest/globals';
 import { waitFor } from '@testing-library/react-native';
-import type { Page } from '@warraq/domain/api';
-import type { Product, Section } from '@warraq/domain/menu';
 
 import { ok } from './caller';
 import type { Seller } from './seller';
-
-export async function storedProducts({ api }: Seller) {
-  return (await ok(api.get<Page<Product>>('/products'))).items;
-}
-
-export async function storedSections({ api }: Seller) {
-  return (await ok(api.get<Page<Section>>('/sections'))).items;
-}
+import { storedProducts } from './stored';
 
 /** Waits until the server holds just these products, in the order of their names. */
 export function untilStored(seller: Seller, products: Record<string, unknown>[]) {

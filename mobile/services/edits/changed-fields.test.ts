@@ -2,9 +2,16 @@ import { expect, test } from 'vitest';
 
 import { changedFields } from './changed-fields';
 
-test('only the fields that differ are changes, and clearing a field is one', () => {
-  const before = { name: 'Pen', price: 500, description: 'Blue', hidden: true };
-  const after = { name: 'Pen', price: 750, description: null, hidden: undefined };
+const pen = { name: 'Pen', price: 500, description: 'Blue' };
 
-  expect(changedFields<object>(before, after)).toStrictEqual({ price: 750, description: null });
+test('only the fields that differ are changes', () => {
+  expect(changedFields(pen, { ...pen, price: 750 })).toStrictEqual({ price: 750 });
+});
+
+test('clearing a field is a change', () => {
+  expect(changedFields<object>(pen, { description: null })).toStrictEqual({ description: null });
+});
+
+test('a field left undefined is no change', () => {
+  expect(changedFields<object>(pen, { description: undefined })).toStrictEqual({});
 });

@@ -5,13 +5,13 @@ import type { Pin } from '@warraq/domain/pin';
 import { router } from 'expo-router';
 
 import { ok } from '../../support/caller';
+import { KUWAIT_CITY } from '../../support/deliveries';
 import { fillIn, openApp, tap, world } from '../../support/open-app';
 import { newPhone, PASSCODE } from '../../support/world';
 import { codeSentTo, enterCode, enterWrongCode, findHeading } from './steps';
 
 const BASRA = { lat: 30.5085, lng: 47.7804 };
 const MOSUL = { lat: 36.345, lng: 43.145 };
-const KUWAIT_CITY = { lat: 29.37, lng: 47.978 };
 
 async function enterAccount(number = newPhone(), passcodeAgain = PASSCODE) {
   await fillIn('Phone number', number);

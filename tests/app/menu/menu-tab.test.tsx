@@ -1,9 +1,10 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { stockPens, storedSections, untilStored } from '../../support/menu';
+import { stockPens, untilStored } from '../../support/menu';
 import { fillIn, openApp, tap, world } from '../../support/open-app';
 import type { Seller } from '../../support/seller';
+import { storedSections } from '../../support/stored';
 
 async function openStockedMenu() {
   const seller = await world.pendingShop();

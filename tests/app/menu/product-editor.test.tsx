@@ -3,10 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { NewProduct } from '@warraq/domain/menu-changes';
 
 import { ok } from '../../support/caller';
-import { stockPens, storedProducts, untilStored } from '../../support/menu';
+import { stockPens, untilStored } from '../../support/menu';
 import { fillIn, openApp, tap, world } from '../../support/open-app';
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
 import type { Seller } from '../../support/seller';
+import { storedProducts } from '../../support/stored';
 
 const sixthScientific = {
   kind: 'notes',
