@@ -49,7 +49,7 @@ test('check 8: assigned and picked up show on the timeline with their times, and
   await tap('Back');
   await tap(/Notifications/, 'tab');
   expect(await screen.findByRole('button', { name: /Driver assigned/ })).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /Picked up by the driver/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Picked up by the driver/ })).toBeOnTheScreen();
 });
 
 describe('check 9: an outside order with its pin outside Iraq is blocked with a message', () => {

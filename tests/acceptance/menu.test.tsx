@@ -37,7 +37,7 @@ test('check 1: a new shop adds a section and a product while it is under review'
   await tap('Save');
 
   expect(await notebookRow()).toHaveTextContent(/1,500\sIQD/);
-  expect(screen.getByRole('heading', { name: 'Notebooks' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Notebooks' })).toBeOnTheScreen();
   expect(screen.getByText('Under review; you can prepare your menu')).toBeOnTheScreen();
 });
 

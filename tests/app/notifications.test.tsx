@@ -79,7 +79,7 @@ describe('the Notifications tab', () => {
     await tap('Mark all read');
 
     expect(await screen.findByRole('button', { name: /^Eid hours,/ })).toBeOnTheScreen();
-    expect(screen.getByText('You are up to date')).toBeOnTheScreen();
+    expect(await screen.findByText('You are up to date')).toBeOnTheScreen();
   });
 
   test('marks a note read when it is opened', async () => {
@@ -206,7 +206,7 @@ describe('an order alert', () => {
     await tap('Show the order');
 
     expect(await screen.findByText(order.customerName)).toBeOnTheScreen();
-    expect(screen.queryByText('Show the order')).toBeNull();
+    await gone('Show the order');
   });
 
   async function cancelOrderOnScreen() {

@@ -144,7 +144,7 @@ describe('moves', () => {
     await tap('Accept');
 
     await waitFor(() => {
-      expect(screen.getByText('Order accepted')).toBeOnTheScreen();
+      expect(screen.queryByText('Order accepted')).toBeOnTheScreen();
       expect(screen.queryByText('Start preparing')).not.toBeOnTheScreen();
     });
   });

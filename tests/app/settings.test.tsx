@@ -189,7 +189,7 @@ describe('Hours', () => {
     await pickTime(phone, 'Closing time on Monday', '09:00');
     await tap('Save');
 
-    expect(screen.getByText('Opening and closing times must differ')).toBeOnTheScreen();
+    expect(await screen.findByText('Opening and closing times must differ')).toBeOnTheScreen();
     expect(screen.getByText('Correct the times for Monday first.')).toBeOnTheScreen();
   });
 

@@ -4,9 +4,13 @@ import { readdirSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { describe, jest } from '@jest/globals';
+import { routes } from '@warraq/mobile/routes';
 
 // Imported here, its hooks surround the tests of every file, not only those of the first.
 import '../open-app';
+
+// Compiling a screen in the middle of a test could outlast the test's waits.
+routes.keys().forEach((screen) => routes(screen));
 
 const files = ['tests/acceptance', 'tests/app']
   .flatMap((folder) =>
