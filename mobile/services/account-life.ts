@@ -1,4 +1,5 @@
 import type { SignedIn } from '@warraq/domain/shop';
+import { awaitsApproval } from '@warraq/domain/shop';
 
 import { noAlerts } from '../stores/alerts';
 import { waitingEdits } from '../stores/edit-queue';
@@ -71,6 +72,9 @@ export function startAccountLife(
     await savedAccount.save(account);
     session.setState({ account, expired: false });
     open(account);
+    // An earlier shop on this phone may have seen the notice that this one is due at approval.
+    if (awaitsApproval(account.shop)) preferences.setState({ alertsNoticeSeen: false });
+
     const { language } = preferences.getState();
     const shop = showShop(account.shop, waitingEdits(queue.getState(), account.shop.id));
     if (shop.language !== language) edits.queueShopChanges({ language });

@@ -1,3 +1,4 @@
+import type { SignedIn } from '@warraq/domain/shop';
 import { queryKeys } from '@warraq/mobile/services/query-keys';
 import { describe, expect, test } from 'vitest';
 
@@ -7,7 +8,7 @@ import { runServices } from '../../support/run-services';
 import { serverForThisFile } from '../../support/server-per-file';
 import { storedShop } from '../../support/stored';
 
-const { url, pendingShop, anyone } = await serverForThisFile();
+const { url, openShop, pendingShop, anyone } = await serverForThisFile();
 
 async function shopWithUnsentEdit() {
   const seller = await pendingShop();
@@ -150,4 +151,21 @@ test("signing in gives the shop the phone's language", async () => {
   await runServices(url, seller);
 
   expect(await storedShop(seller)).toMatchObject({ language: 'en' });
+});
+
+describe('on a phone that has shown that a closed app cannot ring', () => {
+  async function isNoticeDueFor(seller: SignedIn) {
+    const app = await runServices(url);
+    app.services.preferences.setState({ alertsNoticeSeen: true });
+    await app.signIn(seller);
+    return !app.services.preferences.getState().alertsNoticeSeen;
+  }
+
+  test('a shop that awaits approval will be told too', async () => {
+    expect(await isNoticeDueFor(await pendingShop())).toBe(true);
+  });
+
+  test('an approved shop is not told again', async () => {
+    expect(await isNoticeDueFor(await openShop())).toBe(false);
+  });
 });
