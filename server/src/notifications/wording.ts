@@ -9,7 +9,7 @@ const english = {
   cancelled: (number: string) => `Order ${number} was cancelled`,
   cancelledBy: {
     customer: 'The customer cancelled it. Do not prepare it.',
-    platform: 'The platform cancelled it. Stop preparing it.',
+    platform: 'Warraq cancelled it. Stop preparing it.',
   },
   order: (number: string) => `Order ${number}`,
   outsideOrder: 'Outside order',
@@ -36,7 +36,7 @@ const arabic: typeof english = {
   cancelled: (number) => `أُلغي الطلب ${number}`,
   cancelledBy: {
     customer: 'ألغاه الزبون. لا داعي لتجهيزه.',
-    platform: 'ألغته إدارة المنصة. أوقف تجهيزه.',
+    platform: 'ألغته إدارة ورّاق. أوقف تجهيزه.',
   },
   order: (number) => `طلب ${number}`,
   outsideOrder: 'طلب خارجي',
