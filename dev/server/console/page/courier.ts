@@ -18,7 +18,7 @@ export async function showBookings(): Promise<void> {
       const report = (event: Delivery['status']) => () =>
         hooks.post('/courier/events', { deliveryId, status: event });
       return {
-        parts: [customerName, `fee ${formatAmount(fee)} IQD`, status],
+        parts: [customerName || 'No name', `fee ${formatAmount(fee)} IQD`, status],
         actions: {
           Assign: report('assigned'),
           'Pick up': report('picked_up'),

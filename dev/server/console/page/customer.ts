@@ -1,11 +1,13 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { Product } from '@warraq/domain/menu';
 import type { Order } from '@warraq/domain/order';
+import { segmentOf } from '@warraq/domain/order';
 
 import { sampleCustomer } from '../../samples/customers';
 import { backOffice, customer } from './api';
 import { chosenShop } from './back-office';
 import { onSubmit, productSelect, shopSelect, showOptions, showRows } from './dom';
+import type { Action } from './dom';
 
 const ORDERS_SHOWN = 8;
 const placedOrderIds: string[] = [];
@@ -56,6 +58,14 @@ export async function showMenu(): Promise<void> {
   );
 }
 
+function cancellations(id: string): Record<string, Action> {
+  return {
+    'Cancel as customer': () => customer.post(`/orders/${id}/cancel`),
+    'Cancel as back office': () =>
+      backOffice.post(`/orders/${id}/cancel`, { note: 'The customer cannot be reached.' }),
+  };
+}
+
 export async function showOrders(): Promise<void> {
   const answers = await Promise.all(
     placedOrderIds
@@ -64,17 +74,13 @@ export async function showOrders(): Promise<void> {
   );
   showRows(
     'orders',
-    answers.map(({ data: { id, number, total, statusEvents } }) => ({
+    answers.map(({ data: { id, number, total, status, statusEvents } }) => ({
       parts: [
         `#${number}`,
         `${formatAmount(total)} IQD`,
-        statusEvents.map(({ status }) => status).join(' → '),
+        statusEvents.map((event) => event.status).join(' → '),
       ],
-      actions: {
-        'Cancel as customer': () => customer.post(`/orders/${id}/cancel`),
-        'Cancel as back office': () =>
-          backOffice.post(`/orders/${id}/cancel`, { note: 'The customer cannot be reached.' }),
-      },
+      actions: segmentOf[status] === 'done' ? {} : cancellations(id),
     })),
   );
 }

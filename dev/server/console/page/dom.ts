@@ -1,7 +1,7 @@
 import type { ErrorBody } from '@warraq/domain/api';
 import { isAxiosError } from 'axios';
 
-type Action = () => Promise<unknown>;
+export type Action = () => Promise<unknown>;
 
 interface Row {
   parts: (string | number)[];
@@ -15,16 +15,22 @@ function element<Kind extends HTMLElement>(id: string, kind: new () => Kind): Ki
 }
 
 export const shopSelect = element('shop', HTMLSelectElement);
+export const serverAway = element('server-away', HTMLElement);
 export const productSelect = element('product', HTMLSelectElement);
+
+function showOutcome(text: string, { failed }: { failed: boolean }): void {
+  const outcome = element('outcome', HTMLOutputElement);
+  outcome.value = text;
+  outcome.classList.toggle('failed', failed);
+}
 
 /** Runs the action and shows how it went in the page's header. */
 export function attempt(label: string, action: Action): void {
-  const outcome = element('outcome', HTMLOutputElement);
   action().then(
-    () => (outcome.value = `${label}: done.`),
+    () => showOutcome(`${label}: done.`, { failed: false }),
     (error: unknown) => {
       const refusal = isAxiosError<ErrorBody>(error) ? error.response?.data.message : undefined;
-      outcome.value = `${label}: ${refusal ?? String(error)}`;
+      showOutcome(`${label} failed: ${refusal ?? String(error)}`, { failed: true });
     },
   );
 }

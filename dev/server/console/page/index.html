@@ -98,6 +98,12 @@
       li > span {
         flex: 1 1 auto;
       }
+      .failed {
+        padding: 2px 8px;
+        border-radius: 6px;
+        background: #fee2e2;
+        color: #b91c1c;
+      }
     </style>
     <script type="module" src="/dev/console.js"></script>
   </head>
@@ -109,6 +115,7 @@
         <select id="shop"></select
       ></label>
       <output id="outcome"></output>
+      <span id="server-away" class="failed" role="alert" hidden>The server does not answer.</span>
     </header>
     <main>
       <section>

@@ -1,7 +1,7 @@
 import { playBackOffice, showShops, showSms } from './back-office';
 import { playCourier, showBookings } from './courier';
 import { playCustomer, showMenu, showOrders } from './customer';
-import { attempt, productSelect, shopSelect } from './dom';
+import { attempt, productSelect, serverAway, shopSelect } from './dom';
 
 const REFRESH_MS = 1_000;
 
@@ -9,9 +9,11 @@ async function keepFresh(): Promise<void> {
   try {
     await showShops();
     await Promise.all([showMenu(), showOrders(), showSms(), showBookings()]);
-  } finally {
-    setTimeout(() => void keepFresh(), REFRESH_MS);
+    serverAway.hidden = true;
+  } catch {
+    serverAway.hidden = false;
   }
+  setTimeout(() => void keepFresh(), REFRESH_MS);
 }
 
 playCustomer();
