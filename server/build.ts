@@ -26,5 +26,5 @@ await build({
   target: 'node20',
   format: 'esm',
   sourcemap: true,
-  logLevel: 'info',
+  logLevel: 'warning',
 });
