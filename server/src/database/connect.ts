@@ -1,6 +1,7 @@
 import { Socket } from 'node:net';
 
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import type { DatabaseConnection } from 'kysely';
 import pg from 'pg';
 
 import type { Tables } from './tables/tables';
@@ -51,8 +52,18 @@ export function createPool(
   return pool;
 }
 
+/** By default PostgreSQL plans for spinning disks, and reads a shop's whole history for one week. */
+async function planForSolidStateDisks(connection: DatabaseConnection): Promise<void> {
+  await connection
+    .executeQuery(CompiledQuery.raw('set random_page_cost = 1.1'))
+    .catch(ignoreDroppedConnection);
+}
+
 export function connectDatabase(databaseUrl: string, options?: PoolOptions): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, options) }),
+    dialect: new PostgresDialect({
+      pool: createPool(databaseUrl, options),
+      onCreateConnection: planForSolidStateDisks,
+    }),
   });
 }
