@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { TabScreen } from '../ui/TabScreen';
@@ -22,26 +20,21 @@ export function EmptyMenu({ menu, onRefresh }: EmptyMenuProps): ReactNode {
   return (
     <TabScreen title={t('menu.title')} subtitle={describeMenu(menu, t)} action={<MenuActions />}>
       <ScrollBody onRefresh={onRefresh}>
-        <View className="my-auto">
-          <EmptyState
-            icon="library-outline"
-            title={t('menu.empty.title')}
-            message={t('menu.empty.message')}
-            action={{
-              label: t('menu.addProduct'),
-              icon: 'add',
-              onPress: () => router.navigate(newProductLink()),
-            }}
-          />
-          <Button
-            small
-            variant="plain"
-            icon="grid-outline"
-            label={t('menu.empty.import')}
-            onPress={() => router.navigate('/spreadsheet')}
-            className="-mt-4 self-center"
-          />
-        </View>
+        <EmptyState
+          icon="library-outline"
+          title={t('menu.empty.title')}
+          message={t('menu.empty.message')}
+          action={{
+            label: t('menu.addProduct'),
+            icon: 'add',
+            onPress: () => router.navigate(newProductLink()),
+          }}
+          otherAction={{
+            label: t('menu.empty.import'),
+            icon: 'grid-outline',
+            onPress: () => router.navigate('/spreadsheet'),
+          }}
+        />
       </ScrollBody>
     </TabScreen>
   );

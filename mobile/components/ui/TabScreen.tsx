@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BottomClearanceContext } from '../../contexts/bottom-clearance';
+import { ClearHeightContext } from '../../contexts/clear-height';
 import { useTabBarFrame } from '../../hooks/useTabBarFrame';
 import { TabHeader } from './TabHeader';
 import type { TabHeaderProps } from './TabHeader';
@@ -18,13 +19,20 @@ interface TabScreenProps extends TabHeaderProps {
 export function TabScreen({ pinned, children, ...header }: TabScreenProps): ReactNode {
   const tabBar = useTabBarFrame();
   const [pinnedHeight, setPinnedHeight] = useState(0);
+  const [bodyHeight, setBodyHeight] = useState(Infinity);
+  const clearance = tabBar.top + (pinned ? pinnedHeight : 0);
 
   return (
     <View className="flex-1 bg-page">
       <TabHeader {...header} />
       <TabNotices />
-      <BottomClearanceContext value={tabBar.top + (pinned ? pinnedHeight : 0)}>
-        <View className="flex-1">{children}</View>
+      <BottomClearanceContext value={clearance}>
+        <View
+          className="flex-1"
+          onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+        >
+          <ClearHeightContext value={bodyHeight - clearance}>{children}</ClearHeightContext>
+        </View>
       </BottomClearanceContext>
       {pinned ? (
         <View
