@@ -61,6 +61,14 @@ describe('the lists', () => {
     );
   });
 
+  test('an approved shop with no products is led to its menu', async () => {
+    await openApp({ as: await world.openShop() });
+
+    await tap('Fill your menu');
+
+    expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+  });
+
   test('pulling the list down fetches it again', async () => {
     const seller = await world.openShop();
     const { network } = await openApp({
@@ -185,6 +193,7 @@ describe('the open switch', () => {
 
   test('a shop that is switched on but outside its hours is offered the hours', async () => {
     const seller = await world.openShop();
+    await seller.addProduct();
     await seller.updateShop({ hours: seller.shop.hours.map((day) => ({ ...day, closed: true })) });
     await openApp({ as: seller });
 

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCounts } from '../../hooks/useCounts';
+import { useProducts } from '../../hooks/useProducts';
 import { useShop, useSwitchWaiting } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import type { Action } from '../ui/Button';
@@ -16,7 +17,9 @@ interface NoNewOrdersProps {
 export function NoNewOrders({ now, onShowActive }: NoNewOrdersProps): ReactNode {
   const { t } = useLocale();
   const { activeOrders } = useCounts();
-  const { state } = availabilityOf(useShop(), now);
+  const shop = useShop();
+  const { state } = availabilityOf(shop, now);
+  const sellsNothing = useProducts().data?.length === 0 && !shop.printingEnabled;
   const isUnsent = useSwitchWaiting();
   // A pause that has not reached the server stops no order.
   const mayGetOrders = state === 'open' || (state === 'paused' && isUnsent);
@@ -28,6 +31,18 @@ export function NoNewOrders({ now, onShowActive }: NoNewOrdersProps): ReactNode 
       label: t('orders.empty.changeHours'),
       onPress: () => router.navigate('/settings/hours'),
     };
+  }
+
+  if (sellsNothing && (state === 'open' || state === 'closed')) {
+    return (
+      <EmptyState
+        icon="library-outline"
+        tone="amber"
+        title={t('orders.empty.new.title')}
+        message={t('orders.empty.noProducts')}
+        action={{ label: t('orders.empty.fillMenu'), onPress: () => router.navigate('/menu') }}
+      />
+    );
   }
 
   return (

@@ -49,6 +49,8 @@ export const orders: Translation<typeof english> = {
       message: 'تجد هنا الطلبات المسلَّمة والمرفوضة والملغاة.',
     },
     notOpen: 'يستطيع الزبائن الطلب عندما تفتح مكتبتك من جديد.',
+    noProducts: 'يرى الزبائن مكتبتك، لكن لا منتجات فيها بعد.',
+    fillMenu: 'أضف منتجاتك',
     changeHours: 'تعديل أوقات الدوام',
     seeActive: 'عرض الطلبات الجارية',
   },

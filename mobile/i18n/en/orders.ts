@@ -46,6 +46,8 @@ export const orders = {
       message: 'Delivered, rejected and cancelled orders are kept here.',
     },
     notOpen: 'Customers can order again once your shop is open.',
+    noProducts: 'Customers see your shop, but it has nothing to order yet.',
+    fillMenu: 'Fill your menu',
     changeHours: 'Change the hours',
     seeActive: 'See active orders',
   },
