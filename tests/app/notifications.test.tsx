@@ -114,6 +114,18 @@ describe('the Notifications tab', () => {
     expect(await screen.findByRole('button', { name: 'Start preparing' })).toBeOnTheScreen();
   });
 
+  test('keeps an order number left to right inside an Arabic line', async () => {
+    const seller = await world.openShop({ language: 'ar' });
+    const company = companyOf(world.anyone);
+    await company.behave({ mode: 'manual' });
+    const order = await seller.orderIn('ready');
+    await company.report(await bookDriver(seller, { orderId: order.id }), 'assigned');
+
+    await openApp({ as: seller, at: '/notifications', language: 'ar' });
+
+    expect(await screen.findByText(/^طلب \u2066#1\u2069 ·/)).toBeOnTheScreen();
+  });
+
   test("rewords old entries when the shop's language changes", async () => {
     const seller = await world.openShop();
     await openNotifications(seller);

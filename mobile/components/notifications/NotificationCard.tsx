@@ -1,5 +1,4 @@
 import type { ShopNotification } from '@warraq/domain/notification';
-import { cleanLine } from '@warraq/domain/text';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -42,7 +41,7 @@ export function NotificationCard({ notification }: { notification: ShopNotificat
             </View>
           </View>
           <Text variant="detail" color="soft" numberOfLines={2}>
-            {cleanLine(body)}
+            {body.replace(/\s+/g, ' ')}
           </Text>
         </View>
       </View>

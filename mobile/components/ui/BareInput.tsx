@@ -6,6 +6,9 @@ import { useLocale } from '../../i18n/useLocale';
 import { fontFamilies, MAX_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
+/** Written right to left, 0770 123 would read 123 0770. */
+const GROUPS_OF_DIGITS = /^\+?[\d ]+$/;
+
 export interface BareInputProps extends Omit<TextInputProps, 'style' | 'className'> {
   ref?: Ref<TextInput>;
   /** Keeps phones and passcodes left to right in Arabic. */
@@ -16,7 +19,7 @@ export interface BareInputProps extends Omit<TextInputProps, 'style' | 'classNam
 export function BareInput({ ltr = false, ...props }: BareInputProps): ReactNode {
   const { language, direction } = useLocale();
   const { scheme, colors } = useTheme();
-  const writingDirection = ltr ? 'ltr' : direction;
+  const fieldDirection = ltr ? 'ltr' : direction;
   return (
     <TextInput
       className={`min-w-0 flex-1 px-0 py-2.5 ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
@@ -25,8 +28,8 @@ export function BareInput({ ltr = false, ...props }: BareInputProps): ReactNode 
         fontFamily: fontFamilies[language].medium,
         fontSize: 16,
         // Unlike on Text, left and right are physical here.
-        textAlign: writingDirection === 'rtl' ? 'right' : 'left',
-        writingDirection,
+        textAlign: fieldDirection === 'rtl' ? 'right' : 'left',
+        writingDirection: GROUPS_OF_DIGITS.test(props.value ?? '') ? 'ltr' : fieldDirection,
       }}
       textAlignVertical={props.multiline ? 'top' : 'center'}
       placeholderTextColor={colors.quiet}
