@@ -41,6 +41,14 @@ describe('an order', () => {
 });
 
 describe('a delivery', () => {
+  test('says that its cash is collected once it is delivered', async () => {
+    const { delivery } = await openDelivery();
+
+    await company().report(delivery, 'delivered');
+
+    expect(await screen.findByText('Cash collected')).toBeOnTheScreen();
+  });
+
   test('calls its driver', async () => {
     const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
     const { delivery } = await openDelivery();

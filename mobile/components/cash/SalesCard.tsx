@@ -20,11 +20,13 @@ export function SalesCard({ figures, now }: { figures: CashFigures; now: Date })
         <Text role="heading" variant="subheading">
           {format.day(figures.day, now)}
         </Text>
-        <Chip
-          tone="green"
-          icon="checkmark-done"
-          label={t('cash.delivered', { count: figures.ordersDelivered })}
-        />
+        {figures.ordersDelivered > 0 && (
+          <Chip
+            tone="green"
+            icon="checkmark-done"
+            label={t('cash.delivered', { count: figures.ordersDelivered })}
+          />
+        )}
       </View>
       <View accessible>
         <View className="flex-row flex-wrap items-baseline gap-x-1.5">

@@ -17,7 +17,7 @@ import { StepTimeline } from './StepTimeline';
 export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const { orderId } = delivery;
+  const { orderId, status } = delivery;
   useMarkReadAbout(delivery.id, delivery.events.length);
 
   return (
@@ -30,7 +30,7 @@ export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode 
         <FactRow label={t('deliveries.money.fee')} value={format.money(delivery.fee)} />
         <FactRow
           total={!endedUndelivered(delivery)}
-          label={t('deliveries.money.cash')}
+          label={t(status === 'delivered' ? 'deliveries.money.collected' : 'deliveries.money.cash')}
           value={format.money(delivery.cashToCollect)}
         />
       </Card>

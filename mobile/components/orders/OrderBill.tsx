@@ -25,7 +25,11 @@ export function OrderBill({ order }: { order: Order }): ReactNode {
       <View className="gap-1">
         <FactRow label={t('orders.subtotal')} value={format.money(order.subtotal)} />
         <FactRow label={t('orders.deliveryFee')} value={format.money(order.deliveryFee)} />
-        <FactRow total label={t('orders.total')} value={format.money(order.total)} />
+        <FactRow
+          total={!isCalledOff(order)}
+          label={t('orders.total')}
+          value={format.money(order.total)}
+        />
       </View>
     </Card>
   );

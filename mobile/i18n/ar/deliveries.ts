@@ -44,6 +44,7 @@ export const deliveries: Translation<typeof english> = {
     fee: 'أجرة المندوب',
     agreedFee: 'أجرة التوصيل على الزبون',
     cash: 'المبلغ المطلوب من الزبون',
+    collected: 'المبلغ المستلم من الزبون',
     yours: 'الصافي لك',
     youPay: 'عليك للشركة',
   },

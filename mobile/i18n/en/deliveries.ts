@@ -40,6 +40,7 @@ export const deliveries = {
     fee: 'Driver’s fee',
     agreedFee: 'Customer’s delivery fee',
     cash: 'Cash to collect',
+    collected: 'Cash collected',
     yours: 'Yours after the fee',
     youPay: 'You pay the company',
   },
