@@ -40,7 +40,7 @@ export function AuthScreen({
   return (
     <Backdrop>
       <View
-        className="flex-row items-center gap-5 pb-2 pe-5 ps-4"
+        className="flex-row items-center gap-5 pe-5 ps-4"
         style={{ paddingTop: insets.top + 12 }}
       >
         <IconButton variant="card" icon="arrow-back" label={t('common.back')} onPress={goBack} />
@@ -51,7 +51,7 @@ export function AuthScreen({
         footer={<Button label={action} busy={form.isSubmitting} onPress={onContinue} />}
       >
         <Appear rise={12} style={{ gap: 12 }}>
-          <View className="gap-1 px-1 pb-1">
+          <View className="gap-1 px-1">
             <Text role="heading" variant="title">
               {title}
             </Text>

@@ -34,7 +34,7 @@ export function ImportContent({ menuImport }: { menuImport: MenuImport }): React
           <FileCard name={step.file.name} onClose={startOver} />
           <EmptyState
             icon={refusal ? 'alert-circle-outline' : 'cloud-offline-outline'}
-            tone="red"
+            tone={refusal ? 'red' : 'amber'}
             title={t(refusal ? 'spreadsheet.refused' : 'spreadsheet.notChecked')}
             message={refusal ?? explain(step.error)}
           />

@@ -57,7 +57,11 @@ export function Dialog({
       >
         <Scrim onPress={onCancel} />
         <Appear rise={16} style={{ flexShrink: 1, width: '100%', maxWidth: 380 }}>
-          <View role="alertdialog" aria-label={title} className="shrink rounded-sheet bg-surface">
+          <View
+            role="alertdialog"
+            aria-label={title}
+            className="shrink rounded-sheet border border-line bg-surface"
+          >
             <ScrollView
               alwaysBounceVertical={false}
               contentContainerClassName="gap-3 px-5 pb-5 pt-6"

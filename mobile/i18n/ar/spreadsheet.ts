@@ -29,7 +29,7 @@ export const spreadsheet: Translation<typeof english> = {
   exporting: 'جارٍ تجهيز الملف',
   edit: {
     title: 'املأ الجدول',
-    message: 'منتج واحد في كل سطر، في إكسل أو جداول جوجل.',
+    message: 'منتج واحد في كل سطر، في إكسل أو جداول غوغل.',
     action: 'ماذا أكتب في كل عمود؟',
   },
   import: {
