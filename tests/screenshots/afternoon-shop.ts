@@ -20,11 +20,17 @@ const names = {
   en: ['Physics notes 2027', 'A4 notebook', 'Geometry set', 'Blue pens'],
 };
 
-/** An approved shop with its usual hours, at 4:16 PM on both the server and the phone. */
-export async function afternoonShop({ app, server, language }: Stage) {
-  const setClock = (time: string) => server.setClock(baghdadInstant(THURSDAY, time));
-  await setClock(NOW);
+/** Makes it 4:16 PM on both the server and the phone. */
+export async function setAfternoon({ app, server }: Stage) {
+  await server.setClock(baghdadInstant(THURSDAY, NOW));
   await app.page.clock.setSystemTime(baghdadInstant(THURSDAY, NOW));
+}
+
+/** An approved shop with its usual hours, in the afternoon. */
+export async function afternoonShop(stage: Stage) {
+  const { app, server, language } = stage;
+  const setClock = (time: string) => server.setClock(baghdadInstant(THURSDAY, time));
+  await setAfternoon(stage);
   const pending = await server.pendingShop({ language, ...shops[language] });
   const seller = { ...pending, shop: await pending.review('approved') };
   await server.db
@@ -70,5 +76,5 @@ export async function afternoonShop({ app, server, language }: Stage) {
     return seller.takeTo(placed, status);
   }
 
-  return { seller, line, order, open: (path: string) => app.open(path, { as: seller }) };
+  return { seller, line, order, setClock, open: (path: string) => app.open(path, { as: seller }) };
 }

@@ -2,6 +2,7 @@ import { sampleCustomer } from '@warraq/dev-server/samples/customers';
 
 import type { Preview } from '../browser/preview';
 import { bookDriver, companyOf, outsideOrder } from '../support/deliveries';
+import { afternoonShop } from './afternoon-shop';
 import { scene } from './scene';
 import { tradingShop } from './trading-shop';
 
@@ -48,10 +49,11 @@ scene('deletion-blocked-by-driver', async ({ app, server, language }) => {
   await app.text('deliveries.outsideOrder').waitFor();
 });
 
-scene('deletion-blocked-by-order', async ({ app, server, language }) => {
-  const seller = await server.openShop({ language });
-  await seller.orderIn('out_for_delivery', sampleCustomer(0, language));
-  await app.open('/settings/delete-account', { as: seller });
+scene('deletion-blocked-by-order', async (stage) => {
+  const { app } = stage;
+  const { seller, order, open } = await afternoonShop(stage);
+  await order('out_for_delivery');
+  await open('/settings/delete-account');
   await typeTheWord(app);
   await deleteWith(app, seller.passcode);
   await app.text('profile.deletion.blocked.order').waitFor();

@@ -1,13 +1,14 @@
 import type { ReportedStatus } from '@warraq/domain/delivery-progress';
-import { addMinutes } from 'date-fns/addMinutes';
 
 import { bookDriver, companyOf, outsideOrder } from '../support/deliveries';
+import { afternoonShop, setAfternoon } from './afternoon-shop';
 import { scene } from './scene';
 import type { Stage } from './scene';
 
-const people = {
+const wording = {
   ar: {
     shop: { name: 'مكتبة دجلة', addressText: 'شارع المتنبي' },
+    product: 'ملزمة الفيزياء 2027',
     customer: { customerName: 'زينب علي', addressText: 'الكرادة، قرب ساحة كهرمانة' },
     caller: {
       customerName: 'نور حسن',
@@ -18,6 +19,7 @@ const people = {
   },
   en: {
     shop: { name: 'Tigris Bookshop', addressText: 'Mutanabbi Street' },
+    product: 'Physics notes 2027',
     customer: { customerName: 'Zainab Ali', addressText: 'Karrada, near Kahramana Square' },
     caller: {
       customerName: 'Noor Hassan',
@@ -28,12 +30,14 @@ const people = {
   },
 };
 
-async function setUp({ server, language }: Stage) {
-  const { shop, customer, caller, driverName } = people[language];
+async function setUp(stage: Stage) {
+  const { server, language } = stage;
+  const { shop, product, customer, caller, driverName } = wording[language];
+  await setAfternoon(stage);
   const company = companyOf(server.anyone);
   await company.behave({ mode: 'manual', fee: 3_000 });
   const seller = await server.openShop({ ...shop, language });
-  const notes = await seller.addProduct({ price: 14_750 });
+  const notes = await seller.addProduct({ name: product, price: 14_750 });
   const readyOrder = () =>
     seller.orderIn('ready', { ...customer, items: [{ productId: notes.id, qty: 1 }] });
 
@@ -44,7 +48,7 @@ async function setUp({ server, language }: Stage) {
     return delivery;
   }
 
-  return { seller, company, caller, readyOrder, deliveryAfter };
+  return { seller, company, caller, deliveryAfter };
 }
 
 scene('deliveries', async (stage) => {
@@ -126,8 +130,10 @@ scene('delivery-trouble', async (stage) => {
 
 scene('delivery-quote', async (stage) => {
   const { app, server, snap } = stage;
-  const { seller, company, readyOrder } = await setUp(stage);
-  await app.open(`/order/${(await readyOrder()).id}`, { as: seller });
+  const { order, open, setClock } = await afternoonShop(stage);
+  const company = companyOf(server.anyone);
+  await company.behave({ mode: 'manual', fee: 3_000 });
+  await open(`/order/${(await order('ready')).id}`);
   await app.hold('/deliveries/quote');
   await app.press('deliveries.quote.title');
   await snap('loading');
@@ -144,7 +150,7 @@ scene('delivery-quote', async (stage) => {
   await snap('fee');
 
   await company.behave({ fee: 3_500 });
-  await server.setClock(addMinutes(new Date(), 11));
+  await setClock('16:40');
   await app.press('common.confirm');
   await app.words(app.format.money(3_500)).waitFor();
   await snap('changed');

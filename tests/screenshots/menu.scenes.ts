@@ -5,6 +5,7 @@ import type { Product } from '@warraq/domain/menu';
 import { gradeName, stageNames } from '@warraq/domain/school-words';
 
 import type { Preview } from '../browser/preview';
+import { setAfternoon } from './afternoon-shop';
 import { scene } from './scene';
 import type { Stage } from './scene';
 
@@ -41,6 +42,7 @@ const sectionOptions = (app: Preview) =>
 
 scene('menu', async (stage) => {
   const { app, snap } = stage;
+  await setAfternoon(stage);
   await app.open('/menu', { as: await stockedShop(stage, 'pendingShop') });
   await snap('pending');
   await app.tab('orders.title').click();
@@ -153,6 +155,9 @@ scene('sections', async (stage) => {
   await snap('add');
   await app.fill('menu.sections.name', wording[language].emptySection);
   await app.press('menu.sections.create');
+  const toast = app.text('menu.sections.added');
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
   await app.press('menu.sections.options', { name: wording[language].emptySection });
   await snap('options');
   await app.press('menu.sections.delete');

@@ -50,6 +50,11 @@ scene('orders-empty', async (stage) => {
   await app.text('orders.empty.notOpen').waitFor();
 });
 
+scene('orders-no-products', async ({ app, server, language }) => {
+  await app.open('/orders', { as: await server.openShop({ language }) });
+  await app.button('orders.empty.fillMenu').waitFor();
+});
+
 scene('orders-error', async (stage) => {
   const { app, snap } = stage;
   const { open } = await afternoonShop(stage);
@@ -89,6 +94,8 @@ scene('orders-pause', async (stage) => {
   await app.settle();
   await app.goOffline();
   await app.toggle('orders.switch.label').click();
+  await snap('unsent');
+  await app.tab('orders.segments.new').click();
 });
 
 scene('orders-search', async (stage) => {

@@ -9,6 +9,7 @@ import type { Preview } from '../browser/preview';
 import { test } from '../browser/test';
 import { repository } from '../support/expo';
 import type { TestServer } from '../support/test-server';
+import { showScheme } from './color-scheme';
 import { saveContactSheet } from './contact-sheet';
 import type { Picture } from './contact-sheet';
 import { withSystemBars } from './system-bars';
@@ -25,15 +26,16 @@ export interface Stage {
 
 const folder = join(repository, 'screenshots');
 
+/** The insets change first, so that a list that was scrolled to its end stays there. */
 async function resize(app: Preview, devTools: CDPSession, { width, height, insets }: Phone) {
-  await app.page.setViewportSize({ width, height });
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await app.settle();
+  await app.page.setViewportSize({ width, height });
 }
 
 async function photograph(app: Preview, devTools: CDPSession, { phone, scheme }: Variant) {
-  await resize(app, devTools, phone);
-  await app.page.emulateMedia({ colorScheme: scheme });
-  await app.settle();
+  if (app.page.viewportSize()?.width !== phone.width) await resize(app, devTools, phone);
+  await showScheme(app, scheme);
   const now = new Date(await app.page.evaluate(() => Date.now()));
   const time = app.format.time(now).replace(/[^\d:]/g, '');
   return withSystemBars(await app.page.screenshot(), phone, time);
