@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
+import { LoadFailure } from '../ui/LoadFailure';
 import { SkeletonCards } from '../ui/SkeletonCards';
 import { Text } from '../ui/Text';
 import { SalesCard } from './SalesCard';
@@ -23,7 +23,7 @@ export function DaySummary({ query, fromWeek, now, onRetry }: DaySummaryProps): 
   const { t } = useLocale();
   const figures = fromWeek ?? query.data;
   const notLoaded = query.error ? (
-    <ErrorState error={query.error} onRetry={onRetry} />
+    <LoadFailure error={query.error} onRetry={onRetry} />
   ) : (
     <SkeletonCards count={2} />
   );

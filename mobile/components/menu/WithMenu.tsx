@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useMenu } from '../../hooks/useMenu';
 import type { Menu } from '../../services/menu/menu';
-import { ErrorState } from '../ui/ErrorState';
+import { LoadFailure } from '../ui/LoadFailure';
 import { Screen } from '../ui/Screen';
 import { SkeletonCards } from '../ui/SkeletonCards';
 
@@ -17,7 +17,7 @@ export function WithMenu({ title, children }: WithMenuProps): ReactNode {
   if (menu) return children(menu);
   return (
     <Screen title={title}>
-      {error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonCards />}
+      {error ? <LoadFailure error={error} onRetry={refresh} /> : <SkeletonCards />}
     </Screen>
   );
 }

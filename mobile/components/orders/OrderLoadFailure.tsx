@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../i18n/useLocale';
 import { isRequestError } from '../../services/api/request-error';
 import { EmptyState } from '../ui/EmptyState';
-import { ErrorState } from '../ui/ErrorState';
+import { LoadFailure } from '../ui/LoadFailure';
 
 interface OrderLoadFailureProps {
   error: Error;
@@ -16,7 +16,7 @@ export function OrderLoadFailure({ error, onRetry }: OrderLoadFailureProps): Rea
   const { t } = useLocale();
   const isMissing = isRequestError(error) && error.status === 404;
 
-  if (!isMissing) return <ErrorState error={error} onRetry={onRetry} />;
+  if (!isMissing) return <LoadFailure error={error} onRetry={onRetry} />;
   return (
     <EmptyState
       icon="receipt-outline"

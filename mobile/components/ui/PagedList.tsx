@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { useTheme } from '../../theme/useTheme';
 import { Banner } from './Banner';
-import { ErrorState } from './ErrorState';
+import { LoadFailure } from './LoadFailure';
 import { List } from './List';
 import { ScrollBody } from './ScrollBody';
 import { SkeletonCards } from './SkeletonCards';
@@ -40,7 +40,7 @@ export function PagedList<Item extends { id: string }>({
   if (!items) {
     return (
       <ScrollBody>
-        {query.error ? <ErrorState error={query.error} onRetry={refresh} /> : <SkeletonCards />}
+        {query.error ? <LoadFailure error={query.error} onRetry={refresh} /> : <SkeletonCards />}
       </ScrollBody>
     );
   }

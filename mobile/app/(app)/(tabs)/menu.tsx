@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { EmptyMenu } from '../../../components/menu/EmptyMenu';
 import { FilledMenu } from '../../../components/menu/FilledMenu';
 import { MenuSkeleton } from '../../../components/menu/MenuSkeleton';
-import { ErrorState } from '../../../components/ui/ErrorState';
+import { LoadFailure } from '../../../components/ui/LoadFailure';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { TabScreen } from '../../../components/ui/TabScreen';
 import { useMenu } from '../../../hooks/useMenu';
@@ -17,7 +17,7 @@ export default function MenuTab(): ReactNode {
     return (
       <TabScreen title={t('menu.title')}>
         <ScrollBody>
-          {error ? <ErrorState error={error} onRetry={refresh} /> : <MenuSkeleton />}
+          {error ? <LoadFailure error={error} onRetry={refresh} /> : <MenuSkeleton />}
         </ScrollBody>
       </TabScreen>
     );

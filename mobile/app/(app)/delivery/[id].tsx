@@ -8,7 +8,7 @@ import { orderName } from '../../../components/deliveries/delivery-words';
 import { DeliveryChip } from '../../../components/deliveries/DeliveryChip';
 import { DeliveryDetail } from '../../../components/deliveries/DeliveryDetail';
 import { Button } from '../../../components/ui/Button';
-import { ErrorState } from '../../../components/ui/ErrorState';
+import { LoadFailure } from '../../../components/ui/LoadFailure';
 import { Screen } from '../../../components/ui/Screen';
 import { SkeletonCards } from '../../../components/ui/SkeletonCards';
 import { useDelivery } from '../../../hooks/useDeliveries';
@@ -25,7 +25,7 @@ export default function DeliveryScreen(): ReactNode {
   if (!delivery) {
     return (
       <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={() => refetch()} /> : <SkeletonCards />}
+        {error ? <LoadFailure error={error} onRetry={() => refetch()} /> : <SkeletonCards />}
       </Screen>
     );
   }

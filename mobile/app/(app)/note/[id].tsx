@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Note } from '../../../components/notifications/Note';
-import { ErrorState } from '../../../components/ui/ErrorState';
+import { LoadFailure } from '../../../components/ui/LoadFailure';
 import { Screen } from '../../../components/ui/Screen';
 import { SkeletonCards } from '../../../components/ui/SkeletonCards';
 import { useOpenedNote } from '../../../hooks/useNotifications';
@@ -17,7 +17,7 @@ export default function NoteScreen(): ReactNode {
     <Screen title={t('notifications.note.title')}>
       {note && <Note note={note} />}
       {!note &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonCards count={1} />)}
+        (error ? <LoadFailure error={error} onRetry={refetch} /> : <SkeletonCards count={1} />)}
     </Screen>
   );
 }

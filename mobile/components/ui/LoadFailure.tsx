@@ -4,12 +4,12 @@ import { useLocale } from '../../i18n/useLocale';
 import { isRequestError } from '../../services/api/request-error';
 import { EmptyState } from './EmptyState';
 
-interface ErrorStateProps {
+interface LoadFailureProps {
   error: unknown;
   onRetry: () => unknown;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactNode {
+export function LoadFailure({ error, onRetry }: LoadFailureProps): ReactNode {
   const { t, explain } = useLocale();
   const gotNoAnswer = isRequestError(error) && error.status === null;
   return (
