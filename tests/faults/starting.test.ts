@@ -2,11 +2,13 @@ import { spawnSync } from 'node:child_process';
 
 import { expect, onTestFinished, test } from 'vitest';
 
+import { repository } from '../support/expo';
 import { startPlatform } from '../support/platform';
-import { serverBundle } from '../support/production-server';
+import { startArguments } from '../support/production-server';
 
 function startWith(settings: Record<string, string>) {
-  return spawnSync(process.execPath, [serverBundle], {
+  return spawnSync(process.execPath, startArguments, {
+    cwd: repository,
     env: settings,
     encoding: 'utf8',
     timeout: 30_000,

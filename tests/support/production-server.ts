@@ -1,9 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 
-export const serverBundle = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+import rootPackage from '../../package.json' with { type: 'json' };
+import { repository } from './expo';
+
+/** What `npm start` gives Node, from the repository's root. */
+export const startArguments = rootPackage.scripts.start.split(' ').slice(1);
 
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
 
@@ -12,7 +15,8 @@ export async function startProductionServer(
   settings: Record<string, string>,
   onLog: (line: string) => void,
 ) {
-  const child = spawn(process.execPath, [serverBundle], {
+  const child = spawn(process.execPath, startArguments, {
+    cwd: repository,
     env: settings,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
