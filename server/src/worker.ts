@@ -6,7 +6,7 @@ import { MEGABYTE } from '@warraq/domain/limits';
 import { fileTasks } from './uploads/file-tasks';
 import type { Task, TaskName, TaskReply } from './uploads/file-tasks';
 
-const MAX_GROWTH_IN_A_TASK = 240 * MEGABYTE;
+const MAX_GROWTH_IN_A_TASK = 192 * MEGABYTE;
 const MAX_GROWTH_BETWEEN_TASKS = 88 * MEGABYTE;
 
 // A heap limit does not count buffers, and a small PDF can unpack into gigabytes of them.
