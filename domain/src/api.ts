@@ -1,3 +1,4 @@
+import type { ErrorCode } from './error-codes';
 import type { FieldErrors } from './field-errors';
 
 export interface Page<Item> {
@@ -6,7 +7,7 @@ export interface Page<Item> {
 }
 
 export interface ErrorBody<Current = unknown> {
-  code: string;
+  code: ErrorCode;
   message: string;
   fields?: FieldErrors;
   /** The latest record, on a 409. */

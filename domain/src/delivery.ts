@@ -12,6 +12,9 @@ export type DeliveryStatus = (typeof deliveryStatuses)[number];
 
 const activeDeliveryStatuses: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_up'];
 
+export const deliverySegments = ['active', 'done'] as const;
+export type DeliverySegment = (typeof deliverySegments)[number];
+
 export interface DeliveryEvent {
   status: DeliveryStatus;
   at: string;
@@ -37,6 +40,8 @@ export interface Delivery extends Pin {
   driverPhone: string | null;
   note: string | null;
   events: DeliveryEvent[];
+  /** Rises with every change, so the later of two copies is known. */
+  revision: number;
   createdAt: string;
 }
 

@@ -59,7 +59,8 @@ export const fieldErrorMessages = {
   file_missing: 'This file is no longer available',
   file_damaged: 'This file is damaged',
   file_locked: 'This file is locked with a password',
-  file_unsupported: 'Use a PDF, JPEG or PNG file',
+  file_unsupported:
+    'Send a PDF, or a JPEG, PNG, HEIC or WebP picture. Save a Word file as PDF first',
   too_many_pages: `A file has at most ${formatAmount(limits.pagesPerFile)} pages`,
 };
 

@@ -25,5 +25,5 @@ export const limits = {
   photoBytes: MEGABYTE,
   photoSide: 1_600,
   printFileBytes: 50 * MEGABYTE,
-  spreadsheetBytes: 5 * MEGABYTE,
+  spreadsheetBytes: 16 * MEGABYTE,
 } as const;

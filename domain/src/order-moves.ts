@@ -12,26 +12,24 @@ export interface OrderMove {
   by: OrderActor;
   from: readonly OrderStatus[];
   to: OrderStatus;
-  /** The delivery modes in which the move is allowed. */
-  modes: readonly DeliveryMode[];
-  /** The delivery mode afterwards. */
-  mode: DeliveryMode;
+  fromModes: readonly DeliveryMode[];
+  toMode: DeliveryMode;
 }
 
 // prettier-ignore
 const orderMoves: readonly OrderMove[] = [
-  { by: 'seller',   from: ['new'],              to: 'accepted',         modes: ['none'],   mode: 'none' },
-  { by: 'seller',   from: ['new'],              to: 'rejected',         modes: ['none'],   mode: 'none' },
-  { by: 'seller',   from: ['accepted'],         to: 'preparing',        modes: ['none'],   mode: 'none' },
-  { by: 'seller',   from: ['preparing'],        to: 'ready',            modes: ['none'],   mode: 'none' },
-  { by: 'seller',   from: ['ready'],            to: 'out_for_delivery', modes: ['none'],   mode: 'self' },
-  { by: 'seller',   from: ['out_for_delivery'], to: 'delivered',        modes: ['self'],   mode: 'self' },
-  { by: 'courier',  from: ['ready'],            to: 'out_for_delivery', modes: ['driver'], mode: 'driver' },
-  { by: 'courier',  from: ['out_for_delivery'], to: 'delivered',        modes: ['driver'], mode: 'driver' },
-  { by: 'courier',  from: ['out_for_delivery'], to: 'ready',            modes: ['driver'], mode: 'none' },
-  { by: 'customer', from: ['new'],              to: 'cancelled',        modes: ['none'],   mode: 'none' },
+  { by: 'seller',   from: ['new'],              to: 'accepted',         fromModes: ['none'],   toMode: 'none' },
+  { by: 'seller',   from: ['new'],              to: 'rejected',         fromModes: ['none'],   toMode: 'none' },
+  { by: 'seller',   from: ['accepted'],         to: 'preparing',        fromModes: ['none'],   toMode: 'none' },
+  { by: 'seller',   from: ['preparing'],        to: 'ready',            fromModes: ['none'],   toMode: 'none' },
+  { by: 'seller',   from: ['ready'],            to: 'out_for_delivery', fromModes: ['none'],   toMode: 'self' },
+  { by: 'seller',   from: ['out_for_delivery'], to: 'delivered',        fromModes: ['self'],   toMode: 'self' },
+  { by: 'courier',  from: ['ready'],            to: 'out_for_delivery', fromModes: ['driver'], toMode: 'driver' },
+  { by: 'courier',  from: ['out_for_delivery'], to: 'delivered',        fromModes: ['driver'], toMode: 'driver' },
+  { by: 'courier',  from: ['out_for_delivery'], to: 'ready',            fromModes: ['driver'], toMode: 'none' },
+  { by: 'customer', from: ['new'],              to: 'cancelled',        fromModes: ['none'],   toMode: 'none' },
   { by: 'platform', from: ['new', 'accepted', 'preparing', 'ready', 'out_for_delivery'],
-                                                to: 'cancelled',        modes: ['none', 'self'], mode: 'none' },
+                                                to: 'cancelled',        fromModes: ['none', 'self'], toMode: 'none' },
 ];
 
 /** Each actor has at most one way to reach a status. */
@@ -44,13 +42,13 @@ export function canMove(order: OrderState, by: OrderActor, to: OrderStatus): boo
   return (
     move !== undefined &&
     move.from.includes(order.status) &&
-    move.modes.includes(order.deliveryMode)
+    move.fromModes.includes(order.deliveryMode)
   );
 }
 
 /** Whether the order already stands where the seller's move would have put it. */
 export function isAlreadyMoved(order: OrderState, to: OrderStatus): boolean {
-  return order.status === to && order.deliveryMode === findMove('seller', to)?.mode;
+  return order.status === to && order.deliveryMode === findMove('seller', to)?.toMode;
 }
 
 /** The body of `POST /orders/:id/transition`, and the reject form. */

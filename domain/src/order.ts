@@ -69,6 +69,8 @@ export interface Order extends Pin {
   deliveryMode: DeliveryMode;
   /** The latest driver delivery, kept after it fails or is cancelled so that the order can say so. */
   deliveryId: string | null;
+  /** Rises with every change, so the later of two copies is known. */
+  revision: number;
   createdAt: string;
   updatedAt: string;
 }

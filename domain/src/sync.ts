@@ -1,4 +1,7 @@
-/** Says only what changed; the app fetches it. */
+import type { Delivery } from './delivery';
+import type { ShopNotification } from './notification';
+import type { Order } from './order';
+
 export type Change =
   | { kind: 'order' | 'delivery'; id: string }
   | { kind: 'shop' | 'sections' | 'products' | 'notifications' | 'everything' };
@@ -14,7 +17,14 @@ export interface SyncState {
   cursor: string;
   /** Longest waiting first. */
   newOrderIds: string[];
+  /** Those of the last 24 hours, earliest first. */
+  cancelledOrderIds: string[];
   counts: { activeOrders: number; activeDeliveries: number; unreadNotifications: number };
   /** Just `everything` when `since` is missing or too far back. A change may be named twice. */
   changes: Change[];
+  /** The records that `changes` names. */
+  orders: Order[];
+  deliveries: Delivery[];
+  /** The unread ones among the latest that changed, newest first. */
+  notifications: ShopNotification[];
 }

@@ -1,12 +1,14 @@
-import { addDays } from 'date-fns';
+import { addDays, addHours } from 'date-fns';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { ok } from '../support/caller';
+import { bookDriver } from '../support/deliveries';
 import { listenLive } from '../support/live-listener';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
-const { url, anyone, openShop, pendingShop, requestCode, setClock, db } = await serverForThisFile();
+const { url, anyone, customer, openShop, pendingShop, requestCode, setClock, db } =
+  await serverForThisFile();
 
 const sync = (seller: Seller, since?: string) => ok(seller.api.get('/sync', { params: { since } }));
 
@@ -40,6 +42,62 @@ describe('catching up', () => {
     const { id } = await seller.placeOrder();
 
     expect((await sync(seller, cursor)).changes).toContainEqual({ kind: 'order', id });
+  });
+
+  test('it brings the whole order that it names', async () => {
+    const seller = await openShop();
+    const { cursor } = await sync(seller);
+
+    const order = await seller.orderIn('accepted');
+
+    expect((await sync(seller, cursor)).orders).toEqual([order]);
+  });
+
+  test('it brings the delivery that it names', async () => {
+    const seller = await openShop();
+    const { cursor } = await sync(seller);
+
+    const { id, fee } = await bookDriver(seller);
+
+    expect((await sync(seller, cursor)).deliveries).toMatchObject([{ id, fee }]);
+  });
+
+  test('it brings no records with everything', async () => {
+    const seller = await openShop();
+    await seller.placeOrder();
+
+    expect(await sync(seller)).toMatchObject({ changes: [{ kind: 'everything' }], orders: [] });
+  });
+
+  test('it words a new notification in the language asked for', async () => {
+    const seller = await openShop();
+    await seller.updateShop({ language: 'ar' });
+    const { cursor } = await sync(seller);
+    await seller.placeOrder();
+
+    const reply = await ok(seller.api.get('/sync', { params: { since: cursor, language: 'en' } }));
+
+    expect(reply.notifications[0].title).toBe('New order #1');
+  });
+
+  test.each([
+    { hours: 23, listed: 1 },
+    { hours: 25, listed: 0 },
+  ])('it lists $listed order cancelled $hours hours ago', async ({ hours, listed }) => {
+    const seller = await openShop();
+    await ok(customer.post(`/customer/orders/${(await seller.placeOrder()).id}/cancel`));
+
+    await setClock(addHours(new Date(), hours));
+
+    expect((await sync(seller)).cancelledOrderIds).toHaveLength(listed);
+  });
+
+  test("each move raises the order's revision, even while the clock stands still", async () => {
+    const seller = await openShop();
+    await setClock(new Date());
+    const placed = await seller.placeOrder();
+
+    expect((await seller.takeTo(placed, 'preparing')).revision).toBe(placed.revision + 2);
   });
 
   test('an idle shop comes to have no changes', async () => {

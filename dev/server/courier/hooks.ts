@@ -34,7 +34,7 @@ export function addCourierHooks(app: FastifyInstance, { company, send }: Courier
     const { deliveryId, lost, ...happening } = parse(happeningSchema, request.body);
     const event = company.record(deliveryId, happening);
     if (lost || (await send(event))) return event;
-    throw new Refusal(502, { code: 'not_taken', message: 'The server did not take the event.' });
+    throw new Refusal(502, { code: 'unavailable', message: 'The server did not take the event.' });
   });
 
   app.get('/dev/courier/bookings', () => ({ items: company.bookings() }));

@@ -8,6 +8,8 @@ import { menu } from './migrations/003-menu';
 import { orders } from './migrations/004-orders';
 import { deliveries } from './migrations/005-deliveries';
 import { notifications } from './migrations/006-notifications';
+import { revisions } from './migrations/007-revisions';
+import { imports } from './migrations/012-imports';
 
 // Forward only: a released migration never changes, and none has a way down.
 const migrations: Record<string, Migration> = {
@@ -17,6 +19,8 @@ const migrations: Record<string, Migration> = {
   '004-orders': orders,
   '005-deliveries': deliveries,
   '006-notifications': notifications,
+  '007-revisions': revisions,
+  '012-imports': imports,
 };
 
 /** Kysely holds a lock while it migrates, so servers may start together. */

@@ -1,11 +1,18 @@
 import type { Page } from '@warraq/domain/api';
+import { deliverySegments } from '@warraq/domain/delivery';
 import type { Delivery } from '@warraq/domain/delivery';
+import { choiceField, recordOf } from '@warraq/domain/fields';
+import type { InferType } from 'yup';
 
 import type { Database } from '../database/connect';
 import { notFound } from '../http/errors';
 import type { OwnId } from '../http/input';
-import { toPage } from '../http/paging';
-import type { Paging } from '../http/paging';
+import { pagingFields, toPage } from '../http/paging';
+
+export const deliveriesQuery = recordOf({
+  ...pagingFields,
+  segment: choiceField(deliverySegments).nullable().optional(),
+});
 
 export const deliveryColumns = [
   'id',
@@ -26,6 +33,7 @@ export const deliveryColumns = [
   'driverPhone',
   'note',
   'events',
+  'revision',
   'createdAt',
 ] as const;
 
@@ -42,12 +50,13 @@ export function getDelivery(db: Database, { id, shopId }: OwnId): Promise<Delive
 export async function listDeliveries(
   db: Database,
   shopId: string,
-  { cursor, limit }: Paging,
+  { segment, cursor, limit }: InferType<typeof deliveriesQuery>,
 ): Promise<Page<Delivery>> {
   let query = db
     .selectFrom('deliveries')
     .select([...deliveryColumns, 'listRank'])
     .where('shopId', '=', shopId);
+  if (segment) query = query.where('endedAt', segment === 'active' ? 'is' : 'is not', null);
   if (cursor) query = query.where('listRank', '<', cursor);
   const rows = await query
     .orderBy('listRank', 'desc')

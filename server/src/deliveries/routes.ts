@@ -5,11 +5,10 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { forAnyone, forBackOffice } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
-import { pagingSchema } from '../http/paging';
 import { bookDelivery } from './book-delivery';
 import { cancelDelivery } from './cancel-delivery';
 import { quoteDelivery } from './quote-delivery';
-import { getDelivery, listDeliveries } from './read-deliveries';
+import { deliveriesQuery, getDelivery, listDeliveries } from './read-deliveries';
 import { receiveEvent } from './receive-event';
 import { resolutionSchema, resolveDelivery } from './resolve-delivery';
 
@@ -43,7 +42,7 @@ export function deliveryRoutes(app: FastifyInstance, context: Context): void {
   );
 
   app.get('/deliveries', (request) =>
-    listDeliveries(db, request.session.shopId, parse(pagingSchema, request.query)),
+    listDeliveries(db, request.session.shopId, parse(deliveriesQuery, request.query)),
   );
 
   app.get('/deliveries/:id', (request) => getDelivery(db, ownId(request)));

@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@warraq/domain/api';
+import type { ErrorCode } from '@warraq/domain/error-codes';
 import { fieldErrorMessages } from '@warraq/domain/field-errors';
 import type { FieldErrors } from '@warraq/domain/field-errors';
 import { MEGABYTE } from '@warraq/domain/limits';
@@ -26,7 +27,7 @@ export function notFound(subject: string): Refusal {
   return new Refusal(404, { code: 'not_found', message: `There is no such ${subject}.` });
 }
 
-export function conflict(code: string, message: string, current?: unknown): Refusal {
+export function conflict(code: ErrorCode, message: string, current?: unknown): Refusal {
   return new Refusal(409, { code, message, current });
 }
 
@@ -42,6 +43,6 @@ export function invalid(fields: FieldErrors): Refusal {
   return new Refusal(422, { code: 'invalid', message, fields });
 }
 
-export function tooOften(code: string, message: string, waitMs: number): Refusal {
+export function tooOften(code: ErrorCode, message: string, waitMs: number): Refusal {
   return new Refusal(429, { code, message }, { 'retry-after': String(Math.ceil(waitMs / 1000)) });
 }

@@ -1,12 +1,18 @@
 import type { Change, SyncState } from '@warraq/domain/sync';
+import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
+import type { Context } from '../context';
 import type { Database } from '../database/connect';
+import { deliveryColumns } from '../deliveries/read-deliveries';
+import { listLatestUnread } from '../notifications/read-notifications';
+import type { Reader } from '../notifications/read-notifications';
+import { orderColumns } from '../orders/get-order';
 import { changedSince, currentCursor } from './sync-cursor';
 
-/** Past this many, reloading the lists costs a phone less than fetching each record. */
-const MAX_CHANGES = 30;
+/** Past this many, a phone loads its lists again, a page at a time. */
+const MAX_CHANGES = 100;
 
 async function listChanges(
   db: Database,
@@ -29,24 +35,36 @@ async function listChanges(
   return rows.length > MAX_CHANGES ? [{ kind: 'everything' }] : rows.map(({ change }) => change);
 }
 
-export async function readSyncState(
+async function readChangedRecords(
   db: Database,
+  changes: Change[],
+): Promise<Pick<SyncState, 'orders' | 'deliveries'>> {
+  const orderIds = changes.flatMap((change) => (change.kind === 'order' ? change.id : []));
+  const deliveryIds = changes.flatMap((change) => (change.kind === 'delivery' ? change.id : []));
+  const orders = db.selectFrom('orders').select(orderColumns);
+  const deliveries = db.selectFrom('deliveries').select(deliveryColumns);
+  const idIsIn = (ids: string[]): RawBuilder<boolean> => sql`id = any(${ids})`;
+  return {
+    orders: orderIds.length > 0 ? await orders.where(idIsIn(orderIds)).execute() : [],
+    deliveries: deliveryIds.length > 0 ? await deliveries.where(idIsIn(deliveryIds)).execute() : [],
+  };
+}
+
+async function readStanding(
+  { db, now }: Context,
   shopId: string,
-  since?: string | null,
-): Promise<SyncState> {
-  const cursor = await currentCursor(db);
-  const changed = changedSince(since, cursor);
-  const changes: Change[] = changed
-    ? await listChanges(db, shopId, changed)
-    : [{ kind: 'everything' }];
+): Promise<Pick<SyncState, 'newOrderIds' | 'cancelledOrderIds' | 'counts'>> {
   const own = sql`"shopId" = ${shopId}`;
-  const { newOrderIds, ...counts } = await db
+  const { newOrderIds, cancelledOrderIds, ...counts } = await db
     .selectNoFrom([
-      sql<
-        string[]
-      >`array(select id::text from orders where ${own} and segment = 'new' order by number)`.as(
-        'newOrderIds',
-      ),
+      sql<string[]>`array(
+        select id::text from orders where ${own} and segment = 'new' order by number
+      )`.as('newOrderIds'),
+      sql<string[]>`array(
+        select id::text from orders
+        where ${own} and status = 'cancelled' and "endedAt" > ${subHours(now(), 24)}
+        order by "endedAt", number
+      )`.as('cancelledOrderIds'),
       sql<number>`(select count(*) from orders where ${own} and segment = 'active')`.as(
         'activeOrders',
       ),
@@ -58,5 +76,25 @@ export async function readSyncState(
       ),
     ])
     .executeTakeFirstOrThrow();
-  return { cursor, newOrderIds, counts, changes };
+  return { newOrderIds, cancelledOrderIds, counts };
+}
+
+export async function readSyncState(
+  context: Context,
+  { since, ...reader }: Reader & { since?: string | null },
+): Promise<SyncState> {
+  const { db } = context;
+  const cursor = await currentCursor(db);
+  const changed = changedSince(since, cursor);
+  const changes: Change[] = changed
+    ? await listChanges(db, reader.shopId, changed)
+    : [{ kind: 'everything' }];
+  const hasNotifications = !changed || changes.some(({ kind }) => kind === 'notifications');
+  return {
+    cursor,
+    changes,
+    ...(await readChangedRecords(db, changes)),
+    notifications: hasNotifications ? await listLatestUnread(db, reader, changed) : [],
+    ...(await readStanding(context, reader.shopId)),
+  };
 }

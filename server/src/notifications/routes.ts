@@ -1,39 +1,45 @@
 import { flagField, idField, recordOf } from '@warraq/domain/fields';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
 import { forBackOffice } from '../http/guard';
-import { ownId, parse } from '../http/input';
-import { pagingSchema } from '../http/paging';
+import { parse, pathId } from '../http/input';
+import { pagingFields } from '../http/paging';
+import type { Paging } from '../http/paging';
 import { markNotifications } from './mark-notifications';
-import { getNotification, listNotifications } from './read-notifications';
+import { getNotification, listNotifications, readerFields } from './read-notifications';
+import type { Reader } from './read-notifications';
 import { noteSchema, sendNote } from './send-note';
 
+const notificationsQuery = recordOf({ ...pagingFields, ...readerFields });
 const markSchema = recordOf({ read: flagField });
 const markManySchema = recordOf({ read: flagField, refId: idField.optional() });
+
+function queryOf({ session, query }: FastifyRequest): Reader & Paging {
+  return { ...parse(notificationsQuery, query), shopId: session.shopId };
+}
 
 export function notificationRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
 
-  app.get('/notifications', (request) =>
-    listNotifications(db, request.session.shopId, parse(pagingSchema, request.query)),
+  app.get('/notifications', (request) => listNotifications(db, queryOf(request)));
+
+  app.get('/notifications/:id', (request) =>
+    getNotification(db, queryOf(request), pathId(request)),
   );
 
-  app.get('/notifications/:id', (request) => getNotification(db, ownId(request)));
-
   app.put('/notifications', async (request) => {
-    const { shopId } = request.session;
-    const paging = parse(pagingSchema, request.query);
+    const query = queryOf(request);
     const { read, refId } = parse(markManySchema, request.body);
-    await markNotifications(context, { shopId, refId }, read);
-    return listNotifications(db, shopId, paging);
+    await markNotifications(context, { shopId: query.shopId, refId }, read);
+    return listNotifications(db, query);
   });
 
   app.put('/notifications/:id', async (request) => {
-    const { id, shopId } = await getNotification(db, ownId(request));
-    const paging = parse(pagingSchema, request.query);
+    const query = queryOf(request);
+    const { id, shopId } = await getNotification(db, query, pathId(request));
     await markNotifications(context, { id, shopId }, parse(markSchema, request.body).read);
-    return listNotifications(db, shopId, paging);
+    return listNotifications(db, query);
   });
 
   app.post('/admin/notes', forBackOffice, (request) =>

@@ -31,6 +31,7 @@ export const orderColumns = [
   'lng',
   'deliveryMode',
   'deliveryId',
+  'revision',
   'createdAt',
   'updatedAt',
 ] as const;

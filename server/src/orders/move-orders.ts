@@ -36,13 +36,13 @@ export async function moveOrders(
       status: to,
       segment,
       statusEvents: sql`"statusEvents" || ${JSON.stringify([{ status: to, at }])}::jsonb`,
-      deliveryMode: move.mode,
+      deliveryMode: move.toMode,
       updatedAt: at,
       endedAt: segment === 'done' ? at : null,
     })
     .where((eb) => eb.and(which))
     .where('status', 'in', move.from)
-    .where('deliveryMode', 'in', move.modes)
+    .where('deliveryMode', 'in', move.fromModes)
     .returning(orderColumns)
     .execute();
 }

@@ -36,6 +36,7 @@ interface DeliveriesTable extends Trip, Synced {
   driverPhone: string | null;
   driverSequence: Generated<number>;
   events: Json<DeliveryEvent[]>;
+  revision: GeneratedAlways<number>;
   createdAt: Time;
   /** Null while the delivery is active. */
   endedAt: Time | null;

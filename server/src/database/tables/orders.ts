@@ -7,7 +7,7 @@ import type {
   RejectReason,
 } from '@warraq/domain/order';
 import type { Pin } from '@warraq/domain/pin';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 
 import type { Json, Synced, Time } from './columns';
 
@@ -39,6 +39,7 @@ interface OrdersTable extends Synced, Pin {
   addressText: string;
   deliveryMode: Generated<DeliveryMode>;
   deliveryId: string | null;
+  revision: GeneratedAlways<number>;
   createdAt: Time;
   updatedAt: Time;
   endedAt: Time | null;

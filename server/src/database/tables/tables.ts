@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { DeliveryTables } from './deliveries';
 import type { FileTables } from './files';
+import type { ImportTables } from './imports';
 import type { MenuTables } from './menu';
 import type { NotificationTables } from './notifications';
 import type { OrderTables } from './orders';
@@ -12,6 +13,7 @@ export interface Tables
     AccountTables,
     DeliveryTables,
     FileTables,
+    ImportTables,
     MenuTables,
     NotificationTables,
     OrderTables,
