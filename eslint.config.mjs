@@ -14,6 +14,16 @@ function forbidImports(files, folders) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+/** Within the app, a folder imports none of those before it. */
+const appLayers = ['app', 'components', 'hooks', 'services', 'stores'].map(
+  (name) => `mobile/${name}`,
+);
+const appLayerZones = appLayers.slice(1).map((target, index) => ({
+  target,
+  from: appLayers.slice(0, index + 1),
+  message: 'Imports run from app to components to hooks to services to stores.',
+}));
+
 const strictRules = Object.assign(
   {},
   ...typescript.strictTypeChecked.map((config) => config.rules),
@@ -70,6 +80,10 @@ export default defineConfig([
     files: ['mobile/**/*.{ts,tsx}', 'domain/**/*.ts'],
     ignores: testFiles,
     rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: appLayerZones },
+      ],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'groupBy', 'PluralRules', 'RelativeTimeFormat', 'ListFormat'].map(

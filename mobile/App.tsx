@@ -1,4 +1,4 @@
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
@@ -25,13 +25,12 @@ export function App({ device, settings }: AppProps): ReactNode {
     return () => void starting.then((started) => started.stop());
   }, [device, settings]);
 
-  // Timers and the live link stop in the background.
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') services?.catchUp();
-    });
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
     return () => subscription.remove();
-  }, [services]);
+  }, []);
 
   if (!services) return null;
   return (

@@ -6,8 +6,8 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { CrashScreen } from '../components/crash/CrashScreen';
+import { useCrashOnFatalError } from '../components/crash/useCrashOnFatalError';
 import { AppFrame } from '../components/navigation/AppFrame';
-import { useCrashOnFatalError } from '../hooks/useCrashOnFatalError';
 import { useSession } from '../hooks/useSession';
 
 void preventAutoHideAsync();

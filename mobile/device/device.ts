@@ -139,11 +139,13 @@ export interface PushRegistration {
   onRefused: () => void;
 }
 
+export type AlertPath = `/${'order' | 'delivery' | 'note'}/${string}`;
+
 export interface LocalAlert {
   title: string;
   body: string;
   /** The screen that a tap opens. */
-  path: string;
+  path: AlertPath;
 }
 
 export interface PushGateway {
@@ -154,5 +156,5 @@ export interface PushGateway {
   /** `channelName` is what Android's settings call these alerts. */
   requestPermission: (channelName: string) => Promise<PermissionState>;
   showAlert: (alert: LocalAlert, channelName: string) => Promise<void>;
-  onAlertOpened: (handler: (path: string) => void) => Unsubscribe;
+  onAlertOpened: (handler: (path: AlertPath) => void) => Unsubscribe;
 }

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import type { PermissionState, PushGateway } from './device';
+import type { AlertPath, PermissionState, PushGateway } from './device';
 
 export type LocalAlerts = Omit<PushGateway, 'register' | 'onMessage'>;
 
@@ -24,6 +24,10 @@ function stateOf(permission: Notifications.NotificationPermissionsStatus): Permi
 }
 
 /** The phone's own notifications. No push token is ever requested. */
+function isAlertPath(path: unknown): path is AlertPath {
+  return typeof path === 'string' && /^\/(order|delivery|note)\//.test(path);
+}
+
 export function createLocalAlerts(): LocalAlerts {
   // With the app in front, its own banner and alarm do the alerting.
   Notifications.setNotificationHandler({
@@ -59,7 +63,7 @@ export function createLocalAlerts(): LocalAlerts {
       const open = (response: Notifications.NotificationResponse): void => {
         Notifications.clearLastNotificationResponse();
         const path = response.notification.request.content.data?.path;
-        if (typeof path === 'string') handler(path);
+        if (isAlertPath(path)) handler(path);
       };
 
       const tapThatLaunchedTheApp = Notifications.getLastNotificationResponse();

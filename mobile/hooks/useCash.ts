@@ -6,14 +6,17 @@ import { useIsFocused } from 'expo-router';
 
 import { useServices } from '../contexts/services';
 import { fetchCashDay, fetchCashWeek } from '../services/api/cash';
-import { queryKeys } from '../services/query-keys';
+import type { CacheRules } from '../services/cache/query-client';
+
+const meta: CacheRules = { changedBy: ['order', 'delivery'], saved: 'recent' };
 
 /** The seven days that end on `lastDay`, oldest first. */
 export function useCashWeek(lastDay: BaghdadDay): UseQueryResult<CashFigures[]> {
   const { http } = useServices();
   return useQuery({
-    queryKey: [...queryKeys.cash(lastDay), 'week'],
+    queryKey: ['cash', lastDay, 'week'],
     queryFn: () => fetchCashWeek(http, lastDay),
+    meta,
     // My profile stays mounted behind the other tabs, where every order's move would fetch this.
     subscribed: useIsFocused(),
   });
@@ -21,5 +24,5 @@ export function useCashWeek(lastDay: BaghdadDay): UseQueryResult<CashFigures[]> 
 
 export function useCashDay(day: BaghdadDay): UseQueryResult<CashDay> {
   const { http } = useServices();
-  return useQuery({ queryKey: queryKeys.cash(day), queryFn: () => fetchCashDay(http, day) });
+  return useQuery({ queryKey: ['cash', day], queryFn: () => fetchCashDay(http, day), meta });
 }

@@ -1,16 +1,20 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { isActiveDelivery } from '@warraq/domain/delivery';
+import { segmentOf } from '@warraq/domain/order';
 
-import { queryKeys } from '../services/query-keys';
-import type { Counts } from '../services/sync';
+import { useServices } from '../contexts/services';
+import { countsQuery } from '../services/cache/shop-queries';
+import type { Counts } from '../services/cache/shop-queries';
+import { useHeld } from './records';
 
-const noCounts: Counts = {
-  newOrders: 0,
-  activeOrders: 0,
-  activeDeliveries: 0,
-  unreadNotifications: 0,
-};
-
-/** Every sync brings these, so they are never fetched on their own. */
+/** Counted from the held records, so that a badge never disagrees with its list. */
 export function useCounts(): Counts {
-  return useQuery<Counts>({ queryKey: queryKeys.counts, queryFn: skipToken }).data ?? noCounts;
+  const { orders, deliveries } = useServices();
+  const segments = useHeld(orders).map(({ status }) => segmentOf[status]);
+  return {
+    newOrders: segments.filter((segment) => segment === 'new').length,
+    activeOrders: segments.filter((segment) => segment === 'active').length,
+    activeDeliveries: useHeld(deliveries).filter(isActiveDelivery).length,
+    unreadNotifications: useQuery(countsQuery).data?.unreadNotifications ?? 0,
+  };
 }

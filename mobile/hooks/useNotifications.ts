@@ -17,36 +17,43 @@ import {
   markNotificationRead,
   markNotificationsReadAbout,
 } from '../services/api/notifications';
-import { queryKeys } from '../services/query-keys';
+import { byCursor, itemsIn } from './records';
 import { useCounts } from './useCounts';
+import { useLanguage } from './usePreferences';
 
 type NotificationPages = InfiniteData<NotificationPage>;
 
 export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
   const { http } = useServices();
+  const language = useLanguage();
   return useInfiniteQuery({
-    queryKey: queryKeys.notificationList,
-    queryFn: ({ pageParam }: { pageParam: string | null }) => fetchNotifications(http, pageParam),
-    initialPageParam: null,
-    getNextPageParam: ({ nextCursor }) => nextCursor,
+    queryKey: ['notifications', language],
+    queryFn: ({ pageParam: cursor }) => fetchNotifications(http, { language, cursor }),
+    ...byCursor,
+    meta: { changedBy: ['notifications'], saved: 'firstPages' },
     // The tab stays mounted, and every order would fetch again each page that was scrolled to.
     subscribed: useIsFocused(),
   });
 }
 
-export function useMarkReadOnline(): UseMutationResult<void, Error, string> {
-  const { http } = useServices();
-  return useMutation({ mutationFn: (id: string) => markNotificationRead(http, id) });
+function useMarkReadOnline(): UseMutationResult<void, Error, string> {
+  const { http, syncNow } = useServices();
+  return useMutation({
+    mutationFn: (id: string) => markNotificationRead(http, id),
+    onSuccess: syncNow,
+  });
 }
 
 /** Showing an order or a delivery makes its notifications read, and again at each new `step`. */
-export function useMarkReadAbout(refId: string, step?: number): void {
-  const { http } = useServices();
+export function useMarkReadAbout(refId: string, step?: unknown): void {
+  const { http, syncNow } = useServices();
   const { unreadNotifications } = useCounts();
   const isFocused = useIsFocused();
-  const { mutate } = useMutation({ mutationFn: () => markNotificationsReadAbout(http, refId) });
+  const { mutate } = useMutation({
+    mutationFn: () => markNotificationsReadAbout(http, refId),
+    onSuccess: syncNow,
+  });
 
-  // A rise in the count marks nothing: a cancellation that is read at once would never sound.
   const markRead = useEffectEvent(() => {
     if (unreadNotifications > 0) mutate();
   });
@@ -56,22 +63,23 @@ export function useMarkReadAbout(refId: string, step?: number): void {
 }
 
 export function useMarkAllReadOnline(): UseMutationResult<void, Error, void> {
-  const { http } = useServices();
-  return useMutation({ mutationFn: () => markAllNotificationsRead(http) });
+  const { http, syncNow } = useServices();
+  return useMutation({ mutationFn: () => markAllNotificationsRead(http), onSuccess: syncNow });
 }
 
 /** A note that is on screen, which makes it read. One that the list holds opens offline too. */
 export function useOpenedNote(id: string): UseQueryResult<ShopNotification> {
   const { http, queryClient } = useServices();
   const { mutate: markRead } = useMarkReadOnline();
+  const language = useLanguage();
   const query = useQuery({
-    queryKey: queryKeys.notification(id),
-    queryFn: () => fetchNotification(http, id),
+    queryKey: ['notifications', language, id],
+    queryFn: () => fetchNotification(http, id, language),
+    meta: { changedBy: ['notifications'], saved: 'recent' },
     initialData: () =>
-      queryClient
-        .getQueryData<NotificationPages>(queryKeys.notificationList)
-        ?.pages.flatMap(({ items }) => items)
-        .find((listed) => listed.id === id),
+      itemsIn(queryClient.getQueryData<NotificationPages>(['notifications', language]))?.find(
+        (listed) => listed.id === id,
+      ),
   });
 
   const isUnread = query.data?.read === false;

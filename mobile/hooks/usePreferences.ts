@@ -5,7 +5,6 @@ import { useServices } from '../contexts/services';
 import type { Appearance, Preferences } from '../stores/preferences';
 
 interface PreferenceActions {
-  /** Also queued for the shop, whose notifications and SMS follow it. */
   setLanguage: (language: Language) => void;
   setAppearance: (appearance: Appearance) => void;
   setKeepAwake: (keepAwake: boolean) => void;
@@ -13,15 +12,11 @@ interface PreferenceActions {
 }
 
 export function usePreferences(): Preferences & PreferenceActions {
-  const { preferences, edits } = useServices();
+  const { preferences } = useServices();
   const current = useStore(preferences);
   return {
     ...current,
-    setLanguage: (language) => {
-      if (language === preferences.getState().language) return;
-      preferences.setState({ language });
-      edits.queueShopChanges({ language });
-    },
+    setLanguage: (language) => preferences.setState({ language }),
     setAppearance: (appearance) => preferences.setState({ appearance }),
     setKeepAwake: (keepAwake) => preferences.setState({ keepAwake }),
     markAlertsNoticeSeen: () => preferences.setState({ alertsNoticeSeen: true }),

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 
 import { useServices } from '../contexts/services';
-import type { SessionActions } from '../services/account-life';
+import type { SessionActions } from '../services/session-lifecycle';
 
 interface Session extends Pick<SessionActions, 'begin' | 'signOut'> {
   signedIn: boolean;

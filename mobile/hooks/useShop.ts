@@ -5,16 +5,15 @@ import { useState } from 'react';
 
 import { useServices } from '../contexts/services';
 import { changeShop, resubmitShop } from '../services/api/shop';
+import { refresh } from '../services/cache/query-client';
 import { shopQuery } from '../services/cache/shop-queries';
-import { showShop } from '../services/edits/shown';
-import type { ShownShop } from '../services/edits/shown';
-import { storeReply } from '../services/query-client';
-import { queryKeys } from '../services/query-keys';
+import { applyShopEdits } from '../services/edits/optimistic';
+import type { OptimisticShop } from '../services/edits/optimistic';
 import { waitingEdits } from '../stores/edit-queue';
 import { useWaitingEdits } from './useEdits';
 import { useShopId } from './useSession';
 
-export function useShop(): ShownShop {
+export function useShop(): OptimisticShop {
   const services = useServices();
   const edits = useWaitingEdits('shop');
   const { data } = useQuery(shopQuery(services));
@@ -22,7 +21,7 @@ export function useShop(): ShownShop {
   const [account] = useState(services.session.getState().account);
   const shop = data ?? account?.shop;
   if (!shop) throw new Error('useShop needs a signed-in shop');
-  return showShop(shop, edits);
+  return applyShopEdits(shop, edits);
 }
 
 /** Whether the server has yet to hear of the open switch's position. */
@@ -31,7 +30,8 @@ export function useSwitchWaiting(): boolean {
 }
 
 export function useResubmitShopOnline(): UseMutationResult<Shop, Error, void> {
-  const { http, queryClient, queue } = useServices();
+  const services = useServices();
+  const { http, queryClient, queue } = services;
   const shopId = useShopId();
   return useMutation({
     mutationFn: async () => {
@@ -42,6 +42,10 @@ export function useResubmitShopOnline(): UseMutationResult<Shop, Error, void> {
       }
       return resubmitShop(http);
     },
-    onSuccess: (shop) => storeReply(queryClient, queryKeys.shop, shop),
+    onSuccess: (shop) => {
+      queryClient.setQueryData(shopQuery(services).queryKey, shop);
+      // A slow reply may already be older than the review's answer.
+      void refresh(queryClient, shopQuery(services));
+    },
   });
 }

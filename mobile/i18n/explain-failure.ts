@@ -1,10 +1,11 @@
 import { isFieldErrorCode } from '@warraq/domain/field-errors';
 
 import { isRequestError } from '../services/api/request-error';
+import type { FailureCode } from '../services/api/request-error';
 import type { Formatters } from './formatters';
 import type { MessageKey, Translate } from './translate';
 
-const messagesByCode = new Map<string, MessageKey>([
+const messagesByCode = new Map<FailureCode, MessageKey>([
   ['deleted', 'errors.missing'],
   ['section_not_empty', 'errors.sectionNotEmpty'],
   ['sms_ceiling', 'errors.smsPaused'],

@@ -1,7 +1,7 @@
 import type { Shop, SignedIn } from '@warraq/domain/shop';
 
 import type { TokenStore } from '../device/device';
-import type { Disk } from './disk';
+import type { Disk } from '../stores/disk';
 
 export interface SavedAccount {
   account: SignedIn | null;

@@ -1,24 +1,29 @@
+import { limits } from '@warraq/domain/limits';
+
+import type { Device, LocalFile } from '../device/device';
 import { loadAlerts } from '../stores/alerts';
 import { createConnectionStore } from '../stores/connection';
+import { createDisk } from '../stores/disk';
 import { loadEditQueue } from '../stores/edit-queue';
 import { loadPreferences } from '../stores/preferences';
 import { createSessionStore } from '../stores/session';
-import type { Device, LocalFile } from '../device/device';
-import { startAccountLife } from './account-life';
-import type { AccountLife } from './account-life';
 import { createClient } from './api/client';
+import { fetchDeliveries } from './api/deliveries';
 import { downloadFile } from './api/download';
 import type { DownloadRequest } from './api/download';
+import { fetchOrders } from './api/orders';
+import { holdRecords } from './cache/held-records';
+import { createQueryClient } from './cache/query-client';
 import { loadSavedCache } from './cache/saved-cache';
-import type { Core } from './core';
-import { createDisk } from './disk';
+import type { Dependencies } from './dependencies';
 import { createEditActions } from './edits/edit-actions';
 import type { EditActions } from './edits/edit-actions';
-import { createQueryClient } from './query-client';
 import { loadSavedAccount } from './saved-account';
+import { startSessionLifecycle } from './session-lifecycle';
+import type { SessionLifecycle } from './session-lifecycle';
 import type { Settings } from './settings';
 
-export interface Services extends Core, AccountLife {
+export interface Services extends Dependencies, SessionLifecycle {
   edits: EditActions;
   clearCache: () => Promise<void>;
   download: (request: DownloadRequest) => Promise<LocalFile>;
@@ -39,24 +44,31 @@ export async function startServices(device: Device, settings: Settings): Promise
   const connection = createConnectionStore();
   const http = createClient(settings.serverUrl, session, connection);
 
-  const core: Core = {
+  const limit = limits.pageSize.max;
+  const deps: Dependencies = {
     device,
     settings,
     disk,
     http,
     queryClient,
+    orders: holdRecords(queryClient, 'orders', [
+      (cursor) => fetchOrders(http, { segment: 'new', cursor, limit }),
+      (cursor) => fetchOrders(http, { segment: 'active', cursor, limit }),
+    ]),
+    deliveries: holdRecords(queryClient, 'deliveries', [
+      (cursor) => fetchDeliveries(http, { segment: 'active', cursor, limit }),
+    ]),
     session,
     connection,
     preferences,
     queue,
     alerts,
   };
-  const edits = createEditActions(core);
   return {
-    ...core,
-    ...startAccountLife(core, { savedAccount, savedCache, edits }),
-    edits,
+    ...deps,
+    ...startSessionLifecycle(deps, { savedAccount, savedCache }),
+    edits: createEditActions(deps),
     clearCache: savedCache.clear,
-    download: (request) => downloadFile(core, request),
+    download: (request) => downloadFile(deps, request),
   };
 }

@@ -1,114 +1,104 @@
-import type { Change, SyncState } from '@warraq/domain/sync';
+import { focusManager } from '@tanstack/react-query';
+import type { SyncState } from '@warraq/domain/sync';
 
-import { announceNotifications } from './alerts/announce';
+import { announceNews } from './alerts/announce';
 import { fetchSyncState } from './api/sync';
-import type { Core } from './core';
-import { refreshChanged } from './query-client';
-import { queryKeys } from './query-keys';
+import { refreshChanged } from './cache/query-client';
+import { countsQuery } from './cache/shop-queries';
+import type { Dependencies } from './dependencies';
+import { jittered } from './jittered';
 import { stopTogether } from './stop-together';
 
 const POLL_MS = 30_000;
 const RETRY_MS = 4_000;
-
-export type Counts = SyncState['counts'] & { newOrders: number };
+const RELOAD_SPREAD_MS = 20_000;
 
 export interface Sync {
   /** Asks the server what has changed, now or right after the request under way. */
-  catchUp: () => void;
+  syncNow: () => void;
   stop: () => void;
-}
-
-function namesNotifications({ kind }: Change): boolean {
-  return kind === 'notifications' || kind === 'everything';
 }
 
 /**
  * Every way of hearing about a change leads to `GET /sync`, a live message too. So there is one
  * path, and a change that both a message and the next poll name is fetched once.
  */
-export function startSync(core: Core, token: string): Sync {
-  const { device, settings, http, queryClient, connection, alerts } = core;
+export function startSync(deps: Dependencies, token: string): Sync {
+  const { device, settings, http, queryClient, connection, preferences, orders, deliveries } = deps;
   let cursor: string | undefined;
   let state: 'idle' | 'asking' | 'askAgain' | 'stopped' = 'idle';
-  let hasUnannounced = false;
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let syncTimer: ReturnType<typeof setTimeout> | undefined;
+  let reloadTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function apply({ newOrderIds, counts, changes }: SyncState): void {
-    alerts.setState({ newOrderIds });
-    queryClient.setQueryData<Counts>(queryKeys.counts, {
-      ...counts,
-      newOrders: newOrderIds.length,
-    });
-    refreshChanged(queryClient, changes);
-    // No later reply names a change again, so fetches that failed are tried again here.
-    void queryClient.refetchQueries({
-      type: 'active',
-      fetchStatus: 'idle',
-      predicate: (query) => query.state.status === 'error',
-    });
-  }
+  function apply(reply: SyncState): void {
+    const { counts, newOrderIds, changes } = reply;
+    orders.keep(reply.orders);
+    deliveries.keep(reply.deliveries);
+    queryClient.setQueryData(countsQuery.queryKey, { ...counts, newOrders: newOrderIds.length });
+    announceNews(deps, reply);
 
-  async function ask(): Promise<void> {
-    const reply = await fetchSyncState(http, cursor);
-    if (state === 'stopped') return;
-    cursor = reply.cursor;
-    apply(reply);
-    if (hasUnannounced || reply.changes.some(namesNotifications)) {
-      hasUnannounced = false;
-      announceNotifications(core, reply.counts.unreadNotifications).catch(() => {
-        hasUnannounced = true;
-      });
+    const refresh = (): void => void refreshChanged(queryClient, changes);
+    // After a failover every running phone is told `everything` at once, so each waits its turn.
+    const isReload = cursor !== undefined && changes[0]?.kind === 'everything';
+    if (isReload && newOrderIds.length === 0) {
+      clearTimeout(reloadTimer);
+      reloadTimer = setTimeout(refresh, Math.random() * RELOAD_SPREAD_MS);
+    } else {
+      refresh();
     }
+    cursor = reply.cursor;
   }
 
-  function catchUpIn(delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(catchUp, delayMs);
+  function syncIn(delayMs: number): void {
+    clearTimeout(syncTimer);
+    syncTimer = setTimeout(syncNow, jittered(delayMs));
   }
 
-  function finish(nextDelayMs: number): void {
+  function finish(reply: SyncState | null): void {
     if (state === 'stopped') return;
-    catchUpIn(state === 'askAgain' ? 0 : nextDelayMs);
+    const asksAgain = state === 'askAgain';
     state = 'idle';
+    syncIn(reply ? POLL_MS : RETRY_MS);
+    if (reply) apply(reply);
+    // Not by a timer: in the background timers stop while messages still arrive.
+    if (asksAgain) syncNow();
   }
 
-  function catchUp(): void {
+  function syncNow(): void {
     if (state === 'asking') state = 'askAgain';
     if (state !== 'idle') return;
     state = 'asking';
-    clearTimeout(timer);
-    ask().then(
-      () => finish(POLL_MS),
-      () => finish(RETRY_MS),
-    );
+    clearTimeout(syncTimer);
+    const { language } = preferences.getState();
+    fetchSyncState(http, { since: cursor, language }).then(finish, () => finish(null));
   }
 
   const stop = stopTogether([
-    device.push.onMessage(catchUp),
+    device.push.onMessage(syncNow),
     // If the link was refused because the session is over, the reply is a 401.
     device.push.register({
       serverUrl: settings.serverUrl,
       token,
-      onConnect: catchUp,
-      onRefused: catchUp,
+      onConnect: syncNow,
+      onRefused: syncNow,
     }),
     device.network.watch((connected) => {
-      if (connected) catchUp();
+      if (connected) syncNow();
       else connection.setState('offline');
     }),
     connection.subscribe((now) => {
-      if (now === 'offline') catchUpIn(RETRY_MS);
+      if (now === 'offline') syncIn(RETRY_MS);
     }),
-    // Even a failed action may have reached the server.
-    queryClient.getMutationCache().subscribe((event) => {
-      if (event.type === 'updated' && ['success', 'error'].includes(event.action.type)) catchUp();
+    focusManager.subscribe((isInFront) => {
+      if (isInFront) syncNow();
     }),
     () => {
       state = 'stopped';
-      clearTimeout(timer);
+      clearTimeout(syncTimer);
+      clearTimeout(reloadTimer);
     },
   ]);
 
-  catchUp();
-  return { catchUp, stop };
+  syncNow();
+  return { syncNow, stop };
 }

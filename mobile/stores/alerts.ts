@@ -1,8 +1,7 @@
-import type { ShopNotification } from '@warraq/domain/notification';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-import type { Disk } from '../services/disk';
+import type { Disk } from './disk';
 
 const REMEMBERED_ORDERS = 50;
 
@@ -10,15 +9,16 @@ const REMEMBERED_ORDERS = 50;
 interface Heard {
   /** Orders that the seller has opened or silenced. */
   quietOrderIds: string[];
-  /** The newest notifications at the last look; null before an account's first. */
+  /** Both are null before an account's first sync. */
   knownNotificationIds: string[] | null;
+  knownCancelledIds: string[] | null;
+  /** Cancelled orders that the seller has neither opened nor dismissed on this phone. */
+  unseenCancelledIds: string[];
 }
 
 interface AlertsState extends Heard {
   /** As the server last said; null until it has. The cache may be old, so it never rings. */
   newOrderIds: string[] | null;
-  /** Cancellations that have sounded and are still on screen. */
-  cancellations: ShopNotification[];
 }
 
 export type AlertsStore = StoreApi<AlertsState>;
@@ -26,16 +26,15 @@ export type AlertsStore = StoreApi<AlertsState>;
 export const noAlerts: AlertsState = {
   quietOrderIds: [],
   knownNotificationIds: null,
+  knownCancelledIds: null,
+  unseenCancelledIds: [],
   newOrderIds: null,
-  cancellations: [],
 };
 
 export async function loadAlerts(disk: Disk): Promise<AlertsStore> {
   const table = await disk.openTable<Heard>('alerts', 1);
   const alerts = createStore<AlertsState>(() => ({ ...noAlerts, ...table.rows.get('heard') }));
-  alerts.subscribe(({ quietOrderIds, knownNotificationIds }) => {
-    void table.save([['heard', { quietOrderIds, knownNotificationIds }]]);
-  });
+  alerts.subscribe(({ newOrderIds, ...heard }) => void table.save([['heard', heard]]));
   return alerts;
 }
 
@@ -53,7 +52,7 @@ export function quietOrders(alerts: AlertsStore, orderIds: string[]): void {
   alerts.setState({ quietOrderIds: all.filter((id) => mayStillRing(id) || latest.includes(id)) });
 }
 
-export function dismissCancellation(alerts: AlertsStore, seen: ShopNotification): void {
-  const { cancellations } = alerts.getState();
-  alerts.setState({ cancellations: cancellations.filter(({ id }) => id !== seen.id) });
+export function dismissCancellation(alerts: AlertsStore, orderId: string): void {
+  const { unseenCancelledIds } = alerts.getState();
+  alerts.setState({ unseenCancelledIds: unseenCancelledIds.filter((id) => id !== orderId) });
 }

@@ -1,13 +1,14 @@
+import type { ErrorCode } from '@warraq/domain/error-codes';
 import type { FieldErrors } from '@warraq/domain/field-errors';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-import type { Disk } from '../services/disk';
-import type { Edit } from '../services/edits/edit';
+import type { Disk } from './disk';
+import type { Edit } from './edit';
 
 export interface Refusal {
   status: number;
-  code: string;
+  code: ErrorCode;
   fields: FieldErrors;
 }
 

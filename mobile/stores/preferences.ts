@@ -2,7 +2,7 @@ import type { Language } from '@warraq/domain/language';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-import type { Disk } from '../services/disk';
+import type { Disk } from './disk';
 
 export type Appearance = 'system' | 'light' | 'dark';
 

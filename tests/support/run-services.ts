@@ -1,8 +1,15 @@
-import type { Section } from '@warraq/domain/menu';
-import type { Shop, SignedIn } from '@warraq/domain/shop';
-import type { ProductPieces } from '@warraq/mobile/services/cache/product-pieces';
-import { showProducts, showSections, showShop } from '@warraq/mobile/services/edits/shown';
-import { queryKeys } from '@warraq/mobile/services/query-keys';
+import type { SignedIn } from '@warraq/domain/shop';
+import {
+  cached,
+  productsQuery,
+  sectionsQuery,
+  shopQuery,
+} from '@warraq/mobile/services/cache/shop-queries';
+import {
+  applyProductEdits,
+  applySectionEdits,
+  applyShopEdits,
+} from '@warraq/mobile/services/edits/optimistic';
 import { startServices } from '@warraq/mobile/services/start-services';
 import { waitingEdits } from '@warraq/mobile/stores/edit-queue';
 import { setImmediate } from 'node:timers/promises';
@@ -17,7 +24,6 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
   const phone = await createFakePhone(serverUrl);
   let services = await startServices(phone.device, phone.settings);
 
-  const cached = <Data>(key: readonly unknown[]) => services.queryClient.getQueryData<Data>(key);
   const waiting = () =>
     waitingEdits(services.queue.getState(), services.session.getState().account?.shop.id);
 
@@ -71,12 +77,12 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
     restart,
     settled,
     syncAfter,
-    cached,
+    orders: () => cached(services, ({ orders }) => orders.query)?.items ?? [],
+    deliveries: () => cached(services, ({ deliveries }) => deliveries.query)?.items ?? [],
     waiting,
     refused: () => services.queue.getState().entries.filter(({ refusal }) => refusal),
-    shop: () => showShop(cached<Shop>(queryKeys.shop)!, waiting()),
-    sections: () => showSections(cached<Section[]>(queryKeys.sections) ?? [], waiting()),
-    products: () =>
-      showProducts(cached<ProductPieces>(queryKeys.products)?.pieces ?? [], waiting()),
+    shop: () => applyShopEdits(cached(services, shopQuery)!, waiting()),
+    sections: () => applySectionEdits(cached(services, sectionsQuery) ?? [], waiting()),
+    products: () => applyProductEdits(cached(services, productsQuery)?.items ?? [], waiting()),
   };
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Alerts } from '../../components/alerts/Alerts';
 import { OverlayHost } from '../../components/ui/OverlayHost';
-import { useStackOptions } from '../../hooks/useStackOptions';
+import { useStackOptions } from '../../hooks/ui/useStackOptions';
 
 export default function ShopLayout(): ReactNode {
   return (

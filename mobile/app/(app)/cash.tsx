@@ -9,8 +9,8 @@ import { DaySummary } from '../../components/cash/DaySummary';
 import { WeekChart } from '../../components/cash/WeekChart';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
+import { useNow } from '../../hooks/ui/useNow';
 import { useCashDay, useCashWeek } from '../../hooks/useCash';
-import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function CashScreen(): ReactNode {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import { ImportAction } from '../../components/spreadsheet/ImportAction';
 import { ImportContent } from '../../components/spreadsheet/ImportContent';
+import { useMenuImport } from '../../components/spreadsheet/useMenuImport';
 import { Screen } from '../../components/ui/Screen';
-import { useMenuImport } from '../../hooks/useMenuImport';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function SpreadsheetScreen(): ReactNode {

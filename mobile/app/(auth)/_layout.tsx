@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { OverlayHost } from '../../components/ui/OverlayHost';
-import { useStackOptions } from '../../hooks/useStackOptions';
+import { useStackOptions } from '../../hooks/ui/useStackOptions';
 
 export default function AuthLayout(): ReactNode {
   return (

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { CodeStep } from '../../components/accounts/CodeStep';
 import { PasscodeStep } from '../../components/accounts/PasscodeStep';
 import { PhoneStep } from '../../components/accounts/PhoneStep';
-import { usePasscodeReset } from '../../hooks/usePasscodeReset';
+import { usePasscodeReset } from '../../components/accounts/usePasscodeReset';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function ForgotPasscodeScreen(): ReactNode {

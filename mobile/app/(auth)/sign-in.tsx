@@ -9,7 +9,7 @@ import { Card } from '../../components/ui/Card';
 import { PasscodeField } from '../../components/ui/PasscodeField';
 import { PhoneField } from '../../components/ui/PhoneField';
 import { useServices } from '../../contexts/services';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useSession } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { signIn } from '../../services/api/auth';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountStep } from '../../components/accounts/AccountStep';
 import { CodeStep } from '../../components/accounts/CodeStep';
 import { ShopStep } from '../../components/accounts/ShopStep';
-import { useSignUp } from '../../hooks/useSignUp';
+import { useSignUp } from '../../components/accounts/useSignUp';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function SignUpScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { DiscardDialog } from '../ui/DiscardDialog';

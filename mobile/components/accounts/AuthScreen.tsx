@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { goBack } from '../../hooks/ui/go-back';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
-import { goBack } from '../navigation/go-back';
 import { Appear } from '../ui/Appear';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 
-import { useFieldError } from '../../hooks/useFieldError';
+import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useLocale } from '../../i18n/useLocale';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';

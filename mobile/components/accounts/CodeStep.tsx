@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { SmsCode } from '../../hooks/useSmsCode';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { AuthScreen } from './AuthScreen';
 import { CodeField } from './CodeField';
 import { ResendCode } from './ResendCode';
 import type { CodeForm } from './step-forms';
+import type { SmsCode } from './useSmsCode';
 
 interface CodeStepProps {
   step: number;

@@ -2,7 +2,7 @@ import { limits } from '@warraq/domain/limits';
 import type { ReactNode } from 'react';
 import type { FieldValues, Path } from 'react-hook-form';
 
-import type { CheckedForm } from '../../hooks/useCheckedForm';
+import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { PasscodeField } from '../ui/PasscodeField';
 

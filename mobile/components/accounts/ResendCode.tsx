@@ -3,12 +3,12 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { ReactNode } from 'react';
 
 import { useToast } from '../../contexts/toast';
-import { useNow } from '../../hooks/useNow';
-import type { SmsCode } from '../../hooks/useSmsCode';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { FailureBanner } from '../ui/FailureBanner';
 import { Text } from '../ui/Text';
+import type { SmsCode } from './useSmsCode';
 
 interface ResendCodeProps {
   phone: string;

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import type { StartingPin } from '../../hooks/useStartingPin';
 import { useLocale } from '../../i18n/useLocale';
 import { PinField } from '../location/PinField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { AuthScreen } from './AuthScreen';
 import type { ShopForm } from './step-forms';
+import type { StartingPin } from './useStartingPin';
 
 interface ShopStepProps {
   form: ShopForm;

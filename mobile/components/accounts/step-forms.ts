@@ -10,7 +10,7 @@ import { phoneField, recordOf } from '@warraq/domain/fields';
 import type { Pin } from '@warraq/domain/pin';
 import { ref } from 'yup';
 
-import type { CheckedForm } from '../../hooks/useCheckedForm';
+import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 
 const newPasscodeFields = {
   passcode: newPasscodeField,

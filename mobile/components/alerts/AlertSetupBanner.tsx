@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
-import { useAlertPermission } from '../../hooks/useAlertPermission';
+import { useAlertPermission } from '../../hooks/useAlerts';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';

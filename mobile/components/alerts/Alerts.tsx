@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/services';
-import { useKeepAwakeWhileOpen } from '../../hooks/useKeepAwakeWhileOpen';
 import { CancellationAlert } from './CancellationAlert';
 import { DiskProblemAlert } from './DiskProblemAlert';
 import { NewOrderAlert } from './NewOrderAlert';
 import { RefusedEditAlert } from './RefusedEditAlert';
+import { useKeepAwakeWhileOpen } from './useKeepAwakeWhileOpen';
 
 /** Leaves Back, the title and the open switch within reach. */
 const HEADER_CLEARANCE = 72;

@@ -1,28 +1,34 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useCancellation } from '../../hooks/useCancellation';
+import { useCancellation } from '../../hooks/useAlerts';
+import { useOrder } from '../../hooks/useOrders';
 import { useLocale } from '../../i18n/useLocale';
-import { notificationPath } from '../../services/alerts/notification-path';
 import { Banner } from '../ui/Banner';
 import { Floating } from './Floating';
 
 export function CancellationAlert(): ReactNode {
-  const { t } = useLocale();
   const cancellation = useCancellation();
-  if (!cancellation) return null;
+  return cancellation && <CancelledOrder {...cancellation} />;
+}
 
-  const { notification, dismiss } = cancellation;
+function CancelledOrder({ orderId, dismiss }: { orderId: string; dismiss: () => void }): ReactNode {
+  const { t, format } = useLocale();
+  const order = useOrder(orderId).data;
+  const title = order
+    ? t('alerts.orderCancelled', { number: format.orderNumber(order.number) })
+    : t('alerts.anOrderCancelled');
+
   return (
-    <Floating announcement={notification.title}>
+    <Floating announcement={title}>
       <Banner
         tone="red"
         icon="close-circle"
-        title={notification.title}
-        message={notification.body}
+        title={title}
+        message={order?.cancelledBy ? t(`orders.outcome.${order.cancelledBy}`) : undefined}
         action={{
           label: t('alerts.showOrder'),
-          onPress: () => router.navigate(notificationPath(notification)),
+          onPress: () => router.navigate(`/order/${orderId}`),
         }}
         onDismiss={dismiss}
       />

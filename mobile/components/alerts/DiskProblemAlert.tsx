@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useDiskProblem } from '../../hooks/useDiskProblem';
+import { useDiskProblem } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { Floating } from './Floating';

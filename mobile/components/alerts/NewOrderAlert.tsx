@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useAlarm } from '../../hooks/useAlarm';
+import { useAlarm } from '../../hooks/useAlerts';
 import { useLocale } from '../../i18n/useLocale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useRefusedEdits } from '../../hooks/useRefusedEdits';
+import { useRefusedEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { RequestError } from '../../services/api/request-error';
 import { Banner } from '../ui/Banner';

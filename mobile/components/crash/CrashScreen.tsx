@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useServices } from '../../contexts/services';
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { sendCrashReport } from '../../services/api/crash-reports';
 import { describeCrash } from '../../services/describe-crash';

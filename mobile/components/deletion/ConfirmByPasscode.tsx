@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useToast } from '../../contexts/toast';
-import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useDeleteAccountOnline } from '../../hooks/useDeleteAccountOnline';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -13,6 +12,7 @@ import { Screen } from '../ui/Screen';
 import { DeletionObstacle } from './DeletionObstacle';
 import { LastWarning } from './LastWarning';
 import { obstacleIn } from './obstacle';
+import { useDeleteAccountOnline } from './useDeleteAccountOnline';
 
 export function ConfirmByPasscode(): ReactNode {
   const { t } = useLocale();

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { TopicRow } from '../profile/TopicRow';
 import { Button } from '../ui/Button';

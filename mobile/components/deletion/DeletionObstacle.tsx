@@ -1,10 +1,10 @@
 import { isActiveDelivery } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useNow } from '../../hooks/ui/useNow';
 import { useDelivery } from '../../hooks/useDeliveries';
-import { useNow } from '../../hooks/useNow';
-import { useOrder } from '../../hooks/useOrder';
+import { useOrder } from '../../hooks/useOrders';
 import { useLocale } from '../../i18n/useLocale';
 import { DeliveryCard } from '../deliveries/DeliveryCard';
 import { OrderCard } from '../orders/OrderCard';
@@ -31,7 +31,7 @@ function DeliveryInTheWay({ id }: { id: string }): ReactNode {
 }
 
 function OrderInTheWay({ id }: { id: string }): ReactNode {
-  const { order } = useOrder(id);
+  const order = useOrder(id).data;
   const now = useNow();
   if (order && order.status !== 'out_for_delivery') return <LastWarning />;
   return (

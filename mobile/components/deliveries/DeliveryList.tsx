@@ -2,8 +2,8 @@ import { isActiveDelivery } from '@warraq/domain/delivery';
 import { canSendPlatformOrders } from '@warraq/domain/delivery-request';
 import type { ReactNode } from 'react';
 
+import { useNow } from '../../hooks/ui/useNow';
 import { useDeliveries } from '../../hooks/useDeliveries';
-import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,12 +15,11 @@ export function DeliveryList(): ReactNode {
   const { t } = useLocale();
   const now = useNow(60);
   const deliveries = useDeliveries();
-  const firstEndedId = deliveries.data?.find((delivery) => !isActiveDelivery(delivery))?.id;
+  const firstEndedId = deliveries.items?.find((delivery) => !isActiveDelivery(delivery))?.id;
 
   return (
     <PagedList
-      query={deliveries}
-      items={deliveries.data}
+      {...deliveries}
       empty={<NoDeliveries />}
       renderItem={(delivery) => (
         <>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { DiscardGuard } from '../../hooks/useDiscardGuard';
+import type { DiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { useLocale } from '../../i18n/useLocale';
 import { Dialog } from '../ui/Dialog';
 

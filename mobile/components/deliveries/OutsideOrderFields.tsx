@@ -3,7 +3,7 @@ import { limits } from '@warraq/domain/limits';
 import type { Pin } from '@warraq/domain/pin';
 import type { ReactNode } from 'react';
 
-import type { CheckedForm } from '../../hooks/useCheckedForm';
+import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { PinField } from '../location/PinField';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { DriverRequest } from '../../hooks/useDriverRequestOnline';
-import type { ShownQuote } from '../../hooks/useQuote';
 import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
+import type { DriverRequest } from './useDriverRequestOnline';
+import type { ShownQuote } from './useQuote';
 
 interface QuoteActionsProps {
   driverRequest: DriverRequest;

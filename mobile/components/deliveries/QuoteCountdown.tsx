@@ -2,7 +2,7 @@ import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Chip } from '../ui/Chip';
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { ShownQuote } from '../../hooks/useQuote';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
 import { Divider } from '../ui/Divider';
 import { FactRow } from '../ui/FactRow';
@@ -10,6 +9,7 @@ import { Text } from '../ui/Text';
 import { CashAfterFeeRow } from './CashAfterFeeRow';
 import { QuoteCountdown } from './QuoteCountdown';
 import type { Shipment } from './shipment';
+import type { ShownQuote } from './useQuote';
 
 interface QuoteFiguresProps {
   quote: ShownQuote;

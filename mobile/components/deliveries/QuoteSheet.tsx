@@ -2,7 +2,6 @@ import type { Delivery } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDriverRequestOnline } from '../../hooks/useDriverRequestOnline';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
@@ -15,6 +14,7 @@ import { QuoteActions } from './QuoteActions';
 import { QuoteFigures } from './QuoteFigures';
 import type { Shipment } from './shipment';
 import { StopRow } from './StopRow';
+import { useDriverRequestOnline } from './useDriverRequestOnline';
 
 interface QuoteSheetProps {
   shipment: Shipment;

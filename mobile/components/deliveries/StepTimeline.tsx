@@ -4,7 +4,7 @@ import type { TimelineStep } from '@warraq/domain/delivery-timeline';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
-import { useFieldError } from '../../hooks/useFieldError';
+import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { Field } from '../ui/Field';

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/services';
-import { usePinPlacement } from '../../hooks/usePinPlacement';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { Banner } from '../ui/Banner';
@@ -16,6 +15,7 @@ import { IconTile } from '../ui/IconTile';
 import { Overlay } from '../ui/Overlay';
 import { Text } from '../ui/Text';
 import { CentrePin } from './CentrePin';
+import { usePinPlacement } from './usePinPlacement';
 
 interface PinPickerProps {
   title: string;

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useMenuFilter } from '../../hooks/useMenuFilter';
-import { useProductSelection } from '../../hooks/useProductSelection';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import { filterProducts } from '../../services/menu/menu-filter';
@@ -15,6 +13,8 @@ import { MenuSectionOptions } from './MenuSectionOptions';
 import { NoMatches } from './NoMatches';
 import { SelectionActions } from './SelectionActions';
 import { SelectionBar } from './SelectionBar';
+import { useMenuFilter } from './useMenuFilter';
+import { useProductSelection } from './useProductSelection';
 
 interface FilledMenuProps {
   menu: Menu;

@@ -3,7 +3,6 @@ import { schoolLabel } from '@warraq/domain/school-words';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import type { MenuFiltering } from '../../hooks/useMenuFilter';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import { statusFilters } from '../../services/menu/menu-filter';
@@ -12,6 +11,7 @@ import { FilterRow } from '../ui/FilterRow';
 import { SearchWell } from '../ui/SearchWell';
 import { SectionFilterSheet } from './SectionFilterSheet';
 import { StageFilterSheet } from './StageFilterSheet';
+import type { MenuFiltering } from './useMenuFilter';
 
 interface MenuFiltersProps {
   menu: Menu;

@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { ShownProduct, ShownSection } from '../../services/edits/shown';
+import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import { isFiltering } from '../../services/menu/menu-filter';
 import type { MenuFilter } from '../../services/menu/menu-filter';
 import { isHeading, menuRows } from '../../services/menu/menu-rows';
@@ -15,9 +15,9 @@ import { SectionHeading } from './SectionHeading';
 const FIRST_ROWS = 100;
 
 interface MenuListProps {
-  sections: ShownSection[];
+  sections: OptimisticSection[];
   /** Those that pass the filter. */
-  products: ShownProduct[];
+  products: OptimisticProduct[];
   filter: MenuFilter;
   selectedIds: ReadonlySet<string> | null;
   onToggle: (productId: string) => void;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct, ShownSection } from '../../services/edits/shown';
+import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import { SectionOptions } from '../sections/SectionOptions';
 import type { SectionOption } from '../sections/SectionOptions';
@@ -10,10 +10,10 @@ import { newProductLink } from './new-product-link';
 
 interface MenuSectionOptionsProps {
   menu: Menu;
-  section: ShownSection;
+  section: OptimisticSection;
   /** Only what the search and the filters leave is selected. */
-  matches: ShownProduct[];
-  onSelect: (products: ShownProduct[]) => void;
+  matches: OptimisticProduct[];
+  onSelect: (products: OptimisticProduct[]) => void;
   onClose: () => void;
 }
 

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { lightTap } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ProductSummary } from './ProductSummary';
 import { ProductSwitch } from './ProductSwitch';
 
 interface ProductRowProps {
-  product: ShownProduct;
+  product: OptimisticProduct;
   /** Undefined while the seller is not selecting. */
   selected: boolean | undefined;
   onToggle: (productId: string) => void;

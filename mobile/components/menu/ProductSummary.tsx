@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Tone } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
@@ -20,7 +20,7 @@ const tiles: Record<ProductKind, { icon: IconName; tone: Tone }> = {
 };
 
 interface ProductSummaryProps {
-  product: ShownProduct;
+  product: OptimisticProduct;
   /** Keeps the end of the price's line free. */
   roomForSwitches: boolean;
 }

@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { useEdits } from '../../hooks/useEdits';
 import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { tintClasses } from '../../theme/tints';
 import type { Tone } from '../../theme/tokens';
 import { lightTap } from '../ui/haptics';
@@ -31,7 +31,13 @@ const looks: Record<Flag, { on: Look; off: Look }> = {
   },
 };
 
-export function ProductSwitch({ product, flag }: { product: ShownProduct; flag: Flag }): ReactNode {
+export function ProductSwitch({
+  product,
+  flag,
+}: {
+  product: OptimisticProduct;
+  flag: Flag;
+}): ReactNode {
   const { t } = useLocale();
   const { queueProductChanges } = useEdits();
   const isOn = product[flag];

@@ -3,7 +3,7 @@ import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useProducts } from '../../hooks/useProducts';
+import { useProducts } from '../../hooks/useMenu';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { countOpenDays, finishedSteps, readinessSteps } from '../../services/menu/readiness';

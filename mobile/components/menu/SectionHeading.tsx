@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ import { newProductLink } from './new-product-link';
 import { WaitingMark } from './WaitingMark';
 
 interface SectionHeadingProps {
-  section: ShownSection;
+  section: OptimisticSection;
   count: number;
   onOptions: (sectionId: string) => void;
 }

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ProductSelection } from '../../hooks/useProductSelection';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import type { ProductSelection } from './useProductSelection';
 
 interface SelectionActionsProps {
   selection: ProductSelection;
   /** "All" means these: what the search and the filters leave. */
-  matches: ShownProduct[];
+  matches: OptimisticProduct[];
 }
 
 export function SelectionActions({ selection, matches }: SelectionActionsProps): ReactNode {

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native';
 import { useToast } from '../../contexts/toast';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct, ShownSection } from '../../services/edits/shown';
+import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import { shadows } from '../../theme/tokens';
 import { SectionPicker } from '../sections/SectionPicker';
 import { lightTap } from '../ui/haptics';
@@ -25,8 +25,8 @@ const oneTapActions: { action: BulkAction; icon: IconName; changes: Changes }[] 
 ];
 
 interface SelectionBarProps {
-  sections: ShownSection[];
-  selected: ShownProduct[];
+  sections: OptimisticSection[];
+  selected: OptimisticProduct[];
   onDone: () => void;
 }
 

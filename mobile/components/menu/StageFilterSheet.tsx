@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { filterProducts, noFilter } from '../../services/menu/menu-filter';
 import type { MenuFilter } from '../../services/menu/menu-filter';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
 
 interface StageFilterSheetProps {
-  products: ShownProduct[];
+  products: OptimisticProduct[];
   filter: MenuFilter;
   onChange: (changes: Partial<MenuFilter>) => void;
   onClose: () => void;

@@ -4,8 +4,8 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
 import { useCounts } from '../../hooks/useCounts';
-import { useTabBarFrame } from '../../hooks/useTabBarFrame';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

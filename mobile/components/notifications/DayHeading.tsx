@@ -1,7 +1,7 @@
 import type { BaghdadDay } from '@warraq/domain/baghdad-time';
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Text } from '../ui/Text';
 

@@ -2,7 +2,7 @@ import type { ShopNotification } from '@warraq/domain/notification';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';

@@ -2,7 +2,7 @@ import type { OrderStatus } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
 import { Appear } from '../ui/Appear';
 import { IconTile } from '../ui/IconTile';

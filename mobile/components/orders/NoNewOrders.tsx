@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCounts } from '../../hooks/useCounts';
-import { useProducts } from '../../hooks/useProducts';
+import { useProducts } from '../../hooks/useMenu';
 import { useShop, useSwitchWaiting } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import type { Action } from '../ui/Button';

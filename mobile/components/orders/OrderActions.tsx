@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { OrderMover } from '../../hooks/useMoveOrderOnline';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import type { ForwardMove } from './order-standing';
 import type { Question } from './OrderQuestion';
+import type { OrderMover } from './useOrderMover';
 
 interface OrderActionsProps {
   next: ForwardMove;

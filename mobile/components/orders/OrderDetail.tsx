@@ -3,10 +3,9 @@ import { canMove } from '@warraq/domain/order-moves';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useJustMoved } from '../../hooks/useJustMoved';
-import { useMoveOrderOnline } from '../../hooks/useMoveOrderOnline';
+import { useNow } from '../../hooks/ui/useNow';
+import { useMarkOrderSeen } from '../../hooks/useAlerts';
 import { useMarkReadAbout } from '../../hooks/useNotifications';
-import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { OrderDeliveryCard } from '../deliveries/OrderDeliveryCard';
 import { RecipientCard } from '../deliveries/RecipientCard';
@@ -21,16 +20,19 @@ import { OrderOutcome } from './OrderOutcome';
 import { OrderQuestion } from './OrderQuestion';
 import type { Question } from './OrderQuestion';
 import { OrderStatusChip } from './OrderStatusChip';
+import { useJustMoved } from './useJustMoved';
+import { useOrderMover } from './useOrderMover';
 
 export function OrderDetail({ order }: { order: Order }): ReactNode {
   const { t, format, explain } = useLocale();
   const now = useNow();
-  const mover = useMoveOrderOnline(order);
+  const mover = useOrderMover(order);
   const justMoved = useJustMoved(order);
   const [question, setQuestion] = useState<Question | null>(null);
   const next = nextMove(order);
   const isSellerOnTheWay = next === 'delivered';
-  useMarkReadAbout(order.id);
+  useMarkOrderSeen(order.id);
+  useMarkReadAbout(order.id, order.cancelledBy);
 
   // A question closes once its move is made, or someone else has ruled it out.
   if (question && question !== 'driver' && !canMove(order, 'seller', question)) setQuestion(null);

@@ -2,12 +2,12 @@ import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
-import { useCall } from '../../hooks/useCall';
-import { useSlip } from '../../hooks/useSlip';
+import { useCall } from '../../hooks/ui/useCall';
 import { useLocale } from '../../i18n/useLocale';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { isCalledOff } from './order-standing';
+import { useSlip } from './useSlip';
 
 /** The slip, and the way to support. */
 export function OrderExtras({ order }: { order: Order }): ReactNode {

@@ -1,11 +1,11 @@
 import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 
-import type { OrderMover } from '../../hooks/useMoveOrderOnline';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { OrderProgress } from './OrderProgress';
 import { OvertakenBanner } from './OvertakenBanner';
+import type { OrderMover } from './useOrderMover';
 
 /** The one thing that the seller must see, however far down a long order they are. */
 export function OrderHeadline({ order, mover }: { order: Order; mover: OrderMover }): ReactNode {

@@ -1,10 +1,10 @@
 import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 
-import type { OrderMover } from '../../hooks/useMoveOrderOnline';
 import { OrderQuoteSheet } from '../deliveries/OrderQuoteSheet';
 import { OwnDeliveryDialog } from './OwnDeliveryDialog';
 import { RejectSheet } from './RejectSheet';
+import type { OrderMover } from './useOrderMover';
 
 /** A driver's quote, or a move that the seller has to confirm, by the status that it leads to. */
 export type Question = 'driver' | 'rejected' | 'out_for_delivery' | 'delivered';

@@ -1,7 +1,7 @@
 import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import type { Translate } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';

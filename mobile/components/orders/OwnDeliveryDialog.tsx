@@ -2,11 +2,11 @@ import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { OrderMover } from '../../hooks/useMoveOrderOnline';
 import { useLocale } from '../../i18n/useLocale';
 import { Dialog } from '../ui/Dialog';
 import { Inset } from '../ui/Inset';
 import { Text } from '../ui/Text';
+import type { OrderMover } from './useOrderMover';
 
 interface OwnDeliveryDialogProps {
   to: 'out_for_delivery' | 'delivered';

@@ -9,7 +9,7 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { ChoiceGrid } from '../ui/ChoiceGrid';

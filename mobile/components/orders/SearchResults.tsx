@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/useNow';
-import { useOrderSearch } from '../../hooks/useOrderList';
+import { useNow } from '../../hooks/ui/useNow';
+import { useOrderSearch } from '../../hooks/useOrders';
 import { useLocale } from '../../i18n/useLocale';
 import { PagedList } from '../ui/PagedList';
 import { OrderCard } from './OrderCard';
@@ -9,12 +9,11 @@ import { SearchHint } from './SearchHint';
 
 export function SearchResults({ search }: { search: string }): ReactNode {
   const { t } = useLocale();
-  const { query, orders } = useOrderSearch(search);
+  const orders = useOrderSearch(search);
   const now = useNow();
   return (
     <PagedList
-      query={query}
-      items={orders}
+      {...orders}
       renderItem={(order) => <OrderCard showsPhone order={order} now={now} />}
       empty={<SearchHint tone="amber" title={t('orders.search.none')} />}
     />

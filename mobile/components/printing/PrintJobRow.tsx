@@ -3,7 +3,6 @@ import type { PrintJob } from '@warraq/domain/printing';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { usePrintFile } from '../../hooks/usePrintFile';
 import { describePrintOptions } from '../../i18n/describe-print-options';
 import type { Locale } from '../../i18n/locales';
 import { useLocale } from '../../i18n/useLocale';
@@ -13,6 +12,7 @@ import { FailureBanner } from '../ui/FailureBanner';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { TransferProgress } from '../ui/TransferProgress';
+import { usePrintFile } from './usePrintFile';
 
 function explainFileFailure(error: Error, { t, explain }: Locale): string {
   if (!isRequestError(error)) return t('printing.cannotOpen');

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useProductEditor } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import type { ProductDraft } from '../../services/menu/product-draft';
 import { Button } from '../ui/Button';
 import { ProductForm } from './ProductForm';
+import { useProductEditor } from './useProductEditor';
 
 interface AddProductProps {
   menu: Menu;

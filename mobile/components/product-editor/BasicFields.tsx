@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import type { ProductFields } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { PhotoField } from '../ui/PhotoField';
 import { SectionField } from './SectionField';
+import type { ProductFields } from './useProductEditor';
 
 // The most that these fields show on a small phone before they need more room.
 const SHORT_NAME_LENGTH = 22;
@@ -18,7 +18,7 @@ const SHORT_PRICE_LENGTH = 6;
 
 interface BasicFieldsProps {
   form: ProductFields;
-  sections: ShownSection[];
+  sections: OptimisticSection[];
 }
 
 export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {

@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 
 import { useToast } from '../../contexts/toast';
 import { useEdits } from '../../hooks/useEdits';
-import { useProductEditor } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownProduct } from '../../services/edits/shown';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import { draftOf } from '../../services/menu/product-draft';
 import { Banner } from '../ui/Banner';
@@ -15,6 +14,7 @@ import { Dialog } from '../ui/Dialog';
 import { IconButton } from '../ui/IconButton';
 import { MissingProduct } from './MissingProduct';
 import { ProductForm } from './ProductForm';
+import { useProductEditor } from './useProductEditor';
 
 export function EditProduct({ menu, productId }: { menu: Menu; productId: string }): ReactNode {
   // Changes are measured from the product as it was opened, so another phone's changes survive.
@@ -22,7 +22,7 @@ export function EditProduct({ menu, productId }: { menu: Menu; productId: string
   return opened ? <OpenedProduct menu={menu} opened={opened} /> : <MissingProduct />;
 }
 
-function OpenedProduct({ menu, opened }: { menu: Menu; opened: ShownProduct }): ReactNode {
+function OpenedProduct({ menu, opened }: { menu: Menu; opened: OptimisticProduct }): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
   const { queueProductDeletion } = useEdits();

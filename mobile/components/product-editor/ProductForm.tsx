@@ -1,9 +1,8 @@
 import { limits } from '@warraq/domain/limits';
 import type { ReactNode } from 'react';
 
-import type { ProductEditor } from '../../hooks/useProductEditor';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { Card } from '../ui/Card';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';
@@ -11,10 +10,11 @@ import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
 import { BasicFields } from './BasicFields';
 import { SchoolFields } from './SchoolFields';
+import type { ProductEditor } from './useProductEditor';
 
 interface ProductFormProps extends ScreenHeaderProps {
   editor: ProductEditor;
-  sections: ShownSection[];
+  sections: OptimisticSection[];
   footer: ReactNode;
   /** Shown above the fields. */
   children?: ReactNode;

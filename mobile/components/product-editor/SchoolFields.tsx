@@ -11,12 +11,12 @@ import { branchNames, gradeName, kindNames, stageNames } from '@warraq/domain/sc
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
-import { useFieldError } from '../../hooks/useFieldError';
-import type { ProductFields } from '../../hooks/useProductEditor';
+import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useLocale } from '../../i18n/useLocale';
 import type { ProductDraft } from '../../services/menu/product-draft';
 import { Card } from '../ui/Card';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
+import type { ProductFields } from './useProductEditor';
 
 const fieldNames = ['kind', 'stage', 'grade', 'branch'] as const;
 

@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { useFieldError } from '../../hooks/useFieldError';
-import type { ProductFields } from '../../hooks/useProductEditor';
+import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { SectionPicker } from '../sections/SectionPicker';
 import { SelectField } from '../ui/SelectField';
+import type { ProductFields } from './useProductEditor';
 
 /** On a small phone, a longer name drops to a line of its own. */
 const SHORT_NAME_LENGTH = 9;
 
 interface SectionFieldProps {
   form: ProductFields;
-  sections: ShownSection[];
+  sections: OptimisticSection[];
 }
 
 export function SectionField({ form, sections }: SectionFieldProps): ReactNode {

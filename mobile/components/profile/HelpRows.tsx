@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
-import { useCall } from '../../hooks/useCall';
+import { useCall } from '../../hooks/ui/useCall';
 import { useLocale } from '../../i18n/useLocale';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useConnection } from '../../hooks/useConnection';
-import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
+import { useConnection } from '../../hooks/useEdits';
 import { OfflineBar } from '../ui/OfflineBar';
 
 /** The frame of a tab that starts with a hero under the status bar, in place of a header. */

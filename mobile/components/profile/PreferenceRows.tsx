@@ -1,9 +1,12 @@
 import { languages } from '@warraq/domain/language';
+import type { Language } from '@warraq/domain/language';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
 import { useToast } from '../../contexts/toast';
+import { useEdits } from '../../hooks/useEdits';
 import { usePreferences } from '../../hooks/usePreferences';
+import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Icon } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';
@@ -15,7 +18,15 @@ export function PreferenceRows(): ReactNode {
   const { t } = useLocale();
   const { device } = useServices();
   const preferences = usePreferences();
+  const shop = useShop();
+  const { queueShopChanges } = useEdits();
   const toast = useToast();
+
+  /** Only this choice changes the shop's language, which its SMS follow. */
+  function chooseLanguage(language: Language): void {
+    preferences.setLanguage(language);
+    if (language !== shop.language) queueShopChanges({ language });
+  }
 
   function testSound(): void {
     device.alarm.chime();
@@ -30,7 +41,7 @@ export function PreferenceRows(): ReactNode {
         note={t('profile.languageNote')}
         options={languages.map((value) => ({ value, label: t(`common.languages.${value}`) }))}
         value={preferences.language}
-        onChange={preferences.setLanguage}
+        onChange={chooseLanguage}
       />
       <ChoiceSetting
         icon="moon-outline"

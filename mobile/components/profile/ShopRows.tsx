@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { RowGroup } from '../ui/RowGroup';

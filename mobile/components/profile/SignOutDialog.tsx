@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection } from '../../hooks/useEdits';
 import { useSession } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';

@@ -4,9 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useNow } from '../../hooks/ui/useNow';
 import { useCashWeek } from '../../hooks/useCash';
 import { useCounts } from '../../hooks/useCounts';
-import { useNow } from '../../hooks/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { Text } from '../ui/Text';

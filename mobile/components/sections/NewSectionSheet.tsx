@@ -3,15 +3,15 @@ import { newSectionSchema } from '@warraq/domain/menu-changes';
 import type { NewSection } from '@warraq/domain/menu-changes';
 import type { ReactNode } from 'react';
 
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { hasRoomForSection } from '../../services/menu/menu';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface NewSectionSheetProps {
-  sections: ShownSection[];
+  sections: OptimisticSection[];
   onAdded: (sectionId: string) => void;
   onCancel: () => void;
 }

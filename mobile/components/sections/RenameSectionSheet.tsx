@@ -3,15 +3,15 @@ import type { NewSection } from '@warraq/domain/menu-changes';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { changedFields } from '../../services/edits/changed-fields';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface RenameSectionSheetProps {
-  section: ShownSection;
+  section: OptimisticSection;
   onClose: () => void;
 }
 

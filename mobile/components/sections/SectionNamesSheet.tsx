@@ -2,7 +2,7 @@ import type { NewSection } from '@warraq/domain/menu-changes';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import type { CheckedForm } from '../../hooks/useCheckedForm';
+import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { DiscardDialog } from '../ui/DiscardDialog';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useToast } from '../../contexts/toast';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import type { Tone } from '../../theme/tokens';
 import { Dialog } from '../ui/Dialog';
@@ -26,7 +26,7 @@ export interface SectionOption {
 
 interface SectionOptionsProps {
   menu: Menu;
-  section: ShownSection;
+  section: OptimisticSection;
   /** The screen's own options, which come before Rename and Delete. */
   options: SectionOption[];
   onClose: () => void;

@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { ShownSection } from '../../services/edits/shown';
+import type { OptimisticSection } from '../../services/edits/optimistic';
 import { WaitingMark } from '../menu/WaitingMark';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 interface SectionRowProps {
-  section: ShownSection;
+  section: OptimisticSection;
   productCount: number;
   /** Counted from 0. */
   place: number;

@@ -2,13 +2,13 @@ import { limits } from '@warraq/domain/limits';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { ShopDetailsForm } from '../../hooks/useShopDetailsForm';
 import { useLocale } from '../../i18n/useLocale';
 import { PinField } from '../location/PinField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
 import { PhoneField } from '../ui/PhoneField';
 import { PhotoField } from '../ui/PhotoField';
+import type { ShopDetailsForm } from './useShopDetailsForm';
 
 export function ShopDetailsFields({ form }: { form: ShopDetailsForm }): ReactNode {
   const { t } = useLocale();

@@ -3,7 +3,7 @@ import type { OpeningHours } from '@warraq/domain/shop';
 import type { ReactNode } from 'react';
 
 import { useToast } from '../../contexts/toast';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { RowGroup } from '../ui/RowGroup';

@@ -1,7 +1,7 @@
 import { availabilityOf } from '@warraq/domain/availability';
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
 import { useShop, useSwitchWaiting } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import { isSwitchOn } from '@warraq/domain/availability';
 import type { ReactNode } from 'react';
 
+import { useNow } from '../../hooks/ui/useNow';
 import { useEdits } from '../../hooks/useEdits';
-import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Toggle } from '../ui/Toggle';

@@ -2,8 +2,8 @@ import { isSwitchOn } from '@warraq/domain/availability';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useConnection } from '../../hooks/useConnection';
-import { useNow } from '../../hooks/useNow';
+import { useNow } from '../../hooks/ui/useNow';
+import { useConnection } from '../../hooks/useEdits';
 import { useShop, useSwitchWaiting } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';

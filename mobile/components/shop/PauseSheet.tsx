@@ -5,8 +5,8 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
+import { useNow } from '../../hooks/ui/useNow';
 import { useEdits } from '../../hooks/useEdits';
-import { useNow } from '../../hooks/useNow';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { lightTap } from '../ui/haptics';

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useMenuEditsWaiting } from '../../hooks/useMenuEditsWaiting';
-import { useMenuExport } from '../../hooks/useMenuExport';
-import { useProducts } from '../../hooks/useProducts';
+import { useProducts } from '../../hooks/useMenu';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -14,6 +12,8 @@ import { TransferProgress } from '../ui/TransferProgress';
 import { ColumnGuide } from './ColumnGuide';
 import { NumberedStep } from './NumberedStep';
 import { SampleSheet } from './SampleSheet';
+import { useMenuEditsWaiting } from './useMenuEditsWaiting';
+import { useMenuExport } from './useMenuExport';
 
 export function HowItWorks(): ReactNode {
   const { t, explain } = useLocale();

@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMenuEditsWaiting } from '../../hooks/useMenuEditsWaiting';
-import type { MenuImport } from '../../hooks/useMenuImport';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { TransferProgress } from '../ui/TransferProgress';
 import { explainRefusedFile } from './explain-refused-file';
+import { useMenuEditsWaiting } from './useMenuEditsWaiting';
+import type { MenuImport } from './useMenuImport';
 
 function canBeApplied({ problemCount, added, updated }: ImportReport): boolean {
   return problemCount === 0 && added + updated > 0;

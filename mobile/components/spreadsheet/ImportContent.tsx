@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { MenuImport } from '../../hooks/useMenuImport';
 import { useLocale } from '../../i18n/useLocale';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
@@ -10,6 +9,7 @@ import { FileCard } from './FileCard';
 import { HowItWorks } from './HowItWorks';
 import { ImportPreview } from './ImportPreview';
 import { ImportProblems } from './ImportProblems';
+import type { MenuImport } from './useMenuImport';
 
 export function ImportContent({ menuImport }: { menuImport: MenuImport }): ReactNode {
   const { t, explain } = useLocale();

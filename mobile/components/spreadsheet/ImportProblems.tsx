@@ -4,7 +4,7 @@ import type { ImportProblem } from '@warraq/domain/spreadsheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';

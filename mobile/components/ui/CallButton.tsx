@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useCall } from '../../hooks/useCall';
+import { useCall } from '../../hooks/ui/useCall';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from './Button';
 import { IconButton } from './IconButton';

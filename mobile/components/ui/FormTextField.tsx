@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 
-import { useFieldError } from '../../hooks/useFieldError';
+import { useFieldError } from '../../hooks/ui/useFieldError';
 import { TextField } from './TextField';
 import type { TextFieldProps } from './TextField';
 

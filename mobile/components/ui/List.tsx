@@ -4,7 +4,7 @@ import type { ReactNode, Ref } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { useBottomClearance } from '../../contexts/bottom-clearance';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;

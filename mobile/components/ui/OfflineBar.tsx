@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useConnection } from '../../hooks/useConnection';
+import { useConnection } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { Icon } from './Icon';
 import { Text } from './Text';

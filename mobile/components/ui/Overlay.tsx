@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useSetLayer } from '../../contexts/overlays';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 
 interface OverlayProps {
   /** What a screen reader says as it opens. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { OverlaysContext } from '../../contexts/overlays';
 import type { Layer, SetLayer } from '../../contexts/overlays';
-import { useBackButton } from '../../hooks/useBackButton';
+import { useBackButton } from '../../hooks/ui/useBackButton';
 
 /**
  * Draws sheets, dialogs and the pin picker over its children, the latest on top. They are not

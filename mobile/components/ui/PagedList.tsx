@@ -2,18 +2,16 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import type { ServerList } from '../../hooks/records';
 import { useLocale } from '../../i18n/useLocale';
 import { useTheme } from '../../theme/useTheme';
 import { Banner } from './Banner';
-import { LoadFailure } from './LoadFailure';
 import { List } from './List';
+import { LoadFailure } from './LoadFailure';
 import { ScrollBody } from './ScrollBody';
 import { SkeletonCards } from './SkeletonCards';
 
-interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult;
-  /** The rows made from the query's pages, or undefined before the first page. */
-  items: readonly Item[] | undefined;
+interface PagedListProps<Item> extends ServerList<Item> {
   renderItem: (item: Item, index: number) => ReactNode;
   /** Tells rows of different shapes apart, such as headings and cards. */
   getItemType?: (item: Item) => string;
@@ -29,10 +27,11 @@ export function PagedList<Item extends { id: string }>({
   empty,
 }: PagedListProps<Item>): ReactNode {
   const refresh = (): Promise<unknown> => query.refetch();
+  const isPaged = 'hasNextPage' in query;
 
   /** Lets a refresh under way finish first: cancelling it would lose the new rows that it brings. */
   async function loadMore(): Promise<void> {
-    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    if (!isPaged || !query.hasNextPage || query.isFetchingNextPage) return;
     if (query.isFetching) await query.refetch({ cancelRefetch: false });
     await query.fetchNextPage({ cancelRefetch: false });
   }
@@ -54,7 +53,9 @@ export function PagedList<Item extends { id: string }>({
       renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}
       onRefresh={refresh}
       onEndReached={() => void loadMore()}
-      ListFooterComponent={<NextPage query={query} onRetry={() => void loadMore()} />}
+      ListFooterComponent={
+        isPaged ? <NextPage query={query} onRetry={() => void loadMore()} /> : null
+      }
     />
   );
 }

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useImageUri } from '../../hooks/useImageUri';
+import { useImageUri } from '../../hooks/ui/useImageUri';
 import type { Tone } from '../../theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';

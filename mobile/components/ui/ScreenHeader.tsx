@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { goBack } from '../../hooks/ui/go-back';
 import { useLocale } from '../../i18n/useLocale';
-import { goBack } from '../navigation/go-back';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

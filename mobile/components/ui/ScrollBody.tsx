@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { RefreshControl, ScrollView } from 'react-native';
 
 import { useBottomClearance } from '../../contexts/bottom-clearance';
-import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 
 interface ScrollBodyProps {
   children: ReactNode;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { BottomClearanceContext } from '../../contexts/bottom-clearance';
 import { ClearHeightContext } from '../../contexts/clear-height';
-import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
 import { TabHeader } from './TabHeader';
 import type { TabHeaderProps } from './TabHeader';
 import { TabNotices } from './TabNotices';

@@ -5,7 +5,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { ToastContext } from '../../contexts/toast';
 import type { ShowToast, ToastKind } from '../../contexts/toast';
-import { useTabBarFrame } from '../../hooks/useTabBarFrame';
+import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
 import { shadows } from '../../theme/tokens';
 import type { Tone } from '../../theme/tokens';
 import { Appear } from './Appear';

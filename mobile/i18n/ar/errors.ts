@@ -63,7 +63,8 @@ export const errors: Translation<typeof english> = {
     file_missing: 'هذا الملف لم يعد متاحاً',
     file_damaged: 'هذا الملف تالف',
     file_locked: 'هذا الملف محمي بكلمة مرور',
-    file_unsupported: 'استخدم ملف PDF أو JPEG أو PNG',
+    file_unsupported:
+      'أرسل ملف PDF أو صورة JPEG أو PNG أو HEIC أو WebP. احفظ ملف Word بصيغة PDF أولاً',
     too_many_pages: `الحد الأقصى لصفحات الملف ${formatAmount(limits.pagesPerFile)}`,
   },
   loadFailed: 'تعذّر التحميل',

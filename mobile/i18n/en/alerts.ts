@@ -1,9 +1,11 @@
 export const alerts = {
   title: 'Order alerts',
-  newOrders: { one: 'You have a new order', other: 'You have %{count} new orders' },
+  newOrders: { one: 'You have a new order', other: 'You have %{formattedCount} new orders' },
   tapToOpen: 'Tap to open it',
   tapToOpenOldest: 'Tap to open the oldest',
   silence: 'Silence',
+  orderCancelled: 'Order %{number} was cancelled',
+  anOrderCancelled: 'An order was cancelled',
   showOrder: 'Show the order',
   ask: {
     title: 'Hear about each new order',
@@ -22,7 +24,7 @@ export const alerts = {
     shop: 'A change to your shop was undone',
     sections: 'A change to your sections was undone',
     products: 'A change to your products was undone',
-    more: { one: '1 more was undone too', other: '%{count} more were undone too' },
+    more: { one: '1 more was undone too', other: '%{formattedCount} more were undone too' },
   },
   disk: {
     write_failed: {

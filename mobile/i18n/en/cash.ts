@@ -11,13 +11,16 @@ export const cash = {
     later: 'Later week',
   },
 
-  delivered: { one: '1 order delivered', other: '%{count} orders delivered' },
+  delivered: { one: '1 order delivered', other: '%{formattedCount} orders delivered' },
   sales: 'Sales in the app, without delivery fees',
   collectedBy: { seller: 'Cash you took', drivers: 'Drivers took' },
 
   settlement: {
     title: 'With the delivery company',
-    outsideOrders: { one: 'Includes 1 outside order', other: 'Includes %{count} outside orders' },
+    outsideOrders: {
+      one: 'Includes 1 outside order',
+      other: 'Includes %{formattedCount} outside orders',
+    },
     collected: 'Collected by drivers',
     fees: 'Less drivers’ fees',
     companyOwes: 'Owed to you',

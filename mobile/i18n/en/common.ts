@@ -34,9 +34,9 @@ export const common = {
   morningTime: '%{time} AM',
   eveningTime: '%{time} PM',
   dayAndTime: '%{day}, %{time}',
-  minutes: { zero: 'under a minute', one: '1 min', other: '%{count} min' },
-  hours: { one: '1 hr', other: '%{count} hr' },
-  days: { one: '1 day', other: '%{count} days' },
+  minutes: { zero: 'under a minute', one: '1 min', other: '%{formattedCount} min' },
+  hours: { one: '1 hr', other: '%{formattedCount} hr' },
+  days: { one: '1 day', other: '%{formattedCount} days' },
 
   discard: {
     title: 'Discard your changes?',

@@ -46,7 +46,11 @@ export const deliveries = {
   },
 
   list: {
-    active: { zero: 'None in progress', one: '1 in progress', other: '%{count} in progress' },
+    active: {
+      zero: 'None in progress',
+      one: '1 in progress',
+      other: '%{formattedCount} in progress',
+    },
     earlier: 'Earlier',
     fee: 'Fee %{fee}',
     none: {

@@ -1,7 +1,10 @@
 export const menu = {
   title: 'Menu',
-  products: { zero: 'No products', one: '1 product', other: '%{count} products' },
-  inSections: { one: '%{products} in 1 section', other: '%{products} in %{count} sections' },
+  products: { zero: 'No products', one: '1 product', other: '%{formattedCount} products' },
+  inSections: {
+    one: '%{products} in 1 section',
+    other: '%{products} in %{formattedCount} sections',
+  },
   addProduct: 'Add a product',
   search: 'Search products',
 
@@ -30,7 +33,7 @@ export const menu = {
     stageTitle: 'Stage and grade',
     allStages: 'All stages',
     allSections: 'All sections',
-    show: { zero: 'Done', one: 'Show 1 product', other: 'Show %{count} products' },
+    show: { zero: 'Done', one: 'Show 1 product', other: 'Show %{formattedCount} products' },
   },
 
   tools: {
@@ -44,7 +47,7 @@ export const menu = {
 
   selection: {
     title: 'Select',
-    count: { zero: 'Tap products', one: '1 selected', other: '%{count} selected' },
+    count: { zero: 'Tap products', one: '1 selected', other: '%{formattedCount} selected' },
     all: 'Select all',
     none: 'Select none',
     end: 'Stop selecting',
@@ -106,7 +109,7 @@ export const menu = {
     newTitle: 'New product',
     editTitle: 'Edit product',
     copy: 'A copy: change what differs',
-    addedSoFar: { one: '1 added so far', other: '%{count} added so far' },
+    addedSoFar: { one: '1 added so far', other: '%{formattedCount} added so far' },
     photo: 'Photo',
     name: 'Name',
     price: 'Price',
@@ -151,6 +154,6 @@ export const menu = {
       logo: 'Help customers recognise you',
       prepNote: 'Say how long an order takes',
     },
-    openDays: { one: 'Open 1 day a week', other: 'Open %{count} days a week' },
+    openDays: { one: 'Open 1 day a week', other: 'Open %{formattedCount} days a week' },
   },
 };

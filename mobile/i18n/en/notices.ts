@@ -1,6 +1,6 @@
 export const notices = {
   offline: 'Offline',
-  waitingEdits: { one: '1 edit waiting', other: '%{count} edits waiting' },
+  waitingEdits: { one: '1 edit waiting', other: '%{formattedCount} edits waiting' },
   pending: 'Under review; you can prepare your menu',
   rejected: 'Your shop was not approved',
   resubmit: 'Edit and resubmit',

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  unreadCount: { zero: 'You are up to date', one: '1 unread', other: '%{count} unread' },
+  unreadCount: { zero: 'You are up to date', one: '1 unread', other: '%{formattedCount} unread' },
   unread: 'Unread',
   markAllRead: 'Mark all read',
   empty: {

@@ -68,7 +68,7 @@ export const orders = {
   },
   card: {
     waiting: 'New · %{wait}',
-    items: { one: '1 item', other: '%{count} items' },
+    items: { one: '1 item', other: '%{formattedCount} items' },
     print: 'Print',
     review: 'Review order',
     driverComing: 'Driver requested',

@@ -1,7 +1,7 @@
 export const printing = {
   title: 'Printing',
-  pages: { one: '1 page', other: '%{count} pages' },
-  copies: { one: '1 copy', other: '%{count} copies' },
+  pages: { one: '1 page', other: '%{formattedCount} pages' },
+  copies: { one: '1 copy', other: '%{formattedCount} copies' },
   blackAndWhite: 'B/W',
   colour: 'Colour',
   bound: 'Binding',

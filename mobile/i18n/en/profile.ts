@@ -35,7 +35,10 @@ export const profile = {
     action: 'Sign out',
     question: 'Sign out of this phone?',
     message: 'New orders will no longer ring here. Signing out does not pause the shop.',
-    unsent: { one: '1 edit has not been sent', other: '%{count} edits have not been sent' },
+    unsent: {
+      one: '1 edit has not been sent',
+      other: '%{formattedCount} edits have not been sent',
+    },
     unsentAdvice: 'To keep your changes, go online and wait before you sign out.',
     confirm: 'Yes, sign out',
     confirmLoss: 'Discard and sign out',

@@ -74,8 +74,8 @@ export const spreadsheet = {
   row: 'Row %{row}',
   emptyCell: '(empty)',
   change: '%{column}: from %{from} to %{to}',
-  notListed: { one: 'And 1 more', other: 'And %{count} more' },
-  newSections: { one: '1 new section', other: '%{count} new sections' },
+  notListed: { one: 'And 1 more', other: 'And %{formattedCount} more' },
+  newSections: { one: '1 new section', other: '%{formattedCount} new sections' },
   ignoredHeadings: 'These columns are not imported',
   nothingToDo: {
     title: 'Nothing to change',
@@ -85,7 +85,7 @@ export const spreadsheet = {
     title: 'This file has no products',
     message: 'Write one product a row under the headings, then choose it again.',
   },
-  problemCount: { one: '1 problem to fix', other: '%{count} problems to fix' },
+  problemCount: { one: '1 problem to fix', other: '%{formattedCount} problems to fix' },
   fixProblems: 'Correct the file, then choose it again. Until then, none of it is saved.',
   problems: rowProblemMessages,
 

@@ -1,10 +1,10 @@
 import type { Unsubscribe } from '../../device/device';
 import { ringingOrderIds } from '../../stores/alerts';
-import type { Core } from '../core';
+import type { Dependencies } from '../dependencies';
 import { stopTogether } from '../stop-together';
 
 /** Rings for as long as a new order is neither opened nor silenced. */
-export function startAlarm({ device, alerts }: Core): Unsubscribe {
+export function startAlarm({ device, alerts }: Dependencies): Unsubscribe {
   let ringing = false;
 
   function setRinging(next: boolean): void {

@@ -13,14 +13,14 @@ const TIMEOUT_MS = 15_000;
 /** For a photo, a spreadsheet or a whole menu on a weak network. */
 export const TRANSFER_TIMEOUT_MS = 180_000;
 
-export const PAGE_SIZE = 20;
-
 function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body;
 }
 
 function refusalOf({ status, data, headers }: AxiosResponse<unknown>): RequestError {
-  const body = isErrorBody(data) ? data : { code: 'server_error', message: `HTTP ${status}` };
+  const body: ErrorBody = isErrorBody(data)
+    ? data
+    : { code: 'internal', message: `HTTP ${status}` };
   return new RequestError(status, body, Number(headers['retry-after']) || null);
 }
 

@@ -1,17 +1,18 @@
 import type { Page } from '@warraq/domain/api';
-import type { Delivery, Quote } from '@warraq/domain/delivery';
+import type { Delivery, DeliverySegment, Quote } from '@warraq/domain/delivery';
 import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import type { AxiosInstance } from 'axios';
 
-import { PAGE_SIZE } from './client';
+import { PAGE_SIZE } from './paging';
+import type { Paging } from './paging';
 import { RequestError } from './request-error';
 
 export async function fetchDeliveries(
   http: AxiosInstance,
-  cursor: string | null,
+  query: { segment: DeliverySegment } & Paging,
 ): Promise<Page<Delivery>> {
-  return (await http.get<Page<Delivery>>('/deliveries', { params: { cursor, limit: PAGE_SIZE } }))
-    .data;
+  const params = { limit: PAGE_SIZE, ...query };
+  return (await http.get<Page<Delivery>>('/deliveries', { params })).data;
 }
 
 export async function fetchDelivery(http: AxiosInstance, id: string): Promise<Delivery> {

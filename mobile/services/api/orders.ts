@@ -3,10 +3,11 @@ import type { Order, OrderSegment } from '@warraq/domain/order';
 import type { Transition } from '@warraq/domain/order-moves';
 import type { AxiosInstance } from 'axios';
 
-import { PAGE_SIZE } from './client';
+import { PAGE_SIZE } from './paging';
+import type { Paging } from './paging';
 
 /** One segment, or a search of all history. */
-export type OrderFilter = { segment: OrderSegment } | { q: string };
+type OrderFilter = { segment: OrderSegment } | { q: string };
 
 function orderPath(id: string): string {
   return `/orders/${encodeURIComponent(id)}`;
@@ -14,10 +15,9 @@ function orderPath(id: string): string {
 
 export async function fetchOrders(
   http: AxiosInstance,
-  filter: OrderFilter,
-  cursor: string | null,
+  query: OrderFilter & Paging,
 ): Promise<Page<Order>> {
-  const params = { ...filter, cursor, limit: PAGE_SIZE };
+  const params = { limit: PAGE_SIZE, ...query };
   return (await http.get<Page<Order>>('/orders', { params })).data;
 }
 

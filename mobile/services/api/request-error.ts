@@ -1,11 +1,14 @@
 import type { ErrorBody } from '@warraq/domain/api';
+import type { ErrorCode } from '@warraq/domain/error-codes';
 import type { FieldErrors } from '@warraq/domain/field-errors';
+
+export type FailureCode = ErrorCode | 'no_answer';
 
 /** What every failed request rejects with. */
 export class RequestError<Current = unknown> extends Error {
   /** Null when the server gave no answer. */
   readonly status: number | null;
-  readonly code: string;
+  readonly code: FailureCode;
   readonly fields: FieldErrors;
   /** The latest record, on a 409. */
   readonly current: Current | undefined;
@@ -13,7 +16,7 @@ export class RequestError<Current = unknown> extends Error {
 
   constructor(
     status: number | null,
-    body: ErrorBody<Current>,
+    body: Omit<ErrorBody<Current>, 'code'> & { code: FailureCode },
     retryAfterSeconds: number | null = null,
   ) {
     super(body.message);
@@ -34,7 +37,7 @@ export function noAnswerError(): RequestError {
   return new RequestError(null, { code: 'no_answer', message: 'The server did not answer' });
 }
 
-export function hasCode(error: unknown, code: string): boolean {
+export function hasCode(error: unknown, code: FailureCode): boolean {
   return isRequestError(error) && error.code === code;
 }
 

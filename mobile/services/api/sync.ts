@@ -1,6 +1,10 @@
+import type { Language } from '@warraq/domain/language';
 import type { SyncState } from '@warraq/domain/sync';
 import type { AxiosInstance } from 'axios';
 
-export async function fetchSyncState(http: AxiosInstance, since?: string): Promise<SyncState> {
-  return (await http.get<SyncState>('/sync', { params: { since } })).data;
+export async function fetchSyncState(
+  http: AxiosInstance,
+  params: { since?: string; language: Language },
+): Promise<SyncState> {
+  return (await http.get<SyncState>('/sync', { params })).data;
 }

@@ -1,13 +1,16 @@
 import type { QueryClient } from '@tanstack/react-query';
+import type { Shop } from '@warraq/domain/shop';
 
 import type { Unsubscribe } from '../../device/device';
-import type { Disk } from '../disk';
+import type { Disk } from '../../stores/disk';
 import { restoreRows, toRows } from './cache-rows';
 import type { CacheRow } from './cache-rows';
+import { restoreVersion1 } from './restore-version-1';
+import type { Version1Row } from './restore-version-1';
 
 export interface SavedCache {
-  /** Writes each change of the query cache to disk, as this shop's. */
-  keepSaving: (shopId: string) => Unsubscribe;
+  /** Writes the saved queries to disk, now and whenever one changes. */
+  keepSaving: () => Unsubscribe;
   clear: () => Promise<void>;
 }
 
@@ -17,20 +20,26 @@ export async function loadSavedCache(
   queryClient: QueryClient,
   signedInShopId: string | undefined,
 ): Promise<SavedCache> {
-  const table = await disk.openTable<CacheRow & { shopId: string }>('cache', 1);
-  const ownRows = new Map([...table.rows].filter(([, row]) => row.shopId === signedInShopId));
-  restoreRows(queryClient, ownRows);
-  void table.save(ownRows);
+  const table = await disk.openTable<CacheRow, Version1Row>('cache', 2);
 
-  return {
-    keepSaving: (shopId) =>
-      queryClient.getQueryCache().subscribe((event) => {
-        if (event.type !== 'updated' || event.action.type !== 'success') return;
-        void table.save(toRows(queryClient).map(([name, row]) => [name, { ...row, shopId }]));
-      }),
-    clear() {
-      queryClient.clear();
-      return table.save([]);
-    },
-  };
+  function clear(): Promise<void> {
+    queryClient.clear();
+    return table.save([]);
+  }
+
+  function keepSaving(): Unsubscribe {
+    void table.save(toRows(queryClient));
+    return queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success') {
+        void table.save(toRows(queryClient));
+      }
+    });
+  }
+
+  restoreVersion1(queryClient, table.olderRows);
+  restoreRows(queryClient, table.rows);
+  const savedShop = queryClient.getQueryData<Shop>(['shop']);
+  if (!savedShop || savedShop.id !== signedInShopId) void clear();
+
+  return { keepSaving, clear };
 }

@@ -1,72 +1,96 @@
-import { QueryObserver } from '@tanstack/react-query';
-import type { QueryKey } from '@tanstack/react-query';
-import type { Section } from '@warraq/domain/menu';
+// What the phone keeps current with no screen open. Any other query is in its resource's hook file.
+import { QueryObserver, skipToken } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
+import type { ProductList, Section } from '@warraq/domain/menu';
 import type { Shop } from '@warraq/domain/shop';
+import type { SyncState } from '@warraq/domain/sync';
 
 import type { Unsubscribe } from '../../device/device';
 import { fetchProductChanges, fetchProducts } from '../api/products';
 import { hasCode } from '../api/request-error';
 import { fetchSections } from '../api/sections';
 import { fetchShop } from '../api/shop';
-import type { Core } from '../core';
-import { refreshChanged } from '../query-client';
-import { queryKeys } from '../query-keys';
+import type { Dependencies } from '../dependencies';
+import { applyDelta, sortByName } from '../menu/product-list';
 import { stopTogether } from '../stop-together';
-import { applyDelta, cutIntoPieces } from './product-pieces';
-import type { ProductPieces } from './product-pieces';
 
-interface Query<Data> {
-  queryKey: QueryKey;
-  queryFn: () => Promise<Data>;
-  structuralSharing?: boolean;
-}
+export type Counts = SyncState['counts'] & { newOrders: number };
+type SyncedProducts = Omit<ProductList, 'nextCursor'>;
 
-export function shopQuery({ http }: Core): Query<Shop> {
-  return { queryKey: queryKeys.shop, queryFn: () => fetchShop(http) };
-}
+/** Every sync brings these, so they are never fetched on their own. */
+export const countsQuery: UseQueryOptions<Counts> = {
+  queryKey: ['counts'],
+  queryFn: skipToken,
+  meta: { saved: 'whole' },
+};
 
-export function sectionsQuery({ http }: Core): Query<Section[]> {
-  return { queryKey: queryKeys.sections, queryFn: () => fetchSections(http) };
-}
-
-async function fetchLatestProducts({ http, queryClient }: Core): Promise<ProductPieces> {
-  const state = queryClient.getQueryState<ProductPieces>(queryKeys.products);
-  if (!state?.data) return cutIntoPieces(await fetchProducts(http));
-  try {
-    // Most deltas are tiny, so only a second try waits long.
-    const patient = state.fetchFailureCount > 0;
-    const delta = await fetchProductChanges(http, state.data.syncCursor, { patient });
-    return applyDelta(state.data, delta);
-  } catch (error) {
-    if (!hasCode(error, 'cursor_expired')) throw error;
-    return cutIntoPieces(await fetchProducts(http));
-  }
-}
-
-export function productsQuery(core: Core): Query<ProductPieces> {
+export function shopQuery({ http }: Dependencies): UseQueryOptions<Shop> {
   return {
-    queryKey: queryKeys.products,
-    queryFn: () => fetchLatestProducts(core),
-    // applyDelta already keeps what is unchanged, without comparing thousands of products.
-    structuralSharing: false,
+    queryKey: ['shop'],
+    queryFn: () => fetchShop(http),
+    meta: { changedBy: ['shop'], saved: 'whole' },
   };
 }
 
-/** Keeps these current while no screen shows them, so that they can be edited offline later. */
-export function followShopAndMenu(core: Core): Unsubscribe {
-  const { queryClient } = core;
-  let language = queryClient.getQueryData<Shop>(queryKeys.shop)?.language;
+export function sectionsQuery({ http }: Dependencies): UseQueryOptions<Section[]> {
+  return {
+    queryKey: ['sections'],
+    queryFn: () => fetchSections(http),
+    meta: { changedBy: ['sections'], saved: 'whole' },
+  };
+}
 
-  // The server words notifications, old ones too, in the shop's language.
-  function followLanguage(shop: Shop | undefined): void {
-    if (!shop || shop.language === language) return;
-    language = shop.language;
-    refreshChanged(queryClient, [{ kind: 'notifications' }]);
+export function productsQuery({ http }: Dependencies): UseQueryOptions<SyncedProducts> {
+  async function fetchAll(): Promise<SyncedProducts> {
+    const { items, syncCursor } = await fetchProducts(http);
+    return { items: sortByName(items), syncCursor };
+  }
+
+  return {
+    queryKey: ['products'],
+    async queryFn({ client, queryKey }) {
+      const state = client.getQueryState<SyncedProducts>(queryKey);
+      if (!state?.data) return fetchAll();
+      try {
+        // Most deltas are tiny, so only a second try waits long.
+        const patient = state.fetchFailureCount > 0;
+        const delta = await fetchProductChanges(http, state.data.syncCursor, { patient });
+        return { items: applyDelta(state.data.items, delta), syncCursor: delta.syncCursor };
+      } catch (error) {
+        if (!hasCode(error, 'cursor_expired')) throw error;
+        return fetchAll();
+      }
+    },
+    // applyDelta already keeps what is unchanged, without comparing thousands of products.
+    structuralSharing: false,
+    meta: { changedBy: ['products'], saved: 'inPieces' },
+  };
+}
+
+/** What the server last said, with no request. */
+export function cached<Data>(
+  deps: Dependencies,
+  query: (deps: Dependencies) => UseQueryOptions<Data>,
+): Data | undefined {
+  return deps.queryClient.getQueryData<Data>(query(deps).queryKey);
+}
+
+/** Sync fetches again only the queries that are in use, so these are always in use. */
+export function followShopQueries(deps: Dependencies): Unsubscribe {
+  const { queryClient, orders, deliveries } = deps;
+
+  function follow<Data>(query: UseQueryOptions<Data>): Unsubscribe {
+    return new QueryObserver(queryClient, query).subscribe(() => undefined);
   }
 
   return stopTogether([
-    new QueryObserver(queryClient, shopQuery(core)).subscribe(({ data }) => followLanguage(data)),
-    new QueryObserver(queryClient, sectionsQuery(core)).subscribe(() => undefined),
-    new QueryObserver(queryClient, productsQuery(core)).subscribe(() => undefined),
+    follow(countsQuery),
+    follow(orders.query),
+    follow(orders.reloadQuery),
+    follow(deliveries.query),
+    follow(deliveries.reloadQuery),
+    follow(shopQuery(deps)),
+    follow(sectionsQuery(deps)),
+    follow(productsQuery(deps)),
   ]);
 }

@@ -1,5 +1,4 @@
 import { sectionName } from '@warraq/domain/menu';
-import type { Section } from '@warraq/domain/menu';
 import type {
   BulkProductChanges,
   NewProduct,
@@ -9,12 +8,11 @@ import type {
 } from '@warraq/domain/menu-changes';
 import type { ShopChanges } from '@warraq/domain/shop-changes';
 
+import type { Edit, SwitchChanges } from '../../stores/edit';
 import { waitingEdits } from '../../stores/edit-queue';
-import type { ProductPieces } from '../cache/product-pieces';
-import type { Core } from '../core';
-import { queryKeys } from '../query-keys';
-import type { Edit, SwitchChanges } from './edit';
-import { showProduct, showSections } from './shown';
+import { cached, productsQuery, sectionsQuery } from '../cache/shop-queries';
+import type { Dependencies } from '../dependencies';
+import { applyProductEdits, applySectionEdits } from './optimistic';
 
 /** Each shows at once and is sent when it can be. Those that create return the new id. */
 export interface EditActions {
@@ -32,18 +30,18 @@ export interface EditActions {
   queueProductDeletion: (id: string) => void;
 }
 
-export function createEditActions(core: Core): EditActions {
-  const { device, queryClient, session, preferences, queue } = core;
+export function createEditActions(deps: Dependencies): EditActions {
+  const { device, session, preferences, queue } = deps;
 
   function subjectOf(edit: Edit, earlier: Edit[]): string | null {
     if (!('id' in edit)) return null;
     const edits = edit.action === 'create' ? [edit] : earlier;
     if (edit.resource === 'products') {
-      const pieces = queryClient.getQueryData<ProductPieces>(queryKeys.products)?.pieces ?? [];
-      return showProduct(pieces, edits, edit.id)?.name ?? null;
+      const products = applyProductEdits(cached(deps, productsQuery)?.items ?? [], edits);
+      return products.find(({ id }) => id === edit.id)?.name ?? null;
     }
-    const sections = queryClient.getQueryData<Section[]>(queryKeys.sections) ?? [];
-    const section = showSections(sections, edits).find(({ id }) => id === edit.id);
+    const sections = cached(deps, sectionsQuery) ?? [];
+    const section = applySectionEdits(sections, edits).find(({ id }) => id === edit.id);
     return section ? sectionName(section, preferences.getState().language) : null;
   }
 

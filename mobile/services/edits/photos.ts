@@ -2,7 +2,7 @@ import type { PhotoShape } from '@warraq/domain/image-url';
 
 import { uploadImage } from '../api/images';
 import { noAnswerError, RequestError } from '../api/request-error';
-import type { Core } from '../core';
+import type { Dependencies } from '../dependencies';
 
 // The server removes a photo that nothing uses after a day.
 const REUSE_MS = 60 * 60_000;
@@ -10,7 +10,7 @@ const REUSE_MS = 60 * 60_000;
 /** Takes the name of a photo on the phone, and gives its path on the server. */
 export type UploadPhoto = (photo: string, shape: PhotoShape) => Promise<string>;
 
-export function createPhotoUploader({ device, http, session }: Core): UploadPhoto {
+export function createPhotoUploader({ device, http, session }: Dependencies): UploadPhoto {
   const { account } = session.getState();
   // An edit that is retried after its photo got through does not send the photo again.
   let last: { photo: string; url: string; sentAt: number } | undefined;
@@ -32,7 +32,7 @@ export function createPhotoUploader({ device, http, session }: Core): UploadPhot
 }
 
 /** Call it only while no editor is open, since one may hold a photo that is not queued yet. */
-export function removeUnqueuedPhotos({ device, queue }: Core): void {
+export function removeUnqueuedPhotos({ device, queue }: Dependencies): void {
   const queued = queue
     .getState()
     .entries.flatMap(({ edit }) => ('photo' in edit ? [edit.photo] : []));

@@ -1,9 +1,9 @@
 import type { AxiosInstance } from 'axios';
 
+import type { Edit, ProductEdit, SectionEdit } from '../../stores/edit';
 import { changeProduct, changeProducts, createProduct, deleteProduct } from '../api/products';
 import { changeSection, createSection, deleteSection, orderSections } from '../api/sections';
 import { changeShop } from '../api/shop';
-import type { Edit, ProductEdit, SectionEdit } from './edit';
 import type { UploadPhoto } from './photos';
 
 function sendSectionEdit(http: AxiosInstance, edit: SectionEdit): Promise<void> {

@@ -1,12 +1,11 @@
 import type { Unsubscribe } from '../../device/device';
+import type { Edit } from '../../stores/edit';
 import { waitingEntries } from '../../stores/edit-queue';
 import type { QueueEntry, Refusal } from '../../stores/edit-queue';
 import { isRequestError } from '../api/request-error';
-import type { Core } from '../core';
-import { refresh } from '../query-client';
-import { queryKeys } from '../query-keys';
+import { refresh } from '../cache/query-client';
+import type { Dependencies } from '../dependencies';
 import { stopTogether } from '../stop-together';
-import type { Edit } from './edit';
 import { createPhotoUploader } from './photos';
 import { sendEdit } from './send-edit';
 
@@ -15,9 +14,13 @@ const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 
 /** Sends the shop's edits that `isInLane` picks, one at a time and in order. */
-function startLane(core: Core, shopId: string, isInLane: (edit: Edit) => boolean): Unsubscribe {
-  const { http, queryClient, queue, connection } = core;
-  const upload = createPhotoUploader(core);
+function startLane(
+  deps: Dependencies,
+  shopId: string,
+  isInLane: (edit: Edit) => boolean,
+): Unsubscribe {
+  const { http, queryClient, queue, connection } = deps;
+  const upload = createPhotoUploader(deps);
   let stopped = false;
   let sending = false;
   let retryMs = FIRST_RETRY_MS;
@@ -36,7 +39,8 @@ function startLane(core: Core, shopId: string, isInLane: (edit: Edit) => boolean
     } catch (error) {
       if (!isRequestError(error)) throw error;
       const { status, code, fields } = error;
-      if (status === null || !REFUSING_STATUSES.includes(status)) throw error;
+      if (status === null || code === 'no_answer' || !REFUSING_STATUSES.includes(status))
+        throw error;
       return status === 404 && edit.action === 'delete' ? 'taken' : { status, code, fields };
     }
   }
@@ -45,7 +49,7 @@ function startLane(core: Core, shopId: string, isInLane: (edit: Edit) => boolean
     const outcome = await offer(entry.edit);
     // The edit stays on screen until the cache holds its result.
     if (outcome === 'taken') {
-      await refresh(queryClient, queryKeys[entry.edit.resource], { throwOnError: true });
+      await refresh(queryClient, { queryKey: [entry.edit.resource] }, { throwOnError: true });
     }
     if (stopped) return;
     if (outcome === 'taken') queue.getState().removeWhere((queued) => queued === entry);
@@ -82,9 +86,9 @@ function startLane(core: Core, shopId: string, isInLane: (edit: Edit) => boolean
 }
 
 /** The open switch has a lane of its own, so that it never waits behind a photo. */
-export function startSendingEdits(core: Core, shopId: string): Unsubscribe {
+export function startSendingEdits(deps: Dependencies, shopId: string): Unsubscribe {
   return stopTogether([
-    startLane(core, shopId, ({ action }) => action === 'switch'),
-    startLane(core, shopId, ({ action }) => action !== 'switch'),
+    startLane(deps, shopId, ({ action }) => action === 'switch'),
+    startLane(deps, shopId, ({ action }) => action !== 'switch'),
   ]);
 }

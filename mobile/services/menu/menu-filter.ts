@@ -1,7 +1,7 @@
 import type { SchoolStage } from '@warraq/domain/school';
 import { matchesSearch, searchWords } from '@warraq/domain/text';
 
-import type { ShownProduct } from '../edits/shown';
+import type { OptimisticProduct } from '../edits/optimistic';
 import { searchTextOf } from './search-text';
 
 export const statusFilters = ['all', 'soldOut', 'hidden'] as const;
@@ -22,7 +22,7 @@ export const noFilter: MenuFilter = {
   grade: null,
 };
 
-type Condition = (product: ShownProduct) => boolean;
+type Condition = (product: OptimisticProduct) => boolean;
 
 function conditionsOf({ search, status, sectionId, stage, grade }: MenuFilter): Condition[] {
   const words = searchWords(search);
@@ -35,7 +35,10 @@ function conditionsOf({ search, status, sectionId, stage, grade }: MenuFilter): 
   return conditions;
 }
 
-export function filterProducts(products: ShownProduct[], filter: MenuFilter): ShownProduct[] {
+export function filterProducts(
+  products: OptimisticProduct[],
+  filter: MenuFilter,
+): OptimisticProduct[] {
   return conditionsOf(filter).reduce((left, condition) => left.filter(condition), products);
 }
 

@@ -1,20 +1,20 @@
-import type { ShownProduct, ShownSection } from '../edits/shown';
+import type { OptimisticProduct, OptimisticSection } from '../edits/optimistic';
 
 interface Heading {
   id: string;
-  section: ShownSection;
+  section: OptimisticSection;
   count: number;
 }
 
 /** A product is its own row, so the list can tell an unchanged one by its identity. */
-export type MenuRow = Heading | ShownProduct;
+export type MenuRow = Heading | OptimisticProduct;
 
 export function isHeading(row: MenuRow): row is Heading {
   return 'section' in row;
 }
 
-export function groupBySection(products: ShownProduct[]): Map<string, ShownProduct[]> {
-  const groups = new Map<string, ShownProduct[]>();
+export function groupBySection(products: OptimisticProduct[]): Map<string, OptimisticProduct[]> {
+  const groups = new Map<string, OptimisticProduct[]>();
   for (const product of products) {
     const group = groups.get(product.sectionId);
     if (group) group.push(product);
@@ -28,8 +28,8 @@ export function groupBySection(products: ShownProduct[]): Map<string, ShownProdu
  * sorts by name, which is too slow on a phone, and so no row jumps away when it is edited.
  */
 export function menuRows(
-  sections: ShownSection[],
-  products: ShownProduct[],
+  sections: OptimisticSection[],
+  products: OptimisticProduct[],
   { withEmptySections }: { withEmptySections: boolean },
 ): MenuRow[] {
   const groups = groupBySection(products);

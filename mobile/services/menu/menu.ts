@@ -1,11 +1,11 @@
 import type { FieldErrorCode } from '@warraq/domain/field-errors';
 import { limits } from '@warraq/domain/limits';
 
-import type { ShownProduct, ShownSection } from '../edits/shown';
+import type { OptimisticProduct, OptimisticSection } from '../edits/optimistic';
 
 export interface Menu {
-  sections: ShownSection[];
-  products: ShownProduct[];
+  sections: OptimisticSection[];
+  products: OptimisticProduct[];
 }
 
 /** What the server would refuse later, found while the form still holds what was typed. */
@@ -22,6 +22,6 @@ export function productRefusal(
   return null;
 }
 
-export function hasRoomForSection(sections: ShownSection[]): boolean {
+export function hasRoomForSection(sections: OptimisticSection[]): boolean {
   return sections.length < limits.sectionsPerShop;
 }

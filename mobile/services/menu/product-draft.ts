@@ -3,7 +3,7 @@ import type { NewProduct, ProductChanges } from '@warraq/domain/menu-changes';
 import type { ProductKind, SchoolDetails } from '@warraq/domain/school';
 
 import { changedFields } from '../edits/changed-fields';
-import type { ShownProduct } from '../edits/shown';
+import type { OptimisticProduct } from '../edits/optimistic';
 import type { Menu } from './menu';
 
 /** What the product editor's fields hold. */
@@ -38,7 +38,7 @@ export function nextDraft({ sectionId, kind, stage, grade, branch }: ProductDraf
   return { ...blankDraft(sectionId), kind, stage, grade, branch };
 }
 
-export function draftOf(product: ShownProduct): ProductDraft {
+export function draftOf(product: OptimisticProduct): ProductDraft {
   return {
     name: product.name,
     price: formatAmount(product.price),
@@ -66,7 +66,7 @@ export function firstDraft(
 
 /** What the seller changed since the editor opened, a newly picked photo aside. */
 export function changesSince(
-  opened: ShownProduct,
+  opened: OptimisticProduct,
   edited: NewProduct,
   photo: string | null,
 ): ProductChanges {

@@ -1,9 +1,9 @@
-import type { ShownShop } from '../edits/shown';
+import type { OptimisticShop } from '../edits/optimistic';
 
 export const readinessSteps = ['products', 'hours', 'logo', 'prepNote'] as const;
 export type ReadinessStep = (typeof readinessSteps)[number];
 
-type ShopFront = Pick<ShownShop, 'hours' | 'logoUrl' | 'waitingPhoto' | 'prepNote'>;
+type ShopFront = Pick<OptimisticShop, 'hours' | 'logoUrl' | 'waitingPhoto' | 'prepNote'>;
 
 export function countOpenDays({ hours }: ShopFront): number {
   return hours.filter(({ closed }) => !closed).length;

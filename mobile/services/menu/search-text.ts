@@ -3,7 +3,7 @@ import type { Product } from '@warraq/domain/menu';
 import { gradeName, kindNames, schoolLabel, stageNames } from '@warraq/domain/school-words';
 import { foldText } from '@warraq/domain/text';
 
-import { remember } from '../remember';
+import { memoize } from '../memoize';
 
 const spelledGrades = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
@@ -30,6 +30,6 @@ function foldedSchoolWords(product: Product): string {
 }
 
 /** What a search looks through. It is folded at the first search, and again only if the product changes. */
-export const searchTextOf = remember(
+export const searchTextOf = memoize(
   (product: Product) => `${foldText(product.name)} ${foldedSchoolWords(product)}`,
 );

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ShownProduct, ShownSection } from '@warraq/mobile/services/edits/shown';
+import type {
+  OptimisticProduct,
+  OptimisticSection,
+} from '@warraq/mobile/services/edits/optimistic';
 
-export function section(id: string): ShownSection {
+export function section(id: string): OptimisticSection {
   return { id, shopId: 'shop', nameAr: id, nameEn: null, sortOrder: 0 };
 }
 
-export function product(details: Partial<ShownProduct> = {}): ShownProduct {
+export function product(details: Partial<OptimisticProduct> = {}): OptimisticProduct {
   return {
     id: randomUUID(),
     shopId: 'shop',

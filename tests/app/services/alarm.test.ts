@@ -1,5 +1,5 @@
-import { quietOrders } from '@warraq/mobile/stores/alerts';
-import { expect, test } from 'vitest';
+import { dismissCancellation, quietOrders } from '@warraq/mobile/stores/alerts';
+import { describe, expect, test } from 'vitest';
 
 import { ok } from '../../support/caller';
 import { runServices } from '../../support/run-services';
@@ -32,7 +32,7 @@ test('the same order by message, message and poll alerts once', async () => {
   const { app, order } = await ringingShop();
 
   await app.syncAfter(() => app.notifications.pushMessage([{ kind: 'order', id: order.id }]));
-  await app.syncAfter(app.services.catchUp);
+  await app.syncAfter(app.services.syncNow);
 
   expect(app.sound).toMatchObject({ ringing: true, rings: 1 });
   expect(app.notifications.shown).toHaveLength(1);
@@ -117,4 +117,55 @@ test('cancellations from before signing in make no sound', async () => {
   const app = await runServices(url, seller);
 
   expect(app.sound.chimes).toBe(0);
+});
+
+describe('an accepted order cancelled while this phone is offline', () => {
+  async function cancelledWhileOffline() {
+    const seller = await openShop();
+    const order = await seller.orderIn('accepted');
+    const app = await runServices(url, seller);
+    app.setAirplaneMode(true);
+    await cancel(order.id);
+    const unseen = () => app.services.alerts.getState().unseenCancelledIds;
+    return { seller, order, app, unseen };
+  }
+
+  test('sounds though another phone has read of it', async () => {
+    const { seller, app } = await cancelledWhileOffline();
+    await ok(seller.api.put('/notifications', { read: true }));
+
+    app.setAirplaneMode(false);
+
+    await expect.poll(() => app.sound.chimes).toBe(1);
+  });
+
+  test('sounds behind twenty newer notifications', async () => {
+    const { seller, app } = await cancelledWhileOffline();
+    const note = { shopId: seller.shop.id, title: 'Holiday', body: 'We close early' };
+    for (let count = 0; count < 20; count += 1) await ok(backOffice.post('/admin/notes', note));
+
+    app.setAirplaneMode(false);
+
+    await expect.poll(() => app.sound.chimes).toBe(1);
+  });
+
+  test('is still shown after a restart', async () => {
+    const { order, app, unseen } = await cancelledWhileOffline();
+    await app.syncAfter(() => app.setAirplaneMode(false));
+
+    await app.restart();
+
+    expect(unseen()).toEqual([order.id]);
+  });
+
+  test('stays dismissed after a restart', async () => {
+    const { order, app, unseen } = await cancelledWhileOffline();
+    await app.syncAfter(() => app.setAirplaneMode(false));
+    dismissCancellation(app.services.alerts, order.id);
+
+    await app.restart();
+    await app.settled();
+
+    expect(unseen()).toEqual([]);
+  });
 });

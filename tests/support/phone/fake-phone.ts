@@ -9,7 +9,7 @@ import type {
   MovableMapProps,
   TimePickerProps,
 } from '@warraq/mobile/device/device';
-import { createDisk } from '@warraq/mobile/services/disk';
+import { createDisk } from '@warraq/mobile/stores/disk';
 import { loadSavedAccount } from '@warraq/mobile/services/saved-account';
 import type { Settings } from '@warraq/mobile/services/settings';
 import { loadPreferences } from '@warraq/mobile/stores/preferences';

@@ -7,20 +7,18 @@ import { SendToDriverButton } from '../../../components/deliveries/SendToDriverB
 import { BeforeApproval } from '../../../components/orders/BeforeApproval';
 import { OrderSegments } from '../../../components/orders/OrderSegments';
 import { SegmentList } from '../../../components/orders/SegmentList';
+import { useOrdersHaveStarted } from '../../../components/orders/useOrdersHaveStarted';
 import { OpenStateLine } from '../../../components/shop/OpenStateLine';
 import { OpenSwitch } from '../../../components/shop/OpenSwitch';
 import { PauseNotice } from '../../../components/shop/PauseNotice';
 import { TabScreen } from '../../../components/ui/TabScreen';
 import { Text } from '../../../components/ui/Text';
-import { useKeepUnfinishedOrders } from '../../../hooks/useOrderList';
-import { useOrdersHaveStarted } from '../../../hooks/useOrdersHaveStarted';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function OrdersScreen(): ReactNode {
   const { t } = useLocale();
   const [segment, setSegment] = useState<OrderSegment>('new');
   const haveStarted = useOrdersHaveStarted();
-  useKeepUnfinishedOrders();
 
   return (
     <TabScreen

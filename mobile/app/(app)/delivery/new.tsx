@@ -12,9 +12,9 @@ import { outsideShipment } from '../../../components/deliveries/shipment';
 import { Button } from '../../../components/ui/Button';
 import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
-import { useCheckedForm } from '../../../hooks/useCheckedForm';
+import { useCheckedForm } from '../../../hooks/ui/useCheckedForm';
+import { useDiscardGuard } from '../../../hooks/ui/useDiscardGuard';
 import { useKnownDelivery } from '../../../hooks/useDeliveries';
-import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function SendToDriverScreen(): ReactNode {

@@ -5,20 +5,18 @@ import { OrderDetail } from '../../../components/orders/OrderDetail';
 import { OrderLoadFailure } from '../../../components/orders/OrderLoadFailure';
 import { OrderSkeleton } from '../../../components/orders/OrderSkeleton';
 import { Screen } from '../../../components/ui/Screen';
-import { useMarkOrderOpened } from '../../../hooks/useAlarm';
-import { useOrder } from '../../../hooks/useOrder';
+import { useOrder } from '../../../hooks/useOrders';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function OrderScreen(): ReactNode {
   const { t } = useLocale();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { order, error, retry } = useOrder(id);
-  useMarkOrderOpened(id);
+  const { data: order, error, refetch } = useOrder(id);
 
   if (order) return <OrderDetail key={id} order={order} />;
   return (
     <Screen title={t('orders.order')}>
-      {error ? <OrderLoadFailure error={error} onRetry={retry} /> : <OrderSkeleton />}
+      {error ? <OrderLoadFailure error={error} onRetry={refetch} /> : <OrderSkeleton />}
     </Screen>
   );
 }

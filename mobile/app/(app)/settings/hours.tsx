@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { useSettingsExit } from '../../../components/settings/useSettingsExit';
 import { changedDays, problemOf } from '../../../components/settings/week-hours';
 import { WeekHoursEditor } from '../../../components/settings/WeekHoursEditor';
 import { Button } from '../../../components/ui/Button';
 import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
 import { useEdits } from '../../../hooks/useEdits';
-import { useSettingsExit } from '../../../hooks/useSettingsExit';
 import { useShop } from '../../../hooks/useShop';
 import { useLocale } from '../../../i18n/useLocale';
 

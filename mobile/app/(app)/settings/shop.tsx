@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { OpenSwitchCard } from '../../../components/settings/OpenSwitchCard';
 import { ResubmitFooter } from '../../../components/settings/ResubmitFooter';
 import { ShopDetailsFields } from '../../../components/settings/ShopDetailsFields';
+import { useSettingsExit } from '../../../components/settings/useSettingsExit';
+import { useShopDetailsForm } from '../../../components/settings/useShopDetailsForm';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
-import { useSettingsExit } from '../../../hooks/useSettingsExit';
 import { useResubmitShopOnline, useShop } from '../../../hooks/useShop';
-import { useShopDetailsForm } from '../../../hooks/useShopDetailsForm';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function ShopSettingsScreen(): ReactNode {

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { noFilter } from '../../services/menu/menu-filter';
+import type { MenuFilter } from '../../services/menu/menu-filter';
+
+const TYPING_PAUSE_MS = 200;
+
+export interface MenuFiltering {
+  filter: MenuFilter;
+  /** What the search well holds. It reaches the filter when the typing pauses. */
+  typed: string;
+  type: (text: string) => void;
+  change: (changes: Partial<MenuFilter>) => void;
+  clear: () => void;
+}
+
+export function useMenuFilter(): MenuFiltering {
+  const [filter, setFilter] = useState(noFilter);
+  const [typed, setTyped] = useState('');
+
+  function change(changes: Partial<MenuFilter>): void {
+    setFilter((current) => ({ ...current, ...changes }));
+  }
+
+  const searchAfterPause = useDebouncedCallback(
+    (search: string) => change({ search }),
+    TYPING_PAUSE_MS,
+  );
+
+  function type(text: string): void {
+    setTyped(text);
+    searchAfterPause(text);
+  }
+
+  function clear(): void {
+    searchAfterPause.cancel();
+    setTyped('');
+    setFilter(noFilter);
+  }
+
+  return { filter, typed, type, change, clear };
+}

@@ -1,0 +1,70 @@
+import { newProductSchema } from '@warraq/domain/menu-changes';
+import type { NewProduct } from '@warraq/domain/menu-changes';
+import { useRef } from 'react';
+
+import { useToast } from '../../contexts/toast';
+import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
+import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
+import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
+import type { DiscardGuard } from '../../hooks/ui/useDiscardGuard';
+import { useEdits } from '../../hooks/useEdits';
+import { useLocale } from '../../i18n/useLocale';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
+import { productRefusal } from '../../services/menu/menu';
+import type { Menu } from '../../services/menu/menu';
+import { changesSince } from '../../services/menu/product-draft';
+import type { ProductDraft } from '../../services/menu/product-draft';
+
+export type ProductFields = CheckedForm<ProductDraft, NewProduct>;
+
+export interface ProductEditor {
+  form: ProductFields;
+  discardDialog: DiscardGuard['dialog'];
+  /** Queues the product and calls `onSaved`, or shows on its fields why it cannot. */
+  save: (onSaved: () => void) => void;
+  /** Goes back with no question about unsaved changes. */
+  leave: () => void;
+}
+
+/** Saving changes `opened`, or adds a product when there is none. */
+export function useProductEditor(
+  menu: Menu,
+  draft: ProductDraft,
+  opened?: OptimisticProduct,
+): ProductEditor {
+  const { t } = useLocale();
+  const toast = useToast();
+  const { queueNewProduct, queueProductChanges, queueProductPhoto } = useEdits();
+  const form: ProductFields = useCheckedForm(newProductSchema, draft);
+  const guard = useDiscardGuard(form.isDirty);
+  // The screen can still be tapped while it slides away, which would add the product twice.
+  const saved = useRef(false);
+
+  function queue(product: NewProduct): void {
+    const photo = form.getValues('photo');
+    if (opened) {
+      queueProductChanges(opened.id, changesSince(opened, product, photo));
+      if (photo !== null && photo !== opened.waitingPhoto) queueProductPhoto(opened.id, photo);
+    } else {
+      const id = queueNewProduct(product);
+      if (photo !== null) queueProductPhoto(id, photo);
+    }
+  }
+
+  function save(onSaved: () => void): void {
+    if (saved.current) return;
+    form.submit((product) => {
+      const refusal = productRefusal(menu, { sectionId: product.sectionId, isNew: !opened });
+      if (refusal) {
+        form.setError(refusal.field, { message: refusal.code }, { shouldFocus: true });
+        return;
+      }
+      saved.current = true;
+      queue(product);
+      toast(t(opened ? 'common.saved' : 'menu.editor.added'));
+      onSaved();
+    });
+  }
+
+  return { form, discardDialog: guard.dialog, save, leave: () => guard.leave() };
+}

@@ -1,0 +1,128 @@
+// Screens show what the server said with the waiting edits laid over it. So a refetch cannot hide
+// an edit, and an edit is undone by leaving the queue.
+import type { Product, Section } from '@warraq/domain/menu';
+import { applyProductChanges, applySectionOrder } from '@warraq/domain/menu-changes';
+import type { Shop } from '@warraq/domain/shop';
+import { applyShopChanges } from '@warraq/domain/shop-changes';
+import { shallow } from 'zustand/shallow';
+
+import type { Edit, ProductEdit, SectionEdit, ShopEdit } from '../../stores/edit';
+import { byId } from '../by-id';
+import { memoize } from '../memoize';
+import { replaceProducts } from '../menu/product-list';
+
+interface Waiting {
+  waiting?: true;
+}
+
+interface WaitingPhoto {
+  /** The name of a photo that is still only on this phone. */
+  waitingPhoto?: string;
+}
+
+export type OptimisticShop = Shop & WaitingPhoto;
+export type OptimisticSection = Section & Waiting;
+export type OptimisticProduct = Product & Waiting & WaitingPhoto;
+
+// The server fills in `shopId` and `updatedAt`; no screen reads them.
+const blankSection = { shopId: '', nameEn: null };
+const blankProduct = {
+  shopId: '',
+  updatedAt: '',
+  stage: 'none',
+  grade: null,
+  branch: null,
+  description: null,
+  imageUrl: null,
+  soldOut: false,
+  hidden: false,
+} satisfies Partial<Product>;
+
+function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
+  if (edit.action === 'photo') return { ...shop, waitingPhoto: edit.photo };
+  const waitingPhoto = 'logoUrl' in edit.changes ? undefined : shop.waitingPhoto;
+  return { ...applyShopChanges(shop, edit.changes), waitingPhoto };
+}
+
+export function applyShopEdits(shop: Shop, edits: Edit[]): OptimisticShop {
+  return edits.filter((edit) => edit.resource === 'shop').reduce(editShop, shop);
+}
+
+function editSections(sections: OptimisticSection[], edit: SectionEdit): OptimisticSection[] {
+  switch (edit.action) {
+    case 'create': {
+      if (sections.some(({ id }) => id === edit.id)) return sections;
+      const sortOrder = (sections.at(-1)?.sortOrder ?? -1) + 1;
+      return [
+        ...sections,
+        { ...blankSection, ...edit.section, id: edit.id, sortOrder, waiting: true },
+      ];
+    }
+    case 'change':
+      return sections.map((section) =>
+        section.id === edit.id ? { ...section, ...edit.changes, waiting: true } : section,
+      );
+    case 'order':
+      return applySectionOrder(sections, edit.ids);
+    case 'delete':
+      return sections.filter(({ id }) => id !== edit.id);
+  }
+}
+
+export function applySectionEdits(sections: Section[], edits: Edit[]): OptimisticSection[] {
+  return edits.filter((edit) => edit.resource === 'sections').reduce(editSections, sections);
+}
+
+function editProduct(
+  product: OptimisticProduct | null,
+  edit: ProductEdit,
+): OptimisticProduct | null {
+  if (edit.action === 'create') {
+    return { ...(product ?? { ...blankProduct, ...edit.product, id: edit.id }), waiting: true };
+  }
+  if (!product) return null;
+  switch (edit.action) {
+    case 'change':
+    case 'changeMany': {
+      const waitingPhoto = 'imageUrl' in edit.changes ? undefined : product.waitingPhoto;
+      return { ...applyProductChanges(product, edit.changes), waitingPhoto, waiting: true };
+    }
+    case 'photo':
+      return { ...product, waitingPhoto: edit.photo, waiting: true };
+    case 'delete':
+      return null;
+  }
+}
+
+function editsByProductId(edits: Edit[]): Map<string, ProductEdit[]> {
+  const grouped = new Map<string, ProductEdit[]>();
+  for (const edit of edits.filter((edit) => edit.resource === 'products')) {
+    for (const id of 'ids' in edit ? edit.ids : [edit.id]) {
+      grouped.set(id, [...(grouped.get(id) ?? []), edit]);
+    }
+  }
+  return grouped;
+}
+
+const productsById = memoize(byId<Product>);
+
+// A waiting row keeps its object while other rows are edited, so it is not drawn or folded again.
+const lastEdited = new WeakMap<object, { edits: Edit[]; result: OptimisticProduct | null }>();
+
+function editedProduct(saved: Product | null, edits: ProductEdit[]): OptimisticProduct | null {
+  const origin = saved ?? edits[0];
+  if (!origin) return null;
+  const last = lastEdited.get(origin);
+  if (last && shallow(last.edits, edits)) return last.result;
+  const result = edits.reduce(editProduct, saved);
+  lastEdited.set(origin, { edits, result });
+  return result;
+}
+
+export function applyProductEdits(products: Product[], edits: Edit[]): OptimisticProduct[] {
+  const edited = new Map<string, OptimisticProduct | null>();
+  for (const [id, ownEdits] of editsByProductId(edits)) {
+    edited.set(id, editedProduct(productsById(products).get(id) ?? null, ownEdits));
+  }
+  return edited.size > 0 ? replaceProducts(products, edited) : products;
+}
