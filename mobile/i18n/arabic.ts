@@ -1,8 +1,10 @@
 import { accounts } from './ar/accounts';
 import { alerts } from './ar/alerts';
 import { cash } from './ar/cash';
+import { catalogue } from './ar/catalogue';
 import { common } from './ar/common';
 import { deliveries } from './ar/deliveries';
+import { edits } from './ar/edits';
 import { errors } from './ar/errors';
 import { location } from './ar/location';
 import { menu } from './ar/menu';
@@ -12,6 +14,7 @@ import { orders } from './ar/orders';
 import { printing } from './ar/printing';
 import { profile } from './ar/profile';
 import { settings } from './ar/settings';
+import { shop } from './ar/shop';
 import { spreadsheet } from './ar/spreadsheet';
 import type { english } from './english';
 import type { Translation } from './translation';
@@ -20,8 +23,10 @@ export const arabic: Translation<typeof english> = {
   accounts,
   alerts,
   cash,
+  catalogue,
   common,
   deliveries,
+  edits,
   errors,
   location,
   menu,
@@ -31,5 +36,6 @@ export const arabic: Translation<typeof english> = {
   printing,
   profile,
   settings,
+  shop,
   spreadsheet,
 };

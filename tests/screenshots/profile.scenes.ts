@@ -49,7 +49,7 @@ scene('profile-unsent', async (stage) => {
   const { app, snap } = stage;
   await app.open('/orders', { as: await tradingShop(stage) });
   await app.goOffline();
-  await app.toggle('orders.switch.label').click();
+  await app.toggle('shop.switch.label').click();
   await app.tab('profile.title').click();
   await snap('offline');
 

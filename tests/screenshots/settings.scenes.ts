@@ -53,7 +53,7 @@ scene('shop-settings-offline', async (stage) => {
   const { app } = stage;
   await app.open('/settings/shop', { as: await tradingShop(stage) });
   await app.goOffline();
-  await app.toggle('orders.switch.label').click();
+  await app.toggle('shop.switch.label').click();
 });
 
 scene('shop-settings-resubmit', async ({ app, server, language, snap }) => {

@@ -17,7 +17,7 @@ export function OpenSwitchCard(): ReactNode {
       <View className="flex-row items-center gap-3">
         <IconTile icon="storefront-outline" />
         <View className="flex-1">
-          <Text variant="strong">{t('orders.switch.label')}</Text>
+          <Text variant="strong">{t('shop.switch.label')}</Text>
           <OpenStateLine />
         </View>
         <OpenSwitch />

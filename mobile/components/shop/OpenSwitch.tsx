@@ -13,7 +13,7 @@ export function OpenSwitch(): ReactNode {
   const isOn = isSwitchOn(useShop(), useNow());
   return (
     <Toggle
-      label={t('orders.switch.label')}
+      label={t('shop.switch.label')}
       value={isOn}
       onChange={(isOpen) => queueSwitch({ isOpen })}
     />

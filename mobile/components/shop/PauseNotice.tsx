@@ -26,9 +26,9 @@ function PausedBanner({ hasEnd }: { hasEnd: boolean }): ReactNode {
       <Banner
         tone={isUnsent && offline ? 'red' : 'amber'}
         icon={isUnsent ? 'cloud-upload-outline' : 'pause-circle-outline'}
-        title={t(isUnsent ? 'orders.pause.unsent' : 'orders.pause.title')}
+        title={t(isUnsent ? 'shop.pause.unsent' : 'shop.pause.title')}
         action={{
-          label: t(hasEnd ? 'orders.pause.change' : 'orders.pause.choose'),
+          label: t(hasEnd ? 'shop.pause.change' : 'shop.pause.choose'),
           onPress: () => setChoosing(true),
         }}
       />

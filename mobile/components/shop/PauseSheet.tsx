@@ -34,7 +34,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
     const tomorrow = shiftDay(baghdadDay(now), 1);
     return (
       <DatePicker
-        title={t('orders.pause.dateTitle')}
+        title={t('shop.pause.dateTitle')}
         value={tomorrow}
         earliest={tomorrow}
         onPick={(day) => pauseUntil(openingFrom(hours, day))}
@@ -45,11 +45,11 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
 
   const opening = tomorrowsOpening(hours, now);
   const ends: { icon: IconName; title: string; end: Date }[] = [
-    { icon: 'timer-outline', title: t('orders.pause.halfHour'), end: addMinutes(now, 30) },
-    { icon: 'time-outline', title: t('orders.pause.hour'), end: addMinutes(now, 60) },
+    { icon: 'timer-outline', title: t('shop.pause.halfHour'), end: addMinutes(now, 30) },
+    { icon: 'time-outline', title: t('shop.pause.hour'), end: addMinutes(now, 60) },
     {
       icon: 'sunny-outline',
-      title: t(isTomorrow(opening, now) ? 'orders.pause.tomorrow' : 'orders.pause.nextWorkingDay'),
+      title: t(isTomorrow(opening, now) ? 'shop.pause.tomorrow' : 'shop.pause.nextWorkingDay'),
       end: opening,
     },
   ];
@@ -58,8 +58,8 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
     <Sheet
       icon="pause"
       tone="amber"
-      title={t('orders.pause.question')}
-      subtitle={t('orders.pause.promise')}
+      title={t('shop.pause.question')}
+      subtitle={t('shop.pause.promise')}
       onClose={onClose}
     >
       <RowGroup>
@@ -77,14 +77,14 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
         <SettingsRow
           icon="calendar-outline"
           tone="violet"
-          title={t('orders.pause.date')}
-          subtitle={t('orders.pause.dateHint')}
+          title={t('shop.pause.date')}
+          subtitle={t('shop.pause.dateHint')}
           onPress={() => setPickingDate(true)}
         />
         {pausedUntil !== null && (
           <SettingsRow
             icon="hand-left-outline"
-            title={t('orders.pause.byHand')}
+            title={t('shop.pause.byHand')}
             trailing={null}
             onPress={() => pauseUntil(null)}
           />

@@ -19,7 +19,7 @@ function nameOpening(opensAt: Date, now: Date, { t, format }: Locale): string {
   // This line may wrap, but not between a time and its AM.
   const time = format.time(opensAt).replace(' ', '\u00A0');
   if (baghdadDay(opensAt) === baghdadDay(now)) return time;
-  if (isTomorrow(opensAt, now)) return t('orders.switch.tomorrowAt', { time });
+  if (isTomorrow(opensAt, now)) return t('shop.switch.tomorrowAt', { time });
   return `${format.day(opensAt, now)} ${time}`;
 }
 
@@ -31,21 +31,21 @@ export function describeOpenState(
 ): OpenState {
   const { t, format } = locale;
   const { state } = availability;
-  const word = t(`orders.switch.${state}`);
+  const word = t(`shop.switch.${state}`);
 
   if (state === 'unapproved') return { word, rest: '', tone: 'grey' };
   if (isUnsent) {
     return state === 'paused'
-      ? { word: t('orders.switch.pausing'), rest: '', tone: 'amber' }
-      : { word: t('orders.switch.opening'), rest: '', tone: 'amber' };
+      ? { word: t('shop.switch.pausing'), rest: '', tone: 'amber' }
+      : { word: t('shop.switch.opening'), rest: '', tone: 'amber' };
   }
   if (state === 'open') {
     const when = format.time(availability.closesAt);
-    return { word, rest: t('orders.switch.until', { when }), tone: 'green' };
+    return { word, rest: t('shop.switch.until', { when }), tone: 'green' };
   }
 
   const when = availability.opensAt && nameOpening(availability.opensAt, now, locale);
   return state === 'paused'
-    ? { word, rest: when ? t('orders.switch.reopens', { when }) : '', tone: 'amber' }
-    : { word, rest: when ? t('orders.switch.opens', { when }) : '', tone: 'red' };
+    ? { word, rest: when ? t('shop.switch.reopens', { when }) : '', tone: 'amber' }
+    : { word, rest: when ? t('shop.switch.opens', { when }) : '', tone: 'red' };
 }

@@ -27,7 +27,7 @@ export default function OrdersScreen(): ReactNode {
       action={
         <View className="max-w-[50%] flex-row items-center gap-2.5">
           <Text aria-hidden variant="label" maxFontSizeMultiplier={1.3} className="shrink">
-            {t('orders.switch.label')}
+            {t('shop.switch.label')}
           </Text>
           <OpenSwitch />
         </View>
