@@ -52,6 +52,14 @@ export interface CodeSent {
   resendAfterSeconds: number;
 }
 
+/** The body of `POST /auth/check-code`. */
+export const typedCodeSchema = recordOf({
+  phone: phoneField,
+  purpose: choiceField(codePurposes),
+  code: smsCodeField,
+});
+export type TypedCode = InferType<typeof typedCodeSchema>;
+
 export const newShopSchema = recordOf({
   name: textField('name'),
   ...pinFields,

@@ -15,6 +15,7 @@ type GeneralCode =
 
 type AccountCode =
   | 'resend_too_soon'
+  | 'code_spent'
   | 'too_many_codes'
   | 'too_many_tries'
   | 'sms_ceiling'

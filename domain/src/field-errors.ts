@@ -44,6 +44,7 @@ export const fieldErrorMessages = {
   pin_outside_iraq: 'The pin must be inside Iraq',
   time_invalid: 'Enter a time, such as 09:00',
   hours_equal: 'Opening and closing times must differ',
+  day_repeated: 'Name each day once',
 
   stage_required: 'Choose a school stage',
   stage_not_allowed: 'Only books and study notes have a school stage',

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { baghdadInstant } from './baghdad-time';
-import { openingFrom, tomorrowsOpening } from './pause';
+import { comingOpenings, nextTimeOfDay, openingFrom } from './pause';
 import { weekdays } from './shop';
 
 const THURSDAY = '2027-01-07';
@@ -31,20 +31,28 @@ test('with every day closed, a pause until a date ends as that day begins', () =
   expect(openingFrom(hours({ closedOn: weekdays }), FRIDAY)).toEqual(baghdadInstant(FRIDAY));
 });
 
-test('a pause until tomorrow, chosen before opening time, skips today', () => {
-  const now = baghdadInstant(THURSDAY, '07:00');
-
-  expect(tomorrowsOpening(hours(), now)).toEqual(baghdadInstant(FRIDAY, '09:00'));
+test('after midnight, a pause can end that morning or the next', () => {
+  expect(comingOpenings(hours(), baghdadInstant(THURSDAY, '00:30'))).toEqual([
+    baghdadInstant(THURSDAY, '09:00'),
+    baghdadInstant(FRIDAY, '09:00'),
+  ]);
 });
 
 test('a pause until tomorrow does not end in tonight’s hours past midnight', () => {
   const now = baghdadInstant(THURSDAY, '22:00');
 
-  expect(tomorrowsOpening(pastMidnight, now)).toEqual(baghdadInstant(FRIDAY, '18:00'));
+  expect(comingOpenings(pastMidnight, now)).toEqual([baghdadInstant(FRIDAY, '18:00')]);
 });
 
-test('a pause until tomorrow, chosen while open past midnight, loses no working day', () => {
+test('a pause chosen while open past midnight need lose no working day', () => {
   const now = baghdadInstant(FRIDAY, '01:00');
 
-  expect(tomorrowsOpening(pastMidnight, now)).toEqual(baghdadInstant(FRIDAY, '18:00'));
+  expect(comingOpenings(pastMidnight, now)[0]).toEqual(baghdadInstant(FRIDAY, '18:00'));
+});
+
+test.each([
+  { time: '17:00', day: THURSDAY },
+  { time: '15:00', day: FRIDAY },
+])('at 16:00, a pause until $time ends on $day', ({ time, day }) => {
+  expect(nextTimeOfDay(time, baghdadInstant(THURSDAY, '16:00'))).toEqual(baghdadInstant(day, time));
 });

@@ -16,11 +16,16 @@ export function openingFrom(hours: readonly OpeningHours[], day: BaghdadDay): Da
   return baghdadInstant(day);
 }
 
-/** For a shop still open after midnight, the working day that comes next is today's. */
-export function tomorrowsOpening(hours: readonly OpeningHours[], now: Date): Date {
+/** The next opening, and also the one after it if the next is later today. */
+export function comingOpenings(hours: readonly OpeningHours[], now: Date): Date[] {
   const today = baghdadDay(now);
-  const lastNight = spanOn(hours, shiftDay(today, -1));
-  const todaysOpening = openingFrom(hours, today);
-  if (lastNight && now < lastNight.closesAt && now < todaysOpening) return todaysOpening;
-  return openingFrom(hours, shiftDay(today, 1));
+  const laterToday = spanOn(hours, today)?.opensAt;
+  const afterToday = openingFrom(hours, shiftDay(today, 1));
+  return laterToday && now < laterToday ? [laterToday, afterToday] : [afterToday];
+}
+
+/** When Baghdad's clocks next show `time` (HH:mm). */
+export function nextTimeOfDay(time: string, now: Date): Date {
+  const today = baghdadInstant(baghdadDay(now), time);
+  return now < today ? today : baghdadInstant(shiftDay(baghdadDay(now), 1), time);
 }

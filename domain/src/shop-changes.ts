@@ -34,11 +34,26 @@ const blankAsEmpty = (text: unknown): unknown => (text === null ? '' : text);
 export const shopAddressField = textField('address').transform(blankAsEmpty);
 const prepNoteField = textField('note').transform(blankAsEmpty);
 
-export const openingHoursSchema = recordOf({
+/** A day's changes: whether it is closed, its two times, or all three. */
+export const dayChangesSchema = recordOf({
   weekday: choiceField(weekdays),
-  closed: flagField,
-  opensAt: timeField,
-  closesAt: timeField.notOneOf([ref<string>('opensAt')], 'hours_equal'),
+  closed: flagField.optional(),
+  opensAt: timeField.optional(),
+  closesAt: timeField.optional().test('with-opening', 'hours_equal', (closesAt, context) => {
+    const opensAt = context.resolve(ref<string | undefined>('opensAt'));
+    if (opensAt && closesAt) return opensAt !== closesAt;
+    return opensAt === closesAt || context.createError({ message: 'required' });
+  }),
+});
+export type DayChanges = InferType<typeof dayChangesSchema>;
+
+const hoursChangesField = listOf(dayChangesSchema, weekdays.length, 'invalid').test({
+  name: 'each-day-once',
+  message: 'day_repeated',
+  skipAbsent: true,
+  // yup runs this before it has refused a day that is null.
+  test: (days: (DayChanges | null)[]) =>
+    new Set(days.map((day) => day?.weekday)).size === days.length,
 });
 
 /** The body of `PUT /shop`: only the fields, and the days, that changed. */
@@ -57,7 +72,7 @@ export const shopChangesSchema = recordOf({
   printPriceColor: pagePriceField.optional(),
   bindingPrice: bindingPriceField.optional(),
   language: choiceField(languages).optional(),
-  hours: listOf(openingHoursSchema, weekdays.length, 'invalid').optional(),
+  hours: hoursChangesField.optional(),
 });
 
 export type ShopChanges = InferType<typeof shopChangesSchema>;
@@ -75,8 +90,9 @@ function switchAfter(
 
 /** The shop after the changes, for the server to store and for the app to show meanwhile. */
 export function applyShopChanges(shop: Shop, changes: ShopChanges): Shop {
-  const hours = shop.hours.map(
-    (day) => changes.hours?.find(({ weekday }) => weekday === day.weekday) ?? day,
-  );
+  const hours = shop.hours.map((day) => ({
+    ...day,
+    ...changes.hours?.find(({ weekday }) => weekday === day.weekday),
+  }));
   return { ...shop, ...changes, ...switchAfter(shop, changes), hours };
 }

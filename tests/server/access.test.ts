@@ -10,6 +10,7 @@ const victim = await shopWithSampleRequests(server);
 const openToAnyone = [
   'POST /auth/sms-code',
   'POST /auth/verify',
+  'POST /auth/check-code',
   'POST /auth/login',
   'POST /auth/reset',
   'GET /images/:id.jpg',

@@ -76,6 +76,7 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
 
   const requests: Record<string, SampleRequest> = {
     'POST /auth/sms-code': { body: { phone, purpose: 'reset', language: 'ar' } },
+    'POST /auth/check-code': { body: { phone, purpose: 'reset', code: '123456' } },
     'POST /auth/verify': { body: { phone, code: '123456', passcode: PASSCODE, shop: shopDetails } },
     'POST /auth/login': { body: { phone, passcode: PASSCODE } },
     'POST /auth/reset': { body: { phone, code: '123456', passcode: PASSCODE } },

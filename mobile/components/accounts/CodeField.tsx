@@ -40,7 +40,7 @@ export function CodeField({ control, onComplete }: CodeFieldProps): ReactNode {
 
   function boxClasses(place: number): string {
     if (error !== undefined) return 'border-red bg-page';
-    if (place < code.length) return 'border-green-tint bg-green-tint';
+    if (place < code.length) return 'border-well bg-well';
     return place === code.length ? 'border-accent bg-page' : 'border-line bg-page';
   }
 

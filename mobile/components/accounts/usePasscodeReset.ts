@@ -1,8 +1,9 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
+import { useServices } from '../../contexts/services';
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
-import { resetPasscode } from '../../services/api/auth';
+import { checkCode, resetPasscode } from '../../services/api/auth';
 import { isRequestError } from '../../services/api/request-error';
 import { codeStepSchema, passcodeStepSchema, phoneStepSchema } from './step-forms';
 import type { CodeForm, PasscodeForm, PhoneForm } from './step-forms';
@@ -24,6 +25,7 @@ type ResetStep = { onContinue: () => void } & (
 
 /** The step to show. All three forms live here, so that going back loses nothing typed. */
 export function usePasscodeReset(typedPhone: string): ResetStep {
+  const { http } = useServices();
   const sms = useSmsCode('reset');
   const redeemCode = useRedeemCode(resetPasscode);
   const [progress, setProgress] = useState<Progress>({ step: 'phone' });
@@ -41,11 +43,17 @@ export function usePasscodeReset(typedPhone: string): ResetStep {
   );
 
   async function openCodeStep({ phone }: { phone: string }): Promise<void> {
-    await sms.sendOnce(phone);
+    await sms.send(phone);
+    codeForm.reset();
     setProgress({ step: 'code', phone });
   }
 
-  /** The server judges the code and the phone only now, along with the new passcode. */
+  async function openPasscodeStep(phone: string, code: string): Promise<void> {
+    await checkCode(http, { phone, purpose: 'reset', code });
+    setProgress({ step: 'passcode', phone, code });
+  }
+
+  /** The code may have expired since it was checked, and the phone may have no account. */
   function returnToRefusedStep(error: unknown, phone: string): void {
     const refused = isRequestError(error) ? error.fields : {};
     if (refused.code) {
@@ -75,8 +83,7 @@ export function usePasscodeReset(typedPhone: string): ResetStep {
         form: codeForm,
         phone: progress.phone,
         sms,
-        onContinue: () =>
-          codeForm.submit(({ code }) => setProgress({ ...progress, step: 'passcode', code })),
+        onContinue: () => codeForm.submit(({ code }) => openPasscodeStep(progress.phone, code)),
       };
     case 'passcode':
       return {

@@ -61,7 +61,8 @@ export function useSignUp(): SignUpStep {
   }
 
   async function openCodeStep(account: SignIn, shop: NewShop): Promise<void> {
-    await sms.sendOnce(account.phone);
+    await sms.send(account.phone);
+    codeForm.reset();
     setProgress({ step: 'code', account, shop });
   }
 

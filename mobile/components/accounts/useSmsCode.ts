@@ -11,8 +11,6 @@ export interface SmsCode {
   /** When another code may be asked for. */
   resendAt: Date | undefined;
   send: (phone: string) => Promise<void>;
-  /** Going back a step and on again costs no second SMS. */
-  sendOnce: (phone: string) => Promise<void>;
 }
 
 /** A code sent moments ago, as when the reply was lost, is still the one to enter. */
@@ -25,19 +23,15 @@ function waitAfterRecentCode(error: unknown): number {
 export function useSmsCode(purpose: CodePurpose): SmsCode {
   const { http } = useServices();
   const language = useLanguage();
-  const [sent, setSent] = useState<{ phone: string; resendAt: Date }>();
+  const [resendAt, setResendAt] = useState<Date>();
 
   async function send(phone: string): Promise<void> {
     const wait = await requestSmsCode(http, { phone, purpose, language }).then(
       ({ resendAfterSeconds }) => resendAfterSeconds,
       waitAfterRecentCode,
     );
-    setSent({ phone, resendAt: addSeconds(new Date(), wait) });
+    setResendAt(addSeconds(new Date(), wait));
   }
 
-  async function sendOnce(phone: string): Promise<void> {
-    if (sent?.phone !== phone) await send(phone);
-  }
-
-  return { resendAt: sent?.resendAt, send, sendOnce };
+  return { resendAt, send };
 }

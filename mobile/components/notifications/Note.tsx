@@ -1,9 +1,12 @@
 import type { ShopNotification } from '@warraq/domain/notification';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/ui/useNow';
+import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { IconTile } from '../ui/IconTile';
@@ -13,6 +16,7 @@ import { kindLooks } from './kind-looks';
 export function Note({ note }: { note: ShopNotification }): ReactNode {
   const { t, format } = useLocale();
   const now = useNow(60);
+  const { status } = useShop();
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -31,6 +35,9 @@ export function Note({ note }: { note: ShopNotification }): ReactNode {
       <Text selectable variant="lead" color="soft">
         {note.body}
       </Text>
+      {note.kind === 'approval' && status === 'rejected' && (
+        <Button label={t('notices.resubmit')} onPress={() => router.replace('/settings/shop')} />
+      )}
     </Card>
   );
 }

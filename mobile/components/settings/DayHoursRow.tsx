@@ -4,67 +4,68 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import { Chip } from '../ui/Chip';
 import { FieldError } from '../ui/FieldError';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-import { CopyTimesButton } from './CopyTimesButton';
 import { TimeButton } from './TimeButton';
-import { problemOf } from './week-hours';
 
 interface DayHoursRowProps {
   day: OpeningHours;
   isToday: boolean;
   onChange: (day: OpeningHours) => void;
-  onCopy: (() => void) | undefined;
 }
 
-export function DayHoursRow({ day, isToday, onChange, onCopy }: DayHoursRowProps): ReactNode {
+export function DayHoursRow({ day, isToday, onChange }: DayHoursRowProps): ReactNode {
   const { t, format } = useLocale();
   const name = format.weekday(day.weekday);
-  const problem = problemOf(day);
+  const hasEqualTimes = !day.closed && day.opensAt === day.closesAt;
 
   return (
-    <View className="px-4 py-1.5">
-      <View className="flex-row items-center gap-2">
-        <View accessible className="flex-1 flex-row flex-wrap items-center gap-x-2">
-          <Text variant="subheading" color={day.closed ? 'quiet' : 'ink'}>
-            {name}
+    <View className="px-3 py-0.5">
+      <View className="flex-row items-center gap-1.5">
+        <View accessible className="w-12">
+          <Text
+            aria-label={name}
+            variant="strong"
+            color={day.closed ? 'quiet' : 'ink'}
+            maxFontSizeMultiplier={1.3}
+          >
+            {format.shortWeekday(day.weekday)}
           </Text>
-          {isToday && <Chip tone="amber" label={t('common.today')} />}
+          {isToday && (
+            <Text variant="tiny" color="amber" maxFontSizeMultiplier={1.3}>
+              {t('common.today')}
+            </Text>
+          )}
         </View>
-        <Text aria-hidden variant="label" color={day.closed ? 'quiet' : 'action'}>
-          {t(day.closed ? 'settings.hours.closed' : 'settings.hours.open')}
-        </Text>
+        {day.closed ? (
+          <Text aria-hidden color="quiet" className="flex-1 text-center">
+            {t('settings.hours.closed')}
+          </Text>
+        ) : (
+          <>
+            <TimeButton
+              title={t('settings.hours.opensOn', { day: name })}
+              time={day.opensAt}
+              refused={hasEqualTimes}
+              onChange={(opensAt) => onChange({ ...day, opensAt })}
+            />
+            <TimeButton
+              title={t('settings.hours.closesOn', { day: name })}
+              time={day.closesAt}
+              nextDay={closesNextDay(day)}
+              refused={hasEqualTimes}
+              onChange={(closesAt) => onChange({ ...day, closesAt })}
+            />
+          </>
+        )}
         <Toggle
           label={t('settings.hours.openOn', { day: name })}
           value={!day.closed}
           onChange={(open) => onChange({ ...day, closed: !open })}
         />
       </View>
-      {!day.closed && (
-        <View className="gap-1.5 pb-2 pt-0.5">
-          <View className="flex-row gap-2">
-            <TimeButton
-              label={t('settings.hours.opens')}
-              title={t('settings.hours.opensOn', { day: name })}
-              time={day.opensAt}
-              refused={problem !== undefined}
-              onChange={(opensAt) => onChange({ ...day, opensAt })}
-            />
-            <TimeButton
-              label={t('settings.hours.closes')}
-              title={t('settings.hours.closesOn', { day: name })}
-              time={day.closesAt}
-              nextDay={closesNextDay(day)}
-              refused={problem !== undefined}
-              onChange={(closesAt) => onChange({ ...day, closesAt })}
-            />
-            <CopyTimesButton dayName={name} onPress={onCopy} />
-          </View>
-          {problem && <FieldError message={t(`errors.fields.${problem}`)} />}
-        </View>
-      )}
+      {hasEqualTimes && <FieldError message={t('errors.fields.hours_equal')} />}
     </View>
   );
 }

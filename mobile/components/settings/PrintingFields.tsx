@@ -47,18 +47,18 @@ function PagePricesCard({ control }: CardProps): ReactNode {
   const { t } = useLocale();
   return (
     <Card className="gap-3">
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <AmountField
           control={control}
           name="printPriceBW"
           label={t('settings.printing.blackAndWhitePage')}
-          className="flex-1"
+          className="min-w-[120px] flex-1"
         />
         <AmountField
           control={control}
           name="printPriceColor"
           label={t('settings.printing.colourPage')}
-          className="flex-1"
+          className="min-w-[120px] flex-1"
         />
       </View>
       <PrintExample

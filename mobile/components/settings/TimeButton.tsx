@@ -7,8 +7,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { Text } from '../ui/Text';
 
 interface TimeButtonProps {
-  label: string;
-  /** Names the day too, for the picker and for screen readers. */
+  /** For the picker and for screen readers. */
   title: string;
   /** HH:mm */
   time: string;
@@ -19,7 +18,6 @@ interface TimeButtonProps {
 
 /** Shows a time, and opens the phone's own picker to change it. */
 export function TimeButton({
-  label,
   title,
   time,
   nextDay = false,
@@ -43,21 +41,20 @@ export function TimeButton({
         aria-label={title}
         aria-valuetext={nextDay ? `${clock} ${t('settings.hours.nextDay')}` : clock}
         onPress={() => setPicking(true)}
-        className={`min-h-[50px] grow justify-center rounded-tile border bg-page px-2.5 py-1 active:opacity-70 ${refused ? 'border-red' : 'border-line'}`}
+        className="min-h-11 py-0.5 active:opacity-70"
       >
-        <View className="flex-row flex-wrap items-center justify-between gap-x-1">
-          <Text variant="caption" color="quiet">
-            {label}
+        <View
+          className={`grow justify-center rounded-tile border bg-page ${refused ? 'border-red' : 'border-line'}`}
+        >
+          <Text variant="strong" className="text-center">
+            {clock}
           </Text>
           {nextDay && (
-            <Text variant="tiny" color="violet">
+            <Text variant="tiny" color="violet" className="text-center">
               {t('settings.hours.nextDay')}
             </Text>
           )}
         </View>
-        <Text variant="lead" weight="semibold">
-          {clock}
-        </Text>
       </Pressable>
       {picking && (
         <TimePicker title={title} value={time} onPick={pick} onDismiss={() => setPicking(false)} />

@@ -1,3 +1,4 @@
+import { check } from '@warraq/domain/check';
 import { weekdays } from '@warraq/domain/shop';
 import type { OpeningHours } from '@warraq/domain/shop';
 import { expect, test } from 'vitest';
@@ -6,7 +7,7 @@ import {
   canCopyTimes,
   changedDays,
   fromSaturday,
-  problemOf,
+  weekSchema,
   withDay,
   withTimesOf,
 } from './week-hours';
@@ -15,6 +16,7 @@ function day(weekday: number, details: Partial<OpeningHours> = {}): OpeningHours
   return { weekday, closed: false, opensAt: '09:00', closesAt: '21:00', ...details };
 }
 
+const checkDay = (details: Partial<OpeningHours>) => check(weekSchema, { week: [day(1, details)] });
 const week = weekdays.map((weekday) => day(weekday));
 
 test('the week is listed from Saturday to Friday', () => {
@@ -22,15 +24,18 @@ test('the week is listed from Saturday to Friday', () => {
 });
 
 test('equal times are a problem', () => {
-  expect(problemOf(day(1, { closesAt: '09:00' }))).toBe('hours_equal');
+  expect(checkDay({ closesAt: '09:00' })).toEqual({
+    ok: false,
+    fields: { 'week[0].closesAt': 'hours_equal' },
+  });
 });
 
 test('closing past midnight is no problem', () => {
-  expect(problemOf(day(1, { closesAt: '02:00' }))).toBeUndefined();
+  expect(checkDay({ closesAt: '02:00' }).ok).toBe(true);
 });
 
 test('the hidden times of a closed day are no problem', () => {
-  expect(problemOf(day(1, { closesAt: '09:00', closed: true }))).toBeUndefined();
+  expect(checkDay({ closesAt: '09:00', closed: true }).ok).toBe(true);
 });
 
 test('copying times to all days leaves a closed day closed', () => {
@@ -49,20 +54,22 @@ test('times that every open day already has cannot be copied', () => {
   expect(canCopyTimes(week, day(1))).toBe(false);
 });
 
-test('only the days that changed are sent', () => {
-  const lateMonday = day(1, { closesAt: '23:00' });
+test('new times are sent for their day alone', () => {
+  const edited = withDay(week, day(1, { closesAt: '23:00' }));
 
-  expect(changedDays(week, withDay(week, lateMonday))).toEqual([lateMonday]);
+  expect(changedDays(week, edited)).toStrictEqual([
+    { weekday: 1, opensAt: '09:00', closesAt: '23:00' },
+  ]);
 });
 
-test('a reopened day is sent though its times are the same', () => {
+test('a reopened day is sent without its unchanged times', () => {
   const closedOnFriday = withDay(week, day(5, { closed: true }));
 
-  expect(changedDays(closedOnFriday, week)).toEqual([day(5)]);
+  expect(changedDays(closedOnFriday, week)).toStrictEqual([{ weekday: 5, closed: false }]);
 });
 
-test('a day closed while its times were equal is sent with its earlier times', () => {
+test('a closed day is sent without its times', () => {
   const edited = withDay(week, day(1, { closesAt: '09:00', closed: true }));
 
-  expect(changedDays(week, edited)).toEqual([day(1, { closed: true })]);
+  expect(changedDays(week, edited)).toStrictEqual([{ weekday: 1, closed: true }]);
 });

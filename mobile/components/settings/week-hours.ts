@@ -1,13 +1,23 @@
-import { check } from '@warraq/domain/check';
-import type { FieldErrorCode } from '@warraq/domain/field-errors';
+import { listOf, recordOf } from '@warraq/domain/fields';
+import { weekdays } from '@warraq/domain/shop';
 import type { OpeningHours } from '@warraq/domain/shop';
-import { openingHoursSchema } from '@warraq/domain/shop-changes';
+import { dayChangesSchema } from '@warraq/domain/shop-changes';
+import type { DayChanges } from '@warraq/domain/shop-changes';
 
 type Week = readonly OpeningHours[];
 
 const SATURDAY = 6;
 
-function haveSameTimes(a: OpeningHours, b: OpeningHours): boolean {
+/** A closed day shows no times, so they are neither checked nor sent. */
+function withoutHiddenTimes(day: OpeningHours): DayChanges {
+  return day.closed ? { weekday: day.weekday, closed: true } : day;
+}
+
+export const weekSchema = recordOf({
+  week: listOf(dayChangesSchema.transform(withoutHiddenTimes), weekdays.length, 'invalid'),
+});
+
+function haveSameTimes(a: DayChanges, b: DayChanges): boolean {
   return a.opensAt === b.opensAt && a.closesAt === b.closesAt;
 }
 
@@ -16,19 +26,15 @@ export function fromSaturday(week: Week): OpeningHours[] {
   return [...week.slice(SATURDAY), ...week.slice(0, SATURDAY)];
 }
 
-/** Why the day's times cannot be saved. A closed day shows none, so it has no problem. */
-export function problemOf(day: OpeningHours): FieldErrorCode | undefined {
-  const checked = check(openingHoursSchema, day);
-  return checked.ok || day.closed ? undefined : Object.values(checked.fields)[0];
-}
-
 export function withDay(week: Week, changed: OpeningHours): OpeningHours[] {
   return week.map((day) => (day.weekday === changed.weekday ? changed : day));
 }
 
 /** Whether the day's times are usable, and some open day has others. */
 export function canCopyTimes(week: Week, from: OpeningHours): boolean {
-  return !problemOf(from) && week.some((day) => !day.closed && !haveSameTimes(day, from));
+  return (
+    from.opensAt !== from.closesAt && week.some((day) => !day.closed && !haveSameTimes(day, from))
+  );
 }
 
 /** A closed day takes the times too, and stays closed. */
@@ -36,11 +42,15 @@ export function withTimesOf(week: Week, { opensAt, closesAt }: OpeningHours): Op
   return week.map((day) => ({ ...day, opensAt, closesAt }));
 }
 
-/** The days to send. A closed day keeps its earlier times, since nobody has checked its new ones. */
-export function changedDays(before: Week, after: Week): OpeningHours[] {
+/** Only what the seller changed, so that another phone's change to the rest of a day holds. */
+export function changedDays(before: Week, after: DayChanges[]): DayChanges[] {
   return before.flatMap((old) => {
     const day = after.find(({ weekday }) => weekday === old.weekday) ?? old;
-    if (day.closed) return old.closed ? [] : [{ ...old, closed: true }];
-    return !old.closed && haveSameTimes(old, day) ? [] : [day];
+    const { weekday, closed, opensAt, closesAt } = day;
+    const changes = {
+      ...(closed !== old.closed && { closed }),
+      ...(!closed && !haveSameTimes(old, day) && { opensAt, closesAt }),
+    };
+    return Object.keys(changes).length > 0 ? [{ weekday, ...changes }] : [];
   });
 }

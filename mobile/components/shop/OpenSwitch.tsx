@@ -6,14 +6,17 @@ import { useEdits } from '../../hooks/useEdits';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Toggle } from '../ui/Toggle';
+import { switchLabel } from './open-state';
 
 export function OpenSwitch(): ReactNode {
   const { t } = useLocale();
   const { queueSwitch } = useEdits();
-  const isOn = isSwitchOn(useShop(), useNow());
+  const shop = useShop();
+  const isOn = isSwitchOn(shop, useNow());
   return (
     <Toggle
-      label={t('shop.switch.label')}
+      label={t(switchLabel(shop))}
+      muted={shop.status !== 'approved'}
       value={isOn}
       onChange={(isOpen) => queueSwitch({ isOpen })}
     />

@@ -1,28 +1,30 @@
-import { baghdadDay, shiftDay } from '@warraq/domain/baghdad-time';
-import { openingFrom, tomorrowsOpening } from '@warraq/domain/pause';
-import { addMinutes } from 'date-fns/addMinutes';
+import { baghdadClock, baghdadDay, shiftDay } from '@warraq/domain/baghdad-time';
+import { nextTimeOfDay, openingFrom } from '@warraq/domain/pause';
+import { addHours } from 'date-fns/addHours';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useServices } from '../../contexts/services';
 import { useNow } from '../../hooks/ui/useNow';
 import { useEdits } from '../../hooks/useEdits';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
+import { Button } from '../ui/Button';
 import { lightTap } from '../ui/haptics';
-import type { IconName } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Sheet } from '../ui/Sheet';
-import { isTomorrow } from './open-state';
+import { pauseChoices } from './pause-choices';
 
 export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t, format } = useLocale();
   const { queueSwitch } = useEdits();
   const { hours, pausedUntil } = useShop();
-  const { DatePicker } = useServices().device;
+  const { DatePicker, TimePicker } = useServices().device;
   const now = useNow();
-  const [pickingDate, setPickingDate] = useState(false);
+  const [picking, setPicking] = useState<'time' | 'date' | null>(null);
 
   function pauseUntil(end: Date | null): void {
     lightTap();
@@ -30,7 +32,18 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
     onClose();
   }
 
-  if (pickingDate) {
+  if (picking === 'time') {
+    return (
+      <TimePicker
+        title={t('shop.pause.timeTitle')}
+        value={lightFormat(baghdadClock(addHours(now, 2)), 'HH:00')}
+        onPick={(time) => pauseUntil(nextTimeOfDay(time, new Date()))}
+        onDismiss={() => setPicking(null)}
+      />
+    );
+  }
+
+  if (picking === 'date') {
     const tomorrow = shiftDay(baghdadDay(now), 1);
     return (
       <DatePicker
@@ -38,21 +51,10 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
         value={tomorrow}
         earliest={tomorrow}
         onPick={(day) => pauseUntil(openingFrom(hours, day))}
-        onDismiss={() => setPickingDate(false)}
+        onDismiss={() => setPicking(null)}
       />
     );
   }
-
-  const opening = tomorrowsOpening(hours, now);
-  const ends: { icon: IconName; title: string; end: Date }[] = [
-    { icon: 'timer-outline', title: t('shop.pause.halfHour'), end: addMinutes(now, 30) },
-    { icon: 'time-outline', title: t('shop.pause.hour'), end: addMinutes(now, 60) },
-    {
-      icon: 'sunny-outline',
-      title: t(isTomorrow(opening, now) ? 'shop.pause.tomorrow' : 'shop.pause.nextWorkingDay'),
-      end: opening,
-    },
-  ];
 
   return (
     <Sheet
@@ -63,24 +65,17 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
       onClose={onClose}
     >
       <RowGroup>
-        {ends.map(({ icon, title, end }) => (
+        {pauseChoices(hours, now).map(({ icon, title, end, reopensAt }) => (
           <SettingsRow
             key={title}
             icon={icon}
             tone="green"
-            title={title}
-            subtitle={format.dayAndTime(end, now)}
+            title={t(title)}
+            subtitle={format.dayAndTime(reopensAt, now)}
             trailing={null}
             onPress={() => pauseUntil(end)}
           />
         ))}
-        <SettingsRow
-          icon="calendar-outline"
-          tone="violet"
-          title={t('shop.pause.date')}
-          subtitle={t('shop.pause.dateHint')}
-          onPress={() => setPickingDate(true)}
-        />
         {pausedUntil !== null && (
           <SettingsRow
             icon="hand-left-outline"
@@ -90,6 +85,24 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
           />
         )}
       </RowGroup>
+      <View className="flex-row gap-2">
+        <Button
+          small
+          variant="secondary"
+          icon="alarm-outline"
+          label={t('shop.pause.time')}
+          onPress={() => setPicking('time')}
+          className="flex-1"
+        />
+        <Button
+          small
+          variant="secondary"
+          icon="calendar-outline"
+          label={t('shop.pause.date')}
+          onPress={() => setPicking('date')}
+          className="flex-1"
+        />
+      </View>
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import type { Availability } from '@warraq/domain/availability';
 import { baghdadDay, shiftDay } from '@warraq/domain/baghdad-time';
+import type { Shop } from '@warraq/domain/shop';
 
 import type { Locale } from '../../i18n/locales';
+import type { MessageKey } from '../../i18n/translate';
 import type { Tone } from '../../theme/tokens';
 
 /** "Open" and " until 9:00 PM": one sentence, whose first word is coloured. */
@@ -9,6 +11,11 @@ interface OpenState {
   word: string;
   rest: string;
   tone: Tone;
+}
+
+/** Until approval the switch only says what will happen then. */
+export function switchLabel({ status }: Pick<Shop, 'status'>): MessageKey {
+  return status === 'approved' ? 'shop.switch.label' : 'shop.switch.labelUnapproved';
 }
 
 export function isTomorrow(instant: Date, now: Date): boolean {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useLocale } from '../../i18n/useLocale';
-import { Chip } from './Chip';
 import { FormTextField } from './FormTextField';
 import type { FormTextFieldProps } from './FormTextField';
+import { Text } from './Text';
 
 /** Holds dinars as typed. The schema reads separators and Arabic digits. */
 export function AmountField<Typed extends FieldValues, Clean>(
@@ -14,7 +14,11 @@ export function AmountField<Typed extends FieldValues, Clean>(
   return (
     <FormTextField
       inputMode="numeric"
-      suffix={<Chip tone="amber" label={t('common.currency')} />}
+      suffix={
+        <Text variant="caption" color="quiet">
+          {t('common.currency')}
+        </Text>
+      }
       {...props}
     />
   );

@@ -2,13 +2,11 @@ import { useCallback, useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ToastContext } from '../../contexts/toast';
 import type { ShowToast, ToastKind } from '../../contexts/toast';
-import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
-import { shadows } from '../../theme/tokens';
 import type { Tone } from '../../theme/tokens';
-import { Appear } from './Appear';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -24,8 +22,9 @@ interface ToastProps {
   kind: ToastKind;
 }
 
-/** Shows one toast at a time over its children; a new one replaces the last. */
+/** Shows one toast at a time, in room of its own under the screen, so that it covers nothing. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastProps | null>(null);
   const showToast = useCallback<ShowToast>((message, kind) => {
     AccessibilityInfo.announceForAccessibility(message);
@@ -40,35 +39,26 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <SafeAreaInsetsContext value={toast ? { ...insets, bottom: 0 } : insets}>
+        <View className="flex-1">{children}</View>
+      </SafeAreaInsetsContext>
       {toast && <Toast key={toast.message} {...toast} />}
     </ToastContext>
   );
 }
 
 function Toast({ message, kind }: ToastProps): ReactNode {
-  const tabBar = useTabBarFrame();
+  const insets = useSafeAreaInsets();
   return (
-    <KeyboardStickyView
-      style={{
-        position: 'absolute',
-        left: 16,
-        right: 16,
-        bottom: tabBar.top + 12,
-        pointerEvents: 'none',
-      }}
-    >
-      <Appear rise={16}>
-        <View
-          className="flex-row items-center gap-3 rounded-row bg-ink p-3"
-          style={shadows.floating}
-        >
-          <IconTile round icon={kinds[kind].icon} tone={kinds[kind].tone} size={36} />
-          <Text role="alert" variant="strong" color="page" className="flex-1">
+    <KeyboardStickyView>
+      <View className="bg-ink" style={{ paddingBottom: insets.bottom }}>
+        <View className="flex-row items-center gap-2.5 px-4 py-1.5">
+          <IconTile round icon={kinds[kind].icon} tone={kinds[kind].tone} size={26} />
+          <Text role="alert" variant="label" color="page" className="flex-1">
             {message}
           </Text>
         </View>
-      </Appear>
+      </View>
     </KeyboardStickyView>
   );
 }

@@ -13,10 +13,12 @@ interface ToggleProps {
   label: string;
   value: boolean;
   onChange: (value: boolean) => void;
+  /** Stays grey when on, for a setting that is not in force yet. */
+  muted?: boolean;
 }
 
 /** Drawn here because the system's switch follows the phone's direction and not the app's. */
-export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
+export function Toggle({ label, value, onChange, muted = false }: ToggleProps): ReactNode {
   const { direction } = useLocale();
   const travel = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
   const slide = useAnimatedStyle(() => ({
@@ -38,7 +40,7 @@ export function Toggle({ label, value, onChange }: ToggleProps): ReactNode {
       className="min-h-11 justify-center active:opacity-70"
     >
       <View
-        className={`w-[52px] flex-row rounded-full p-[3px] ${value ? 'bg-accent' : 'bg-outline'}`}
+        className={`w-[52px] flex-row rounded-full p-[3px] ${value && !muted ? 'bg-accent' : 'bg-outline'}`}
       >
         <Animated.View style={slide}>
           <View className="h-[26px] w-[26px] rounded-full bg-on-hero" style={shadows.raised} />

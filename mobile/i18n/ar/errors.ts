@@ -47,6 +47,7 @@ export const errors: Translation<typeof english> = {
     pin_required: 'حدّد الموقع على الخريطة أولاً',
     pin_outside_iraq: 'يجب أن يكون الموقع داخل العراق',
     time_invalid: 'أدخل وقتاً، مثل 09:00',
+    day_repeated: 'اذكر كل يوم مرة واحدة',
     hours_equal: 'يجب أن يختلف وقت الفتح عن وقت الإغلاق',
 
     stage_required: 'اختر المرحلة الدراسية',

@@ -4,6 +4,7 @@ import type { Translation } from '../translation';
 export const shop: Translation<typeof english> = {
   switch: {
     label: 'استقبال الطلبات',
+    labelUnapproved: 'استقبال الطلبات بعد الاعتماد',
     open: 'مفتوح',
     closed: 'مغلق',
     paused: 'متوقف',
@@ -24,10 +25,12 @@ export const shop: Translation<typeof english> = {
     promise: 'تُفتح المكتبة تلقائياً ولو كان التطبيق مغلقاً',
     halfHour: 'بعد 30 دقيقة',
     hour: 'بعد ساعة',
+    today: 'بداية دوام اليوم',
     tomorrow: 'بداية دوام الغد',
     nextWorkingDay: 'بداية الدوام القادم',
+    time: 'في ساعة محددة',
+    timeTitle: 'ساعة العودة',
     date: 'في تاريخ محدد',
-    dateHint: 'لعطلة أو سفر',
     dateTitle: 'يوم العودة',
     byHand: 'عندما أفتحها بنفسي',
   },

@@ -1,6 +1,7 @@
 export const shop = {
   switch: {
     label: 'Taking orders',
+    labelUnapproved: 'Take orders once approved',
     open: 'Open',
     closed: 'Closed',
     paused: 'Paused',
@@ -21,10 +22,12 @@ export const shop = {
     promise: 'On time, even with the app closed',
     halfHour: 'In 30 minutes',
     hour: 'In an hour',
+    today: 'Today’s opening',
     tomorrow: 'Tomorrow’s opening',
     nextWorkingDay: 'The next working day',
+    time: 'At a time',
+    timeTitle: 'The time you reopen',
     date: 'On a date',
-    dateHint: 'For a holiday or a trip',
     dateTitle: 'The day you reopen',
     byHand: 'When I switch orders on',
   },

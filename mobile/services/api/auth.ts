@@ -1,9 +1,20 @@
-import type { CodeRequest, CodeSent, PasscodeReset, SignIn, SignUp } from '@warraq/domain/accounts';
+import type {
+  CodeRequest,
+  CodeSent,
+  PasscodeReset,
+  SignIn,
+  SignUp,
+  TypedCode,
+} from '@warraq/domain/accounts';
 import type { SignedIn } from '@warraq/domain/shop';
 import type { AxiosInstance } from 'axios';
 
 export async function requestSmsCode(http: AxiosInstance, request: CodeRequest): Promise<CodeSent> {
   return (await http.post<CodeSent>('/auth/sms-code', request)).data;
+}
+
+export async function checkCode(http: AxiosInstance, typed: TypedCode): Promise<void> {
+  await http.post('/auth/check-code', typed);
 }
 
 export async function signUp(http: AxiosInstance, account: SignUp): Promise<SignedIn> {

@@ -4,6 +4,7 @@ import {
   passcodeResetSchema,
   signInSchema,
   signUpSchema,
+  typedCodeSchema,
 } from '@warraq/domain/accounts';
 import type { FastifyInstance } from 'fastify';
 
@@ -16,11 +17,17 @@ import { sendCode } from './send-code';
 import { signIn } from './sign-in';
 import { signOut } from './sign-out';
 import { signUp } from './sign-up';
+import { checkCode } from './spend-code';
 
 export function accountRoutes(app: FastifyInstance, context: Context): void {
   app.post('/auth/sms-code', forAnyoneWithinReason, (request) =>
     sendCode(context, parse(codeRequestSchema, request.body)),
   );
+
+  app.post('/auth/check-code', forAnyoneWithinReason, async (request, reply) => {
+    await checkCode(context, parse(typedCodeSchema, request.body));
+    return reply.status(204).send();
+  });
 
   app.post('/auth/verify', forAnyoneWithinReason, (request) =>
     signUp(context, parse(signUpSchema, request.body)),

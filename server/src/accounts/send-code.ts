@@ -13,6 +13,7 @@ import type { Database } from '../database/connect';
 import { Refusal, tooOften } from '../http/errors';
 import { lockPhone } from './lock-phone';
 import { newSmsCode, sha256 } from './secrets';
+import { isSpent } from './spend-code';
 
 const RESEND_AFTER_SECONDS = 60;
 const CODES_PER_HOUR = 5;
@@ -29,7 +30,7 @@ async function refuseIfTooSoon(
 ): Promise<void> {
   const lastHour = await trx
     .selectFrom('sms_codes')
-    .select(['purpose', 'state', 'createdAt'])
+    .select(['purpose', 'state', 'wrongTries', 'createdAt'])
     .where('phone', '=', phone)
     .where('createdAt', '>', subHours(now, 1).toISOString())
     .orderBy('createdAt', 'desc')
@@ -46,11 +47,11 @@ async function refuseIfTooSoon(
   }
   // The seller was told that an unconfirmed code failed, so may retry at once.
   const latest = lastHour.find((code) => code.purpose === purpose && code.state !== 'unconfirmed');
-  const waitMs = latest
-    ? differenceInMilliseconds(addSeconds(latest.createdAt, RESEND_AFTER_SECONDS), now)
-    : 0;
-  if (waitMs > 0)
-    throw tooOften('resend_too_soon', `A resend waits ${RESEND_AFTER_SECONDS} seconds.`, waitMs);
+  if (!latest) return;
+  const waitMs = differenceInMilliseconds(addSeconds(latest.createdAt, RESEND_AFTER_SECONDS), now);
+  // `resend_too_soon` tells the phone that the last code is still the one to enter.
+  const code = isSpent(latest) ? 'code_spent' : 'resend_too_soon';
+  if (waitMs > 0) throw tooOften(code, `A resend waits ${RESEND_AFTER_SECONDS} seconds.`, waitMs);
 }
 
 /** Never looks the phone up, so that the answer cannot show whether it has an account. */

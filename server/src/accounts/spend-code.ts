@@ -1,4 +1,4 @@
-import type { CodePurpose } from '@warraq/domain/accounts';
+import type { TypedCode } from '@warraq/domain/accounts';
 import { addHours } from 'date-fns/addHours';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { subHours } from 'date-fns/subHours';
@@ -10,15 +10,14 @@ import { invalid, tooOften } from '../http/errors';
 import { lockPhone } from './lock-phone';
 import { sha256 } from './secrets';
 
-interface TypedCode {
-  phone: string;
-  purpose: CodePurpose;
-  code: string;
-}
-
 const CODE_LIFE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const WRONG_TRIES_PER_HOUR = 10;
+
+/** Used, or guessed at too often. */
+export function isSpent({ state, wrongTries }: { state: string; wrongTries: number }): boolean {
+  return state === 'used' || wrongTries >= TRIES_PER_CODE;
+}
 
 async function refuseIfGuessing(trx: Database, phone: string, now: Date): Promise<void> {
   const guessedAt = await trx
@@ -38,12 +37,14 @@ async function refuseIfGuessing(trx: Database, phone: string, now: Date): Promis
   );
 }
 
-/** Uses the code up if it is right, and counts the try if it is wrong. */
+/** The code's id if it is right. A wrong one counts as a try. */
 async function tryCode(
   trx: Database,
   { phone, purpose, code }: TypedCode,
   now: Date,
-): Promise<boolean> {
+): Promise<string | null> {
+  await lockPhone(trx, phone);
+  await refuseIfGuessing(trx, phone, now);
   const latest = await trx
     .selectFrom('sms_codes')
     .select(['id', 'codeHash', 'state', 'wrongTries'])
@@ -53,15 +54,21 @@ async function tryCode(
     .where('createdAt', '>', subMinutes(now, CODE_LIFE_MINUTES).toISOString())
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
-  if (!latest || latest.state === 'used' || latest.wrongTries >= TRIES_PER_CODE) return false;
+  if (!latest || isSpent(latest)) return null;
+  if (sha256(latest.id + code) === latest.codeHash) return latest.id;
 
-  const isRight = sha256(latest.id + code) === latest.codeHash;
   await trx
     .updateTable('sms_codes')
-    .set(isRight ? { state: 'used' } : { wrongTries: latest.wrongTries + 1, lastWrongTryAt: now })
+    .set({ wrongTries: latest.wrongTries + 1, lastWrongTryAt: now })
     .where('id', '=', latest.id)
     .execute();
-  return isRight;
+  return null;
+}
+
+/** Refuses a wrong code, and leaves a right one good. */
+export async function checkCode({ db, now }: Context, typed: TypedCode): Promise<void> {
+  const codeId = await db.transaction().execute((trx) => tryCode(trx, typed, now()));
+  if (!codeId) throw invalid({ code: 'code_wrong' });
 }
 
 /** Runs `work` in the transaction that uses the code up, so a failure leaves the code good. */
@@ -71,10 +78,11 @@ export async function spendCode<Result extends object>(
   work: (trx: Database) => Promise<Result>,
 ): Promise<Result> {
   const result = await db.transaction().execute(async (trx) => {
-    await lockPhone(trx, typed.phone);
-    await refuseIfGuessing(trx, typed.phone, now());
+    const codeId = await tryCode(trx, typed, now());
     // Throwing here would roll back the count of wrong tries.
-    return (await tryCode(trx, typed, now())) ? work(trx) : null;
+    if (!codeId) return null;
+    await trx.updateTable('sms_codes').set({ state: 'used' }).where('id', '=', codeId).execute();
+    return work(trx);
   });
   if (!result) throw invalid({ code: 'code_wrong' });
   return result;

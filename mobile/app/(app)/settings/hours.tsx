@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
 import { useSettingsExit } from '../../../components/settings/useSettingsExit';
-import { changedDays, problemOf } from '../../../components/settings/week-hours';
+import { changedDays, weekSchema } from '../../../components/settings/week-hours';
 import { WeekHoursEditor } from '../../../components/settings/WeekHoursEditor';
 import { Button } from '../../../components/ui/Button';
 import { DiscardDialog } from '../../../components/ui/DiscardDialog';
 import { Screen } from '../../../components/ui/Screen';
+import { useCheckedForm } from '../../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../../hooks/useEdits';
 import { useShop } from '../../../hooks/useShop';
 import { useLocale } from '../../../i18n/useLocale';
@@ -15,17 +17,17 @@ export default function HoursScreen(): ReactNode {
   const { t, format } = useLocale();
   const { queueShopChanges } = useEdits();
   const [opened] = useState(useShop().hours);
-  const [week, setWeek] = useState(opened);
-  const [triedToSave, setTriedToSave] = useState(false);
-  const changes = changedDays(opened, week);
-  const refusedDay = week.find(problemOf);
-  const exit = useSettingsExit(changes.length > 0);
+  const form = useCheckedForm(weekSchema, { week: opened });
+  const { field, formState } = useController({ control: form.control, name: 'week' });
+  const refusedDay = opened.find((_, index) => formState.errors.week?.[index]);
+  const exit = useSettingsExit(form.isDirty);
 
   function save(): void {
-    setTriedToSave(true);
-    if (refusedDay) return;
-    if (changes.length > 0) queueShopChanges({ hours: changes });
-    exit.leaveSaved();
+    form.submit(({ week }) => {
+      const hours = changedDays(opened, week);
+      if (hours.length > 0) queueShopChanges({ hours });
+      exit.leaveSaved();
+    });
   }
 
   return (
@@ -33,13 +35,11 @@ export default function HoursScreen(): ReactNode {
       title={t('settings.hours.title')}
       subtitle={t('settings.hours.subtitle')}
       failure={
-        triedToSave && refusedDay
-          ? t('settings.hours.correctDay', { day: format.weekday(refusedDay.weekday) })
-          : null
+        refusedDay && t('settings.hours.correctDay', { day: format.weekday(refusedDay.weekday) })
       }
       footer={<Button label={t('common.save')} onPress={save} />}
     >
-      <WeekHoursEditor week={week} onChange={setWeek} />
+      <WeekHoursEditor week={field.value} onChange={field.onChange} />
       <DiscardDialog {...exit.dialog} />
     </Screen>
   );
