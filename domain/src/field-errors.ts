@@ -36,12 +36,22 @@ export const fieldErrorMessages = {
   page_price_out_of_range: `Enter a price ${between(limits.pagePrice)}`,
   binding_price_out_of_range: `Enter a price ${between(limits.bindingPrice)}`,
   cash_out_of_range: `Enter an amount ${between(limits.cash)}`,
+  payment_out_of_range: `Enter an amount from 1 to ${formatAmount(limits.payment.max)}`,
+  percentage_out_of_range: `Enter a percentage ${between(limits.percentage)}`,
+  reduction_too_large: 'Lower by less than 100%',
   quantity_out_of_range: `Enter a quantity ${between(limits.quantity)}`,
   copies_out_of_range: `Ask for ${between(limits.copies)} copies`,
   too_many_lines: `An order has at most ${formatAmount(limits.linesPerOrder)} lines`,
 
   pin_required: 'Place the pin on the map',
   pin_outside_iraq: 'The pin must be inside Iraq',
+  link_no_coordinates:
+    'Paste a map link, a full plus code, or two numbers such as 33.3152, 44.3661',
+  link_short:
+    'A short link does not hold the place. Ask the customer to send their location in WhatsApp (Attach, then Location), and paste that',
+  link_without_place:
+    'This link does not say where the place is. Ask the customer for their location, or place the pin by hand',
+  link_several_places: 'This holds more than one place. Paste only the customer’s location',
   time_invalid: 'Enter a time, such as 09:00',
   hours_equal: 'Opening and closing times must differ',
   day_repeated: 'Name each day once',
@@ -50,8 +60,11 @@ export const fieldErrorMessages = {
   stage_not_allowed: 'Only books and study notes have a school stage',
   grade_not_in_stage: 'This stage has no such grade',
   branch_not_allowed: 'Only the preparatory stage has branches',
+  subject_not_allowed: 'Only books and study notes have a subject',
   section_missing: 'This section no longer exists',
   too_many_sections: `A shop has at most ${formatAmount(limits.sectionsPerShop)} sections`,
+  too_many_at_once: `Add at most ${formatAmount(limits.productsPerRequest)} products at once`,
+  id_repeated: 'Name each product only once',
   too_many_products: `A shop has at most ${formatAmount(limits.productsPerShop)} products`,
 
   image_missing: 'This photo is no longer available',

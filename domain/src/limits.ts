@@ -12,9 +12,12 @@ export const limits = {
   pagePrice: { min: 1, max: 10_000 },
   bindingPrice: { min: 0, max: 100_000 },
   cash: { min: 0, max: 10_000_000 },
+  payment: { min: -1_000_000_000, max: 1_000_000_000 },
+  percentage: { min: 1, max: 500 },
 
   sectionsPerShop: 200,
   productsPerShop: 10_000,
+  productsPerRequest: 200,
   linesPerOrder: 100,
   quantity: { min: 1, max: 999 },
   copies: { min: 1, max: 500 },

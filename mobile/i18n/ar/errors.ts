@@ -40,12 +40,21 @@ export const errors: Translation<typeof english> = {
     page_price_out_of_range: `أدخل سعراً ${between(limits.pagePrice)}`,
     binding_price_out_of_range: `أدخل سعراً ${between(limits.bindingPrice)}`,
     cash_out_of_range: `أدخل مبلغاً ${between(limits.cash)}`,
+    payment_out_of_range: `اكتب مبلغاً من 1 إلى ${formatAmount(limits.payment.max)}`,
+    percentage_out_of_range: `اكتب نسبة ${between(limits.percentage)}`,
+    reduction_too_large: 'يجب أن يكون الخفض أقل من 100%',
     quantity_out_of_range: `أدخل كمية ${between(limits.quantity)}`,
     copies_out_of_range: `عدد النسخ ${between(limits.copies)}`,
     too_many_lines: `الحد الأقصى لمواد الطلب ${formatAmount(limits.linesPerOrder)}`,
 
     pin_required: 'حدّد الموقع على الخريطة أولاً',
     pin_outside_iraq: 'يجب أن يكون الموقع داخل العراق',
+    link_no_coordinates: `الصق رابط خريطة، أو رمز Plus Code كاملاً، أو رقمين مثل ${leftToRight('33.3152, 44.3661')}`,
+    link_short:
+      'الرابط المختصر لا يحمل الموقع. اطلب من الزبون أن يرسل موقعه في واتساب (إرفاق، ثم الموقع) والصقه هنا',
+    link_without_place:
+      'هذا الرابط لا يحدّد المكان. اطلب من الزبون موقعه، أو حدّده بنفسك على الخريطة',
+    link_several_places: 'يوجد هنا أكثر من موقع. الصق موقع الزبون وحده',
     time_invalid: 'أدخل وقتاً، مثل 09:00',
     day_repeated: 'اذكر كل يوم مرة واحدة',
     hours_equal: 'يجب أن يختلف وقت الفتح عن وقت الإغلاق',
@@ -54,8 +63,11 @@ export const errors: Translation<typeof english> = {
     stage_not_allowed: 'المرحلة الدراسية للكتب والملازم فقط',
     grade_not_in_stage: 'لا يوجد هذا الصف في هذه المرحلة',
     branch_not_allowed: 'الفروع للمرحلة الإعدادية فقط',
+    subject_not_allowed: 'المادة الدراسية للكتب والملازم فقط',
     section_missing: 'هذا القسم لم يعد موجوداً',
     too_many_sections: `الحد الأقصى لأقسام المكتبة ${formatAmount(limits.sectionsPerShop)}`,
+    too_many_at_once: `أضف ${formatAmount(limits.productsPerRequest)} منتج على الأكثر في المرة الواحدة`,
+    id_repeated: 'اذكر كل منتج مرة واحدة فقط',
     too_many_products: `الحد الأقصى لمنتجات المكتبة ${formatAmount(limits.productsPerShop)}`,
 
     image_missing: 'هذه الصورة لم تعد متاحة',
