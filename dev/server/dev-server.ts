@@ -1,4 +1,5 @@
 import cors from '@fastify/cors';
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import { buildServer } from '@warraq/server/build-server';
 import type { WarraqServer } from '@warraq/server/build-server';
 import { createFolderFileStore } from '@warraq/server/gateways/folder-file-store';
@@ -58,7 +59,7 @@ export async function startDevServer(settings: DevServerSettings): Promise<DevSe
   // The browser preview comes from another port. A phone needs no CORS.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'retry-after'],
+    exposedHeaders: ['etag', 'retry-after', ANSWER_HEADER],
     maxAge: 600,
   });
   await addTestHooks(server, standIns);

@@ -28,10 +28,13 @@ export type SectionEdit = { resource: 'sections' } & (
 
 export type ProductEdit = { resource: 'products' } & (
   | { action: 'create'; id: string; product: NewProduct }
+  | { action: 'createMany'; items: (NewProduct & { id: string })[] }
   | { action: 'change'; id: string; changes: ProductChanges }
   | { action: 'changeMany'; ids: string[]; changes: Omit<BulkProductChanges, 'ids'> }
+  | { action: 'setPrices'; items: { id: string; price: number }[] }
   | { action: 'photo'; id: string; photo: string }
   | { action: 'delete'; id: string }
+  | { action: 'deleteMany'; ids: string[] }
 );
 
 /** Sending an edit twice does what sending it once does. Edits are stored on disk as they are. */

@@ -44,3 +44,21 @@ export async function changeProducts(
 export async function deleteProduct(http: AxiosInstance, id: string): Promise<void> {
   await http.delete(`/products/${id}`);
 }
+
+export async function createProducts(
+  http: AxiosInstance,
+  items: (NewProduct & { id: string })[],
+): Promise<void> {
+  await http.put('/products', { items }, { timeout: TRANSFER_TIMEOUT_MS });
+}
+
+export async function setPrices(
+  http: AxiosInstance,
+  items: { id: string; price: number }[],
+): Promise<void> {
+  await http.put('/products/prices', { items }, { timeout: TRANSFER_TIMEOUT_MS });
+}
+
+export async function deleteProducts(http: AxiosInstance, ids: string[]): Promise<void> {
+  await http.delete('/products', { data: { ids }, timeout: TRANSFER_TIMEOUT_MS });
+}

@@ -14,6 +14,8 @@ import { cached, productsQuery, sectionsQuery } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
 import { applyProductEdits, applySectionEdits } from './optimistic';
 
+const PRODUCTS_PER_REQUEST = 200;
+
 /** Each shows at once and is sent when it can be. Those that create return the new id. */
 export interface EditActions {
   queueSwitch: (changes: SwitchChanges) => void;
@@ -28,6 +30,9 @@ export interface EditActions {
   queueProductPhoto: (id: string, photo: string) => void;
   queueBulkProductChanges: (changes: BulkProductChanges) => void;
   queueProductDeletion: (id: string) => void;
+  queueNewProducts: (products: NewProduct[]) => string[];
+  queuePrices: (items: { id: string; price: number }[]) => void;
+  queueBulkProductDeletion: (ids: string[]) => void;
 }
 
 export function createEditActions(deps: Dependencies): EditActions {
@@ -83,5 +88,20 @@ export function createEditActions(deps: Dependencies): EditActions {
     queueBulkProductChanges: ({ ids, ...changes }) =>
       add({ resource: 'products', action: 'changeMany', ids, changes }),
     queueProductDeletion: (id) => add({ resource: 'products', action: 'delete', id }),
+    queueNewProducts(products) {
+      const all = products.map((product) => ({ ...product, id: device.newId() }));
+      for (let start = 0; start < all.length; start += PRODUCTS_PER_REQUEST) {
+        const items = all.slice(start, start + PRODUCTS_PER_REQUEST);
+        add({ resource: 'products', action: 'createMany', items });
+      }
+      return all.map(({ id }) => id);
+    },
+    queuePrices: (items) =>
+      add({
+        resource: 'products',
+        action: 'setPrices',
+        items: items.map(({ id, price }) => ({ id, price })),
+      }),
+    queueBulkProductDeletion: (ids) => add({ resource: 'products', action: 'deleteMany', ids }),
   };
 }

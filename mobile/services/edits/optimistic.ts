@@ -32,11 +32,13 @@ const blankProduct = {
   stage: 'none',
   grade: null,
   branch: null,
+  subject: null,
+  author: null,
   description: null,
   imageUrl: null,
   soldOut: false,
   hidden: false,
-} satisfies Partial<Product>;
+} as const;
 
 function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
   if (edit.action === 'photo') return { ...shop, waitingPhoto: edit.photo };
@@ -73,17 +75,40 @@ export function applySectionEdits(sections: Section[], edits: Edit[]): Optimisti
   return edits.filter((edit) => edit.resource === 'sections').reduce(editSections, sections);
 }
 
+type OneProductEdit = Extract<ProductEdit, { id: string }>;
+
+/** An edit of many products, as the edit that it makes to each. */
+const perProduct = memoize((edit: ProductEdit): OneProductEdit[] => {
+  const { resource } = edit;
+  switch (edit.action) {
+    case 'createMany':
+      return edit.items.map(({ id, ...product }) => ({ resource, action: 'create', id, product }));
+    case 'changeMany':
+      return edit.ids.map((id) => ({ resource, action: 'change', id, changes: edit.changes }));
+    case 'setPrices':
+      return edit.items.map(({ id, price }) => ({
+        resource,
+        action: 'change',
+        id,
+        changes: { price },
+      }));
+    case 'deleteMany':
+      return edit.ids.map((id) => ({ resource, action: 'delete', id }));
+    default:
+      return [edit];
+  }
+});
+
 function editProduct(
   product: OptimisticProduct | null,
-  edit: ProductEdit,
+  edit: OneProductEdit,
 ): OptimisticProduct | null {
   if (edit.action === 'create') {
     return { ...(product ?? { ...blankProduct, ...edit.product, id: edit.id }), waiting: true };
   }
   if (!product) return null;
   switch (edit.action) {
-    case 'change':
-    case 'changeMany': {
+    case 'change': {
       const waitingPhoto = 'imageUrl' in edit.changes ? undefined : product.waitingPhoto;
       return { ...applyProductChanges(product, edit.changes), waitingPhoto, waiting: true };
     }
@@ -94,12 +119,10 @@ function editProduct(
   }
 }
 
-function editsByProductId(edits: Edit[]): Map<string, ProductEdit[]> {
-  const grouped = new Map<string, ProductEdit[]>();
-  for (const edit of edits.filter((edit) => edit.resource === 'products')) {
-    for (const id of 'ids' in edit ? edit.ids : [edit.id]) {
-      grouped.set(id, [...(grouped.get(id) ?? []), edit]);
-    }
+function editsByProductId(edits: Edit[]): Map<string, OneProductEdit[]> {
+  const grouped = new Map<string, OneProductEdit[]>();
+  for (const edit of edits.filter((edit) => edit.resource === 'products').flatMap(perProduct)) {
+    grouped.set(edit.id, [...(grouped.get(edit.id) ?? []), edit]);
   }
   return grouped;
 }
@@ -109,7 +132,7 @@ const productsById = memoize(byId<Product>);
 // A waiting row keeps its object while other rows are edited, so it is not drawn or folded again.
 const lastEdited = new WeakMap<object, { edits: Edit[]; result: OptimisticProduct | null }>();
 
-function editedProduct(saved: Product | null, edits: ProductEdit[]): OptimisticProduct | null {
+function editedProduct(saved: Product | null, edits: OneProductEdit[]): OptimisticProduct | null {
   const origin = saved ?? edits[0];
   if (!origin) return null;
   const last = lastEdited.get(origin);

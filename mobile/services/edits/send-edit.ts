@@ -1,7 +1,15 @@
 import type { AxiosInstance } from 'axios';
 
 import type { Edit, ProductEdit, SectionEdit } from '../../stores/edit';
-import { changeProduct, changeProducts, createProduct, deleteProduct } from '../api/products';
+import {
+  changeProduct,
+  changeProducts,
+  createProduct,
+  createProducts,
+  deleteProduct,
+  deleteProducts,
+  setPrices,
+} from '../api/products';
 import { changeSection, createSection, deleteSection, orderSections } from '../api/sections';
 import { changeShop } from '../api/shop';
 import type { UploadPhoto } from './photos';
@@ -35,6 +43,12 @@ async function sendProductEdit(
       return changeProduct(http, edit.id, { imageUrl: await upload(edit.photo, 'original') });
     case 'delete':
       return deleteProduct(http, edit.id);
+    case 'createMany':
+      return createProducts(http, edit.items);
+    case 'setPrices':
+      return setPrices(http, edit.items);
+    case 'deleteMany':
+      return deleteProducts(http, edit.ids);
   }
 }
 
