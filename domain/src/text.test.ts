@@ -1,6 +1,14 @@
 import { expect, test } from 'vitest';
 
-import { cleanText, foldText, matchesSearch, searchWords } from './text';
+import {
+  cleanText,
+  foldedWords,
+  foldName,
+  foldText,
+  matchesSearch,
+  searchRank,
+  searchWords,
+} from './text';
 
 const finds = (query: string, name: string) => matchesSearch(foldText(name), searchWords(query));
 
@@ -13,12 +21,40 @@ test.each([
   ['مصطفي', 'مصطفى'],
   ['١٠٠', 'دفتر 100 ورقة'],
   ['NOTES physics', 'Physics notes'],
+  ['عبدالله', 'أحمد عبد الله'],
+  ['عبد الله', 'أحمد عبدالله'],
+  ['نورالهدى', 'نور الهدى'],
+  ['مويد', 'مؤيد'],
+  ['رايد', 'رائد'],
+  ['انكليزي', 'الإنگليزية'],
+  ['جلبي', 'الچلبي'],
+  ['francais', 'Français'],
+  ['\uFEDB\uFE98\uFE8E\uFE8F', 'كتاب'],
+  ['ا\u0654حمد', 'أحمد'],
+  ["teacher's", 'Teacher’s book'],
 ])('%s finds %s', (query, name) => {
   expect(finds(query, name)).toBe(true);
 });
 
 test('every word of a query has to match', () => {
   expect(finds('ملزمة كيمياء', 'ملزمة الفيزياء')).toBe(false);
+});
+
+test('a short word is not found across the gap between two words', () => {
+  expect(finds('دعل', 'أحمد علي')).toBe(false);
+});
+
+test('a name that has the typed word whole ranks above one that only contains it', () => {
+  const rankOf = (name: string) => searchRank(foldText(name), foldedWords('آلاء'));
+  expect(rankOf('آلاء حسن')).toBeGreaterThan(rankOf('علاء حسن'));
+});
+
+test('a name is the same whether its words are joined or apart', () => {
+  expect(foldName('ملزمة عبد الله ج 1')).toBe(foldName('ملزمه عبدالله ج1'));
+});
+
+test('two numbers in a name do not run together', () => {
+  expect(foldName('Set 1 12')).not.toBe(foldName('Set 11 2'));
 });
 
 test('characters that cannot be stored are dropped', () => {

@@ -5,7 +5,20 @@ const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 const DIRECTION_MARKS = /[\u061C\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
 // Control characters, halves of a cut emoji and non-characters: a database or workbook refuses them.
 const UNSTORABLE = /(?![\n\t])\p{Cc}|\p{Cs}|[\uFDD0-\uFDEF\uFFFD-\uFFFF]/gu;
-const VOWEL_MARKS_AND_TATWEEL = /[\u064B-\u065F\u0670]|\u0640/g;
+// Once text is decomposed, accents and the hamza on a seat are marks, as Arabic's vowels are.
+const MARKS_AND_TATWEEL = /\p{M}|[\u0640\u200C]|\u200D/gu;
+
+/** Letters of Iraqi, Persian and Kurdish keyboards, and autocorrect's punctuation. */
+// prettier-ignore
+const PLAIN_FORMS: Record<string, string> = {
+  'ٱ': 'ا', 'پ': 'ب', 'چ': 'ج', 'ڕ': 'ر', 'ژ': 'ز', 'ڤ': 'ف', 'ک': 'ك', 'گ': 'ك', 'ڵ': 'ل',
+  'ة': 'ه', 'ە': 'ه', 'ھ': 'ه', 'ۆ': 'و', 'ى': 'ي', 'ی': 'ي', 'ێ': 'ي',
+  '‘': "'", '’': "'", '“': "'", '”': "'", '"': "'", '–': '-', '—': '-',
+};
+const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
+
+// A shorter word would often be found by chance across the gap between two others.
+const SHORTEST_JOINED_NAME = 6;
 
 export function toLatinDigits(text: string): string {
   return text
@@ -29,23 +42,43 @@ export function countCharacters(text: string): number {
 
 /** One spelling for all the ways that people write the same words. */
 export function foldText(text: string): string {
-  return toLatinDigits(cleanLine(text))
-    .toLowerCase()
-    .replace(VOWEL_MARKS_AND_TATWEEL, '')
-    .replace(/[أإآٱ]/g, 'ا')
-    .replace(/ة/g, 'ه')
-    .replace(/[ىی]/g, 'ي')
-    .replace(/ک/g, 'ك');
+  const bare = text.normalize('NFKD').toLowerCase().replace(MARKS_AND_TATWEEL, '');
+  return toLatinDigits(cleanLine(bare)).replace(
+    HAS_PLAIN_FORM,
+    (character) => PLAIN_FORMS[character] ?? character,
+  );
+}
+
+/** Equal for two spellings of one name, such as عبد الله and عبدالله. Numbers stay apart. */
+export function foldName(name: string): string {
+  return foldText(name).replace(/(\d )(?=\d)| /g, '$1');
+}
+
+export function foldedWords(text: string): string[] {
+  return foldText(text)
+    .split(' ')
+    .filter((word) => word !== '');
 }
 
 /** A query's folded words, each without its ال so that it matches with or without one. */
 export function searchWords(query: string): string[] {
-  return foldText(query)
-    .split(' ')
-    .filter((word) => word !== '')
-    .map((word) => word.replace(/^ال(?=..)/, ''));
+  return foldedWords(query).map((word) => word.replace(/^ال(?=..)/, ''));
+}
+
+/** Whether a search word may be two words typed as one, as عبدالله is. */
+export function mayBeJoined(word: string): boolean {
+  return word.length >= SHORTEST_JOINED_NAME;
 }
 
 export function matchesSearch(foldedText: string, words: readonly string[]): boolean {
-  return words.every((word) => foldedText.includes(word));
+  return words.every(
+    (word) =>
+      foldedText.includes(word) ||
+      (mayBeJoined(word) && foldedText.replaceAll(' ', '').includes(word)),
+  );
+}
+
+/** How many of a query's `foldedWords` the text has whole. Of two matches, the higher comes first. */
+export function searchRank(foldedText: string, words: readonly string[]): number {
+  return words.filter((word) => ` ${foldedText} `.includes(` ${word} `)).length;
 }

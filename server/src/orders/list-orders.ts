@@ -1,15 +1,15 @@
 import type { Page } from '@warraq/domain/api';
 import { choiceField, recordOf, textField } from '@warraq/domain/fields';
 import { orderSegments } from '@warraq/domain/order';
-import type { Order } from '@warraq/domain/order';
-import { compactPhone } from '@warraq/domain/phone';
-import { searchWords } from '@warraq/domain/text';
+import type { Order, OrderSegment } from '@warraq/domain/order';
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
+import type { Expression } from 'kysely';
 import type { InferType } from 'yup';
 
 import type { Database } from '../database/connect';
 import { pagingFields, toPage } from '../http/paging';
+import { customerSearch } from './customer-search';
+import type { CustomerSearch } from './customer-search';
 import { orderColumns } from './get-order';
 
 export const ordersQuery = recordOf({
@@ -18,24 +18,16 @@ export const ordersQuery = recordOf({
   q: textField('name').nullable().optional(),
 });
 
-// Fewer digits than this would match most phones.
-const SHORTEST_PHONE_PART = 4;
+const number = sql.ref('number');
 
-function digitsCondition(digits: string): RawBuilder<boolean> {
-  const isNumber = sql<boolean>`number::text = ${digits}`;
-  if (digits.length < SHORTEST_PHONE_PART) return isNumber;
-  const asDialledInIraq = digits.replace(/^(?:\+964|00964|964(?=0?7\d{9}$))0?/, '0');
-  return sql<boolean>`(${isNumber} or strpos(replace("customerPhone", '+964', '0'), ${asDialledInIraq}) > 0)`;
-}
-
-/** `#42` is an order's number, other digits are a number or part of a phone, and words are a name. */
-function searchCondition(search: string): RawBuilder<boolean> {
-  const compact = compactPhone(search);
-  if (/^#\d+$|^\d+#$/.test(compact))
-    return sql<boolean>`number::text = ${compact.replace('#', '')}`;
-  if (/^\+?\d+$/.test(compact)) return digitsCondition(compact);
-  const hasWords = searchWords(search).map((word) => sql`strpos("foldedName", ${word}) > 0`);
-  return sql<boolean>`${sql.join([sql`true`, ...hasWords], sql` and `)}`;
+/** Work in hand starts with what has waited longest, and history with what ended last. */
+function sortOf(
+  segment?: OrderSegment | null,
+  search?: CustomerSearch,
+): { keys: Expression<unknown>[]; direction: 'asc' | 'desc' } {
+  if (segment === 'new' || segment === 'active') return { keys: [number], direction: 'asc' };
+  if (search) return { keys: [search.rank, number], direction: 'desc' };
+  return { keys: segment === 'done' ? [sql.ref('endedAt'), number] : [number], direction: 'desc' };
 }
 
 export async function listOrders(
@@ -43,16 +35,18 @@ export async function listOrders(
   shopId: string,
   { segment, q, cursor, limit }: InferType<typeof ordersQuery>,
 ): Promise<Page<Order>> {
-  // Work in hand starts with what has waited longest, and history with the latest.
-  const oldestFirst = segment === 'new' || segment === 'active';
+  const search = q ? customerSearch(q, number) : undefined;
+  const { keys, direction } = sortOf(segment, search);
   let query = db.selectFrom('orders').select(orderColumns).where('shopId', '=', shopId);
   if (segment) query = query.where('segment', '=', segment);
-  if (q) query = query.where(searchCondition(q));
-  if (cursor)
-    query = query.where('number', oldestFirst ? '>' : '<', sql<number>`${cursor}::bigint`);
-  const rows = await query
-    .orderBy('number', oldestFirst ? 'asc' : 'desc')
-    .limit(limit + 1)
-    .execute();
-  return toPage(rows, limit, (order) => order.number);
+  if (search) query = query.where(search.matches);
+  if (cursor) {
+    query = query.where(
+      sql`(${sql.join(keys)})`,
+      direction === 'asc' ? '>' : '<',
+      sql`(select ${sql.join(keys)} from orders where "shopId" = ${shopId} and number = ${cursor}::bigint)`,
+    );
+  }
+  for (const key of keys) query = query.orderBy(key, direction);
+  return toPage(await query.limit(limit + 1).execute(), limit, (order) => order.number);
 }
