@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 export const ClearHeightContext = createContext(Infinity);
 
-/** The height that a tab has left between its banners and whatever floats over it. */
+/** The height that a tab has left between its banners and the tab bar. */
 export function useClearHeight(): number {
   return use(ClearHeightContext);
 }

@@ -8,11 +8,11 @@ import { useStackOptions } from '../../hooks/ui/useStackOptions';
 
 export default function ShopLayout(): ReactNode {
   return (
-    <View className="flex-1">
+    <View className="flex-1 bg-surface">
+      <Alerts />
       <OverlayHost>
         <Stack screenOptions={useStackOptions()} />
       </OverlayHost>
-      <Alerts />
     </View>
   );
 }

@@ -11,10 +11,10 @@ import { NewOrderAlert } from './NewOrderAlert';
 import { RefusedEditAlert } from './RefusedEditAlert';
 import { useKeepAwakeWhileOpen } from './useKeepAwakeWhileOpen';
 
-/** Leaves Back, the title and the open switch within reach. */
-const HEADER_CLEARANCE = 72;
-
-/** What must reach the seller on whichever screen is open. It floats over the top of them all. */
+/**
+ * What must reach the seller on whichever screen is open. It pushes screens and sheets down, and
+ * covers only the room that they leave for the status bar.
+ */
 export function Alerts(): ReactNode {
   const { push } = useServices().device;
   const insets = useSafeAreaInsets();
@@ -25,8 +25,8 @@ export function Alerts(): ReactNode {
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-2 gap-2"
-      style={{ top: insets.top + HEADER_CLEARANCE }}
+      className="z-10"
+      style={{ paddingTop: insets.top, marginBottom: -insets.top }}
     >
       <NewOrderAlert />
       <CancellationAlert />

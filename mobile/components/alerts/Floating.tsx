@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { radii, shadows } from '../../theme/tokens';
-import { Appear } from '../ui/Appear';
 
 interface FloatingProps {
   /** What a screen reader says as it appears. */
@@ -10,11 +9,8 @@ interface FloatingProps {
   children: ReactNode;
 }
 
+/** A banner's own room above every screen. */
 export function Floating({ announcement, children }: FloatingProps): ReactNode {
   useAnnouncement(announcement);
-  return (
-    <Appear rise={-24} style={{ ...shadows.floating, borderRadius: radii.row }}>
-      {children}
-    </Appear>
-  );
+  return <View className="bg-surface px-2 py-1">{children}</View>;
 }

@@ -1,53 +1,64 @@
 import { router } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDebouncedCallback } from 'use-debounce';
 
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useAlarm } from '../../hooks/useAlerts';
 import { useLocale } from '../../i18n/useLocale';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { Floating } from './Floating';
+
+const DOUBLE_TAP_MS = 500;
 
 export function NewOrderAlert(): ReactNode {
   const { t } = useLocale();
+  const insets = useSafeAreaInsets();
   const { orderIds, silence } = useAlarm();
-  const [oldestId] = orderIds;
-  if (!oldestId) return null;
+  // A tapped strip stays as it was for a moment, so that a second tap opens no other order and
+  // reaches nothing that slides into its place.
+  const [countWhenTapped, setCountWhenTapped] = useState<number | null>(null);
+  const release = useDebouncedCallback(() => setCountWhenTapped(null), DOUBLE_TAP_MS);
+  const count = countWhenTapped ?? orderIds.length;
+  const title = count > 0 ? t('alerts.newOrders', { count }) : null;
+  useAnnouncement(title);
+  if (title === null) return null;
 
-  const title = t('alerts.newOrders', { count: orderIds.length });
+  function tap(action: () => void): void {
+    if (release.isPending()) return;
+    setCountWhenTapped(count);
+    release();
+    action();
+  }
+
   return (
-    <Floating announcement={title}>
-      <View className="flex-row items-center rounded-row border border-accent bg-hero pe-2">
-        <Pressable
-          role="button"
-          aria-label={title}
-          onPress={() => router.navigate(`/order/${oldestId}`)}
-          className="flex-1 flex-row items-center gap-3 p-3 active:opacity-70"
-        >
-          <View className="h-11 w-11 items-center justify-center rounded-full bg-on-hero">
-            <Icon name="notifications" size={22} color="hero" />
-          </View>
-          <View className="flex-1">
-            <Text variant="subheading" color="on-hero">
-              {title}
-            </Text>
-            <Text variant="detail" color="on-hero">
-              {t(orderIds.length > 1 ? 'alerts.tapToOpenOldest' : 'alerts.tapToOpen')}
-            </Text>
-          </View>
-        </Pressable>
-        <Pressable
-          role="button"
-          aria-label={t('alerts.silence')}
-          onPress={silence}
-          className="min-h-[52px] min-w-16 items-center justify-center rounded-tile bg-on-hero/15 px-2 active:opacity-70"
-        >
-          <Icon name="volume-mute" color="on-hero" />
-          <Text variant="tiny" color="on-hero">
-            {t('alerts.silence')}
-          </Text>
-        </Pressable>
-      </View>
-    </Floating>
+    <View className="flex-row bg-hero" style={{ marginTop: -insets.top, paddingTop: insets.top }}>
+      <StatusBar style="light" />
+      <Pressable
+        role="button"
+        aria-label={title}
+        onPress={() => tap(() => router.navigate(`/order/${orderIds[0]}`))}
+        className="min-h-12 flex-1 flex-row items-center gap-2.5 py-1 ps-4 active:opacity-70"
+      >
+        <Icon name="notifications" color="on-hero" />
+        <Text variant="strong" color="on-hero" maxFontSizeMultiplier={1.5} className="flex-1">
+          {`${title} · ${t('alerts.tapToOpen')}`}
+        </Text>
+      </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t('alerts.silence')}
+        onPress={() => tap(silence)}
+        className="flex-row items-center gap-1.5 pe-4 ps-3 active:opacity-70"
+      >
+        <Icon name="volume-mute-outline" color="on-hero" />
+        <Text variant="detail" color="on-hero" maxFontSizeMultiplier={1.3}>
+          {t('alerts.silence')}
+        </Text>
+      </Pressable>
+    </View>
   );
 }

@@ -50,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={getItemType}
-      renderItem={({ item, index }) => <View className="px-4 pb-3">{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => <View className="px-4 pb-2">{renderItem(item, index)}</View>}
       onRefresh={refresh}
       onEndReached={() => void loadMore()}
       ListFooterComponent={

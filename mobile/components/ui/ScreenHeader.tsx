@@ -27,8 +27,8 @@ export function ScreenHeader({
 
   return (
     <View
-      className="gap-3 border-b border-line bg-surface px-4 pb-3"
-      style={{ paddingTop: insets.top + 12 }}
+      className="gap-1.5 border-b border-line bg-surface px-4 pb-2"
+      style={{ paddingTop: insets.top + 4 }}
     >
       <View className="flex-row items-center gap-3">
         <IconButton icon="arrow-back" label={t('common.back')} onPress={goBack} />

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { useBottomClearance } from '../../contexts/bottom-clearance';
+import { useListLead } from '../../contexts/list-lead';
 import { usePullToRefresh } from '../../hooks/ui/usePullToRefresh';
 
 interface ScrollBodyProps {
@@ -12,20 +13,20 @@ interface ScrollBodyProps {
 /** Stands where a List would, for its skeleton, its empty state or other short content. */
 export function ScrollBody({ children, onRefresh }: ScrollBodyProps): ReactNode {
   const clearance = useBottomClearance();
+  const lead = useListLead();
   const pull = usePullToRefresh(onRefresh);
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         flexGrow: 1,
-        gap: 12,
-        paddingHorizontal: 16,
-        paddingTop: 12,
+        paddingTop: lead ? 0 : 12,
         paddingBottom: clearance + 16,
       }}
       refreshControl={onRefresh && <RefreshControl {...pull} />}
     >
-      {children}
+      {lead}
+      <View className="grow gap-3 px-4">{children}</View>
     </ScrollView>
   );
 }

@@ -25,6 +25,8 @@ interface SheetProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Sits opposite the title. */
+  trailing?: ReactNode;
   /** Buttons that stay in view while the children scroll. */
   footer?: ReactNode;
   /** Why the footer's action failed. */
@@ -39,6 +41,8 @@ export function Sheet({ visible = true, ...sheet }: SheetProps & { visible?: boo
     <Overlay title={sheet.title} onClose={sheet.onClose}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The new-order strip can push the sheet's frame down the screen.
+        automaticOffset
         keyboardVerticalOffset={-insets.bottom}
         style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top + 24 }}
       >
@@ -57,6 +61,7 @@ function Panel({
   subtitle,
   icon,
   tone,
+  trailing,
   footer,
   failure,
   children,
@@ -94,6 +99,7 @@ function Panel({
                   </Text>
                 )}
               </View>
+              {trailing}
             </View>
           </View>
         </GestureDetector>

@@ -7,24 +7,33 @@ import { Text } from './Text';
 export interface TabHeaderProps {
   title: string;
   subtitle?: ReactNode;
+  /** Sits before the title. */
+  leading?: ReactNode;
   /** Sits opposite the title. */
   action?: ReactNode;
-  /** A search well, segments or filter chips, under the title. */
+  /** A search well, segments or the tab's main button, under the title. */
   controls?: ReactNode;
 }
 
-export function TabHeader({ title, subtitle, action, controls }: TabHeaderProps): ReactNode {
+export function TabHeader({
+  title,
+  subtitle,
+  leading,
+  action,
+  controls,
+}: TabHeaderProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="gap-3 border-b border-line bg-surface px-4 pb-3"
-      style={{ paddingTop: insets.top + 12 }}
+      className="gap-1.5 border-b border-line bg-surface px-4 pb-2"
+      style={{ paddingTop: insets.top + 4 }}
     >
-      <View className="min-h-11 flex-row items-center gap-3">
+      <View className="min-h-11 flex-row items-center gap-2">
+        {leading}
         <View className="flex-1">
           <Text
             role="heading"
-            variant="title"
+            variant="heading"
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={1.3}
@@ -32,7 +41,7 @@ export function TabHeader({ title, subtitle, action, controls }: TabHeaderProps)
             {title}
           </Text>
           {typeof subtitle === 'string' ? (
-            <Text variant="detail" color="quiet" maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           ) : (
