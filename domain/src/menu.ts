@@ -1,6 +1,6 @@
 import type { Page } from './api';
 import type { Language } from './language';
-import type { ProductKind, SchoolDetails } from './school';
+import type { Course, ProductKind } from './school';
 
 export interface Section {
   id: string;
@@ -11,11 +11,13 @@ export interface Section {
   sortOrder: number;
 }
 
-export interface Product extends SchoolDetails {
+export interface Product extends Course {
   id: string;
   shopId: string;
   sectionId: string;
   name: string;
+  /** A teacher or an author. */
+  author: string | null;
   price: number;
   imageUrl: string | null;
   description: string | null;

@@ -1,3 +1,5 @@
+import type { Subject } from './subjects';
+
 export const productKinds = ['book', 'notes', 'stationery', 'other'] as const;
 export type ProductKind = (typeof productKinds)[number];
 
@@ -14,6 +16,11 @@ export interface SchoolDetails {
   stage: Stage;
   grade: number | null;
   branch: Branch | null;
+}
+
+/** What a book or study notes are for: a subject, at a place in school. */
+export interface Course extends SchoolDetails {
+  subject: Subject | null;
 }
 
 export const gradesOf: Record<Stage, readonly number[]> = {
@@ -33,11 +40,12 @@ export function hasBranches(stage: Stage): boolean {
 }
 
 /** Clears what no longer fits after a change of type or stage. */
-export function fitSchoolDetails(kind: ProductKind, details: SchoolDetails): SchoolDetails {
+export function fitSchoolDetails(kind: ProductKind, details: Course): Course {
   const stage = needsStage(kind) ? details.stage : 'none';
   return {
     stage,
     grade: gradesOf[stage].find((grade) => grade === details.grade) ?? null,
     branch: hasBranches(stage) ? details.branch : null,
+    subject: needsStage(kind) ? details.subject : null,
   };
 }

@@ -6,8 +6,8 @@ import type { Context } from '../context';
 import { invalid, notFound } from '../http/errors';
 import type { OwnId } from '../http/input';
 import { lockShop } from '../shops/get-shop';
+import { alreadyDeleted, deletedAmong } from './deletions';
 import { listSections, sectionColumns } from './read-menu';
-import { refuseDeleted } from './refuse-deleted';
 
 export async function createSection(
   { db, live, now }: Context,
@@ -19,7 +19,7 @@ export async function createSection(
     const sections = await listSections(trx, shopId);
     const repeated = sections.find((existing) => existing.id === id);
     if (repeated) return repeated;
-    await refuseDeleted(trx, 'sections', id);
+    if ((await deletedAmong(trx, 'sections', [id])).length > 0) throw alreadyDeleted();
     if (sections.length >= limits.sectionsPerShop) throw invalid({ nameAr: 'too_many_sections' });
 
     return trx

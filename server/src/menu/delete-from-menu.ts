@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Context } from '../context';
 import { violates } from '../database/errors';
 import type { MenuTable } from '../database/tables/menu';
@@ -11,29 +13,29 @@ import { refuseForeign } from './refuse-foreign';
 async function deleteFromMenu(
   { db, live, now }: Context,
   kind: MenuTable,
-  { id, shopId }: OwnId,
+  shopId: string,
+  ids: string[],
 ): Promise<void> {
-  await refuseForeign(db, kind, shopId, [id]);
+  await refuseForeign(db, kind, shopId, ids);
   await db.transaction().execute(async (trx) => {
     await lockShop(trx, shopId, now());
-    const deleted = await trx
-      .deleteFrom(kind)
-      .where('id', '=', id)
-      .where('shopId', '=', shopId)
-      .returning('id')
-      .executeTakeFirst();
-    if (deleted) await trx.insertInto('menu_deletions').values({ id, kind, shopId }).execute();
+    await sql`
+      with deleted as (
+        delete from ${sql.table(kind)} where id = any(${ids}) and "shopId" = ${shopId} returning id
+      )
+      insert into menu_deletions (id, kind, "shopId") select id, ${kind}, ${shopId} from deleted
+    `.execute(trx);
   });
   live.tell(shopId, [{ kind }]);
 }
 
-export function deleteProduct(context: Context, product: OwnId): Promise<void> {
-  return deleteFromMenu(context, 'products', product);
+export function deleteProducts(context: Context, shopId: string, ids: string[]): Promise<void> {
+  return deleteFromMenu(context, 'products', shopId, ids);
 }
 
 export async function deleteSection(context: Context, section: OwnId): Promise<void> {
   try {
-    await deleteFromMenu(context, 'sections', section);
+    await deleteFromMenu(context, 'sections', section.shopId, [section.id]);
   } catch (error) {
     if (!violates(error, 'section_of_same_shop')) throw error;
     const current = (await listSections(context.db, section.shopId)).find(

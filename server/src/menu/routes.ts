@@ -1,9 +1,12 @@
 import { choiceField, recordOf } from '@warraq/domain/fields';
 import {
   bulkProductChangesSchema,
+  newPricesSchema,
   newProductSchema,
+  newProductsSchema,
   newSectionSchema,
   productChangesSchema,
+  productIdsSchema,
   sectionChangesSchema,
   sectionOrderSchema,
 } from '@warraq/domain/menu-changes';
@@ -17,9 +20,9 @@ import { ownId, parse, pathId } from '../http/input';
 import { onlyPage } from '../http/paging';
 import { sinceSchema } from '../live/sync-cursor';
 import { getApprovedShop } from '../shops/shop-front';
-import { createProduct } from './create-product';
+import { createProduct, createProducts } from './create-products';
 import { createSection } from './create-section';
-import { deleteProduct, deleteSection } from './delete-from-menu';
+import { deleteProducts, deleteSection } from './delete-from-menu';
 import {
   listProductChanges,
   listProducts,
@@ -29,6 +32,7 @@ import {
 } from './read-menu';
 import { renameSection } from './rename-section';
 import { reorderSections } from './reorder-sections';
+import { setPrices } from './set-prices';
 import { updateProduct } from './update-product';
 import { updateSeveralProducts } from './update-several-products';
 
@@ -75,6 +79,22 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
     return reply.status(204).send();
   });
 
+  app.put('/products', async (request) => {
+    const { items } = parse(newProductsSchema, request.body);
+    return onlyPage(await createProducts(context, request.session.shopId, items));
+  });
+
+  app.put('/products/prices', async (request, reply) => {
+    await setPrices(context, request.session.shopId, parse(newPricesSchema, request.body).items);
+    return reply.status(204).send();
+  });
+
+  app.delete('/products', async (request, reply) => {
+    const { ids } = parse(productIdsSchema, request.body);
+    await deleteProducts(context, request.session.shopId, ids);
+    return reply.status(204).send();
+  });
+
   app.put('/products/:id', (request) =>
     createProduct(context, ownId(request), parse(newProductSchema, request.body)),
   );
@@ -84,7 +104,7 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
   );
 
   app.delete('/products/:id', async (request, reply) => {
-    await deleteProduct(context, ownId(request));
+    await deleteProducts(context, request.session.shopId, [pathId(request)]);
     return reply.status(204).send();
   });
 

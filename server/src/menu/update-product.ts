@@ -9,7 +9,7 @@ import type { OwnId } from '../http/input';
 import { refuseMissingReference } from '../http/missing-reference';
 import { productColumns, selectProducts } from './read-menu';
 
-const schoolFields = ['kind', 'stage', 'grade', 'branch'];
+const schoolFields = ['kind', 'stage', 'grade', 'branch', 'subject'];
 
 function store(
   db: Database,
@@ -37,8 +37,8 @@ async function withSchoolDetails(
     .where('id', '=', id)
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('product'));
-  const { kind, stage, grade, branch } = applyProductChanges(current, changes);
-  const completed = { stage, grade, branch, ...changes };
+  const { kind, stage, grade, branch, subject } = applyProductChanges(current, changes);
+  const completed = { stage, grade, branch, subject, ...changes };
   const errors = schoolErrors(kind, completed);
   if (Object.keys(errors).length > 0) throw invalid(errors);
   return completed;

@@ -1,5 +1,6 @@
 import type { Section } from '@warraq/domain/menu';
 import type { Branch, ProductKind, Stage } from '@warraq/domain/school';
+import type { Subject } from '@warraq/domain/subjects';
 import type { Generated } from 'kysely';
 
 import type { Synced, Time } from './columns';
@@ -10,6 +11,7 @@ interface ProductsTable extends Synced {
   id: string;
   sectionId: string;
   name: string;
+  author: string | null;
   price: number;
   imageUrl: string | null;
   description: string | null;
@@ -17,6 +19,7 @@ interface ProductsTable extends Synced {
   stage: Generated<Stage>;
   grade: number | null;
   branch: Branch | null;
+  subject: Subject | null;
   soldOut: Generated<boolean>;
   hidden: Generated<boolean>;
   updatedAt: Time;
