@@ -1,13 +1,13 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { NewProduct, ProductChanges } from '@warraq/domain/menu-changes';
-import type { ProductKind, SchoolDetails } from '@warraq/domain/school';
+import type { Course, ProductKind } from '@warraq/domain/school';
 
 import { changedFields } from '../edits/changed-fields';
 import type { OptimisticProduct } from '../edits/optimistic';
 import type { Menu } from './menu';
 
 /** What the product editor's fields hold. */
-export interface ProductDraft extends SchoolDetails {
+export interface ProductDraft extends Course {
   name: string;
   price: string;
   sectionId: string | null;
@@ -27,6 +27,7 @@ function blankDraft(sectionId: string | null): ProductDraft {
     stage: 'none',
     grade: null,
     branch: null,
+    subject: null,
     description: '',
     imageUrl: null,
     photo: null,
@@ -47,6 +48,7 @@ export function draftOf(product: OptimisticProduct): ProductDraft {
     stage: product.stage,
     grade: product.grade,
     branch: product.branch,
+    subject: product.subject,
     description: product.description ?? '',
     imageUrl: product.imageUrl,
     photo: product.waitingPhoto ?? null,
