@@ -1,36 +1,15 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { ok } from '../support/caller';
 import { openApp, tap, world } from '../support/open-app';
+import { startPhoneClock } from '../support/phone-clock';
 
 const SUNDAY_NOON = '2027-01-10T12:00:00+03:00';
 
-/** Only the date is faked: the app's requests and its live link need the real timers. */
-function setPhoneClock(now: string) {
-  jest.useFakeTimers({
-    now: new Date(now),
-    doNotFake: [
-      'nextTick',
-      'queueMicrotask',
-      'performance',
-      'requestAnimationFrame',
-      'cancelAnimationFrame',
-      'setImmediate',
-      'clearImmediate',
-      'setInterval',
-      'clearInterval',
-      'setTimeout',
-      'clearTimeout',
-    ],
-  });
-}
-
-afterEach(() => void jest.useRealTimers());
-
 test('check 11: with Sunday set to closed, an open shop is closed to customers on Sunday', async () => {
   await world.setClock(SUNDAY_NOON);
-  setPhoneClock(SUNDAY_NOON);
+  startPhoneClock(new Date(SUNDAY_NOON));
   const seller = await world.pendingShop();
   const shop = await seller.review('approved');
   const shopFront = () => ok(world.customer.get(`/customer/shops/${shop.id}`));

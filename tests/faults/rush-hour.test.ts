@@ -1,45 +1,38 @@
-import { afterAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 
 import { startPlatform } from '../support/platform';
 import { runRushHour } from './rush-hour/run-rush-hour';
 
 const orderCount = Number(process.env.ORDERS);
-const platform = await startPlatform({
-  onLog: (line) => line.includes('"internal"') && console.error(line),
-});
-afterAll(platform.close);
+let outcome: Awaited<ReturnType<typeof runRushHour>>;
 
-const { acknowledged, views, crashedServers } = await runRushHour(
-  platform,
-  orderCount,
-  process.env.SEED ?? '1',
-).catch(async (error) => {
-  await platform.close();
-  throw error;
+beforeAll(async () => {
+  const platform = await startPlatform({
+    onLog: (line) => line.includes('"internal"') && console.error(line),
+  });
+  outcome = await runRushHour(platform, orderCount, process.env.SEED ?? '1').finally(
+    platform.close,
+  );
 });
-const orders = await platform.db.selectFrom('orders').selectAll().execute();
-const deliveries = await platform.db.selectFrom('deliveries').selectAll().execute();
-const notifications = await platform.db.selectFrom('notifications').selectAll().execute();
-const drivers = platform.courier.company.bookings();
 
-const orderById = new Map(orders.map((order) => [order.id, order]));
-const deliveryById = new Map(deliveries.map((delivery) => [delivery.id, delivery]));
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id).sort();
+const storedOrder = (orderId: string) => outcome.orders.find(({ id }) => id === orderId);
 const historyOf = (orderId: string) =>
-  orderById.get(orderId)?.statusEvents.map(({ status }) => status) ?? [];
+  storedOrder(orderId)?.statusEvents.map(({ status }) => status) ?? [];
 const repeatsIn = (values: unknown[]) => values.length - new Set(values).size;
 
 test('no server ends by itself', () => {
-  expect(crashedServers).toEqual([]);
+  expect(outcome.crashedServers).toEqual([]);
 });
 
 test('the stored orders are exactly the acknowledged ones', () => {
-  expect(orders).toHaveLength(orderCount);
-  expect(new Set(orderById.keys())).toEqual(new Set(acknowledged.map(({ orderId }) => orderId)));
+  expect(outcome.orders).toHaveLength(orderCount);
+  expect(idsOf(outcome.orders)).toEqual(outcome.acknowledged.map(({ orderId }) => orderId).sort());
 });
 
 test('no acknowledged move is missing', () => {
   expect(
-    acknowledged.filter(({ orderId, statuses }) =>
+    outcome.acknowledged.filter(({ orderId, statuses }) =>
       statuses.some((status) => !historyOf(orderId).includes(status)),
     ),
   ).toEqual([]);
@@ -50,41 +43,44 @@ test("every order's events are a path that an order can take, with no step doubl
     /^new( rejected| cancelled| accepted( preparing ready( out_for_delivery (delivered|ready))?)?)?$/;
 
   expect(
-    orders.map(({ id }) => historyOf(id).join(' ')).filter((path) => !possible.test(path)),
+    outcome.orders.map(({ id }) => historyOf(id).join(' ')).filter((path) => !possible.test(path)),
   ).toEqual([]);
 });
 
 test('every order made one notification', () => {
-  const announced = notifications
+  const announced = outcome.notifications
     .filter(({ facts }) => facts.kind === 'new_order')
     .map(({ refId }) => refId);
 
-  expect(announced.sort()).toEqual([...orderById.keys()].sort());
+  expect(announced.sort()).toEqual(idsOf(outcome.orders));
 });
 
 test('the stored deliveries are exactly the acknowledged ones', () => {
-  expect(new Set(deliveryById.keys())).toEqual(
-    new Set(acknowledged.flatMap(({ deliveryId }) => deliveryId ?? [])),
+  expect(outcome.deliveries).not.toHaveLength(0);
+  expect(idsOf(outcome.deliveries)).toEqual(
+    outcome.acknowledged.flatMap(({ deliveryId }) => deliveryId ?? []).sort(),
   );
 });
 
 test('no order has two drivers', () => {
-  expect(repeatsIn(drivers.map(({ deliveryId }) => deliveryById.get(deliveryId)?.orderId))).toBe(0);
+  const orderOf = new Map(outcome.deliveries.map(({ id, orderId }) => [id, orderId]));
+
+  expect(repeatsIn(outcome.drivers.map(({ deliveryId }) => orderOf.get(deliveryId)))).toBe(0);
 });
 
 test("every delivery ends as the company's books say, or as failed if it never got there", () => {
   const expected = new Map([
-    ...deliveries.map(({ id }) => [id, 'failed'] as const),
-    ...drivers.map(({ deliveryId, status }) => [deliveryId, status] as const),
+    ...outcome.deliveries.map(({ id }) => [id, 'failed'] as const),
+    ...outcome.drivers.map(({ deliveryId, status }) => [deliveryId, status] as const),
   ]);
 
-  expect(new Map(deliveries.map(({ id, status }) => [id, status]))).toEqual(expected);
+  expect(new Map(outcome.deliveries.map(({ id, status }) => [id, status]))).toEqual(expected);
 });
 
 test('no delivery step is doubled', () => {
   expect(
     repeatsIn(
-      deliveries.flatMap(({ id, events }) => events.map(({ status }) => `${id} ${status}`)),
+      outcome.deliveries.flatMap(({ id, events }) => events.map(({ status }) => `${id} ${status}`)),
     ),
   ).toBe(0);
 });
@@ -92,7 +88,7 @@ test('no delivery step is doubled', () => {
 test('no delivery step is announced twice', () => {
   expect(
     repeatsIn(
-      notifications.flatMap(({ refId, facts }) =>
+      outcome.notifications.flatMap(({ refId, facts }) =>
         facts.kind === 'delivery_update' ? `${refId} ${facts.status}` : [],
       ),
     ),
@@ -105,17 +101,19 @@ test('every order agrees with its delivery', () => {
     failed: { status: 'ready', deliveryMode: 'none' },
   };
 
-  expect(deliveries.map(({ orderId }) => orderById.get(orderId))).toMatchObject(
-    deliveries.map(({ id, status }) => ({ ...orderAfter[status], deliveryId: id })),
+  expect(outcome.deliveries.map(({ orderId }) => storedOrder(orderId))).toMatchObject(
+    outcome.deliveries.map(({ id, status }) => ({ ...orderAfter[status], deliveryId: id })),
   );
 });
 
 test('no menu edit is missing', () => {
-  expect(views.map(({ server }) => server.prices)).toEqual(
-    views.map(({ typedPrices }) => typedPrices),
+  expect(outcome.views.map(({ server }) => server.prices)).toEqual(
+    outcome.views.map(({ typedPrices }) => typedPrices),
   );
 });
 
 test("every seller's phone has caught up", () => {
-  expect(views.map(({ phone }) => phone)).toEqual(views.map(({ server }) => server));
+  expect(outcome.views.map(({ phone }) => phone)).toEqual(
+    outcome.views.map(({ server }) => server),
+  );
 });

@@ -1,7 +1,7 @@
 import { addDays, addMinutes } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { caller } from '../support/caller';
+import { caller, ok } from '../support/caller';
 import { serverForThisFile } from '../support/server-per-file';
 import { newPhone, PASSCODE, shopDetails } from '../support/world';
 
@@ -32,13 +32,15 @@ function guessWrong(phone: string, times: number) {
 
 describe('signing up', () => {
   test('a new shop is pending, switched on, and has the sign-in phone', async () => {
-    const { shop, phone } = await pendingShop();
+    const phone = newPhone();
+
+    const { shop } = await ok(signUp(phone));
 
     expect(shop).toMatchObject({ ...shopDetails, status: 'pending', isOpen: true, phone });
   });
 
   test('a new shop opens from 09:00 to 21:00 every day', async () => {
-    const { shop } = await pendingShop();
+    const { shop } = await ok(signUp(newPhone()));
 
     expect(shop.hours).toMatchObject(
       Array(7).fill({ closed: false, opensAt: '09:00', closesAt: '21:00' }),
@@ -47,7 +49,6 @@ describe('signing up', () => {
 
   test('a phone has one account', async () => {
     const { phone } = await pendingShop();
-    await setClock(addMinutes(start, 1));
 
     expect((await signUp(phone)).data.fields).toEqual({ phone: 'phone_taken' });
   });
@@ -68,7 +69,8 @@ describe('signing up', () => {
   });
 
   test('the passcode is stored as an argon2id hash', async () => {
-    const { phone } = await pendingShop();
+    const phone = newPhone();
+    await ok(signUp(phone));
 
     const account = await db
       .selectFrom('accounts')
@@ -204,7 +206,7 @@ describe('sessions', () => {
   });
 
   test('a token is stored only as a hash', async () => {
-    const { token } = await pendingShop();
+    const { token } = await ok(signUp(newPhone()));
 
     expect(JSON.stringify(await db.selectFrom('sessions').selectAll().execute())).not.toContain(
       token,

@@ -3,9 +3,10 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { bookDriver } from '../support/deliveries';
 import { serverForThisFile } from '../support/server-per-file';
+import { aroundTheClock } from '../support/world';
 
 const lines: string[] = [];
-const { anyone, customer, openShop, smsTo, db } = await serverForThisFile({
+const { anyone, customer, openShop, signUp, smsTo, db } = await serverForThisFile({
   log: { level: 'info', stream: { write: (line) => lines.push(line) } },
 });
 
@@ -30,7 +31,9 @@ test('a request is logged under the id that its answer carries', async () => {
 });
 
 test('no phone, name, address, code, passcode or token is logged, from a body or a query', async () => {
-  const seller = await openShop();
+  const seller = await signUp();
+  await seller.updateShop({ hours: aroundTheClock() });
+  await seller.review('approved');
   await seller.placeOrder();
   await bookDriver(seller);
   await seller.api.get('/orders?q=Zainab');

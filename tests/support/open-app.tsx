@@ -1,5 +1,5 @@
-import { afterEach, beforeAll, jest } from '@jest/globals';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { afterEach, beforeAll, expect, jest } from '@jest/globals';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Language } from '@warraq/domain/language';
 import type { SignedIn } from '@warraq/domain/shop';
 import { App } from '@warraq/mobile/App';
@@ -9,13 +9,13 @@ import type { AppStateStatus } from 'react-native';
 
 import { createFakePhone } from './phone/fake-phone';
 import type { FakePhone } from './phone/fake-phone';
-import { connectWorld } from './world';
+import { connectTestWorld } from './world';
 import type { World } from './world';
 
 /** Set by jest/environment.cjs. */
 declare const workerServerUrl: () => Promise<string>;
 
-interface AppOptions {
+export interface AppOptions {
   /** A seller from `world`. Without one the app opens on Welcome. */
   as?: SignedIn;
   language?: Language;
@@ -34,7 +34,7 @@ let phoneInUse: FakePhone | undefined;
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeAll(async () => {
-  Object.assign(world, connectWorld(await workerServerUrl()));
+  Object.assign(world, connectTestWorld(await workerServerUrl()));
   // The server's replies arrive whenever they do, so they cannot be wrapped in act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   AppState.addEventListener = (_type, listener) => {
@@ -49,6 +49,10 @@ afterEach(async () => {
   await world.resetStandIns();
 });
 
+function setAppState(state: AppStateStatus) {
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+}
+
 async function launch({ device, settings }: FakePhone, path = '/') {
   const link = `warraq://${path}`;
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
@@ -56,7 +60,7 @@ async function launch({ device, settings }: FakePhone, path = '/') {
     .spyOn(jest.requireMock<typeof import('expo-linking')>('expo-linking'), 'getLinkingURL')
     .mockReturnValue(link);
   render(<App device={device} settings={settings} />);
-  await screen.findAllByText(/./, { includeHiddenElements: true }, { timeout: 100_000 });
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull(), { interval: 5, timeout: 100_000 });
 }
 
 /** Opens the real app on a new fake phone, against the real server. Call it once in a test. */
@@ -74,7 +78,10 @@ export async function openApp({ as: seller, language = 'en', at, prepare }: AppO
       await act(async () => screen.unmount());
       await launch(phone, path);
     },
-    returnToApp: () => act(() => appStateListeners.forEach((listener) => listener('active'))),
+    returnToApp() {
+      setAppState('background');
+      setAppState('active');
+    },
   };
 }
 
@@ -89,4 +96,9 @@ export async function tap(name: string | RegExp, role = 'button') {
 
 export async function fillIn(label: string | RegExp, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Waits for something to leave the screen. It takes the element, so the test has seen it come. */
+export function untilGone(element: ReturnType<typeof screen.getByText>) {
+  return waitFor(() => expect(element).not.toBeOnTheScreen());
 }

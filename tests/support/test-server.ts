@@ -7,7 +7,8 @@ import type { DevServerSettings } from '@warraq/dev-server/dev-server';
 import { devKeys } from '@warraq/dev-server/keys';
 
 import { createTestDatabase } from './database';
-import { connectWorld } from './world';
+import { addShopSeeding } from './shop-seeding';
+import { connectTestWorld } from './world';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
@@ -25,6 +26,7 @@ export async function startTestServer(settings: Partial<DevServerSettings> = {})
       level: 'error',
       stream: { write: (line) => line.includes('"internal"') && console.error(line) },
     },
+    beforeListening: addShopSeeding,
     ...settings,
   });
 
@@ -36,7 +38,7 @@ export async function startTestServer(settings: Partial<DevServerSettings> = {})
 
   return {
     ...server,
-    ...connectWorld(server.url),
+    ...connectTestWorld(server.url),
     db: server.context.db,
     database,
     filesFolder,

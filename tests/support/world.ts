@@ -9,8 +9,11 @@ import type { SignedIn } from '@warraq/domain/shop';
 
 import { caller, ok } from './caller';
 import { sellerOf } from './seller';
+import type { ShopSeed } from './shop-seeding';
 
 export type World = ReturnType<typeof connectWorld>;
+
+type ShopDetails = Partial<SignUp['shop']>;
 
 export const PASSCODE = 'reed-pen7';
 
@@ -26,15 +29,14 @@ export function newPhone() {
   return `+96477${randomInt(10_000_000, 100_000_000)}`;
 }
 
+function everyDay(opensAt: string, closesAt: string) {
+  return weekdays.map((weekday) => ({ weekday, closed: false, opensAt, closesAt }));
+}
+
 /** Hours cannot cover a whole day, so the one closed minute is put six hours into the past. */
 export function aroundTheClock() {
   const hour = String((baghdadClock(new Date()).getHours() + 18) % 24).padStart(2, '0');
-  return weekdays.map((weekday) => ({
-    weekday,
-    closed: false,
-    opensAt: `${hour}:38`,
-    closesAt: `${hour}:37`,
-  }));
+  return everyDay(`${hour}:38`, `${hour}:37`);
 }
 
 /** Lists the SMS sent to a phone, newest first. */
@@ -66,21 +68,21 @@ export function connectWorld(url: string, smsTo = smsFromTestHook(url)) {
     await setClock(null);
   }
 
-  /** A shop that has just signed up. */
-  async function pendingShop(details: Partial<SignUp['shop']> = {}, phone = newPhone()) {
-    const signUp = {
+  /** A shop that signs up as a seller does, with an SMS code. */
+  async function signUp(details: ShopDetails = {}, phone = newPhone()) {
+    const request = {
       phone,
       code: await requestCode(phone),
       passcode: PASSCODE,
       shop: { ...shopDetails, ...details },
     };
-    const signedIn = await ok(anyone.post<SignedIn>('/auth/verify', signUp));
+    const signedIn = await ok(anyone.post<SignedIn>('/auth/verify', request));
     return { phone, passcode: PASSCODE, ...sellerOf(url, signedIn) };
   }
 
   /** An approved shop that takes orders whenever the test runs. */
-  async function openShop(details: Partial<SignUp['shop']> = {}) {
-    const seller = await pendingShop(details);
+  async function openShop(details: ShopDetails = {}) {
+    const seller = await signUp(details);
     await seller.updateShop({ hours: aroundTheClock() });
     return { ...seller, shop: await seller.review('approved') };
   }
@@ -94,7 +96,34 @@ export function connectWorld(url: string, smsTo = smsFromTestHook(url)) {
     requestCode,
     setClock,
     resetStandIns,
-    pendingShop,
+    signUp,
+    pendingShop: signUp,
     openShop,
+  };
+}
+
+/** The world of a test server, whose shops are seeded with one request in place of a sign-up. */
+export function connectTestWorld(url: string): World {
+  const world = connectWorld(url);
+
+  async function seedShop(seed: ShopSeed) {
+    const signedIn = await ok(world.anyone.post<SignedIn>('/dev/seeded-shops', seed));
+    return { phone: seed.shop.phone, passcode: PASSCODE, ...sellerOf(url, signedIn) };
+  }
+
+  return {
+    ...world,
+    pendingShop: (details, phone = newPhone()) =>
+      seedShop({
+        shop: { ...shopDetails, ...details, phone },
+        hours: everyDay('09:00', '21:00'),
+        approved: false,
+      }),
+    openShop: (details) =>
+      seedShop({
+        shop: { ...shopDetails, ...details, phone: newPhone() },
+        hours: aroundTheClock(),
+        approved: true,
+      }),
   };
 }

@@ -76,7 +76,6 @@ describe('the steps', () => {
 
   test('a number that has an account is refused on its own field', async () => {
     const seller = await world.pendingShop();
-    await world.setClock(new Date(Date.now() + 61_000));
     await openApp({ at: '/sign-up' });
 
     await enterCode(await askForCode(seller.phone));

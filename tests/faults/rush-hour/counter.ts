@@ -1,32 +1,34 @@
-import { QueryObserver } from '@tanstack/react-query';
 import type { Product } from '@warraq/domain/menu';
-import type { ProductPieces } from '@warraq/mobile/services/cache/product-pieces';
-import { queryKeys } from '@warraq/mobile/services/query-keys';
+import { segmentOf } from '@warraq/domain/order';
+import type { Order } from '@warraq/domain/order';
+import { cached, productsQuery } from '@warraq/mobile/services/cache/shop-queries';
 import { startServices } from '@warraq/mobile/services/start-services';
 
 import { ok } from '../../support/caller';
 import { createFakePhone } from '../../support/phone/fake-phone';
 import type { Random } from '../../support/seeded-random';
+import type { Seller } from '../../support/seller';
 import type { World } from '../../support/world';
-
-const ACTIVE_ORDERS = '/orders?segment=active';
 
 const pricesOf = (products: Product[] = []) =>
   Object.fromEntries(products.map(({ id, price }) => [id, price]));
+const byId = (orders: Order[] = []) => Object.fromEntries(orders.map((order) => [order.id, order]));
 
-/** A shop with the app's real services running on a phone, its Active list open. */
+async function everyOrderIn(seller: Seller, segment: string, cursor?: string): Promise<Order[]> {
+  const { items, nextCursor } = await ok(
+    seller.api.get('/orders', { params: { segment, cursor } }),
+  );
+  return nextCursor ? [...items, ...(await everyOrderIn(seller, segment, nextCursor))] : items;
+}
+
+/** A shop with the app's real services running on a phone. */
 export async function openCounter(world: World) {
   const seller = await world.openShop();
   const product = await seller.addProduct();
   const phone = await createFakePhone(world.url);
   const services = await startServices(phone.device, phone.settings);
-  const { edits, http, queryClient } = services;
+  const { edits } = services;
   await services.begin({ token: seller.token, shop: seller.shop });
-  const activeList = new QueryObserver(queryClient, {
-    queryKey: queryKeys.orderSearch('active'),
-    queryFn: () => ok(http.get(ACTIVE_ORDERS)),
-  });
-  activeList.subscribe(() => {});
   const typedPrices = pricesOf([product]);
 
   return {
@@ -50,14 +52,21 @@ export async function openCounter(world: World) {
     onPhone: () => ({
       queuedEdits: services.queue.getState().entries.length,
       newOrderIds: services.alerts.getState().newOrderIds,
-      activeOrders: activeList.getCurrentResult().data,
-      prices: pricesOf(queryClient.getQueryData<ProductPieces>(queryKeys.products)?.pieces.flat()),
+      unfinishedOrders: byId(
+        cached(services, ({ orders }) => orders.query)?.items.filter(
+          (order) => segmentOf[order.status] !== 'done',
+        ),
+      ),
+      prices: pricesOf(cached(services, productsQuery)?.items),
     }),
 
     onServer: async () => ({
       queuedEdits: 0,
       newOrderIds: (await ok(seller.api.get('/sync'))).newOrderIds,
-      activeOrders: await ok(seller.api.get(ACTIVE_ORDERS)),
+      unfinishedOrders: byId([
+        ...(await everyOrderIn(seller, 'new')),
+        ...(await everyOrderIn(seller, 'active')),
+      ]),
       prices: pricesOf((await ok(seller.api.get('/products'))).items),
     }),
 

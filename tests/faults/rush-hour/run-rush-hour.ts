@@ -31,7 +31,7 @@ async function settleDeliveries({ db }: Platform) {
 
 /** Works through the orders on two servers while things break, then lets everything settle by itself. */
 export async function runRushHour(platform: Platform, orderCount: number, seed: string) {
-  const { courier } = platform;
+  const { courier, db } = platform;
   const servers = await Promise.all([platform.startServer(), platform.startServer()]);
   const balancer = await startLossyBalancer(
     servers.map(({ url }) => Number(new URL(url).port)),
@@ -79,6 +79,10 @@ export async function runRushHour(platform: Platform, orderCount: number, seed: 
       acknowledged,
       views: await readViews(),
       crashedServers: servers.filter((server) => server.hasCrashed()),
+      orders: await db.selectFrom('orders').selectAll().execute(),
+      deliveries: await db.selectFrom('deliveries').selectAll().execute(),
+      notifications: await db.selectFrom('notifications').selectAll().execute(),
+      drivers: courier.company.bookings(),
     };
   } finally {
     await Promise.all(counters.map((counter) => counter.close()));

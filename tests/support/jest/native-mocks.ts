@@ -13,6 +13,9 @@ jest.mock(
     jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
 );
 
+// Expo Router imports these for a toolbar that the app lacks. They cost each file over a second.
+jest.mock('@expo/ui/jetpack-compose', () => ({}));
+
 // Nothing is laid out here, so lists are told that the screen holds nine rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height: number) => () => ({ x: 0, y: 0, width: 400, height });
