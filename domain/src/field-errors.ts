@@ -41,6 +41,9 @@ export const fieldErrorMessages = {
   reduction_too_large: 'Lower by less than 100%',
   quantity_out_of_range: `Enter a quantity ${between(limits.quantity)}`,
   copies_out_of_range: `Ask for ${between(limits.copies)} copies`,
+  nothing_left:
+    'Keep at least one item. To supply nothing, reject the order or ask Warraq to cancel it',
+  more_than_ordered: 'A quantity cannot be more than the customer ordered',
   too_many_lines: `An order has at most ${formatAmount(limits.linesPerOrder)} lines`,
 
   pin_required: 'Place the pin on the map',

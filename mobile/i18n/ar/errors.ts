@@ -45,6 +45,8 @@ export const errors: Translation<typeof english> = {
     reduction_too_large: 'يجب أن يكون الخفض أقل من 100%',
     quantity_out_of_range: `أدخل كمية ${between(limits.quantity)}`,
     copies_out_of_range: `عدد النسخ ${between(limits.copies)}`,
+    nothing_left: 'أبقِ مادة واحدة على الأقل. إن لم يتوفر شيء فارفض الطلب أو اطلب من ورّاق إلغاءه',
+    more_than_ordered: 'لا يمكن أن تزيد الكمية على ما طلبه الزبون',
     too_many_lines: `الحد الأقصى لمواد الطلب ${formatAmount(limits.linesPerOrder)}`,
 
     pin_required: 'حدّد الموقع على الخريطة أولاً',

@@ -12,6 +12,10 @@ export type Version1Row =
   | { piece: Product[] }
   | { pieceCount: number; syncCursor: string };
 
+function upgradeProduct(product: Product): Product {
+  return { ...product, subject: null, author: null };
+}
+
 // Revision 0 gives way to whatever the server says next.
 function upgradeOrder(order: Order): Order {
   return { ...order, revision: 0 };
@@ -36,7 +40,7 @@ export function restoreVersion1(queryClient: QueryClient, rows: Version1Row[]): 
   for (const row of rows) {
     if ('queryKey' in row) queryClient.setQueryData(row.queryKey, row.data);
     if ('pieceCount' in row && row.pieceCount === pieces.length) {
-      const items = sortByName(pieces.flat());
+      const items = sortByName(pieces.flat().map(upgradeProduct));
       queryClient.setQueryData(['products'], { items, syncCursor: row.syncCursor });
     }
   }

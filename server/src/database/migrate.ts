@@ -9,6 +9,7 @@ import { orders } from './migrations/004-orders';
 import { deliveries } from './migrations/005-deliveries';
 import { notifications } from './migrations/006-notifications';
 import { revisions } from './migrations/007-revisions';
+import { orderChanges } from './migrations/008-order-changes';
 import { subjects } from './migrations/009-subjects';
 import { runsAndPurges } from './migrations/011-runs-and-purges';
 import { imports } from './migrations/012-imports';
@@ -22,6 +23,7 @@ const migrations: Record<string, Migration> = {
   '005-deliveries': deliveries,
   '006-notifications': notifications,
   '007-revisions': revisions,
+  '008-order-changes': orderChanges,
   '009-subjects': subjects,
   '011-runs-and-purges': runsAndPurges,
   '012-imports': imports,
