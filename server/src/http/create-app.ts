@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import { limits } from '@warraq/domain/limits';
 import { fastify, LogController } from 'fastify';
 import type { FastifyInstance } from 'fastify';
@@ -29,10 +30,14 @@ function allowEmptyBodies(app: FastifyInstance): void {
   });
 }
 
-/** A phone's own HTTP cache would keep customers' details after sign-out. A route may allow more. */
-function forbidCaching(app: FastifyInstance): void {
-  app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
+function addCommonHeaders(app: FastifyInstance): void {
+  app.addHook('onRequest', (request, reply, done) => {
+    void reply.headers({
+      [ANSWER_HEADER]: '1',
+      'x-request-id': request.id,
+      // A phone's HTTP cache would keep customers' details after sign-out. A route may allow more.
+      'cache-control': 'no-store',
+    });
     done();
   });
 }
@@ -58,7 +63,7 @@ export async function createApp({ log, trustedProxies }: HttpSettings): Promise<
   });
   logRequests(app);
   allowEmptyBodies(app);
-  forbidCaching(app);
+  addCommonHeaders(app);
   closeConnectionsAsTheyFinish(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {

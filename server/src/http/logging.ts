@@ -17,10 +17,6 @@ export function loggerOptions(settings: LogSettings): FastifyLoggerOptions {
 
 /** One line a request. It names the route's pattern, since a query string can hold a name or phone. */
 export function logRequests(app: FastifyInstance): void {
-  app.addHook('onRequest', (request, reply, done) => {
-    void reply.header('x-request-id', request.id);
-    done();
-  });
   app.addHook('onResponse', (request, reply, done) => {
     const { method, routeOptions } = request;
     request.log.info(
