@@ -1,17 +1,44 @@
-// Every synced row carries the id of the transaction that last wrote it. A cursor holds the oldest
-// transaction that was still running when it was made, so asking for "that one and later" can
-// repeat a change but never miss one, in whatever order transactions commit. Writers share no lock.
+// Every synced row carries the id of the transaction that last wrote it. A cursor records which
+// transactions had ended when it was made, so asking for the rows of all others can repeat a change
+// but never miss one, in whatever order transactions commit. Writers share no lock.
 import { patternField, recordOf } from '@warraq/domain/fields';
 import { sql } from 'kysely';
 import type { RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
+import { readDatabaseState } from './database-runs';
 
+// A run, then transaction ids that fit a bigint.
 export const sinceSchema = recordOf({
-  since: patternField(/^\d+-\d+:\d{1,15}$/, 'invalid')
+  since: patternField(/^[\da-f-]+(?:[:,]\d{1,15})+:?$/, 'invalid')
     .nullable()
     .optional(),
 });
+
+interface CursorReading {
+  cursor: string;
+  /** The condition for rows written since the given cursor; null if that is missing or has expired. */
+  changed: RawBuilder<boolean> | null;
+  /** Changes whenever cursors expire, so it belongs in the ETag of a body that holds one. */
+  run: string;
+}
+
+function writtenSince(since: string, unbrokenRuns: string[]): RawBuilder<boolean> | null {
+  const [run = '', oldestRunning, firstUnstarted, ...running] = since.split(/[:,]/).filter(Boolean);
+  if (!unbrokenRuns.includes(run) || !firstUnstarted) return null;
+  // The first line is a range for the index. Its end leaves out restored rows, which can carry ids
+  // that this database has not reached yet.
+  return sql<boolean>`
+    "changedIn" >= ${oldestRunning} and "changedIn" < pg_snapshot_xmax(pg_current_snapshot())::text::bigint
+    and ("changedIn" >= ${firstUnstarted} or "changedIn" = any(${running}))`;
+}
+
+/** Read it before the rows that it stands for. */
+export async function readCursor(db: Database, since?: string | null): Promise<CursorReading> {
+  const { run, unbrokenRuns, snapshot } = await readDatabaseState(db);
+  const changed = since ? writtenSince(since, unbrokenRuns) : null;
+  return { cursor: `${run}:${snapshot}`, changed, run };
+}
 
 /** Read it before the rows that it stands for. */
 export async function currentCursor(db: Database): Promise<string> {
