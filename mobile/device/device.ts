@@ -82,20 +82,35 @@ export interface LocalFile {
   mimeType: string;
 }
 
-export interface Download {
+export interface RemoteFile {
   url: string;
-  token: string;
   /** As the customer named it; the device makes it safe. */
   fileName: string;
   mimeType: string;
+}
+
+export interface Download extends RemoteFile {
+  token: string;
+  signal?: AbortSignal;
+  /** Called whenever bytes arrive, with 0 while the whole size is unknown. */
   onProgress: (fraction: number) => void;
 }
 
+/** A reply that is not the file: a refusal, or a 200 of another type, such as a portal's page. */
+export interface RefusedDownload {
+  refusedWith: number;
+  /** Null unless it is JSON. */
+  body: unknown;
+}
+
 export interface Files {
-  /** Rejects when the server gives no answer. */
-  download: (download: Download) => Promise<LocalFile | { refusedWith: number }>;
+  /** Rejects when no whole answer arrives, or `signal` ends it. */
+  download: (download: Download) => Promise<LocalFile | RefusedDownload>;
+  /** Null unless the file was downloaded whole and the system has not cleared it away since. */
+  findDownload: (file: RemoteFile) => LocalFile | null;
   share: (file: LocalFile) => Promise<void>;
-  /** Resolves when the seller cancels, too. */
+  shareText: (text: string) => Promise<void>;
+  /** Prints a downloaded PDF or picture, or a page. Resolves when the seller cancels, too. */
   print: (document: { uri: string } | { html: string }) => Promise<void>;
   shareAsPdf: (html: string, fileName: string) => Promise<void>;
   pickSpreadsheet: () => Promise<{ name: string; size: number; part: UploadPart } | 'cancelled'>;

@@ -1,32 +1,25 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import assert from 'node:assert';
+import { Share } from 'react-native';
 
-import type { Download } from './device';
+import { downloadsFolder } from './downloads';
 import { createFiles } from './files';
 
+jest.mock('expo/fetch', () => ({}));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-const nativeDownload = jest.spyOn(File, 'downloadFileAsync');
 
 const PDF = 'application/pdf';
-const aPdf = { uri: 'file:///a.pdf', mimeType: PDF };
-
-function download(details: Partial<Download> = {}) {
-  const url = 'https://warraq.example/print-files/1';
-  const request = { url, token: 'secret', fileName: 'scan.pdf', mimeType: PDF, onProgress() {} };
-  return createFiles().download({ ...request, ...details });
-}
-
-async function downloaded(details?: Partial<Download>) {
-  const file = await download(details);
-  assert('uri' in file);
-  return file;
-}
+const aPdf = { uri: inCache('a.pdf', '%PDF'), mimeType: PDF };
 
 function inCache(name: string, content: string) {
   const file = new File(Paths.cache, name);
@@ -34,61 +27,67 @@ function inCache(name: string, content: string) {
   return file.uri;
 }
 
+async function shareSlip(fileName: string) {
+  jest
+    .mocked(printToFileAsync)
+    .mockResolvedValue({ uri: '', base64: btoa('slip'), numberOfPages: 1 });
+  await createFiles().shareAsPdf('<p>Slip</p>', fileName);
+  return new File(String(jest.mocked(shareAsync).mock.lastCall?.[0]));
+}
+
+async function printPicture(name: string, size = { width: 400, height: 300 }) {
+  const image = { ...size, saveAsync: async () => ({ base64: 'pixels' }), release() {} };
+  const resize = jest.fn().mockReturnThis();
+  jest
+    .mocked<{ manipulate: (uri: string) => unknown }>(ImageManipulator)
+    .manipulate.mockReturnValue({ resize, renderAsync: async () => image, release() {} });
+  await createFiles().print({ uri: inCache(name, 'picture') });
+  return { resize };
+}
+
 beforeEach(() => {
   jest.clearAllMocks();
+});
+
+test('clearing the downloads removes customers’ files and slips', async () => {
+  const scan = new File(downloadsFolder(), 'scan.pdf');
+  scan.create({ intermediates: true });
+  const slip = await shareSlip('Order #1042');
+
   createFiles().clearDownloads();
+
+  expect([scan.exists, slip.exists]).toEqual([false, false]);
+});
+
+test('plain text opens the share sheet', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await createFiles().shareText('Zainab, Karrada');
+  expect(share).toHaveBeenCalledWith({ message: 'Zainab, Karrada' });
+});
+
+test('a PDF is printed as it is', async () => {
+  await createFiles().print(aPdf);
+  expect(printAsync).toHaveBeenCalledWith({ uri: aPdf.uri });
+});
+
+test('a file that the system has purged never reaches the printer', async () => {
+  const printing = createFiles().print({ uri: `${Paths.cache.uri}purged.pdf` });
+  await expect(printing).rejects.toThrow('no longer on this phone');
+  expect(printAsync).not.toHaveBeenCalled();
 });
 
 test.each([
-  ['ملزمة الفيزياء [1] #2.pdf', 'ملزمة الفيزياء 1 2.pdf'],
-  ['../x.pdf', 'x.pdf'],
-])('%s downloads safely and opens the share sheet', async (fileName, storedName) => {
-  await createFiles().share(await downloaded({ fileName }));
-
-  const uri = encodeURI(`${Paths.cache.uri}downloads/_print_files_1/${storedName}`);
-  expect(new File(uri).exists).toBe(true);
-  expect(shareAsync).toHaveBeenCalledWith(uri, { mimeType: PDF });
+  ['photo.heic', 'jpeg'],
+  ['logo.png', 'png'],
+])('%s is printed on a page as a %s', async (name, format) => {
+  await printPicture(name);
+  const html = expect.stringContaining(`src="data:image/${format};base64,pixels"`);
+  expect(printAsync).toHaveBeenCalledWith({ html });
 });
 
-test('a download carries the session', async () => {
-  await download({ token: 'abc' });
-  expect(nativeDownload.mock.lastCall?.[2]?.headers).toEqual({ Authorization: 'Bearer abc' });
-});
-
-test('a download reports its progress up to the whole', async () => {
-  const onProgress = jest.fn();
-  await download({ onProgress });
-  expect(onProgress).toHaveBeenLastCalledWith(1);
-});
-
-test('a file can be downloaded again', async () => {
-  const first = await downloaded();
-  expect(await download()).toEqual(first);
-});
-
-test('two customers’ files of one name do not replace each other', async () => {
-  const first = await downloaded({ url: 'https://warraq.example/print-files/1' });
-  const second = await downloaded({ url: 'https://warraq.example/print-files/2' });
-  expect(second.uri).not.toBe(first.uri);
-});
-
-test.each([
-  ['Android', 'Unable to download a file: response has status: 401'],
-  ['iOS', 'Unable to download a file: response has status 401'],
-])('a refusal as %s words it gives its status', async (_system, message) => {
-  nativeDownload.mockRejectedValueOnce(new Error(message));
-  expect(await download()).toEqual({ refusedWith: 401 });
-});
-
-test('a download that gets no answer rejects', async () => {
-  nativeDownload.mockRejectedValueOnce(new Error('timeout'));
-  await expect(download()).rejects.toThrow('timeout');
-});
-
-test('clearing the downloads removes customers’ files', async () => {
-  const { uri } = await downloaded();
-  createFiles().clearDownloads();
-  expect(new File(uri).exists).toBe(false);
+test('a huge picture is printed at 300 dots an inch of A4', async () => {
+  const { resize } = await printPicture('photo.jpg', { width: 6000, height: 8000 });
+  expect(resize).toHaveBeenCalledWith({ width: 2631 });
 });
 
 test('a second share sheet waits for the first to close', async () => {
@@ -129,15 +128,8 @@ test('any other printing failure is passed on', async () => {
 });
 
 test('a page is shared as a PDF under the given name', async () => {
-  jest
-    .mocked(printToFileAsync)
-    .mockResolvedValueOnce({ uri: inCache('8f2c.pdf', 'slip'), numberOfPages: 1 });
-
-  await createFiles().shareAsPdf('<p>Slip</p>', 'Order #1042');
-
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/\/Order%201042\.pdf$/), {
-    mimeType: PDF,
-  });
+  const slip = await shareSlip('Order #1042');
+  expect([slip.name, slip.textSync()]).toEqual(['Order 1042.pdf', 'slip']);
 });
 
 test('a picked spreadsheet is ready to upload even when the phone gives no size or type', async () => {

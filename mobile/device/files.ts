@@ -1,42 +1,30 @@
 import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
-import { printAsync, printToFileAsync } from 'expo-print';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
 
 import type { Files, LocalFile } from './device';
+import { download, downloadsFolder, findDownload } from './downloads';
+import { print } from './print';
 import { safeFileName } from './safe-file-name';
 
 const PDF = 'application/pdf';
 
-// Android's file managers and chat apps label a CSV in any of these ways.
 const SPREADSHEET_TYPES = [
   WORKBOOK_TYPE,
   'application/vnd.ms-excel',
+  'application/vnd.ms-excel.sheet.macroEnabled.12',
+  'application/vnd.oasis.opendocument.spreadsheet',
+  // Android's file managers and chat apps label a .csv, .tsv or .txt in any of these ways.
   'application/csv',
   'application/octet-stream',
   'text/*',
 ];
 
-const downloads = (): Directory => new Directory(Paths.cache, 'downloads');
-
-/** Each source has a folder of its own, since two customers may both send "scan.pdf". */
-function destinationFor(source: string, fileName: string, mimeType: string): File {
-  const folder = new Directory(downloads(), source.replace(/\W/g, '_'));
-  folder.create({ intermediates: true, idempotent: true });
-  return new File(folder, safeFileName(fileName, mimeType));
-}
-
-/** expo-file-system gives a refusal's status only in its message. */
-function refusalStatus(error: unknown): number | null {
-  const status = /response has status:? (\d{3})/.exec(String(error))?.[1];
-  return status ? Number(status) : null;
-}
-
-/** iOS rejects when the seller closes the print dialog. */
-function isCancelledPrint(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-}
+/** Where expo-print leaves the PDFs that it makes. */
+const printedFolder = (): Directory => new Directory(Paths.cache, 'Print');
 
 export function createFiles(): Files {
   let lastSheet: Promise<unknown> = Promise.resolve();
@@ -49,39 +37,22 @@ export function createFiles(): Files {
   }
 
   return {
+    download,
+    findDownload,
+    print,
     share,
 
-    async download({ url, token, fileName, mimeType, onProgress }) {
-      const destination = destinationFor(new URL(url).pathname, fileName, mimeType);
-      try {
-        await File.downloadFileAsync(url, destination, {
-          headers: { Authorization: `Bearer ${token}` },
-          idempotent: true,
-          onProgress({ bytesWritten, totalBytes }) {
-            if (totalBytes > 0) onProgress(bytesWritten / totalBytes);
-          },
-        });
-        return { uri: destination.uri, mimeType };
-      } catch (error) {
-        const refusedWith = refusalStatus(error);
-        if (refusedWith === null) throw error;
-        return { refusedWith };
-      }
-    },
-
-    async print(document) {
-      try {
-        await printAsync(document);
-      } catch (error) {
-        if (!isCancelledPrint(error)) throw error;
-      }
+    async shareText(message) {
+      await Share.share({ message });
     },
 
     async shareAsPdf(html, fileName) {
-      const printed = await printToFileAsync({ html });
-      const destination = destinationFor('printed', fileName, PDF);
-      await new File(printed.uri).move(destination, { overwrite: true });
-      await share({ uri: destination.uri, mimeType: PDF });
+      // Expo Go lets no other module touch expo-print's own file, so it is written anew.
+      const { base64 = '' } = await printToFileAsync({ html, base64: true });
+      const named = new File(printedFolder(), safeFileName(fileName, PDF));
+      named.create({ intermediates: true, overwrite: true });
+      named.write(base64, { encoding: 'base64' });
+      await share({ uri: named.uri, mimeType: PDF });
     },
 
     async pickSpreadsheet() {
@@ -93,7 +64,9 @@ export function createFiles(): Files {
     },
 
     clearDownloads() {
-      if (downloads().exists) downloads().delete();
+      for (const folder of [downloadsFolder(), printedFolder()]) {
+        if (folder.exists) folder.delete();
+      }
     },
   };
 }

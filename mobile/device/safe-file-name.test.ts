@@ -17,8 +17,12 @@ test.each([
   expect(safeFileName(given, PDF)).toBe(stored);
 });
 
-test('the extension follows what the file is, not what it is called', () => {
-  expect(safeFileName('photo.png', 'image/jpeg')).toBe('photo.jpg');
+test.each([
+  ['photo.png', 'image/jpeg', 'photo.jpg'],
+  ['photo.HEIF', 'image/heic', 'photo.heic'],
+  ['photo.jpg', 'image/webp', 'photo.webp'],
+])('%s, which is really %s, is stored as %s', (given, mimeType, stored) => {
+  expect(safeFileName(given, mimeType)).toBe(stored);
 });
 
 test('the longest name fits the 255 bytes that a phone allows', () => {

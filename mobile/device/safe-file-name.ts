@@ -4,9 +4,11 @@ const EXTENSIONS: Record<string, string> = {
   'application/pdf': '.pdf',
   'image/jpeg': '.jpg',
   'image/png': '.png',
+  'image/heic': '.heic',
+  'image/webp': '.webp',
   [WORKBOOK_TYPE]: '.xlsx',
 };
-const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|xlsx)\s*$/i;
+const KNOWN_EXTENSION = /\.(pdf|jpe?g|png|hei[cf]|webp|xlsx)\s*$/i;
 // A slash would leave the folder, and brackets and bars throw on Android.
 const UNSAFE_RUN = /[^\p{L}\p{M}\p{N}._()-]+/gu;
 // A name may take 255 bytes, and a character up to four.

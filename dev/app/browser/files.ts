@@ -1,9 +1,10 @@
-import type { Files } from '@warraq/mobile/device/device';
+import type { Files, LocalFile } from '@warraq/mobile/device/device';
 import { safeFileName } from '@warraq/mobile/device/safe-file-name';
 
 import { chooseFile } from './choose-file';
 
-const downloadNames = new Map<string, string>();
+/** By the address that they came from. A reload forgets them, as if the system had purged them. */
+const downloads = new Map<string, LocalFile & { name: string }>();
 
 const print: Files['print'] = (page) => {
   const frame = Object.assign(document.createElement('iframe'), { hidden: true });
@@ -21,19 +22,35 @@ const print: Files['print'] = (page) => {
 
 /** The browser's Save plays the share sheet, and its print dialog also makes PDFs. */
 export const files: Files = {
-  async download({ url, token, fileName, mimeType, onProgress }) {
-    const response = await fetch(url, { headers: { Authorization: `Bearer ${token}` } });
-    if (!response.ok) return { refusedWith: response.status };
+  async download({ url, token, fileName, mimeType, signal, onProgress }) {
+    const reply = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
+    if (!reply.ok || reply.headers.get('content-type') !== mimeType) {
+      return { refusedWith: reply.status, body: await reply.json().catch(() => null) };
+    }
 
-    const uri = URL.createObjectURL(await response.blob());
-    downloadNames.set(uri, safeFileName(fileName, mimeType));
-    onProgress(1);
+    const size = Number(reply.headers.get('content-length')) || Infinity;
+    let content = new Blob();
+    const write = (bytes: Uint8Array<ArrayBuffer>): void => {
+      content = new Blob([content, bytes], { type: mimeType });
+      onProgress(content.size / size);
+    };
+    await reply.body?.pipeTo(new WritableStream({ write }));
+
+    const uri = URL.createObjectURL(content);
+    downloads.set(url, { uri, mimeType, name: safeFileName(fileName, mimeType) });
     return { uri, mimeType };
   },
 
+  findDownload: ({ url }) => downloads.get(url) ?? null,
+
   share({ uri }) {
-    const link = { href: uri, download: downloadNames.get(uri) };
-    Object.assign(document.createElement('a'), link).click();
+    const file = [...downloads.values()].find((download) => download.uri === uri);
+    Object.assign(document.createElement('a'), { href: uri, download: file?.name }).click();
+    return Promise.resolve();
+  },
+
+  shareText(text) {
+    console.info('A phone would share this text:', text);
     return Promise.resolve();
   },
 
@@ -42,12 +59,12 @@ export const files: Files = {
   shareAsPdf: (html) => print({ html }),
 
   async pickSpreadsheet() {
-    const file = await chooseFile('.xlsx,.csv');
+    const file = await chooseFile('.xlsx,.xlsm,.xls,.ods,.csv,.tsv,.txt');
     return file ? { name: file.name, size: file.size, part: file } : 'cancelled';
   },
 
   clearDownloads() {
-    for (const uri of downloadNames.keys()) URL.revokeObjectURL(uri);
-    downloadNames.clear();
+    for (const { uri } of downloads.values()) URL.revokeObjectURL(uri);
+    downloads.clear();
   },
 };

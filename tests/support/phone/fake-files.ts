@@ -34,25 +34,36 @@ export function createFakeFiles() {
   const documents = {
     /** What the next spreadsheet pick gives. */
     next: 'cancelled' as { name: string; bytes: Uint8Array } | 'cancelled',
-    /** By their uri. */
+    /** By their uri. Clearing it plays the system purging its cache. */
     downloaded: new Map<string, Buffer>(),
-    shared: [] as (LocalFile | { html: string; fileName: string })[],
+    shared: [] as (LocalFile | { html: string; fileName: string } | { text: string })[],
     printed: [] as ({ uri: string } | { html: string })[],
   };
+  const filesByUrl = new Map<string, LocalFile>();
   const files: Files = {
-    async download({ url, token, fileName, mimeType, onProgress }) {
-      const { status, data } = await axios.get(url, {
+    async download({ url, token, fileName, mimeType, signal, onProgress }) {
+      const { status, headers, data } = await axios.get(url, {
         headers: { Authorization: `Bearer ${token}` },
         responseType: 'arraybuffer',
         validateStatus: null,
+        signal,
+        onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
       });
-      if (status !== 200) return { refusedWith: status };
-      const uri = `file:///downloads/${safeFileName(fileName, mimeType)}`;
-      documents.downloaded.set(uri, data);
-      onProgress(1);
-      return { uri, mimeType };
+      const type = String(headers['content-type']);
+      if (status !== 200 || type !== mimeType) {
+        return { refusedWith: status, body: type.includes('json') ? JSON.parse(data) : null };
+      }
+      const file = { uri: `file:///downloads/${safeFileName(fileName, mimeType)}`, mimeType };
+      documents.downloaded.set(file.uri, data);
+      filesByUrl.set(url, file);
+      return file;
+    },
+    findDownload({ url }) {
+      const file = filesByUrl.get(url);
+      return file && documents.downloaded.has(file.uri) ? file : null;
     },
     share: async (file) => void documents.shared.push(file),
+    shareText: async (text) => void documents.shared.push({ text }),
     shareAsPdf: async (html, fileName) => void documents.shared.push({ html, fileName }),
     print: async (document) => void documents.printed.push(document),
     async pickSpreadsheet() {
