@@ -99,6 +99,8 @@ export interface Download extends RemoteFile {
 /** A reply that is not the file: a refusal, or a 200 of another type, such as a portal's page. */
 export interface RefusedDownload {
   refusedWith: number;
+  /** False for the answer of a proxy or a Wi-Fi portal. */
+  isFromWarraq: boolean;
   /** Null unless it is JSON. */
   body: unknown;
 }

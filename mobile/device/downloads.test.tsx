@@ -1,4 +1,5 @@
 import { afterEach, expect, jest, test } from '@jest/globals';
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import { fetch } from 'expo/fetch';
 import { File, Paths } from 'expo-file-system';
 import assert from 'node:assert';
@@ -13,11 +14,15 @@ const PDF = 'application/pdf';
 const scan = { url: 'https://warraq.example/print-files/1', fileName: 'scan.pdf', mimeType: PDF };
 
 /** Four bytes in two pieces, unless told otherwise. */
-function reply({ status = 200, type = PDF, pieces = ['%P', 'DF'] } = {}) {
+function reply({ status = 200, type = PDF, pieces = ['%P', 'DF'], isFromWarraq = true } = {}) {
   return {
     status,
     ok: status === 200,
-    headers: new Headers({ 'content-type': type, 'content-length': '4' }),
+    headers: new Headers({
+      'content-type': type,
+      'content-length': '4',
+      ...(isFromWarraq && { [ANSWER_HEADER]: '1' }),
+    }),
     json: async () => JSON.parse(pieces.join('')),
     body: new ReadableStream({
       start(body) {
@@ -85,12 +90,16 @@ test('a refusal gives its status and its body', async () => {
     type: 'application/json',
     pieces: ['{"code":"not_found"}'],
   });
-  expect(await ask({}, refusal)).toEqual({ refusedWith: 404, body: { code: 'not_found' } });
+  expect(await ask({}, refusal)).toEqual({
+    refusedWith: 404,
+    isFromWarraq: true,
+    body: { code: 'not_found' },
+  });
 });
 
 test('a Wi-Fi portal’s page is not taken for the file', async () => {
-  const portal = reply({ type: 'text/html', pieces: ['<h1>Sign in</h1>'] });
-  expect(await ask({}, portal)).toEqual({ refusedWith: 200, body: null });
+  const portal = reply({ type: 'text/html', pieces: ['<h1>Sign in</h1>'], isFromWarraq: false });
+  expect(await ask({}, portal)).toEqual({ refusedWith: 200, isFromWarraq: false, body: null });
 });
 
 test('a downloaded file is found again', async () => {

@@ -1,3 +1,4 @@
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import { fetch } from 'expo/fetch';
 import { Directory, File, Paths } from 'expo-file-system';
 
@@ -41,8 +42,11 @@ async function saveBody(
 // expo-file-system's own download shows neither the reply's type nor a refusal's body.
 export const download: Files['download'] = async ({ token, signal, onProgress, ...file }) => {
   const reply = await fetch(file.url, { headers: { Authorization: `Bearer ${token}` }, signal });
+  const isFromWarraq = reply.headers.has(ANSWER_HEADER);
   const isTheFile = reply.ok && reply.headers.get('content-type')?.startsWith(file.mimeType);
-  if (!isTheFile) return { refusedWith: reply.status, body: await reply.json().catch(() => null) };
+  if (!isTheFile) {
+    return { refusedWith: reply.status, isFromWarraq, body: await reply.json().catch(() => null) };
+  }
 
   // Only a whole file gets its name, so that half of one is never found and printed.
   const whole = placeOf(file);

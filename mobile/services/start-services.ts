@@ -27,6 +27,8 @@ export interface Services extends Dependencies, SessionLifecycle {
   edits: EditActions;
   clearCache: () => Promise<void>;
   download: (request: DownloadRequest) => Promise<LocalFile>;
+  /** The file, if an earlier download of it is still on this phone. */
+  findDownload: (file: Pick<DownloadRequest, 'path' | 'fileName' | 'mimeType'>) => LocalFile | null;
 }
 
 /** Builds everything behind the screens. It waits for the disk, never for the network. */
@@ -70,5 +72,7 @@ export async function startServices(device: Device, settings: Settings): Promise
     edits: createEditActions(deps),
     clearCache: savedCache.clear,
     download: (request) => downloadFile(deps, request),
+    findDownload: ({ path, ...file }) =>
+      device.files.findDownload({ ...file, url: settings.serverUrl + path }),
   };
 }

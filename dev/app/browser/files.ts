@@ -1,3 +1,4 @@
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import type { Files, LocalFile } from '@warraq/mobile/device/device';
 import { safeFileName } from '@warraq/mobile/device/safe-file-name';
 
@@ -24,8 +25,13 @@ const print: Files['print'] = (page) => {
 export const files: Files = {
   async download({ url, token, fileName, mimeType, signal, onProgress }) {
     const reply = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
+    const isFromWarraq = reply.headers.has(ANSWER_HEADER);
     if (!reply.ok || reply.headers.get('content-type') !== mimeType) {
-      return { refusedWith: reply.status, body: await reply.json().catch(() => null) };
+      return {
+        refusedWith: reply.status,
+        isFromWarraq,
+        body: await reply.json().catch(() => null),
+      };
     }
 
     const size = Number(reply.headers.get('content-length')) || Infinity;

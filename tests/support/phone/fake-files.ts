@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import type { Files, LocalFile, Photos } from '@warraq/mobile/device/device';
 import { safeFileName } from '@warraq/mobile/device/safe-file-name';
 import axios from 'axios';
@@ -50,8 +51,13 @@ export function createFakeFiles() {
         onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
       });
       const type = String(headers['content-type']);
+      const isFromWarraq = ANSWER_HEADER in headers;
       if (status !== 200 || type !== mimeType) {
-        return { refusedWith: status, body: type.includes('json') ? JSON.parse(data) : null };
+        return {
+          refusedWith: status,
+          isFromWarraq,
+          body: type.includes('json') ? JSON.parse(data) : null,
+        };
       }
       const file = { uri: `file:///downloads/${safeFileName(fileName, mimeType)}`, mimeType };
       documents.downloaded.set(file.uri, data);
