@@ -13,7 +13,7 @@ import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 import { newPhone, PASSCODE } from '../support/world';
 
-const { openShop, pendingShop, anyone, customer, requestCode, setClock, db, filesFolder } =
+const { openShop, pendingShop, signUp, anyone, customer, requestCode, setClock, db, filesFolder } =
   await serverForThisFile();
 const company = companyOf(anyone);
 beforeEach(() => company.behave({ mode: 'manual' }));
@@ -107,7 +107,7 @@ describe('afterwards', () => {
 
     await deleteAccount(seller);
 
-    expect((await pendingShop({}, seller.phone)).shop.id).not.toBe(seller.shop.id);
+    expect((await signUp({}, seller.phone)).shop.id).not.toBe(seller.shop.id);
   });
 
   test('a new order is rejected, with its event', async () => {
@@ -146,6 +146,7 @@ describe('afterwards', () => {
     await quoteFor(seller, { ...outsideOrder, ...person });
     const delivery = await bookDriver(seller, { ...outsideOrder, ...person, note: 'Secret gate' });
     await company.report(delivery, 'delivered', { driverName: 'Secret driver' });
+    await requestCode(seller.phone, 'reset');
 
     await ok(deleteAccount(seller));
 

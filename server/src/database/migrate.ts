@@ -11,6 +11,7 @@ import { notifications } from './migrations/006-notifications';
 import { revisions } from './migrations/007-revisions';
 import { orderChanges } from './migrations/008-order-changes';
 import { subjects } from './migrations/009-subjects';
+import { outsideOrdersAndPayments } from './migrations/010-outside-orders-and-payments';
 import { runsAndPurges } from './migrations/011-runs-and-purges';
 import { imports } from './migrations/012-imports';
 
@@ -25,6 +26,7 @@ const migrations: Record<string, Migration> = {
   '007-revisions': revisions,
   '008-order-changes': orderChanges,
   '009-subjects': subjects,
+  '010-outside-orders-and-payments': outsideOrdersAndPayments,
   '011-runs-and-purges': runsAndPurges,
   '012-imports': imports,
 };

@@ -9,7 +9,7 @@ import { deliveryColumns } from '../deliveries/read-deliveries';
 import { listLatestUnread } from '../notifications/read-notifications';
 import type { Reader } from '../notifications/read-notifications';
 import { orderColumns } from '../orders/get-order';
-import { changedSince, currentCursor } from './sync-cursor';
+import { readCursor } from './sync-cursor';
 
 /** Past this many, a phone loads its lists again, a page at a time. */
 const MAX_CHANGES = 100;
@@ -84,8 +84,7 @@ export async function readSyncState(
   { since, ...reader }: Reader & { since?: string | null },
 ): Promise<SyncState> {
   const { db } = context;
-  const cursor = await currentCursor(db);
-  const changed = changedSince(since, cursor);
+  const { cursor, changed } = await readCursor(db, since);
   const changes: Change[] = changed
     ? await listChanges(db, reader.shopId, changed)
     : [{ kind: 'everything' }];
