@@ -1,0 +1,3 @@
+export interface EditTables {
+  taken_edits: { shopId: string; id: string; takenAt: string };
+}
