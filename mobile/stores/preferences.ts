@@ -11,6 +11,8 @@ export interface Preferences {
   language: Language;
   appearance: Appearance;
   keepAwake: boolean;
+  /** Whether a section lists its school products by grade, and not by name. */
+  menuByGrade: boolean;
   /** Whether the seller has been told that a closed app cannot ring. */
   alertsNoticeSeen: boolean;
 }
@@ -23,6 +25,7 @@ export async function loadPreferences(disk: Disk, language: Language): Promise<P
     language,
     appearance: 'system',
     keepAwake: true,
+    menuByGrade: false,
     alertsNoticeSeen: false,
     ...table.rows.get('current'),
   }));

@@ -18,6 +18,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A wide window shows a phone's width. The transform keeps sheets and dialogs inside it. */
 @media (min-width: 600px) {
   html {

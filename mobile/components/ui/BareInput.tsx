@@ -20,9 +20,10 @@ export function BareInput({ ltr = false, ...props }: BareInputProps): ReactNode 
   const { language, direction } = useLocale();
   const { scheme, colors } = useTheme();
   const fieldDirection = ltr ? 'ltr' : direction;
+  const isParagraph = props.multiline && props.submitBehavior === undefined;
   return (
     <TextInput
-      className={`min-w-0 flex-1 px-0 py-2.5 ${props.multiline ? 'min-h-24' : 'min-h-12'}`}
+      className={`min-w-0 flex-1 px-0 py-2.5 ${isParagraph ? 'min-h-24' : 'min-h-12'}`}
       style={{
         color: colors.ink,
         fontFamily: fontFamilies[language].medium,
@@ -31,7 +32,7 @@ export function BareInput({ ltr = false, ...props }: BareInputProps): ReactNode 
         textAlign: fieldDirection === 'rtl' ? 'right' : 'left',
         writingDirection: GROUPS_OF_DIGITS.test(props.value ?? '') ? 'ltr' : fieldDirection,
       }}
-      textAlignVertical={props.multiline ? 'top' : 'center'}
+      textAlignVertical={isParagraph ? 'top' : 'center'}
       placeholderTextColor={colors.quiet}
       cursorColor={colors.action}
       keyboardAppearance={scheme}
