@@ -14,6 +14,7 @@ import { subjects } from './migrations/009-subjects';
 import { outsideOrdersAndPayments } from './migrations/010-outside-orders-and-payments';
 import { runsAndPurges } from './migrations/011-runs-and-purges';
 import { imports } from './migrations/012-imports';
+import { takenEdits } from './migrations/013-taken-edits';
 
 // Forward only: a released migration never changes, and none has a way down.
 const migrations: Record<string, Migration> = {
@@ -29,6 +30,7 @@ const migrations: Record<string, Migration> = {
   '010-outside-orders-and-payments': outsideOrdersAndPayments,
   '011-runs-and-purges': runsAndPurges,
   '012-imports': imports,
+  '013-taken-edits': takenEdits,
 };
 
 /** Kysely holds a lock while it migrates, so servers may start together. */

@@ -1,5 +1,6 @@
 import type { AccountTables } from './accounts';
 import type { DeliveryTables } from './deliveries';
+import type { EditTables } from './edits';
 import type { FileTables } from './files';
 import type { ImportTables } from './imports';
 import type { MenuTables } from './menu';
@@ -12,6 +13,7 @@ export interface Tables
   extends
     AccountTables,
     DeliveryTables,
+    EditTables,
     FileTables,
     ImportTables,
     MenuTables,
