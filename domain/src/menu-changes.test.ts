@@ -28,6 +28,9 @@ test.each([
   [{ stage: 'primary' }, { stage: 'stage_not_allowed' }],
   [{ kind: 'book', stage: 'intermediate', grade: 4 }, { grade: 'grade_not_in_stage' }],
   [{ kind: 'book', stage: 'primary', branch: 'literary' }, { branch: 'branch_not_allowed' }],
+  [{ subject: 'physics' }, { subject: 'subject_not_allowed' }],
+  [{ kind: 'book', stage: 'primary', subject: 'magic' }, { subject: 'invalid' }],
+  [{ author: 'م'.repeat(121) }, { author: 'name_too_long' }],
 ])('%j is refused with %j', (changes, errors) => {
   expect(errorsOf(changes)).toEqual(errors);
 });

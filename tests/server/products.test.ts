@@ -8,7 +8,7 @@ import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 import { storedProducts } from '../support/stored';
 
-const { pendingShop, openShop, customer, db } = await serverForThisFile();
+const { pendingShop, db } = await serverForThisFile();
 
 const physicsNotes = {
   name: 'Physics',
@@ -16,6 +16,8 @@ const physicsNotes = {
   stage: 'preparatory',
   grade: 6,
   branch: 'scientific',
+  subject: 'physics',
+  author: 'Hadi Salman',
 } as const;
 
 describe('creating and deleting', () => {
@@ -90,7 +92,10 @@ describe('changing', () => {
   test.each([
     [{ stage: 'intermediate' }, { stage: 'intermediate', grade: null, branch: null }],
     [{ stage: 'primary' }, { stage: 'primary', grade: 6, branch: null }],
-    [{ kind: 'other' }, { stage: 'none', grade: null, branch: null }],
+    [
+      { kind: 'other' },
+      { stage: 'none', grade: null, branch: null, subject: null, author: 'Hadi Salman' },
+    ],
     [{ kind: 'book' }, { stage: 'preparatory', grade: 6, branch: 'scientific' }],
   ])('%j clears only what no longer fits', async (changes, school) => {
     const seller = await pendingShop();
@@ -102,6 +107,7 @@ describe('changing', () => {
   test.each([
     [{ grade: 2 }, { grade: 'grade_not_in_stage' }],
     [{ stage: 'none' }, { stage: 'stage_required' }],
+    [{ kind: 'other', subject: 'physics' }, { subject: 'subject_not_allowed' }],
   ])('%j does not fit and is refused', async (changes, fields) => {
     const seller = await pendingShop();
     const { id } = await seller.addProduct(physicsNotes);
@@ -113,6 +119,7 @@ describe('changing', () => {
     [{ kind: 'stationery' }, 'stage_fits_kind'],
     [{ grade: 2 }, 'grade_fits_stage'],
     [{ stage: 'primary' }, 'branch_fits_stage'],
+    [{ kind: 'other', stage: 'none', grade: null, branch: null }, 'subject_fits_kind'],
   ] as const)('the database refuses %j too', async (changes, constraint) => {
     const { id } = await (await pendingShop()).addProduct(physicsNotes);
 
@@ -154,40 +161,11 @@ describe('the ETag', () => {
     ).toBe(200);
   });
 
+  test('it changes when the cursor in the body expires', async () => {
+    expect(await statusAfter(() => sql`truncate database_runs`.execute(db))).toBe(200);
+  });
+
   test('a deletion changes it', async () => {
     expect(await statusAfter(({ api }, id) => api.delete(`/products/${id}`))).toBe(200);
-  });
-});
-
-describe("the customer's menu", () => {
-  const menuOf = async (seller: Seller, params = {}) =>
-    (await ok(customer.get(`/customer/shops/${seller.shop.id}/menu`, { params }))).products;
-
-  test('it leaves out what is hidden', async () => {
-    const seller = await openShop();
-    await seller.addProduct({ hidden: true });
-
-    expect(await menuOf(seller)).toEqual([]);
-  });
-
-  test('it shows what is sold out', async () => {
-    const seller = await openShop();
-    await seller.addProduct({ name: 'Gone for now', soldOut: true });
-
-    expect(await menuOf(seller)).toMatchObject([{ name: 'Gone for now', soldOut: true }]);
-  });
-
-  test('it filters by stage', async () => {
-    const seller = await openShop();
-    await seller.addProduct(physicsNotes);
-    await seller.addProduct({ kind: 'book', stage: 'primary' });
-
-    expect(await menuOf(seller, { stage: 'preparatory' })).toMatchObject([physicsNotes]);
-  });
-
-  test('a pending shop has none', async () => {
-    const { shop } = await pendingShop();
-
-    expect((await customer.get(`/customer/shops/${shop.id}/menu`)).status).toBe(404);
   });
 });

@@ -1,14 +1,11 @@
 import type { Product, ProductDelta, ProductList, Section } from '@warraq/domain/menu';
-import type { Stage } from '@warraq/domain/school';
-import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
-import type { MenuTable } from '../database/tables/menu';
 import type { Tables } from '../database/tables/tables';
 import { conflict } from '../http/errors';
 import { onlyPage } from '../http/paging';
-import { changedSince, currentCursor } from '../live/sync-cursor';
+import { readCursor } from '../live/sync-cursor';
 
 export const sectionColumns = ['id', 'shopId', 'nameAr', 'nameEn', 'sortOrder'] as const;
 
@@ -47,8 +44,11 @@ export function listSections(db: Database, shopId: string): Promise<Section[]> {
     .execute();
 }
 
-export async function listProducts(db: Database, shopId: string): Promise<ProductList> {
-  const syncCursor = await currentCursor(db);
+export async function listProducts(
+  db: Database,
+  shopId: string,
+  syncCursor: string,
+): Promise<ProductList> {
   const items = await selectProducts(db, shopId).orderBy('name').orderBy('id').execute();
   return { ...onlyPage(items), syncCursor };
 }
@@ -58,8 +58,7 @@ export async function listProductChanges(
   shopId: string,
   since?: string | null,
 ): Promise<ProductDelta> {
-  const syncCursor = await currentCursor(db);
-  const changed = changedSince(since, syncCursor);
+  const { cursor: syncCursor, changed } = await readCursor(db, since);
   if (!changed) throw conflict('cursor_expired', 'Fetch the whole list again.');
   const items = await selectProducts(db, shopId).where(changed).execute();
   const deleted = await db
@@ -70,25 +69,4 @@ export async function listProductChanges(
     .where(changed)
     .execute();
   return { items, deletedIds: deleted.map(({ id }) => id), syncCursor };
-}
-
-export async function readCustomerMenu(
-  db: Database,
-  shopId: string,
-  stage?: Stage | null,
-): Promise<{ sections: Section[]; products: Product[] }> {
-  let shown = selectProducts(db, shopId).where('hidden', '=', false);
-  if (stage) shown = shown.where('stage', '=', stage);
-  const products = await shown.orderBy('name').orderBy('id').execute();
-  return { sections: await listSections(db, shopId), products };
-}
-
-/** Any write changes the sum, even one that commits after a later one. A maximum would miss that. */
-export async function menuVersion(db: Database, table: MenuTable, shopId: string): Promise<string> {
-  const { version } = await db
-    .selectFrom(table)
-    .select(sql<string>`concat(count(*), '-', sum("changedIn"))`.as('version'))
-    .where('shopId', '=', shopId)
-    .executeTakeFirstOrThrow();
-  return `${shopId}-${version}`;
 }

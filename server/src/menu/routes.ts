@@ -1,4 +1,3 @@
-import { choiceField, recordOf } from '@warraq/domain/fields';
 import {
   bulkProductChangesSchema,
   newPricesSchema,
@@ -10,39 +9,30 @@ import {
   sectionChangesSchema,
   sectionOrderSchema,
 } from '@warraq/domain/menu-changes';
-import { stages } from '@warraq/domain/school';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
 import { sendVersioned } from '../http/etag';
-import { forCustomers } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
 import { onlyPage } from '../http/paging';
-import { sinceSchema } from '../live/sync-cursor';
-import { getApprovedShop } from '../shops/shop-front';
+import { readCursor, sinceSchema } from '../live/sync-cursor';
 import { createProduct, createProducts } from './create-products';
 import { createSection } from './create-section';
+import { customerMenuRoute } from './customer-menu';
 import { deleteProducts, deleteSection } from './delete-from-menu';
-import {
-  listProductChanges,
-  listProducts,
-  listSections,
-  menuVersion,
-  readCustomerMenu,
-} from './read-menu';
+import { menuVersion } from './menu-version';
+import { listProductChanges, listProducts, listSections } from './read-menu';
 import { renameSection } from './rename-section';
 import { reorderSections } from './reorder-sections';
 import { setPrices } from './set-prices';
 import { updateProduct } from './update-product';
 import { updateSeveralProducts } from './update-several-products';
 
-const customerMenuQuery = recordOf({ stage: choiceField(stages).nullable().optional() });
-
 export function menuRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
 
   app.get('/sections', async ({ session: { shopId } }, reply) =>
-    sendVersioned(reply, await menuVersion(db, 'sections', shopId), async () =>
+    sendVersioned(reply, await menuVersion(db, shopId, ['sections']), async () =>
       onlyPage(await listSections(db, shopId)),
     ),
   );
@@ -65,9 +55,11 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
     return reply.status(204).send();
   });
 
-  app.get('/products', async ({ session: { shopId } }, reply) =>
-    sendVersioned(reply, await menuVersion(db, 'products', shopId), () => listProducts(db, shopId)),
-  );
+  app.get('/products', async ({ session: { shopId } }, reply) => {
+    const { cursor, run } = await readCursor(db);
+    const version = await menuVersion(db, shopId, ['products']);
+    return sendVersioned(reply, `${run}-${version}`, () => listProducts(db, shopId, cursor));
+  });
 
   app.get('/products/changes', (request) =>
     listProductChanges(db, request.session.shopId, parse(sinceSchema, request.query).since),
@@ -108,9 +100,5 @@ export function menuRoutes(app: FastifyInstance, context: Context): void {
     return reply.status(204).send();
   });
 
-  app.get('/customer/shops/:id/menu', forCustomers, async (request) => {
-    const { stage } = parse(customerMenuQuery, request.query);
-    const shop = await getApprovedShop(context, pathId(request));
-    return readCustomerMenu(db, shop.id, stage);
-  });
+  customerMenuRoute(app, context);
 }
