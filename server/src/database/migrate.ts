@@ -15,6 +15,7 @@ import { outsideOrdersAndPayments } from './migrations/010-outside-orders-and-pa
 import { runsAndPurges } from './migrations/011-runs-and-purges';
 import { imports } from './migrations/012-imports';
 import { takenEdits } from './migrations/013-taken-edits';
+import { repeatedReminders } from './migrations/014-repeated-reminders';
 
 // Forward only: a released migration never changes, and none has a way down.
 const migrations: Record<string, Migration> = {
@@ -31,6 +32,7 @@ const migrations: Record<string, Migration> = {
   '011-runs-and-purges': runsAndPurges,
   '012-imports': imports,
   '013-taken-edits': takenEdits,
+  '014-repeated-reminders': repeatedReminders,
 };
 
 /** Kysely holds a lock while it migrates, so servers may start together. */
