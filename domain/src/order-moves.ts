@@ -1,7 +1,7 @@
 import type { InferType } from 'yup';
 
-import { choiceField, recordOf, textField } from './fields';
-import { orderStatuses, rejectReasons } from './order';
+import { choiceField, idField, recordOf, textField } from './fields';
+import { cancelReasons, orderStatuses, rejectReasons, segmentOf } from './order';
 import type { DeliveryMode, Order, OrderStatus } from './order';
 
 export type OrderActor = 'seller' | 'customer' | 'platform' | 'courier';
@@ -51,6 +51,16 @@ export function isAlreadyMoved(order: OrderState, to: OrderStatus): boolean {
   return order.status === to && order.deliveryMode === findMove('seller', to)?.toMode;
 }
 
+/** A new order can still be rejected, and one with a driver ends through its delivery. */
+export function canRequestCancel({ status, deliveryMode }: OrderState): boolean {
+  return segmentOf[status] === 'active' && deliveryMode !== 'driver';
+}
+
+const noteOnReason = textField('note')
+  .nullable()
+  .optional()
+  .when('reason', { is: 'other', then: (note) => note.required('required') });
+
 /** The body of `POST /orders/:id/transition`, and the reject form. */
 export const transitionSchema = recordOf({
   to: choiceField(orderStatuses),
@@ -58,9 +68,15 @@ export const transitionSchema = recordOf({
     .nullable()
     .optional()
     .when('to', { is: 'rejected', then: (reason) => reason.required('required') }),
-  note: textField('note')
-    .nullable()
-    .optional()
-    .when('reason', { is: 'other', then: (note) => note.required('required') }),
+  note: noteOnReason,
+  /** Made on the phone for one tap, so that its repeat is told from another phone's move. */
+  moveId: idField.nullable().optional(),
 });
 export type Transition = InferType<typeof transitionSchema>;
+
+/** The body of `PUT /orders/:id/cancel-request`, and its form. */
+export const cancelRequestSchema = recordOf({
+  reason: choiceField(cancelReasons),
+  note: noteOnReason,
+});
+export type NewCancelRequest = InferType<typeof cancelRequestSchema>;

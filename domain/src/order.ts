@@ -1,6 +1,6 @@
 import type { Pin } from './pin';
 import type { PrintJob } from './printing';
-import type { SchoolDetails } from './school';
+import type { Course } from './school';
 
 export const orderStatuses = [
   'new',
@@ -23,6 +23,21 @@ export const rejectReasons = [
 ] as const;
 export type RejectReason = (typeof rejectReasons)[number];
 
+export const cancelReasons = [
+  'customer_unreachable',
+  'customer_refused',
+  'cannot_supply',
+  'other',
+] as const;
+export type CancelReason = (typeof cancelReasons)[number];
+
+/** The seller asks the back office to end an order that cannot be finished. */
+export interface CancelRequest {
+  reason: CancelReason;
+  note: string | null;
+  at: string;
+}
+
 export type DeliveryMode = 'none' | 'driver' | 'self';
 
 export const orderSegments = ['new', 'active', 'done'] as const;
@@ -40,10 +55,13 @@ export const segmentOf: Record<OrderStatus, OrderSegment> = {
 };
 
 /** A product as it was when ordered, or a print job with a quantity of one. */
-export interface OrderItem extends SchoolDetails {
+export interface OrderItem extends Course {
   productId: string | null;
   name: string;
+  author: string | null;
+  /** What the shop supplies. A line that it cannot supply at all keeps its place, at 0. */
   qty: number;
+  orderedQty: number;
   unitPrice: number;
   printJob: PrintJob | null;
 }
@@ -59,12 +77,16 @@ export interface Order extends Pin {
   cancelledBy: 'customer' | 'platform' | null;
   /** The back office's reason for cancelling. */
   cancelNote: string | null;
+  cancelRequest: CancelRequest | null;
   items: OrderItem[];
+  /** When the seller last changed a quantity. */
+  itemsChangedAt: string | null;
   subtotal: number;
   deliveryFee: number;
   total: number;
   customerName: string;
   customerPhone: string;
+  customerNote: string | null;
   addressText: string;
   deliveryMode: DeliveryMode;
   /** The latest driver delivery, kept after it fails or is cancelled so that the order can say so. */
@@ -73,6 +95,7 @@ export interface Order extends Pin {
   revision: number;
   createdAt: string;
   updatedAt: string;
+  endedAt: string | null;
 }
 
 export function itemCount({ items }: Pick<Order, 'items'>): number {
@@ -81,4 +104,11 @@ export function itemCount({ items }: Pick<Order, 'items'>): number {
 
 export function lineTotal({ qty, unitPrice }: OrderItem): number {
   return qty * unitPrice;
+}
+
+export type Bill = Pick<Order, 'items' | 'subtotal' | 'deliveryFee' | 'total'>;
+
+export function billFor(items: OrderItem[], deliveryFee: number): Bill {
+  const subtotal = items.reduce((sum, item) => sum + lineTotal(item), 0);
+  return { items, subtotal, deliveryFee, total: subtotal + deliveryFee };
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { serverForThisFile } from '../support/server-per-file';
@@ -93,6 +95,49 @@ describe("the seller's moves", () => {
     const update = db.updateTable('orders').set({ status: 'accepted' }).where('id', '=', order.id);
 
     await expect(update.execute()).rejects.toMatchObject({ constraint: 'status_has_its_event' });
+  });
+});
+
+describe('a move with an id', () => {
+  async function acceptedWithId() {
+    const seller = await openShop();
+    const order = await seller.placeOrder();
+    const move = (body: object) => seller.api.post(`/orders/${order.id}/transition`, body);
+    const accept = { to: 'accepted', moveId: randomUUID() };
+    await move(accept);
+    return { move, accept };
+  }
+
+  test('repeating it answers with the order as it now stands', async () => {
+    const { move, accept } = await acceptedWithId();
+    await move({ to: 'preparing', moveId: randomUUID() });
+
+    expect(await move(accept)).toMatchObject({ status: 200, data: { status: 'preparing' } });
+  });
+
+  test('the same move under another id is refused', async () => {
+    const { move } = await acceptedWithId();
+
+    expect((await move({ to: 'accepted', moveId: randomUUID() })).status).toBe(409);
+  });
+
+  test('another move under the same id is no repeat', async () => {
+    const { move, accept } = await acceptedWithId();
+
+    expect((await move({ ...accept, to: 'rejected', reason: 'too_busy' })).status).toBe(409);
+  });
+
+  test('two copies at once both succeed, with one event', async () => {
+    const seller = await openShop();
+    const order = await seller.placeOrder();
+    const body = { to: 'accepted', moveId: randomUUID() };
+    const accept = () => seller.api.post(`/orders/${order.id}/transition`, body);
+
+    expect(await Promise.all([accept(), accept()])).toMatchObject([
+      { status: 200 },
+      { status: 200 },
+    ]);
+    expect(await seller.statusHistory(order.id)).toEqual(['new', 'accepted']);
   });
 });
 

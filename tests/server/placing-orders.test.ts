@@ -35,7 +35,13 @@ describe('pricing', () => {
 
   test('a line keeps its product as it was, after the product is deleted', async () => {
     const seller = await openShop();
-    const school = { stage: 'preparatory', grade: 6, branch: 'scientific' } as const;
+    const school = {
+      stage: 'preparatory',
+      grade: 6,
+      branch: 'scientific',
+      subject: 'physics',
+      author: 'Ali Hassan',
+    } as const;
     const notes = await seller.addProduct({
       name: 'Physics',
       price: 8_000,
@@ -58,6 +64,22 @@ describe('pricing', () => {
       status: 409,
       data: { code: 'price_changed', current: { total: 4_500 } },
     });
+  });
+});
+
+describe("the customer's note", () => {
+  test('it reaches the seller', async () => {
+    const seller = await openShop();
+
+    const { id } = await seller.placeOrder({ customerNote: ' Blue covers, please ' });
+
+    expect((await seller.getOrder(id)).customerNote).toBe('Blue covers, please');
+  });
+
+  test('one of more than 200 characters is refused', async () => {
+    const answer = await tryOrder(await openShop(), { customerNote: 'x'.repeat(201) });
+
+    expect(answer.data.fields).toEqual({ customerNote: 'note_too_long' });
   });
 });
 

@@ -3,18 +3,21 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
 import { useCall } from '../../hooks/ui/useCall';
+import { useSlip } from '../../hooks/ui/useSlip';
 import { useLocale } from '../../i18n/useLocale';
+import { slipHtml } from '../../services/slip/slip-html';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { isCalledOff } from './order-standing';
-import { useSlip } from './useSlip';
 
 /** The slip, and the way to support. */
 export function OrderExtras({ order }: { order: Order }): ReactNode {
   const { t } = useLocale();
   const { supportPhone } = useServices().settings;
   const call = useCall();
-  const slip = useSlip(order);
+  const slip = useSlip(`order-${order.number}.pdf`, (shop, locale) =>
+    slipHtml(order, shop, locale),
+  );
   const hasSlip = !isCalledOff(order);
 
   return (

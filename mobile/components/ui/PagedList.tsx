@@ -15,7 +15,15 @@ interface PagedListProps<Item> extends ServerList<Item> {
   renderItem: (item: Item, index: number) => ReactNode;
   /** Tells rows of different shapes apart, such as headings and cards. */
   getItemType?: (item: Item) => string;
+  /** Joins the rows into one card, with a rule between them. */
+  joined?: boolean;
   empty: ReactNode;
+}
+
+function joinedRowClasses(index: number, count: number): string {
+  const top = index === 0 ? 'rounded-t-card border-t' : '';
+  const bottom = index === count - 1 ? 'rounded-b-card' : '';
+  return `mx-4 overflow-hidden border-x border-b border-line bg-card ${top} ${bottom}`;
 }
 
 /** A list from the server in each of its states: loading, failed, empty and filled. */
@@ -24,6 +32,7 @@ export function PagedList<Item extends { id: string }>({
   items,
   renderItem,
   getItemType,
+  joined = false,
   empty,
 }: PagedListProps<Item>): ReactNode {
   const refresh = (): Promise<unknown> => query.refetch();
@@ -50,7 +59,11 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       getItemType={getItemType}
-      renderItem={({ item, index }) => <View className="px-4 pb-2">{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View className={joined ? joinedRowClasses(index, items.length) : 'px-4 pb-2'}>
+          {renderItem(item, index)}
+        </View>
+      )}
       onRefresh={refresh}
       onEndReached={() => void loadMore()}
       ListFooterComponent={

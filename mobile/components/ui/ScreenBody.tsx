@@ -44,6 +44,8 @@ export function ScreenBody({
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollView}
+          // The default mode only adds an inset, and Android does not scroll content that fits.
+          mode="layout"
           bottomOffset={footerHeight + ROOM_UNDER_CARET}
           keyboardShouldPersistTaps="handled"
           style={{ flex: 1 }}

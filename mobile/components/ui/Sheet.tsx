@@ -25,6 +25,8 @@ interface SheetProps {
   subtitle?: string;
   icon?: IconName;
   tone?: Tone;
+  /** Drawn in place of the icon, title and subtitle. Screen readers still say the title. */
+  heading?: ReactNode;
   /** Sits opposite the title. */
   trailing?: ReactNode;
   /** Buttons that stay in view while the children scroll. */
@@ -61,6 +63,7 @@ function Panel({
   subtitle,
   icon,
   tone,
+  heading,
   trailing,
   footer,
   failure,
@@ -82,25 +85,27 @@ function Panel({
         <GestureDetector gesture={drag}>
           <View collapsable={false} className="gap-3 px-5 pb-3 pt-2.5">
             <View className="h-1 w-9 self-center rounded-full bg-outline/40" />
-            <View className="flex-row items-center gap-3">
-              {icon && <IconTile icon={icon} tone={tone} size={48} />}
-              <View className="flex-1">
-                <Text
-                  role="heading"
-                  variant="heading"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.5}
-                >
-                  {title}
-                </Text>
-                {subtitle !== undefined && (
-                  <Text variant="detail" color="quiet" maxFontSizeMultiplier={1.5}>
-                    {subtitle}
+            {heading ?? (
+              <View className="flex-row items-center gap-3">
+                {icon && <IconTile icon={icon} tone={tone} size={48} />}
+                <View className="flex-1">
+                  <Text
+                    role="heading"
+                    variant="heading"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.5}
+                  >
+                    {title}
                   </Text>
-                )}
+                  {subtitle !== undefined && (
+                    <Text variant="detail" color="quiet" maxFontSizeMultiplier={1.5}>
+                      {subtitle}
+                    </Text>
+                  )}
+                </View>
+                {trailing}
               </View>
-              {trailing}
-            </View>
+            )}
           </View>
         </GestureDetector>
         <SheetBody>{children}</SheetBody>

@@ -56,10 +56,14 @@ export const orders: Translation<typeof english> = {
     withYou: 'توصله بنفسك',
   },
 
+  customerNote: 'ملاحظة الزبون',
+  ordered: 'المطلوب %{quantity}',
+  notSupplied: 'غير متوفر',
   subtotal: 'مجموع المواد',
   deliveryFee: 'أجرة التوصيل',
   total: 'المبلغ نقداً',
   support: { title: 'مشكلة في هذا الطلب؟', subtitle: 'اتصل بدعم ورّاق' },
+  whatsApp: { message: 'مراسلة %{name} على واتساب', missing: 'واتساب غير مثبّت على هذا الهاتف.' },
   missing: {
     title: 'لم نجد هذا الطلب',
     message: 'قد يكون الرابط قديماً أو يخص مكتبة أخرى.',

@@ -46,10 +46,17 @@ export const orders = {
     withYou: 'You are delivering',
   },
 
+  customerNote: 'Customer’s note',
+  ordered: '%{quantity} ordered',
+  notSupplied: 'Not available',
   subtotal: 'Subtotal',
   deliveryFee: 'Delivery fee',
   total: 'Cash total',
   support: { title: 'Problem with this order?', subtitle: 'Call Warraq support' },
+  whatsApp: {
+    message: 'Message %{name} on WhatsApp',
+    missing: 'WhatsApp is not installed on this phone.',
+  },
   missing: {
     title: 'This order was not found',
     message: 'The link may be old, or for another shop.',

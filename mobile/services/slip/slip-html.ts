@@ -1,59 +1,43 @@
 import { formatAmount } from '@warraq/domain/amount';
 import type { Order, OrderItem } from '@warraq/domain/order';
 import { lineTotal } from '@warraq/domain/order';
-import { schoolLabel } from '@warraq/domain/school-words';
-import type { Shop } from '@warraq/domain/shop';
-import escapeHtml from 'escape-html';
 
+import { describeCourse } from '../../i18n/describe-course';
 import { describePrintOptions } from '../../i18n/describe-print-options';
 import type { Locale } from '../../i18n/locales';
-import { slipStyle } from './slip-style';
-
-type Letterhead = Pick<Shop, 'name' | 'addressText' | 'phone'>;
-
-/** What someone typed stays text, and keeps its own direction without turning its neighbours. */
-function typed(text: string): string {
-  return `<bdi>${escapeHtml(text)}</bdi>`;
-}
+import { customerHtml, slipPage, typed } from './slip-page';
+import type { Letterhead } from './slip-page';
 
 function detailsOf(item: OrderItem, { t, format, language }: Locale): string {
-  if (item.printJob) return describePrintOptions(item.printJob, t);
-  const stage = schoolLabel(item, language);
-  const price = format.money(item.unitPrice);
-  return stage ? `${stage} · ${price}` : price;
+  const details = [
+    item.printJob ? describePrintOptions(item.printJob, t) : describeCourse(item, language),
+    item.author && typed(item.author),
+    !item.printJob && format.money(item.unitPrice),
+    item.qty < item.orderedQty && t('orders.ordered', { quantity: item.orderedQty }),
+    item.qty === 0 && t('orders.notSupplied'),
+  ];
+  return details.filter(Boolean).join(' · ');
 }
 
 function lineHtml(item: OrderItem, locale: Locale): string {
+  const name = item.qty === 0 ? `<s>${typed(item.name)}</s>` : typed(item.name);
   return `<tr>
     <td class="quantity">${item.qty}</td>
-    <td>${typed(item.name)}<small>${detailsOf(item, locale)}</small></td>
+    <td>${name}<small>${detailsOf(item, locale)}</small></td>
     <td class="amount">${formatAmount(lineTotal(item))}</td>
   </tr>`;
 }
 
-/** The page that is printed for the bag, or shared as a PDF. */
-export function slipHtml(order: Order, shop: Letterhead, locale: Locale): string {
-  const { t, format, language, direction } = locale;
-  const title = t('orders.numbered', { number: format.orderNumber(order.number) });
+function noteHtml({ customerNote }: Order, { t }: Locale): string {
+  if (!customerNote) return '';
+  return `<p class="note"><small>${t('orders.customerNote')}</small>${typed(customerNote)}</p>`;
+}
 
-  return `<!doctype html>
-<html lang="${language}" dir="${direction}">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${title}</title>
-  <style>${slipStyle}</style>
-</head>
-<body>
-  <header>
-    <h1>${typed(shop.name)}</h1>
-    <p>${typed(shop.addressText)}</p>
-    <p>${format.phone(shop.phone)}</p>
-  </header>
-  <div class="order row">
-    <h2>${title}</h2>
-    <span>${format.date(order.createdAt)} · ${format.time(order.createdAt)}</span>
-  </div>
+/** The page that goes in an order's bag. */
+export function slipHtml(order: Order, shop: Letterhead, locale: Locale): string {
+  const { t, format } = locale;
+  const title = t('orders.numbered', { number: format.orderNumber(order.number) });
+  const body = `${noteHtml(order, locale)}
   <table>
     <thead>
       <tr>
@@ -69,12 +53,7 @@ export function slipHtml(order: Order, shop: Letterhead, locale: Locale): string
     <p class="row">${t('orders.deliveryFee')} <span>${format.money(order.deliveryFee)}</span></p>
     <p class="total row">${t('orders.total')} <span>${format.money(order.total)}</span></p>
   </section>
-  <section class="customer">
-    <small>${t('orders.slip.customer')}</small>
-    <p class="row"><b>${typed(order.customerName)}</b> <b>${format.phone(order.customerPhone)}</b></p>
-    <p>${typed(order.addressText)}</p>
-  </section>
-  <footer><small>${t('orders.slip.thanks')}</small></footer>
-</body>
-</html>`;
+  ${customerHtml(order, locale)}
+  <footer><small>${t('orders.slip.thanks')}</small></footer>`;
+  return slipPage({ title, at: order.createdAt, body }, shop, locale);
 }

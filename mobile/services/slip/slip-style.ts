@@ -22,5 +22,6 @@ export const slipStyle = `
   .totals { padding: 8px 0 12px; }
   .total { margin-top: 4px; font-size: 18px; font-weight: 700; }
   .customer { margin-bottom: 12px; padding: 8px 12px; border: 1px solid; border-radius: 10px; }
+  .note { padding: 8px 0; border-bottom: 1px solid; font-weight: 600; white-space: pre-line; }
   tr, section { break-inside: avoid; }
 `;

@@ -28,7 +28,7 @@ function nameHasWhole(word: string): RawBuilder<boolean> {
   return sql`strpos(' ' || "foldedName" || ' ', ${` ${word} `}) > 0`;
 }
 
-function phoneHas(digits: string): RawBuilder<boolean> {
+export function phoneHas(digits: string): RawBuilder<boolean> {
   if (digits.length < SHORTEST_PHONE_PART) return sql`false`;
   const asDialledInIraq = digits.replace(/^(?:\+964|00964|964(?=0?7\d{9}$))0?/, '0');
   return sql`strpos(replace("customerPhone", '+964', '0'), ${asDialledInIraq}) > 0`;

@@ -20,12 +20,15 @@ export const orderColumns = [
   'rejectNote',
   'cancelledBy',
   'cancelNote',
+  'cancelRequest',
   'items',
+  'itemsChangedAt',
   'subtotal',
   'deliveryFee',
   'total',
   'customerName',
   'customerPhone',
+  'customerNote',
   'addressText',
   'lat',
   'lng',
@@ -34,6 +37,7 @@ export const orderColumns = [
   'revision',
   'createdAt',
   'updatedAt',
+  'endedAt',
 ] as const;
 
 export const trackedOrderColumns = [...orderColumns, 'statusEvents'] as const;
@@ -47,12 +51,27 @@ export function getOrder(db: Database, { id, shopId }: OwnId): Promise<Order> {
     .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
-export function findTrackedOrder(db: Database, id: string): Promise<TrackedOrder | undefined> {
-  return db
+/** Until the transaction ends, no move, booking or other change can overtake it. */
+export function lockOrder(trx: Database, own: OwnId): Promise<Order> {
+  return trx
+    .selectFrom('orders')
+    .select(orderColumns)
+    .where((eb) => eb.and(own))
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('order'));
+}
+
+export async function findTrackedOrder(
+  db: Database,
+  id: string,
+): Promise<TrackedOrder | undefined> {
+  const order = await db
     .selectFrom('orders')
     .select(trackedOrderColumns)
     .where('id', '=', id)
     .executeTakeFirst();
+  // What the seller tells the back office about a customer is not for that customer to read.
+  return order && { ...order, cancelRequest: null };
 }
 
 export async function getTrackedOrder(db: Database, id: string): Promise<TrackedOrder> {

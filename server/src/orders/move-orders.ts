@@ -11,6 +11,7 @@ interface Move {
   by: OrderActor;
   to: OrderStatus;
   at: Date;
+  moveId?: string | null;
   details?: Partial<
     Pick<Order, 'rejectReason' | 'rejectNote' | 'cancelledBy' | 'cancelNote' | 'deliveryId'>
   >;
@@ -24,7 +25,7 @@ interface Move {
 export async function moveOrders(
   db: Database,
   which: { id: string } | { shopId: string },
-  { by, to, at, details }: Move,
+  { by, to, at, moveId, details }: Move,
 ): Promise<Order[]> {
   const move = findMove(by, to);
   if (!move) return [];
@@ -36,7 +37,9 @@ export async function moveOrders(
       status: to,
       segment,
       statusEvents: sql`"statusEvents" || ${JSON.stringify([{ status: to, at }])}::jsonb`,
+      moveIds: moveId ? sql`"moveIds" || ${JSON.stringify({ [to]: moveId })}::jsonb` : undefined,
       deliveryMode: move.toMode,
+      cancelRequest: null,
       updatedAt: at,
       endedAt: segment === 'done' ? at : null,
     })

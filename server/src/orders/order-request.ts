@@ -42,6 +42,7 @@ export const orderRequestSchema = recordOf({
   shopId: idField,
   customerName: textField('name'),
   customerPhone: phoneField,
+  customerNote: textField('note').nullable().optional(),
   addressText: textField('address'),
   ...pinFields,
   deliveryFee: cashField,

@@ -1,5 +1,6 @@
 import { availabilityOf } from '@warraq/domain/availability';
-import { lineTotal } from '@warraq/domain/order';
+import { billFor } from '@warraq/domain/order';
+import type { Bill } from '@warraq/domain/order';
 import type { Shop } from '@warraq/domain/shop';
 
 import type { Context } from '../context';
@@ -12,13 +13,10 @@ import type { TrackedOrder } from './get-order';
 import type { OrderRequest } from './order-request';
 import { priceItems } from './price-items';
 import { storeOrder } from './store-order';
-import type { Bill } from './store-order';
 
 async function drawUpBill(db: Database, shop: Shop, request: OrderRequest): Promise<Bill> {
   const { deliveryFee, expectedTotal } = request;
-  const items = await priceItems(db, shop, request);
-  const subtotal = items.reduce((sum, item) => sum + lineTotal(item), 0);
-  const bill = { items, subtotal, deliveryFee, total: subtotal + deliveryFee };
+  const bill = billFor(await priceItems(db, shop, request), deliveryFee);
   if ((expectedTotal ?? bill.total) !== bill.total) {
     throw conflict('price_changed', `The total is now ${bill.total}.`, bill);
   }

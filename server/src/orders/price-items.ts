@@ -19,8 +19,18 @@ function productItem({ productId, qty }: ProductLine, products: Product[]): Orde
       productId,
     });
   }
-  const { name, price, stage, grade, branch } = product;
-  return { productId, name, qty, unitPrice: price, stage, grade, branch, printJob: null };
+  const { name, author, price, stage, grade, branch, subject } = product;
+  const course = { stage, grade, branch, subject };
+  return {
+    productId,
+    name,
+    author,
+    qty,
+    orderedQty: qty,
+    unitPrice: price,
+    ...course,
+    printJob: null,
+  };
 }
 
 function printItem(
@@ -47,11 +57,14 @@ function printItem(
   return {
     productId: null,
     name: fileName,
+    author: null,
     qty: 1,
+    orderedQty: 1,
     unitPrice: price,
     stage: 'none',
     grade: null,
     branch: null,
+    subject: null,
     printJob,
   };
 }

@@ -1,11 +1,15 @@
 import { recordOf, textField } from '@warraq/domain/fields';
-import { transitionSchema } from '@warraq/domain/order-moves';
+import { lineChangesSchema } from '@warraq/domain/order-lines';
+import { cancelRequestSchema, transitionSchema } from '@warraq/domain/order-moves';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
 import { forBackOffice, forCustomers } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
+import { pagingSchema } from '../http/paging';
 import { cancelOrder } from './cancel-order';
+import { listCancelRequests, setCancelRequest } from './cancel-requests';
+import { changeLines } from './change-lines';
 import { getOrder, getTrackedOrder } from './get-order';
 import { listOrders, ordersQuery } from './list-orders';
 import { orderRequestSchema } from './order-request';
@@ -27,6 +31,18 @@ export function orderRoutes(app: FastifyInstance, context: Context): void {
     transitionOrder(context, ownId(request), parse(transitionSchema, request.body)),
   );
 
+  app.patch('/orders/:id/items', (request) =>
+    changeLines(context, ownId(request), parse(lineChangesSchema, request.body).lines),
+  );
+
+  app.put('/orders/:id/cancel-request', (request) =>
+    setCancelRequest(context, ownId(request), parse(cancelRequestSchema, request.body)),
+  );
+
+  app.delete('/orders/:id/cancel-request', (request) =>
+    setCancelRequest(context, ownId(request), null),
+  );
+
   app.post('/customer/orders', forCustomers, (request) =>
     placeOrder(context, parse(orderRequestSchema, request.body)),
   );
@@ -35,6 +51,10 @@ export function orderRoutes(app: FastifyInstance, context: Context): void {
 
   app.post('/customer/orders/:id/cancel', forCustomers, (request) =>
     cancelOrder(context, pathId(request), { by: 'customer', note: null }),
+  );
+
+  app.get('/admin/cancel-requests', forBackOffice, (request) =>
+    listCancelRequests(db, parse(pagingSchema, request.query)),
   );
 
   app.post('/admin/orders/:id/cancel', forBackOffice, (request) => {

@@ -1,4 +1,4 @@
-import type { Order } from '@warraq/domain/order';
+import type { Bill } from '@warraq/domain/order';
 import { foldText } from '@warraq/domain/text';
 import { sql } from 'kysely';
 
@@ -7,8 +7,6 @@ import { trackedOrderColumns } from './get-order';
 import type { TrackedOrder } from './get-order';
 import { printFileIds } from './order-request';
 import type { OrderRequest } from './order-request';
-
-export type Bill = Pick<Order, 'items' | 'subtotal' | 'deliveryFee' | 'total'>;
 
 interface NewOrder {
   request: OrderRequest;
@@ -36,13 +34,14 @@ export async function storeOrder(
       insert into orders (
         id, "shopId", number, status, segment,
         "statusEvents", "createdAt", "updatedAt",
-        items, subtotal, "deliveryFee", total,
+        items, subtotal, "deliveryFee", total, "customerNote",
         "customerName", "foldedName", "customerPhone", "addressText", lat, lng
       )
       select
         ${id}, shop.id, shop."lastOrderNumber", 'new', 'new',
         ${JSON.stringify([{ status: 'new', at: now }])}, ${now}, ${now},
         ${JSON.stringify(bill.items)}, ${bill.subtotal}, ${bill.deliveryFee}, ${bill.total},
+        ${request.customerNote ?? null},
         ${customerName}, ${foldText(customerName)}, ${customerPhone}, ${addressText}, ${lat}, ${lng}
       from shop
       returning ${sql.join(trackedOrderColumns.map((column) => sql.id(column)))}

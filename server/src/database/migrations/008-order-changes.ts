@@ -10,9 +10,11 @@ export const orderChanges: Migration = {
         add column "customerNote" text,
         add column "itemsChangedAt" timestamptz,
         add column "cancelRequest" jsonb,
-        add column "moveIds" uuid[] not null default '{}';
+        add column "cancelRequestNumber" bigint,
+        add column "moveIds" jsonb not null default '{}';
+      create sequence cancel_request_numbers owned by orders."cancelRequestNumber";
       create index on orders ("shopId", "endedAt", number) where segment = 'done';
-      create index on orders (id) where "cancelRequest" is not null;
+      create index on orders ("cancelRequestNumber") where "cancelRequest" is not null;
 
       -- Filling in old orders is no change that phones need to hear of.
       alter table orders disable trigger stamp;

@@ -1,4 +1,5 @@
 import type {
+  CancelRequest,
   DeliveryMode,
   Order,
   OrderItem,
@@ -28,7 +29,13 @@ interface OrdersTable extends Synced, Pin {
   rejectNote: string | null;
   cancelledBy: Order['cancelledBy'];
   cancelNote: string | null;
+  cancelRequest: Json<CancelRequest> | null;
+  /** The latest cancel request's place among those of all shops. */
+  cancelRequestNumber: number | null;
+  /** The id of the seller's tap that led to each status. */
+  moveIds: Generated<Partial<Record<OrderStatus, string>>>;
   items: Json<OrderItem[]>;
+  itemsChangedAt: Time | null;
   subtotal: number;
   deliveryFee: number;
   total: number;
@@ -36,6 +43,7 @@ interface OrdersTable extends Synced, Pin {
   /** The customer's name as search compares it. */
   foldedName: string;
   customerPhone: string;
+  customerNote: string | null;
   addressText: string;
   deliveryMode: Generated<DeliveryMode>;
   deliveryId: string | null;

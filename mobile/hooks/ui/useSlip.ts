@@ -1,13 +1,16 @@
-import type { Order } from '@warraq/domain/order';
-
 import { useServices } from '../../contexts/services';
 import { useToast } from '../../contexts/toast';
-import { useOneAtATime } from '../../hooks/ui/useOneAtATime';
-import { useShop } from '../../hooks/useShop';
+import type { Locale } from '../../i18n/locales';
 import { useLocale } from '../../i18n/useLocale';
-import { slipHtml } from '../../services/slip/slip-html';
+import type { Letterhead } from '../../services/slip/slip-page';
+import { useShop } from '../useShop';
+import { useOneAtATime } from './useOneAtATime';
 
-export function useSlip(order: Order): { print: () => void; share: () => void } {
+/** Prints a page, or shares it as a PDF of that name. */
+export function useSlip(
+  fileName: string,
+  writeHtml: (shop: Letterhead, locale: Locale) => string,
+): { print: () => void; share: () => void } {
   const { files } = useServices().device;
   const locale = useLocale();
   const toast = useToast();
@@ -16,7 +19,7 @@ export function useSlip(order: Order): { print: () => void; share: () => void } 
 
   function open(destination: (html: string) => Promise<void>): void {
     oneAtATime(() =>
-      destination(slipHtml(order, shop, locale)).catch(() =>
+      destination(writeHtml(shop, locale)).catch(() =>
         toast(locale.t('orders.slip.failed'), 'failure'),
       ),
     );
@@ -24,6 +27,6 @@ export function useSlip(order: Order): { print: () => void; share: () => void } 
 
   return {
     print: () => open((html) => files.print({ html })),
-    share: () => open((html) => files.shareAsPdf(html, `order-${order.number}.pdf`)),
+    share: () => open((html) => files.shareAsPdf(html, fileName)),
   };
 }
