@@ -143,6 +143,13 @@ describe('afterwards', () => {
       reason: 'other',
       note: 'Secret reason',
     });
+    const accepted = await seller.orderIn('accepted', { customerNote: 'Secret wish' });
+    await ok(
+      seller.api.put(`/orders/${accepted.id}/cancel-request`, {
+        reason: 'other',
+        note: 'Secret problem',
+      }),
+    );
     await quoteFor(seller, { ...outsideOrder, ...person });
     const delivery = await bookDriver(seller, { ...outsideOrder, ...person, note: 'Secret gate' });
     await company.report(delivery, 'delivered', { driverName: 'Secret driver' });

@@ -64,6 +64,7 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     grade: 6,
   });
   const { order, fileId } = await orderPrintJob(customer, seller);
+  const accepted = await seller.orderIn('accepted');
   const idIn = (path: string) => /[0-9a-f-]{36}/.exec(path)![0];
   const delivery = await bookDriver(seller);
   const { quoteId } = await quoteFor(seller);
@@ -108,8 +109,14 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     'GET /orders/:id': { id: order.id },
     'POST /orders/:id/transition': {
       id: order.id,
-      body: { to: 'rejected', reason: 'other', note: 'Power cut' },
+      body: { to: 'rejected', reason: 'other', note: 'Power cut', moveId: randomUUID() },
     },
+    'PATCH /orders/:id/items': { id: order.id, body: { lines: [{ index: 0, qty: 1 }] } },
+    'PUT /orders/:id/cancel-request': {
+      id: accepted.id,
+      body: { reason: 'other', note: 'Moved house' },
+    },
+    'DELETE /orders/:id/cancel-request': { id: accepted.id },
     'GET /print-files/:id': { id: fileId },
     'POST /deliveries/quote': { body: { ...outsideOrder, note: 'Blue gate' } },
     'POST /deliveries': { body: { quoteId } },
@@ -134,13 +141,18 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     },
     'POST /customer/print-files': { file: await aPdf(2) },
     'POST /customer/orders': {
-      body: { ...(await seller.orderRequest({ items: lines })), expectedTotal: null },
+      body: {
+        ...(await seller.orderRequest({ items: lines })),
+        expectedTotal: null,
+        customerNote: 'Blue covers',
+      },
     },
     'GET /customer/orders/:id': { id: order.id },
     'POST /customer/orders/:id/cancel': { id: order.id },
     'GET /admin/shops': { query: { ...paging, status: 'approved' } },
     'POST /admin/shops/:id/review': { id: shop.id, body: { status: 'approved', reason: 'Fine' } },
     'POST /admin/notes': { body: { title: 'Eid', body: 'Happy Eid', shopId: shop.id } },
+    'GET /admin/cancel-requests': { query: paging },
     'POST /admin/orders/:id/cancel': { id: order.id, body: { note: 'Nobody home' } },
     'POST /admin/deliveries/:id/resolve': { id: delivery.id, body: { status: 'failed' } },
     'POST /courier/events': { body: courier.company.record(delivery.id, { status: 'assigned' }) },

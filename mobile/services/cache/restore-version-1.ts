@@ -2,6 +2,7 @@ import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query'
 import type { Page } from '@warraq/domain/api';
 import type { Delivery } from '@warraq/domain/delivery';
 import type { Product } from '@warraq/domain/menu';
+import { segmentOf } from '@warraq/domain/order';
 import type { Order } from '@warraq/domain/order';
 
 import { byId } from '../by-id';
@@ -18,7 +19,20 @@ function upgradeProduct(product: Product): Product {
 
 // Revision 0 gives way to whatever the server says next.
 function upgradeOrder(order: Order): Order {
-  return { ...order, revision: 0 };
+  return {
+    ...order,
+    revision: 0,
+    items: order.items.map((item) => ({
+      ...item,
+      orderedQty: item.qty,
+      subject: null,
+      author: null,
+    })),
+    customerNote: null,
+    itemsChangedAt: null,
+    cancelRequest: null,
+    endedAt: segmentOf[order.status] === 'done' ? order.updatedAt : null,
+  };
 }
 
 function upgradeDelivery(delivery: Delivery): Delivery {

@@ -14,7 +14,14 @@ function withoutFileName(item: OrderItem): OrderItem {
 async function anonymiseOrders(trx: Database, shopId: string): Promise<void> {
   await trx
     .updateTable('orders')
-    .set({ ...noCustomer, foldedName: '', rejectNote: null, cancelNote: null })
+    .set({
+      ...noCustomer,
+      foldedName: '',
+      rejectNote: null,
+      cancelNote: null,
+      customerNote: null,
+      cancelRequest: null,
+    })
     .where('shopId', '=', shopId)
     .execute();
   const withPrintJobs = await trx
