@@ -12,7 +12,14 @@ export interface PrintOptions {
   binding: boolean;
 }
 
-export type PrintFileType = 'application/pdf' | 'image/jpeg' | 'image/png';
+export const printFileTypes = [
+  'application/pdf',
+  'image/jpeg',
+  'image/png',
+  'image/heic',
+  'image/webp',
+] as const;
+export type PrintFileType = (typeof printFileTypes)[number];
 
 export interface PrintJob extends PrintOptions {
   fileUrl: string;

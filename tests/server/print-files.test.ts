@@ -9,12 +9,15 @@ import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
 
 import { ok } from '../support/caller';
-import { aPdf, orderPrintJob, upload } from '../support/sample-files';
+import { pngClaiming } from '../support/hostile-files';
+import { aPdf, aPlainPdf, orderPrintJob, upload } from '../support/sample-files';
 import { serverForThisFile } from '../support/server-per-file';
 
 const { openShop, customer, anyone, setClock, filesFolder, context } = await serverForThisFile();
 
-const scan = sharp({ create: { width: 2480, height: 3508, channels: 3, background: 'white' } });
+const blank = (width: number, height: number) =>
+  sharp({ create: { width, height, channels: 3, background: 'white' } });
+const scan = blank(248, 350);
 const [jpeg, png, pdf] = [
   await scan.jpeg().toBuffer(),
   await scan.png().toBuffer(),
@@ -23,10 +26,11 @@ const [jpeg, png, pdf] = [
 
 const send = (bytes: Uint8Array, name = 'file.pdf') =>
   upload(customer, '/customer/print-files', bytes, name);
-const cutShort = (bytes: Buffer) => bytes.subarray(0, bytes.length * 0.9);
 const isStored = (fileId: string) => existsSync(join(filesFolder, 'print-files', fileId));
 
 describe('uploading', async () => {
+  const plain = await aPlainPdf(3);
+
   test("counts a PDF's pages", async () => {
     expect(await ok(send(pdf, 'ملزمة الفيزياء [1] #2.pdf'))).toEqual({
       fileId: expect.any(String),
@@ -38,6 +42,10 @@ describe('uploading', async () => {
   test.each([
     ['scan.jpg', jpeg],
     ['scan.png', png],
+    ['scan.webp', await blank(40, 60).webp().toBuffer()],
+    ['photo.heic', Buffer.from('\0\0\0\x18ftypheic\0\0\0\0mif1heic')],
+    ['108-megapixels.png', await pngClaiming(10_400)],
+    ['long-screenshot.jpg', await blank(100, 14_000).jpeg({ progressive: true }).toBuffer()],
   ])('counts %s as one page', async (name, bytes) => {
     expect(await ok(send(bytes, name))).toMatchObject({ fileName: name, pages: 1 });
   });
@@ -46,6 +54,22 @@ describe('uploading', async () => {
     const ownerLocked = await aPdf(3, { ownerPassword: 'teacher' });
 
     expect(await ok(send(ownerLocked))).toMatchObject({ pages: 3 });
+  });
+
+  test.each([
+    ['no end marker', plain.replace('%%EOF', '')],
+    [
+      'a leftover page tree that its index does not list',
+      plain.replace('startxref', '1 0 obj\n<</Type/Pages/Count 1/Kids[4 0 R]>>\nendobj\nstartxref'),
+    ],
+  ])('counts the pages that a viewer shows of a PDF with %s', async (_flaw, text) => {
+    expect(await ok(send(Buffer.from(text, 'latin1')))).toMatchObject({ pages: 3 });
+  });
+
+  test('tells the sender of a Word file to save it as PDF', async () => {
+    const answer = await send(Buffer.from('PK\x03\x04word/document.xml'), 'essay.docx');
+
+    expect(answer.data.message).toMatch(/Word file as PDF/);
   });
 
   test('takes a PDF of 2,000 pages', async () => {
@@ -78,11 +102,14 @@ describe('uploading', async () => {
       await aPdf(3, { ownerPassword: 'a', userPassword: 'b' }),
     ],
     ['a PDF of 2,001 pages', 'too_many_pages', await aPdf(2_001)],
-    ['a PDF that is cut short', 'file_damaged', cutShort(pdf)],
+    ['a PDF that is cut short', 'file_damaged', pdf.subarray(0, pdf.length / 2)],
     ['a PDF with nothing in it', 'file_damaged', Buffer.from('%PDF-1.7\nnothing\n%%EOF')],
-    ['a JPEG that is cut short', 'file_damaged', cutShort(jpeg)],
-    ['a PNG that is cut short', 'file_damaged', cutShort(png)],
-    ['a Word document', 'file_unsupported', Buffer.from('PK\x03\x04word/document.xml')],
+    [
+      'a PDF that announces pages that it lacks',
+      'file_damaged',
+      Buffer.from(plain.replace('/Count 3', '/Count 9'), 'latin1'),
+    ],
+    ['a JPEG that ends inside its header', 'file_damaged', jpeg.subarray(0, 20)],
     ['an empty file', 'file_unsupported', Buffer.alloc(0)],
   ])('refuses %s as %s', async (_kind, code, bytes) => {
     expect(await send(bytes)).toMatchObject({ status: 422, data: { fields: { file: code } } });

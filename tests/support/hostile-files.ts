@@ -27,11 +27,11 @@ export async function pngClaiming(side: number) {
 
 export function pdfThatUnpacksToAGigabyte() {
   const stream = Buffer.concat([Buffer.from([0x78, 0x9c]), deflatedGigabyte()]);
-  const dictionary = `<< /Type /ObjStm /N 1 /First 4 /Filter /FlateDecode /Length ${stream.length} >>`;
+  const dictionary = `<< /Type /XRef /Size 2 /W [1 2 1] /Filter /FlateDecode /Length ${stream.length} >>`;
   return Buffer.concat([
     Buffer.from(`%PDF-1.7\n1 0 obj\n${dictionary}\nstream\n`),
     stream,
-    Buffer.from('\nendstream\nendobj\n%%EOF\n'),
+    Buffer.from('\nendstream\nendobj\nstartxref\n9\n%%EOF\n'),
   ]);
 }
 

@@ -26,12 +26,23 @@ export function upload(
   return api.post(path, Buffer.concat(form), { headers: formHeaders });
 }
 
+async function blankPages(pages: number) {
+  const document = await PDFDocument.create();
+  for (let page = 1; page <= pages; page += 1) document.addPage();
+  return document;
+}
+
+/** A PDF with nothing compressed, as Latin-1 text that a test can tamper with. */
+export async function aPlainPdf(pages: number) {
+  const document = await blankPages(pages);
+  return Buffer.from(await document.save({ useObjectStreams: false })).toString('latin1');
+}
+
 export async function aPdf(
   pages: number,
   passwords?: { ownerPassword: string; userPassword?: string },
 ) {
-  const document = await PDFDocument.create();
-  for (let page = 1; page <= pages; page += 1) document.addPage();
+  const document = await blankPages(pages);
   if (passwords) document.encrypt(passwords);
   return Buffer.from(await document.save());
 }

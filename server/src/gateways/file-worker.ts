@@ -21,6 +21,19 @@ const IDLE_MS = 30_000;
 const MAX_UNFINISHED_TASKS = 32;
 const RETRY_AFTER_MS = 5_000;
 
+/** Starts the work when all that was queued before it has ended. */
+type Queue = <Result>(work: () => Promise<Result>) => Promise<Result>;
+
+function createQueue(): Queue {
+  let last: Promise<unknown> = Promise.resolve();
+  return (work) => {
+    const result = last.then(work);
+    // The result is dropped here, or the last workbook would stay in memory.
+    last = Promise.allSettled([result]).then(() => undefined);
+    return result;
+  };
+}
+
 function start(entry: URL): ChildProcess {
   const worker = fork(entry, {
     // A small heap is tidied early.
@@ -60,7 +73,8 @@ export function createFileWorker(entry: URL): FileWorker {
   let worker: ChildProcess | undefined;
   let idleTimer: NodeJS.Timeout | undefined;
   let unfinishedTasks = 0;
-  let lastTask: Promise<unknown> = Promise.resolve();
+  const atTheWorker = createQueue();
+  const queuesByKind: Partial<Record<TaskName, Queue>> = {};
 
   function retire(): void {
     worker?.kill();
@@ -71,11 +85,15 @@ export function createFileWorker(entry: URL): FileWorker {
     task: Task<Name>,
   ): Promise<TaskResult<Name> | 'too_heavy'> {
     clearTimeout(idleTimer);
-    if (!worker?.connected) worker = start(entry);
+    const usedWorker = worker?.connected ? worker : undefined;
+    worker = usedWorker ?? start(entry);
     const reply = await ask(worker, task);
+    // What earlier files left in memory must not decide this one's fate, so it gets a fresh worker.
+    const deservesRetry = usedWorker?.killed === false;
     if (!reply || reply.hasGrown) retire();
     else idleTimer = setTimeout(retire, IDLE_MS).unref();
-    return reply ? reply.result : 'too_heavy';
+    if (reply) return reply.result;
+    return deservesRetry ? perform(task) : 'too_heavy';
   }
 
   return {
@@ -85,11 +103,10 @@ export function createFileWorker(entry: URL): FileWorker {
         return Promise.reject(tooOften('too_many_files', message, RETRY_AFTER_MS));
       }
       unfinishedTasks += 1;
-      const result = lastTask
-        .then(() => perform({ name, input }))
-        .finally(() => (unfinishedTasks -= 1));
-      lastTask = Promise.allSettled([result]);
-      return result;
+      // Only the first task of each kind queues at the worker, so a photo passes a pile of PDFs.
+      const amongItsKind = (queuesByKind[name] ??= createQueue());
+      const result = amongItsKind(() => atTheWorker(() => perform({ name, input })));
+      return result.finally(() => (unfinishedTasks -= 1));
     },
   };
 }

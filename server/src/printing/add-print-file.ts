@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { open } from 'node:fs/promises';
 
+import { printFileTypes } from '@warraq/domain/printing';
+import type { PrintFileType } from '@warraq/domain/printing';
+
 import type { Context } from '../context';
+import type { FileWorker } from '../gateways/file-worker';
 import { invalid, Refusal } from '../http/errors';
 import type { Upload } from '../uploads/receive-upload';
 import { storeFile } from '../uploads/stored-files';
@@ -19,18 +23,26 @@ function tooHeavy(): Refusal {
   return new Refusal(413, { code: 'file_too_heavy', message });
 }
 
-export async function addPrintFile(
-  context: Context,
-  { path, name, size, type }: Upload,
-): Promise<AddedPrintFile> {
-  const { db, fileWorker, now } = context;
-  if (type !== 'application/pdf' && type !== 'image/jpeg' && type !== 'image/png') {
-    throw invalid({ file: 'file_unsupported' });
-  }
+async function countPages(
+  fileWorker: FileWorker,
+  path: string,
+  type: PrintFileType,
+): Promise<number> {
+  // sharp is built without HEIC, so such a picture is taken on its signature alone.
+  if (type === 'image/heic') return 1;
   const task = type === 'application/pdf' ? 'countPdfPages' : 'countImagePages';
   const pages = await fileWorker.run(task, path);
   if (pages === 'too_heavy') throw tooHeavy();
   if (typeof pages === 'string') throw invalid({ file: pages });
+  return pages;
+}
+
+export async function addPrintFile(context: Context, upload: Upload): Promise<AddedPrintFile> {
+  const { db, fileWorker, now } = context;
+  const { path, name, size } = upload;
+  const type = printFileTypes.find((printable) => printable === upload.type);
+  if (!type) throw invalid({ file: 'file_unsupported' });
+  const pages = await countPages(fileWorker, path, type);
 
   const id = randomUUID();
   const fileName = printFileName(name, type);

@@ -1,12 +1,20 @@
-import { decodeImage } from '../images/decode-image';
+import sharp from 'sharp';
 
+/** Above any phone's camera. The shop's phone could not open a larger picture. */
+const MAX_PIXELS = 250_000_000;
+
+// A cached picture would keep its deleted file open.
+sharp.cache(false);
+
+/** A picture is one page, so only its header is read. */
 export async function countImagePages(
   path: string,
 ): Promise<number | 'file_damaged' | 'image_too_many_pixels'> {
-  // Shrinking it reads it to the end, which shows that it is whole.
-  const shrunk = await decodeImage(path, (image) =>
-    image.resize(500, 500, { fit: 'fill' }).raw().toBuffer(),
-  );
-  if (typeof shrunk !== 'string') return 1;
-  return shrunk === 'image_unreadable' ? 'file_damaged' : shrunk;
+  try {
+    const picture = sharp(path, { failOn: 'none', limitInputPixels: false });
+    const { width, height } = await picture.metadata();
+    return width * height > MAX_PIXELS ? 'image_too_many_pixels' : 1;
+  } catch {
+    return 'file_damaged';
+  }
 }

@@ -1,29 +1,30 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import type { PDFiumDocument } from '@hyzyla/pdfium';
 import { limits } from '@warraq/domain/limits';
 
 export type PdfRefusal = 'file_damaged' | 'file_locked' | 'too_many_pages';
 
-/** The parser forgives a file that stops halfway, but the shop's printer would not. */
-function isCutShort(bytes: Buffer): boolean {
-  return bytes.lastIndexOf('%%EOF') <= bytes.lastIndexOf('endobj');
+// Chrome and Android show PDFs with PDFium too, so the count is the one that people see.
+const pdfium = await PDFiumLibrary.init();
+
+function pagesOf(document: PDFiumDocument): number | PdfRefusal {
+  const pages = document.getPageCount();
+  if (pages > limits.pagesPerFile) return 'too_many_pages';
+  // The price rests on the count, and a file may announce pages that it lacks.
+  const hasLastPage = document.getPage(pages - 1).getOriginalSize().originalWidth > 0;
+  return hasLastPage ? pages : 'file_damaged';
 }
 
 export async function countPdfPages(bytes: Buffer): Promise<number | PdfRefusal> {
-  if (isCutShort(bytes)) return 'file_damaged';
+  let document: PDFiumDocument | undefined;
   try {
-    const document = await PDFDocument.load(bytes, {
-      // Opens a file that is locked only against editing.
-      password: '',
-      parseSpeed: ParseSpeeds.Fastest,
-      updateMetadata: false,
-    });
-    const declared = document.catalog.Pages().Count().asNumber();
-    if (declared > limits.pagesPerFile) return 'too_many_pages';
-    // The price rests on this count, so the pages found must be the pages that a viewer announces.
-    return declared > 0 && declared === document.getPageCount() ? declared : 'file_damaged';
+    document = await pdfium.loadDocument(bytes);
+    return pagesOf(document);
   } catch (error) {
     // The library has no error class for a missing password.
-    const needsPassword = error instanceof Error && /password/i.test(error.message);
-    return needsPassword ? 'file_locked' : 'file_damaged';
+    const isLocked = error instanceof Error && /password|security/i.test(error.message);
+    return isLocked ? 'file_locked' : 'file_damaged';
+  } finally {
+    document?.destroy();
   }
 }

@@ -6,6 +6,8 @@ const extensions: Record<PrintFileType, { usual: string; pattern: RegExp }> = {
   'application/pdf': { usual: '.pdf', pattern: /\.pdf$/i },
   'image/jpeg': { usual: '.jpg', pattern: /\.jpe?g$/i },
   'image/png': { usual: '.png', pattern: /\.png$/i },
+  'image/heic': { usual: '.heic', pattern: /\.hei[cf]$/i },
+  'image/webp': { usual: '.webp', pattern: /\.webp$/i },
 };
 
 /** The customer's name for a file, cut to a name's length and ending in what the file really is. */
