@@ -16,6 +16,7 @@ export const sheetColumns = [
   'soldOut',
   'hidden',
   'id',
+  'exportCode',
 ] as const;
 export type SheetColumn = (typeof sheetColumns)[number];
 
@@ -32,6 +33,7 @@ export const columnHeadings: Record<Language, Record<SheetColumn, string>> = {
     soldOut: 'نفدت الكمية',
     hidden: 'مخفي',
     id: 'المعرّف',
+    exportCode: 'رمز التصدير',
   },
   en: {
     name: 'Name',
@@ -45,6 +47,7 @@ export const columnHeadings: Record<Language, Record<SheetColumn, string>> = {
     soldOut: 'Sold out',
     hidden: 'Hidden',
     id: 'ID',
+    exportCode: 'Export code',
   },
 };
 
@@ -53,12 +56,12 @@ export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spre
 /** Why a whole file is refused: the error's `code`, and the words of the API and the English app. */
 export const sheetRefusalMessages = {
   sheet_encoding: 'The encoding of this file is not UTF-8. Save it as .xlsx or CSV UTF-8.',
-  sheet_old_or_locked:
-    'This is an old .xls file, or it has a password. Save it as .xlsx with no password.',
+  sheet_lost_letters:
+    'This file was saved in an encoding with no Arabic, so its words became question marks. Save the original as .xlsx or CSV UTF-8.',
+  sheet_old_or_locked: 'This workbook has a password. Save it with no password.',
   sheet_damaged: 'This file is damaged or is not a workbook. Save it again as .xlsx or CSV UTF-8.',
   sheet_no_headings:
-    'No row of headings with a Name column was found. Put Name, Section and Price above the products.',
-  sheet_several_menus: 'Several sheets of this workbook list products. Keep them all on one sheet.',
+    'No table of products was found. Write one product a row, under the headings Name and Price.',
   sheet_too_many_rows: `A file has at most ${formatAmount(limits.productsPerShop)} rows of products.`,
   sheet_too_heavy: 'This file is too large once unpacked. Copy the products alone into a new file.',
 };
@@ -83,9 +86,28 @@ export const rowProblemMessages = {
 };
 export type RowProblemCode = keyof typeof rowProblemMessages;
 
-export interface ImportProblem {
+/** Why a filled row or sheet is not imported. None of these holds up the rest of the file. */
+export const leftOutMessages = {
+  title: 'A title, or headings again',
+  section: 'Names the section of the rows below',
+  total: 'A total',
+  no_name: 'Has no name',
+  no_price: 'Has no price',
+  no_columns: 'Its columns are not matched',
+  deleted: 'Deleted since the export. To add it again, empty its ID',
+  hidden_sheet: 'A hidden sheet',
+  no_table: 'A sheet with no table of products',
+};
+export type LeftOutReason = keyof typeof leftOutMessages;
+
+export interface RowPlace {
+  /** Only in a workbook with several filled sheets. */
+  sheet?: string;
   /** As the spreadsheet numbers it, counting titles and empty rows. */
   row: number;
+}
+
+export interface ImportProblem extends RowPlace {
   /** Null when the problem is with the row as a whole. */
   column: SheetColumn | null;
   code: RowProblemCode | FieldErrorCode;
@@ -93,17 +115,34 @@ export interface ImportProblem {
   value: string;
 }
 
-export interface ImportAddition {
-  row: number;
+interface ReportedProduct extends RowPlace {
   name: string;
-  section: string;
-  price: number;
+  /** Its stage, grade and branch, as its badge will read. */
+  school?: string;
 }
 
-export interface ImportUpdate {
-  row: number;
-  name: string;
+export interface ImportAddition extends ReportedProduct {
+  section: string;
+  price: number;
+  /** A product of the menu that this may be a second copy of. */
+  resembles?: { name: string; section: string };
+}
+
+export interface ImportUpdate extends ReportedProduct {
   changes: { column: SheetColumn; from: string; to: string }[];
+}
+
+/** A whole sheet has no `row`. */
+export interface LeftOut extends Partial<RowPlace> {
+  reason: LeftOutReason;
+  text: string;
+}
+
+/** The tables of a file that have the same headings. Their columns are matched once. */
+export interface TableLayout {
+  sheets: string[];
+  productRows: number;
+  columns: { heading: string; samples: string[]; column: SheetColumn | null }[];
 }
 
 /** The answer to `POST /products/import`. The counts are whole; a long list gives only its start. */
@@ -111,13 +150,25 @@ export interface ImportReport {
   added: number;
   updated: number;
   unchanged: number;
+  leftOutCount: number;
   problemCount: number;
-  problems: ImportProblem[];
   additions: ImportAddition[];
   updates: ImportUpdate[];
+  leftOut: LeftOut[];
+  problems: ImportProblem[];
   newSections: string[];
   /** Headings that name no column of ours, so that a misspelt one does not pass unseen. */
   ignoredHeadings: string[];
+
+  layouts: TableLayout[];
+  /** Columns that the rows need and the file lacks. Each is one of the problems too. */
+  missingColumns: SheetColumn[];
+  /** New products whose section no cell or heading row gives. */
+  withoutSection: number;
+  /** Prices that the choice `prices=rounded` rounds. Without it, each is a problem. */
+  offStepPrices: number;
+  /** Rows that are like a product of the menu: taken as that product, or as a new one. */
+  similar: { same: number; new: number };
 }
 
 export function isSheetRefusal(code: string): code is SheetRefusal {

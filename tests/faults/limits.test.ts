@@ -47,17 +47,17 @@ test.each<[string, number, (seller: Seller) => Promise<{ status: number }>]>([
     413,
     async () => sendPrintFile(await pdfThatUnpacksToAGigabyte()),
   ],
-  ['a spreadsheet over 5 MB', 413, ({ api }) => upload(api, '/products/import', megabytes(5))],
+  ['a spreadsheet over 16 MB', 413, ({ api }) => upload(api, '/products/import', megabytes(16))],
   [
     'a workbook that unpacks to a gigabyte',
     413,
     async ({ api }) => upload(api, '/products/import', await workbookThatUnpacksToAGigabyte()),
   ],
-])('%s is refused with %i within 512 MB, file worker included', async (_, status, sendAs) => {
+])('%s is refused with %i within 400 MB, file worker included', async (_, status, sendAs) => {
   const answer = sendAs(await openShop());
 
   const peak = await peakMemoryDuring(pid, answer);
 
   expect((await answer).status).toBe(status);
-  expect(peak).toBeLessThan(512);
+  expect(peak).toBeLessThan(400);
 });

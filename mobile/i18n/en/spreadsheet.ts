@@ -51,6 +51,7 @@ export const spreadsheet = {
     soldOut: 'Yes or No. An empty cell is No.',
     hidden: 'Yes hides the product from customers. An empty cell is No.',
     id: 'Leave it as exported, and empty for a new product. With it, a row can rename its product.',
+    exportCode: 'Leave it as exported. With it, only the cells that you change are imported.',
   },
 
   choose: 'Choose a file',

@@ -1,16 +1,16 @@
 import type { Language } from '@warraq/domain/language';
 
 import type { Context } from '../context';
-import { listSections, selectProducts } from '../menu/read-menu';
+import { withMenuCopy } from './copy-menu';
 
 export async function exportMenu(
   { db, fileWorker }: Context,
   shopId: string,
   language: Language,
 ): Promise<Buffer> {
-  const products = await selectProducts(db, shopId).orderBy('name').orderBy('id').execute();
-  const menu = { shopId, products, sections: await listSections(db, shopId) };
-  const workbook = await fileWorker.run('writeWorkbook', { menu, language });
+  const workbook = await withMenuCopy(db, shopId, (menuPath) =>
+    fileWorker.run('writeWorkbook', { menuPath, language }),
+  );
   if (workbook === 'too_heavy') throw new Error('Writing a workbook overran the file worker');
   return workbook;
 }

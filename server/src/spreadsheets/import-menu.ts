@@ -1,64 +1,85 @@
-import type { Language } from '@warraq/domain/language';
 import { sheetRefusalMessages } from '@warraq/domain/spreadsheet';
 import type { ImportReport, SheetRefusal } from '@warraq/domain/spreadsheet';
 
 import type { Context } from '../context';
-import type { FileWorker } from '../gateways/file-worker';
-import { Refusal } from '../http/errors';
-import { listSections, selectProducts } from '../menu/read-menu';
+import { conflict, Refusal } from '../http/errors';
 import { lockShop } from '../shops/get-shop';
-import { planImport } from './plan-import';
-import type { MenuSheet } from './read-menu-sheet';
-import { reportImport } from './report-import';
-import { storePlan } from './store-plan';
+import { withMenuCopy } from './copy-menu';
+import type { ImportJob, ImportWrites, PreparedImport } from './prepare-import';
+import { settleImport } from './settle-import';
+import { lockProducts, menuOutline, storePlan } from './store-plan';
 
-interface ImportRequest {
+interface ImportRequest extends Omit<ImportJob, 'menuPath'> {
   shopId: string;
-  path: string;
-  /** Of the report's words. The file may be in either language. */
-  language: Language;
+  /** Made on the phone for one try, so that it can ask how the try ended. */
+  importId?: string;
 }
+
+const MAX_PLANS = 5;
 
 function refusal(code: SheetRefusal): Refusal {
   const status = code === 'sheet_too_many_rows' || code === 'sheet_too_heavy' ? 413 : 422;
   return new Refusal(status, { code, message: sheetRefusalMessages[code] });
 }
 
-async function readSheet(fileWorker: FileWorker, path: string): Promise<MenuSheet> {
-  const sheet = await fileWorker.run('readMenuSheet', path);
-  if (typeof sheet === 'string') throw refusal(sheet === 'too_heavy' ? 'sheet_too_heavy' : sheet);
-  return sheet;
+function interrupted(cause: string): Refusal {
+  return conflict('import_interrupted', `${cause} Nothing was imported. Try again.`);
+}
+
+async function prepare(
+  { db, fileWorker }: Context,
+  { shopId, path, choices, language }: ImportRequest,
+): Promise<PreparedImport> {
+  const prepared = await withMenuCopy(db, shopId, (menuPath) =>
+    fileWorker.run('prepareImport', { path, menuPath, choices, language }),
+  );
+  if (typeof prepared !== 'string') return prepared;
+  throw refusal(prepared === 'too_heavy' ? 'sheet_too_heavy' : prepared);
+}
+
+/** False, with nothing stored, if the menu no longer has the outline that the plan was made for. */
+function store(
+  { db, now }: Context,
+  { shopId, importId }: ImportRequest,
+  writes: ImportWrites,
+  outline: string | undefined,
+): Promise<boolean> {
+  return db.transaction().execute(async (trx) => {
+    await lockShop(trx, shopId, now());
+    await lockProducts(trx, shopId);
+    if ((await menuOutline(trx, shopId)) !== outline) return false;
+    if (importId && !(await settleImport(trx, { id: importId, shopId }, { saved: true }))) {
+      throw interrupted('The phone gave this import up.');
+    }
+    await storePlan(trx, writes, shopId, now());
+    return true;
+  });
 }
 
 export async function previewImport(
-  { db, fileWorker }: Context,
-  { shopId, path, language }: ImportRequest,
+  context: Context,
+  request: ImportRequest,
 ): Promise<ImportReport> {
-  const sheet = await readSheet(fileWorker, path);
-  const products = await selectProducts(db, shopId).execute();
-  const menu = { shopId, products, sections: await listSections(db, shopId) };
-  return reportImport(planImport(sheet, menu), menu, language);
+  return (await prepare(context, request)).report;
 }
 
-/** All or nothing: with one problem in the file, nothing is added or updated. */
-export async function applyImport(
-  { db, fileWorker, live, now }: Context,
-  { shopId, path, language }: ImportRequest,
-): Promise<ImportReport> {
-  const sheet = await readSheet(fileWorker, path);
-  const report = await db.transaction().execute(async (trx) => {
-    await lockShop(trx, shopId, now());
-    // Locked, so that a phone's edit waits its turn instead of being written over.
-    const products = await selectProducts(trx, shopId).forNoKeyUpdate().execute();
-    const menu = { shopId, products, sections: await listSections(trx, shopId) };
-    const plan = planImport(sheet, menu);
-    if (plan.problems.length > 0) {
-      return reportImport({ ...plan, additions: [], updates: [], newSections: [] }, menu, language);
+/**
+ * All or nothing: with one problem in the file, nothing is added or updated. No lock is held while
+ * the file waits for the worker, so the file is planned again if the menu changed meanwhile.
+ */
+export async function applyImport(context: Context, request: ImportRequest): Promise<ImportReport> {
+  for (let plans = 0; plans < MAX_PLANS; plans += 1) {
+    const outline = await menuOutline(context.db, request.shopId);
+    const { report, writes } = await prepare(context, request);
+    if (report.problemCount > 0) {
+      return { ...report, added: 0, updated: 0, additions: [], updates: [], newSections: [] };
     }
-    await storePlan(trx, plan, shopId, now());
-    return reportImport(plan, menu, language);
-  });
-  if (report.added + report.updated > 0)
-    live.tell(shopId, [{ kind: 'sections' }, { kind: 'products' }]);
-  return report;
+    if (await store(context, request, writes, outline)) {
+      if (report.added + report.updated > 0) {
+        context.live.tell(request.shopId, [{ kind: 'sections' }, { kind: 'products' }]);
+      }
+      return report;
+    }
+  }
+  throw interrupted('The menu kept changing.');
 }

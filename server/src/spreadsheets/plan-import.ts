@@ -1,60 +1,110 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
-import type { ImportProblem } from '@warraq/domain/spreadsheet';
+import type { ImportProblem, LeftOut, SheetColumn } from '@warraq/domain/spreadsheet';
+import { isImportable } from '@warraq/domain/spreadsheet-choices';
+import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
-import { matchRows } from './match-rows';
+import { foldDetail, matchRows, tellingFields } from './match-rows';
 import type { MatchedRow } from './match-rows';
+import { foldName } from './names';
 import { planRow, problemIn } from './plan-row';
 import { planSections } from './plan-sections';
-import type { MenuSheet } from './read-menu-sheet';
+import type { MenuFile } from './read-menu-file';
+import { changedFields } from './sheet-product';
 import type { Menu, SheetProduct } from './sheet-product';
+import { placeOf } from './table';
+import type { MatchedTable } from './table';
 
 export interface ImportPlan {
+  rows: MatchedRow[];
   newSections: Section[];
-  additions: { row: number; product: SheetProduct }[];
-  updates: { row: number; before: SheetProduct; product: SheetProduct }[];
+  additions: { row: MatchedRow; product: SheetProduct }[];
+  updates: { row: MatchedRow; before: SheetProduct; product: SheetProduct }[];
   unchanged: number;
+  leftOut: LeftOut[];
   problems: ImportProblem[];
-  ignoredHeadings: string[];
+  missingColumns: SheetColumn[];
+}
+
+/** A missing column is one problem, on the headings, however many rows need it. */
+function addMissingColumn(plan: ImportPlan, table: MatchedTable, column: SheetColumn): void {
+  if (plan.missingColumns.includes(column)) return;
+  plan.missingColumns.push(column);
+  plan.problems.push({
+    ...placeOf(table.sheet, table.header),
+    column,
+    code: 'required',
+    value: '',
+  });
+}
+
+function addProblem(plan: ImportPlan, { table }: MatchedRow, problem: ImportProblem): void {
+  const { code, column } = problem;
+  if (code === 'required' && column && !table.columns.includes(column)) {
+    addMissingColumn(plan, table, column);
+  } else {
+    plan.problems.push(problem);
+  }
+}
+
+/** A table with unknown columns is only left out, unless the file has nothing else. */
+function requireOneTable(plan: ImportPlan, tables: MatchedTable[]): void {
+  const [first] = tables;
+  if (!first || tables.some((table) => isImportable(table.columns))) return;
+  for (const column of ['name', 'price'] as const) {
+    if (!first.columns.includes(column)) addMissingColumn(plan, first, column);
+  }
+}
+
+/** The same for two rows that would add one product twice. */
+function identityOf(product: SheetProduct): string {
+  const details = tellingFields.map((name) => foldDetail(product[name]));
+  return [product.sectionId, foldName(product.name), ...details].join('\n');
 }
 
 function repetitionIn(row: MatchedRow): ImportProblem {
-  return row.id === row.identity
+  return row.id === row.matches[0]?.id
     ? problemIn(row, 'id', 'repeated_id')
     : problemIn(row, 'name', 'repeated_product');
 }
 
-/** What importing the sheet would do to the menu. A preview shows it, and applying stores it. */
-export function planImport(sheet: MenuSheet, menu: Menu): ImportPlan {
+/** What importing the file would do to the menu. A preview shows it, and applying stores it. */
+export function planImport(file: MenuFile, menu: Menu, choices: ImportChoices): ImportPlan {
+  const deletedIds = new Set(menu.deletedIds);
+  const liveRows = file.rows.filter((row) => !deletedIds.has(row.id));
+  const deleted = file.rows
+    .filter((row) => deletedIds.has(row.id))
+    .map((row): LeftOut => ({ ...row.place, reason: 'deleted', text: row.fields.name ?? '' }));
+  const sections = planSections(liveRows, menu);
   const plan: ImportPlan = {
-    newSections: planSections(sheet.rows, menu),
+    rows: matchRows(liveRows, menu, sections, choices.similar),
+    newSections: sections.added,
     additions: [],
     updates: [],
     unchanged: 0,
-    problems: [...sheet.problems],
-    ignoredHeadings: sheet.ignoredHeadings,
+    leftOut: [...deleted, ...file.leftOut],
+    problems: [...file.problems],
+    missingColumns: [],
   };
-  const sections = [...menu.sections, ...plan.newSections];
-  const seen = new Set<string>();
+  requireOneTable(plan, file.tables);
 
-  for (const row of matchRows(sheet, { ...menu, sections })) {
+  const seen = new Set<string>();
+  for (const row of plan.rows) {
+    const product = planRow(row, sections);
+    if ('code' in product) {
+      addProblem(plan, row, product);
+      continue;
+    }
     const [before] = row.matches;
-    const product = planRow(row);
-    if ('code' in product) plan.problems.push(product);
-    else if (seen.has(row.identity)) plan.problems.push(repetitionIn(row));
-    else if (!before) plan.additions.push({ row: row.number, product });
-    else if (isDeepStrictEqual(before, product)) plan.unchanged += 1;
-    else plan.updates.push({ row: row.number, before, product });
-    seen.add(row.identity);
+    const identity = before?.id ?? identityOf(product);
+    if (seen.has(identity)) plan.problems.push(repetitionIn(row));
+    else if (!before) plan.additions.push({ row, product });
+    else if (changedFields(before, product).length === 0) plan.unchanged += 1;
+    else plan.updates.push({ row, before, product });
+    seen.add(identity);
   }
 
   const oneTooMany = plan.additions[limits.productsPerShop - menu.products.length];
-  if (oneTooMany) {
-    const { row, product } = oneTooMany;
-    plan.problems.push({ row, column: 'name', code: 'too_many_products', value: product.name });
-  }
-  plan.problems.sort((first, second) => first.row - second.row);
+  if (oneTooMany) plan.problems.push(problemIn(oneTooMany.row, 'name', 'too_many_products'));
   return plan;
 }

@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
 import { schoolErrors } from '@warraq/domain/menu-changes';
+import type { ProductChanges } from '@warraq/domain/menu-changes';
 import { fitSchoolDetails } from '@warraq/domain/school';
+import type { ProductKind } from '@warraq/domain/school';
 import { sheetColumns } from '@warraq/domain/spreadsheet';
 import type { ImportProblem, SheetColumn } from '@warraq/domain/spreadsheet';
 
+import { foldDetail, tellingFields } from './match-rows';
 import type { MatchedRow } from './match-rows';
+import type { SectionPlan } from './plan-sections';
 import type { SheetProduct } from './sheet-product';
 
 const NEW_PRODUCT = {
-  kind: 'other',
   stage: 'none',
   grade: null,
   branch: null,
@@ -23,50 +26,67 @@ export function problemIn(
   column: SheetColumn,
   code: ImportProblem['code'],
 ): ImportProblem {
-  const texts: Partial<Record<SheetColumn, string>> = {
-    name: row.fields.name,
-    section: row.section,
-  };
-  return { row: row.number, column, code, value: texts[column] ?? '' };
+  const value = column === 'section' ? (row.section ?? row.defaultSection) : row.fields.name;
+  return { ...row.place, column, code, value: value ?? '' };
 }
 
-/** The id of the one section that has the row's section name. */
-function onlySection(row: MatchedRow): string | ImportProblem {
-  const [section, namesake] = row.sections;
-  if (row.section === undefined) return problemIn(row, 'section', 'required');
+/** A row that gives a stage or a grade and no type means a book. */
+function kindOf(
+  { kind, stage = 'none', grade }: ProductChanges,
+  current: ProductKind,
+): ProductKind {
+  const isForSchool = stage !== 'none' || Boolean(grade);
+  return kind ?? (isForSchool && current === 'other' ? 'book' : current);
+}
+
+/** The id of the one section that has the name, which is planned if the menu lacks it. */
+function sectionFor(row: MatchedRow, sections: SectionPlan): string | ImportProblem {
+  const name = row.section ?? row.defaultSection;
+  if (name === undefined) return problemIn(row, 'section', 'required');
+  const [section = sections.add(name), namesake] = sections.named(name);
   if (namesake) return problemIn(row, 'section', 'several_sections');
-  // A missing section is planned before its rows, unless the shop has no room for it.
   return section?.id ?? problemIn(row, 'section', 'too_many_sections');
 }
 
-function added(row: MatchedRow): SheetProduct | ImportProblem {
+function added(row: MatchedRow, sections: SectionPlan): SheetProduct | ImportProblem {
   const { name, price } = row.fields;
   if (name === undefined) return problemIn(row, 'name', 'required');
   if (price === undefined) return problemIn(row, 'price', 'required');
-  const sectionId = onlySection(row);
+  const sectionId = sectionFor(row, sections);
   if (typeof sectionId !== 'string') return sectionId;
-  return { ...NEW_PRODUCT, ...row.fields, id: randomUUID(), sectionId, name, price };
+  const kind = kindOf(row.fields, 'other');
+  return { ...NEW_PRODUCT, ...row.fields, id: randomUUID(), sectionId, name, price, kind };
 }
 
-function changed(product: SheetProduct, row: MatchedRow): SheetProduct | ImportProblem {
-  const stays =
-    row.section === undefined || row.sections.some(({ id }) => id === product.sectionId);
-  const sectionId = stays ? product.sectionId : onlySection(row);
+/** A row that is only similar to its product may lack a grade that was added in the app. */
+function withoutEmptyDetails(fields: ProductChanges): ProductChanges {
+  const empty = new Set<string>(tellingFields.filter((name) => !foldDetail(fields[name])));
+  return Object.fromEntries(Object.entries(fields).filter(([name]) => !empty.has(name)));
+}
+
+function changed(
+  product: SheetProduct,
+  row: MatchedRow,
+  sections: SectionPlan,
+): SheetProduct | ImportProblem {
+  const stays = row.section === undefined || row.sectionIds?.includes(product.sectionId);
+  const sectionId = stays ? product.sectionId : sectionFor(row, sections);
   if (typeof sectionId !== 'string') return sectionId;
 
-  const merged = { ...product, ...row.fields };
+  const fields = row.similar ? withoutEmptyDetails(row.fields) : row.fields;
+  const merged = { ...product, ...fields, kind: kindOf(fields, product.kind) };
   // A row found by its name may spell that name loosely, so only a row with the id renames.
   const name = row.id === product.id ? merged.name : product.name;
   // What no longer fits is cleared, unless the row itself says it: that is a problem to report.
-  return { ...merged, ...fitSchoolDetails(merged.kind, merged), ...row.fields, name, sectionId };
+  return { ...merged, ...fitSchoolDetails(merged.kind, merged), ...fields, name, sectionId };
 }
 
 /** The product as the row would leave it. */
-export function planRow(row: MatchedRow): SheetProduct | ImportProblem {
+export function planRow(row: MatchedRow, sections: SectionPlan): SheetProduct | ImportProblem {
   const [match, otherMatch] = row.matches;
   if (otherMatch) return problemIn(row, 'name', 'several_matches');
 
-  const product = match ? changed(match, row) : added(row);
+  const product = match ? changed(match, row, sections) : added(row, sections);
   if ('code' in product) return product;
 
   const errors = schoolErrors(product.kind, product);

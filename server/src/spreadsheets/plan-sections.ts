@@ -3,26 +3,56 @@ import { randomUUID } from 'node:crypto';
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
 
-import { foldedNamesOf, foldName } from './match-rows';
+import { indexBy } from './index-by';
+import { foldedNamesOf, foldName } from './names';
 import type { MenuRow } from './read-row';
 import type { Menu } from './sheet-product';
 
-/** The sections that the rows name and the menu lacks, as many as the shop has room for. */
-export function planSections(rows: MenuRow[], { shopId, sections }: Menu): Section[] {
-  const taken = new Set(sections.flatMap(foldedNamesOf));
-  const names: string[] = [];
-  for (const { section } of rows) {
-    if (section === undefined || taken.has(foldName(section))) continue;
-    taken.add(foldName(section));
-    names.push(section);
-  }
+export interface SectionPlan {
+  /** The sections, old or planned, that a file means by a name. */
+  named: (name?: string) => Section[];
+  /** Plans a section, unless the shop has no room for it. */
+  add: (name: string) => Section | undefined;
+  added: Section[];
+}
 
+/** Whether any of the rows is about a product that is in the section. */
+function mentionProductIn(rows: MenuRow[], section: Section, menu: Menu): boolean {
+  const mentioned = new Set(rows.flatMap((row) => [row.id, foldName(row.fields.name)]));
+  return menu.products
+    .filter((product) => product.sectionId === section.id)
+    .some(({ id, name }) => mentioned.has(id) || mentioned.has(foldName(name)));
+}
+
+/** A renamed section also answers to a former name, in a file that lists its products under it. */
+function indexSections(rows: MenuRow[], menu: Menu): Map<string, Section[]> {
+  const byName: Map<string, Section[]> = indexBy(menu.sections, foldedNamesOf);
+  const rowsBySection = indexBy(rows, (row) => [foldName(row.section ?? row.defaultSection)]);
+  for (const former of menu.formerNames) {
+    const name = foldName(former.name);
+    const section = menu.sections.find(({ id }) => id === former.sectionId);
+    const listed = byName.has(name) ? undefined : rowsBySection.get(name);
+    if (section && listed && mentionProductIn(listed, section, menu)) byName.set(name, [section]);
+  }
+  return byName;
+}
+
+export function planSections(rows: MenuRow[], menu: Menu): SectionPlan {
+  const { shopId, sections } = menu;
+  const byName = indexSections(rows, menu);
   const firstPlace = Math.max(-1, ...sections.map((section) => section.sortOrder)) + 1;
-  return names.slice(0, limits.sectionsPerShop - sections.length).map((nameAr, index) => ({
-    id: randomUUID(),
-    shopId,
-    nameAr,
-    nameEn: null,
-    sortOrder: firstPlace + index,
-  }));
+  const added: Section[] = [];
+
+  return {
+    added,
+    named: (name) => (name === undefined ? [] : (byName.get(foldName(name)) ?? [])),
+    add(nameAr) {
+      if (sections.length + added.length >= limits.sectionsPerShop) return undefined;
+      const sortOrder = firstPlace + added.length;
+      const section = { id: randomUUID(), shopId, nameAr, nameEn: null, sortOrder };
+      added.push(section);
+      byName.set(foldName(nameAr), [section]);
+      return section;
+    },
+  };
 }

@@ -1,84 +1,92 @@
-import { parseAmount } from '@warraq/domain/amount';
 import { check } from '@warraq/domain/check';
-import { recordOf, textField } from '@warraq/domain/fields';
+import { textField } from '@warraq/domain/fields';
+import { limits } from '@warraq/domain/limits';
 import { productChangesSchema } from '@warraq/domain/menu-changes';
 import type { ProductChanges } from '@warraq/domain/menu-changes';
-import type { ImportProblem, RowProblemCode, SheetColumn } from '@warraq/domain/spreadsheet';
+import { roundPrice } from '@warraq/domain/round-price';
+import type { ImportProblem, RowPlace, SheetColumn } from '@warraq/domain/spreadsheet';
+import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
-import type { Header } from './header';
-import { textOf } from './table';
-import type { Cell, TableRow } from './table';
-import { answerNamed, branchNamed, gradeNamed, kindNamed, stageNamed } from './words';
+import type { ProductRow } from './pick-product-rows';
+import { readSchool } from './read-school';
+import { cellIn, figureIn, placeOf, textOf } from './table';
+import type { Cell, MatchedTable } from './table';
+import { answerNamed, kindNamed } from './words';
 
 /** What a row says about its product. A column that the file lacks is absent here too. */
 export interface MenuRow {
-  number: number;
-  /** Whatever the cell holds: it counts only if this shop has a product with that id. */
+  place: RowPlace;
+  table: MatchedTable;
+  /** Whatever the cell holds: it counts only if this shop has, or had, a product with that id. */
   id: string;
+  exportCode: string;
+  /** From the row's own cell, or from the heading row above it. */
   section?: string;
+  /** Where the product goes if it is new and has no `section`. It moves no product. */
+  defaultSection?: string;
   fields: ProductChanges;
 }
 
-type Reading = { value: unknown } | { problem: RowProblemCode };
+type Texts = Partial<Record<SheetColumn, string>>;
+type Codes = Partial<Record<SheetColumn, ImportProblem['code']>>;
 
-const sectionSchema = recordOf({ section: textField('name').optional() });
+const sectionField = textField('name').optional();
 
-function known(value: unknown, problem: RowProblemCode): Reading {
-  return value === undefined ? { problem } : { value };
+/** The price that rounding would make of a cell, unless the cell is a price already or far from one. */
+export function roundedPriceIn(cell: Cell): number | undefined {
+  const figure = figureIn(cell) ?? 0;
+  const distance = Math.abs(roundPrice(figure) - figure);
+  return distance > 0 && distance <= limits.price.step / 2 ? roundPrice(figure) : undefined;
 }
 
 /** Turns words into the API's values. The product's own rules judge them afterwards. */
-function readCell(column: SheetColumn, cell: Cell): Reading {
-  if (cell instanceof Date) return { problem: 'date_cell' };
-  const text = textOf(cell);
-  switch (column) {
-    case 'type':
-      return text === '' ? { value: undefined } : known(kindNamed(text), 'type_unknown');
-    case 'stage':
-      return known(stageNamed(text), 'stage_unknown');
-    case 'grade':
-      return known(parseAmount(text) ?? gradeNamed(text), 'grade_unknown');
-    case 'branch':
-      return known(branchNamed(text), 'branch_unknown');
-    case 'soldOut':
-    case 'hidden':
-      return known(answerNamed(text), 'yes_or_no');
-    default:
-      return { value: text };
+function readWords(texts: Texts): { values: Record<string, unknown>; codes: Codes } {
+  const school = readSchool(texts);
+  const codes: Codes = school.codes;
+  const values: Record<string, unknown> = school.details;
+
+  for (const column of ['name', 'price', 'description'] as const) {
+    if (column in texts) values[column] = texts[column];
   }
+  for (const column of ['soldOut', 'hidden'] as const) {
+    if (texts[column] === undefined) continue;
+    values[column] = answerNamed(texts[column]);
+    if (values[column] === undefined) codes[column] = 'yes_or_no';
+  }
+  if (texts.type) {
+    values.kind = kindNamed(texts.type);
+    if (!values.kind) codes.type = 'type_unknown';
+  }
+  return { values, codes };
 }
 
 /** The row's clean values, or every problem that it has. */
 export function readRow(
-  { number, cells, fault }: TableRow,
-  header: Header,
+  table: MatchedTable,
+  row: ProductRow,
+  { prices }: ImportChoices,
 ): MenuRow | ImportProblem[] {
-  if (fault) return [{ row: number, column: null, code: fault, value: '' }];
+  const place = placeOf(table.sheet, row);
+  const columns = table.columns.filter((column) => column !== null);
+  const texts: Texts = {};
+  for (const column of columns) texts[column] = textOf(cellIn(table, row, column));
 
-  const columns = header.columns.filter((column) => column !== undefined);
-  const cellIn = (column: SheetColumn): Cell => cells[header.columns.indexOf(column)] ?? '';
-  const values: Partial<Record<SheetColumn, unknown>> = {};
-  const codes: Partial<Record<SheetColumn, ImportProblem['code']>> = {};
+  const { values, codes } = readWords(texts);
+  const rounded = prices === 'rounded' && roundedPriceIn(cellIn(table, row, 'price'));
+  const product = check(productChangesSchema, rounded ? { ...values, price: rounded } : values);
+  const section = check(sectionField, texts.section ? texts.section : row.heading);
+  if (!section.ok) codes.section = section.fields.body;
   for (const column of columns) {
-    const reading = readCell(column, cellIn(column));
-    if ('problem' in reading) codes[column] = reading.problem;
-    else values[column] = reading.value;
+    if (cellIn(table, row, column) instanceof Date) codes[column] = 'date_cell';
   }
 
-  const product = check(
-    productChangesSchema,
-    values.type ? { ...values, kind: values.type } : values,
-  );
-  const section = check(sectionSchema, values);
   if (product.ok && section.ok && Object.keys(codes).length === 0) {
-    const id = textOf(cellIn('id')).toLowerCase();
-    return { number, id, ...section.value, fields: product.value };
+    const { id = '', exportCode = '' } = texts;
+    const fields = product.value;
+    return { place, table, id: id.toLowerCase(), exportCode, section: section.value, fields };
   }
-
-  if (!product.ok) Object.assign(codes, product.fields);
-  if (!section.ok) Object.assign(codes, section.fields);
   return columns.flatMap((column) => {
-    const code = codes[column];
-    return code ? { row: number, column, code, value: textOf(cellIn(column)) } : [];
+    const code = codes[column] ?? (product.ok ? undefined : product.fields[column]);
+    return code ? { ...place, column, code, value: texts[column] ?? '' } : [];
   });
 }

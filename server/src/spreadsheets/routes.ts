@@ -1,8 +1,9 @@
-import { choiceField, recordOf } from '@warraq/domain/fields';
+import { choiceField, idField, recordOf } from '@warraq/domain/fields';
 import { languages } from '@warraq/domain/language';
 import type { Language } from '@warraq/domain/language';
 import { limits } from '@warraq/domain/limits';
 import { WORKBOOK_TYPE } from '@warraq/domain/spreadsheet';
+import { importChoicesSchema } from '@warraq/domain/spreadsheet-choices';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
@@ -11,10 +12,15 @@ import { getShop } from '../shops/get-shop';
 import { receiveUpload } from '../uploads/receive-upload';
 import { exportMenu } from './export-menu';
 import { applyImport, previewImport } from './import-menu';
+import { settleImport } from './settle-import';
 
 const spreadsheetLimit = { subject: 'spreadsheet', maxBytes: limits.spreadsheetBytes };
 const languageQuery = recordOf({ language: choiceField(languages).nullable().optional() });
-const importQuery = recordOf({ dryRun: choiceField(['true', '1', 'false', '0']).optional() });
+const importQuery = recordOf({
+  dryRun: choiceField(['true', '1', 'false', '0']).optional(),
+  importId: idField.optional(),
+});
+const settleBody = recordOf({ importId: idField });
 
 export function spreadsheetRoutes(app: FastifyInstance, context: Context): void {
   async function languageFor({ query, session }: FastifyRequest): Promise<Language> {
@@ -31,11 +37,19 @@ export function spreadsheetRoutes(app: FastifyInstance, context: Context): void 
   });
 
   app.post('/products/import', async (request) => {
-    const { dryRun } = parse(importQuery, request.query);
+    const { dryRun, importId } = parse(importQuery, request.query);
+    const choices = parse(importChoicesSchema, request.query);
     const runImport = dryRun === 'true' || dryRun === '1' ? previewImport : applyImport;
     const language = await languageFor(request);
+    const { shopId } = request.session;
     return receiveUpload(request, spreadsheetLimit, ({ path }) =>
-      runImport(context, { shopId: request.session.shopId, path, language }),
+      runImport(context, { shopId, path, language, choices, importId }),
     );
+  });
+
+  app.post('/products/import/settle', async ({ body, session }) => {
+    const { importId } = parse(settleBody, body);
+    const own = { id: importId, shopId: session.shopId };
+    return { saved: await settleImport(context.db, own, { saved: false }) };
   });
 }

@@ -4,23 +4,56 @@ import type { Product, Section } from '@warraq/domain/menu';
 import { branchNames, kindNames, stageNames } from '@warraq/domain/school-words';
 import type { SheetColumn } from '@warraq/domain/spreadsheet';
 
+import type { ImportTables } from '../database/tables/imports';
 import { answerNames } from './words';
 
-/** The part of a product that a spreadsheet holds. */
-export type SheetProduct = Omit<Product, 'shopId' | 'imageUrl' | 'updatedAt'>;
+/** What a spreadsheet's cells say of a product, beside its id and its section. */
+export const productFields = [
+  'name',
+  'price',
+  'kind',
+  'stage',
+  'grade',
+  'branch',
+  'description',
+  'soldOut',
+  'hidden',
+] as const;
+
+export const storedFields = ['sectionId', ...productFields] as const;
+type StoredField = (typeof storedFields)[number];
+
+export type SheetProduct = Pick<Product, 'id' | StoredField>;
+export type FieldValue = SheetProduct[keyof SheetProduct];
+
+export type ProductCells = Record<Exclude<SheetColumn, 'exportCode'>, string>;
+
+export interface MenuProduct extends SheetProduct {
+  /** The export code of its row when an edited export was last imported. */
+  lastImportedCode?: string | null;
+}
 
 export interface Menu {
   shopId: string;
   sections: Section[];
-  products: SheetProduct[];
+  products: MenuProduct[];
+  deletedIds: string[];
+  formerNames: ImportTables['former_section_names'][];
+}
+
+/** The same for two values that differ only in how Unicode spells an accent. */
+export function comparable(value: FieldValue): string {
+  return String(value ?? '').normalize();
+}
+
+export function changedFields(before: SheetProduct, after: SheetProduct): StoredField[] {
+  return storedFields.filter(
+    (name) => before[name] !== after[name] && comparable(before[name]) !== comparable(after[name]),
+  );
 }
 
 /** A product in the words of an export, which a preview uses too. */
-export function cellsOf(
-  product: SheetProduct,
-  section: string,
-  language: Language,
-): Record<SheetColumn, string> {
+export function cellsOf(product: SheetProduct, section: string, language: Language): ProductCells {
   const { yes, no } = answerNames[language];
   return {
     name: product.name,

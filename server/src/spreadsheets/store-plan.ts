@@ -1,49 +1,58 @@
 import { sql } from 'kysely';
-import type { RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
-import type { ImportPlan } from './plan-import';
-import type { SheetProduct } from './sheet-product';
+import type { ImportWrites } from './prepare-import';
+import { storedFields } from './sheet-product';
 
-const fields = [
-  'sectionId',
-  'name',
-  'price',
-  'description',
-  'kind',
-  'stage',
-  'grade',
-  'branch',
-  'soldOut',
-  'hidden',
-] satisfies (keyof SheetProduct)[];
+const fields = sql.join(storedFields.map((field) => sql.id(field)));
 
-const productFields = sql.join(fields.map((field) => sql.id(field)));
-const sheetFields = sql.join(fields.map((field) => sql.id('sheet', field)));
-
-/** One JSON parameter, since a statement cannot have a parameter for each of 100,000 cells. */
-function asTable(rows: { product: SheetProduct }[]): RawBuilder<unknown> {
-  const json = JSON.stringify(rows.map((row) => row.product));
-  return sql`json_populate_recordset(null::products, ${json})`;
+/**
+ * Changes with whatever decides which product a row means, or whether it fits. A new price, photo
+ * or Sold out leaves a plan good, since it writes only the fields that it changes.
+ */
+export async function menuOutline(db: Database, shopId: string): Promise<string | undefined> {
+  const { rows } = await sql<{ outline: string }>`
+    select md5(string_agg(line, '' order by line collate "C")) as outline
+    from (
+      select row(id, "sectionId", name, kind, stage, grade, branch)::text as line
+      from products where "shopId" = ${shopId}
+      union all
+      select row(id, "nameAr", "nameEn")::text from sections where "shopId" = ${shopId}
+    ) as lines
+  `.execute(db);
+  return rows[0]?.outline;
 }
 
+/** A phone's edit then waits its turn. The rows are counted so that none is sent to the server. */
+export async function lockProducts(trx: Database, shopId: string): Promise<void> {
+  await sql`
+    select count(*) from (select from products where "shopId" = ${shopId} for no key update) as locked
+  `.execute(trx);
+}
+
+/** Each list is one JSON parameter, since a statement cannot have one for each of 100,000 cells. */
 export async function storePlan(
   trx: Database,
-  plan: ImportPlan,
+  { newSections, additions, updates, importedRows }: ImportWrites,
   shopId: string,
   now: Date,
 ): Promise<void> {
-  if (plan.newSections.length > 0) {
-    await trx.insertInto('sections').values(plan.newSections).execute();
-  }
+  if (newSections.length > 0) await trx.insertInto('sections').values(newSections).execute();
   await sql`
-    update products set ("updatedAt", ${productFields}) = (${now}, ${sheetFields})
-    from ${asTable(plan.updates)} as sheet
-    where products.id = sheet.id
+    update products
+    set "updatedAt" = ${now},
+      (${fields}) = (select ${fields} from json_populate_record(products, change))
+    from json_array_elements(${updates}) as change
+    where products.id = (change ->> 'id')::uuid
   `.execute(trx);
   await sql`
-    insert into products (id, "shopId", "updatedAt", ${productFields})
-    select sheet.id, ${shopId}, ${now}, ${sheetFields}
-    from ${asTable(plan.additions)} as sheet
+    insert into products (id, "shopId", "updatedAt", ${fields})
+    select id, ${shopId}, ${now}, ${fields}
+    from json_populate_recordset(null::products, ${additions})
+  `.execute(trx);
+  await sql`
+    insert into imported_rows
+    select * from json_populate_recordset(null::imported_rows, ${importedRows})
+    on conflict ("productId") do update set "exportCode" = excluded."exportCode"
   `.execute(trx);
 }

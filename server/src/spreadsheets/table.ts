@@ -1,25 +1,91 @@
-import type { RowProblemCode } from '@warraq/domain/spreadsheet';
+import { parseFigure } from '@warraq/domain/amount';
+import { limits } from '@warraq/domain/limits';
+import type { LeftOut, LeftOutReason, RowPlace, SheetColumn } from '@warraq/domain/spreadsheet';
+import type { ColumnMatch } from '@warraq/domain/spreadsheet-choices';
 import { cleanText } from '@warraq/domain/text';
 
 /** A date stays one, because no column can tell what was typed before Excel converted it. */
-export type Cell = string | Date;
+export type Cell = string | number | Date;
 
-/** A row of a CSV file or of a workbook's sheet. */
-export interface TableRow {
+export interface Row {
   /** From 1, as a spreadsheet program shows it. */
   number: number;
   cells: Cell[];
-  /** Set when the cells cannot be trusted to lie under their headings. */
-  fault?: RowProblemCode;
+  isMergedAcross?: boolean;
+  hasBrokenQuotes?: boolean;
 }
 
-/** The rows that hold something. */
-export type Table = TableRow[];
-
-export function textOf(cell: Cell): string {
-  return typeof cell === 'string' ? cleanText(cell) : '';
+/** A workbook's sheet, or a whole CSV file, which has a delimiter and no name. */
+export interface Sheet {
+  name?: string;
+  isHidden?: boolean;
+  delimiter?: string;
+  /** Only those that hold something. */
+  rows: Row[];
 }
 
-export function isFilled(cell: Cell): boolean {
-  return cell instanceof Date || textOf(cell) !== '';
+/** A row of headings and the rows under it. A bare list has a header with no cells. */
+export interface Table {
+  sheet: Sheet;
+  header: Row;
+  rows: Row[];
+}
+
+export interface MatchedTable extends Table {
+  columns: ColumnMatch;
+}
+
+/** Tells a price from a year, a serial number or a quantity, and is loose enough for wholesale. */
+const USUAL_PRICE_STEP = 50;
+const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+
+export function textCell(text: string): string {
+  return cleanText(text).normalize();
+}
+
+export function textOf(cell: Cell = ''): string {
+  return cell instanceof Date ? '' : String(cell);
+}
+
+export function isFilled(cell: Cell = ''): boolean {
+  return cell !== '';
+}
+
+export function figureIn(cell: Cell = ''): number | null {
+  return typeof cell === 'number' ? cell : parseFigure(textOf(cell));
+}
+
+export function looksLikePrice(cell: Cell): boolean {
+  const figure = figureIn(cell) ?? 0;
+  return figure > 0 && figure <= limits.price.max && figure % USUAL_PRICE_STEP === 0;
+}
+
+export function isWords(cell: Cell = ''): boolean {
+  return /[\p{L}?]/u.test(textOf(cell)) && figureIn(cell) === null;
+}
+
+/** Also true of what a formula filled down or an unticked box leaves in an unused row. */
+export function isBlank(cell: Cell): boolean {
+  return !(cell instanceof Date) && /^(0|false|-)?$/i.test(textOf(cell));
+}
+
+/** The words of a row that holds nothing else, as a title does. */
+export function loneWords({ cells }: Row): string | undefined {
+  const [first, second] = cells.filter((cell) => !isBlank(cell));
+  return second === undefined && isWords(first) ? textOf(first) : undefined;
+}
+
+/** A formula's error counts as an empty cell, but as a price it is shown to the seller. */
+export function cellIn({ columns }: MatchedTable, { cells }: Row, column: SheetColumn): Cell {
+  const cell = cells[columns.indexOf(column)] ?? '';
+  return column !== 'price' && FORMULA_ERROR.test(textOf(cell)) ? '' : cell;
+}
+
+export function placeOf(sheet: Sheet, row: Row): RowPlace {
+  return { sheet: sheet.name, row: row.number };
+}
+
+export function leaveOut(sheet: Sheet, row: Row, reason: LeftOutReason): LeftOut {
+  const text = row.cells.map(textOf).filter(isFilled).join(' · ');
+  return { ...placeOf(sheet, row), reason, text };
 }

@@ -1,10 +1,8 @@
-// The words that people put in headings and cells: the app's own, in both languages, and others.
+// The words that people put in cells: the app's own, in both languages, and others.
 import { languages } from '@warraq/domain/language';
 import type { Language } from '@warraq/domain/language';
 import { branches, gradesOf, productKinds, schoolStages } from '@warraq/domain/school';
-import type { Stage } from '@warraq/domain/school';
 import { branchNames, gradeName, kindNames, stageNames } from '@warraq/domain/school-words';
-import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
 import { searchWords } from '@warraq/domain/text';
 
 /** What a text means, or undefined for an unknown word. */
@@ -12,19 +10,27 @@ type Vocabulary<Meaning> = (text: string) => Meaning | undefined;
 
 type Entry<Meaning> = [meaning: Meaning, words: string[]];
 
+/** A text's folded words, without punctuation or ال. */
+export function wordsOf(text: string): string[] {
+  return searchWords(text.normalize('NFKC').replace(/[_\-–—.,،:*/()[\]]/g, ' '));
+}
+
 /** One key for "Sold out", "sold_out" and "SoldOut", and for "الإعدادية" and "اعداديه". */
-function keyOf(text: string): string {
-  return searchWords(text.replace(/[_\-–—.:*()]/g, ' ')).join('');
+export function keyOf(text: string): string {
+  return wordsOf(text).join('');
 }
 
-function vocabulary<Meaning>(entries: Entry<Meaning>[]): Vocabulary<Meaning> {
+export function vocabulary<Meaning>(entries: Entry<Meaning>[]): Vocabulary<Meaning> {
   const meanings = new Map(
-    entries.flatMap(([meaning, words]) => words.map((word) => [keyOf(word), meaning] as const)),
+    entries.flatMap(([meaning, words]) =>
+      words.flatMap((word) => [[word, meaning] as const, [keyOf(word), meaning] as const]),
+    ),
   );
-  return (text) => meanings.get(keyOf(text));
+  // Most cells hold a word just as we write it, and need no folding.
+  return (text) => meanings.get(meanings.has(text) ? text : keyOf(text));
 }
 
-function namesOf<Code extends string>(
+export function namesOf<Code extends string>(
   codes: readonly Code[],
   appNames: Record<Language, Record<Code, string>>,
   otherNames: Partial<Record<Code, string[]>> = {},
@@ -40,17 +46,7 @@ export const answerNames: Record<Language, { yes: string; no: string }> = {
   en: { yes: 'Yes', no: 'No' },
 };
 
-export const columnNamed = vocabulary(
-  namesOf(sheetColumns, columnHeadings, {
-    name: ['Product name', 'اسم المنتج'],
-    section: ['اسم القسم'],
-    price: ['Price (IQD)', 'السعر (د.ع)', 'السعر (دينار)', 'السعر بالدينار'],
-    type: ['Kind', 'نوع المنتج'],
-    stage: ['School stage', 'المرحلة الدراسية'],
-    soldOut: ['نفذت الكمية', 'نفد', 'نفدت'],
-    hidden: ['مخفية'],
-  }),
-);
+export const meansNone = vocabulary([[true, ['', 'None', 'بدون', 'لا يوجد']]]);
 
 export const kindNamed = vocabulary(
   namesOf(productKinds, kindNames, {
@@ -60,27 +56,32 @@ export const kindNamed = vocabulary(
   }),
 );
 
-export const stageNamed = vocabulary<Stage>([
-  ...namesOf(schoolStages, stageNames, {
-    primary: ['ابتدائي', 'المرحلة الابتدائية'],
-    intermediate: ['متوسط', 'المرحلة المتوسطة'],
-    preparatory: ['إعدادي', 'المرحلة الإعدادية'],
-    university: ['جامعي', 'جامعة', 'المرحلة الجامعية'],
+export const stageNamed = vocabulary(
+  namesOf(schoolStages, stageNames, {
+    primary: ['ابتدائي'],
+    intermediate: ['متوسط'],
+    preparatory: ['إعدادي'],
+    university: ['جامعي', 'جامعة'],
   }),
-  ['none', ['', 'None', 'بدون', 'لا يوجد']],
-]);
+);
 
-export const gradeNamed = vocabulary<number | null>([
-  ...gradesOf.primary.map((grade): Entry<number> => [
+const englishOrdinals = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
+
+export const gradeNamed = vocabulary(
+  gradesOf.primary.map((grade): Entry<number> => [
     grade,
-    languages.flatMap((language) => schoolStages.map((stage) => gradeName(stage, grade, language))),
+    [
+      ...englishOrdinals.slice(grade - 1, grade),
+      ...languages.flatMap((language) =>
+        schoolStages.map((stage) => gradeName(stage, grade, language)),
+      ),
+    ],
   ]),
-  [null, ['']],
-]);
+);
 
-export const branchNamed = vocabulary([...namesOf(branches, branchNames), [null, ['']]]);
+export const branchNamed = vocabulary(namesOf(branches, branchNames));
 
 export const answerNamed = vocabulary([
-  [true, [answerNames.ar.yes, answerNames.en.yes, 'Y', 'True', '1', '✓', 'صح', 'صحيح']],
-  [false, [answerNames.ar.no, answerNames.en.no, 'N', 'False', '0', '', 'كلا', 'خطأ']],
+  [true, [answerNames.ar.yes, answerNames.en.yes, 'Y', 'True', '1', '✓', '☑', 'صح', 'صحيح']],
+  [false, [answerNames.ar.no, answerNames.en.no, 'N', 'False', '0', '', '☐', 'كلا', 'خطأ']],
 ]);

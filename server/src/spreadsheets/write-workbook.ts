@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import type { Language } from '@warraq/domain/language';
 import { sectionName } from '@warraq/domain/menu';
 import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
@@ -5,6 +7,7 @@ import type { SheetColumn } from '@warraq/domain/spreadsheet';
 import writeXlsxFile from 'write-excel-file/node';
 import type { Row } from 'write-excel-file/node';
 
+import { exportCodeOf } from './export-code';
 import { cellsOf } from './sheet-product';
 import type { Menu, SheetProduct } from './sheet-product';
 
@@ -18,8 +21,7 @@ const widths: Partial<Record<SheetColumn, number>> = {
   id: 38,
 };
 
-function productRow(product: SheetProduct, section: string, language: Language): Row {
-  const cells = cellsOf(product, section, language);
+function productRow(product: SheetProduct, cells: Record<SheetColumn, string>): Row {
   return sheetColumns.map((column) => {
     if (column === 'price') return { value: product.price, format: '#,##0' };
     if (column === 'grade') return product.grade;
@@ -35,11 +37,18 @@ export function writeWorkbook(menu: Menu, language: Language): Promise<Buffer> {
     fontWeight: 'bold',
     bottomBorderStyle: 'medium',
   }));
-  const rows = menu.sections.flatMap((section) =>
-    menu.products
+  const exportId = randomBytes(4).toString('hex');
+  const collator = new Intl.Collator(language, { numeric: true });
+  const rows = menu.sections.flatMap((section) => {
+    const name = sectionName(section, language);
+    return menu.products
       .filter((product) => product.sectionId === section.id)
-      .map((product) => productRow(product, sectionName(section, language), language)),
-  );
+      .sort((first, second) => collator.compare(first.name, second.name))
+      .map((product) => {
+        const exportCode = exportCodeOf(exportId, product, name);
+        return productRow(product, { ...cellsOf(product, name, language), exportCode });
+      });
+  });
   return writeXlsxFile([header, ...rows], {
     sheet: sheetNames[language],
     rightToLeft: language === 'ar',

@@ -3,7 +3,8 @@ import { readFile } from 'node:fs/promises';
 import type { PhotoShape } from '@warraq/domain/image-url';
 import type { Language } from '@warraq/domain/language';
 
-import type { Menu } from '../spreadsheets/sheet-product';
+import type { ImportJob } from '../spreadsheets/prepare-import';
+import { readMenuCopy } from '../spreadsheets/read-menu-copy';
 
 // The worker is often started afresh, so each task loads only its own libraries.
 const tasks = {
@@ -19,13 +20,13 @@ const tasks = {
     const { countPdfPages } = await import('../printing/count-pdf-pages');
     return countPdfPages(await readFile(path));
   },
-  readMenuSheet: async (path: string) => {
-    const { readMenuSheet } = await import('../spreadsheets/read-menu-sheet');
-    return readMenuSheet(await readFile(path));
+  prepareImport: async (job: ImportJob) => {
+    const { prepareImport } = await import('../spreadsheets/prepare-import');
+    return prepareImport(job);
   },
-  writeWorkbook: async ({ menu, language }: { menu: Menu; language: Language }) => {
+  writeWorkbook: async ({ menuPath, language }: { menuPath: string; language: Language }) => {
     const { writeWorkbook } = await import('../spreadsheets/write-workbook');
-    return writeWorkbook(menu, language);
+    return writeWorkbook(await readMenuCopy(menuPath), language);
   },
 };
 

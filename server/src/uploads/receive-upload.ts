@@ -1,7 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdtemp, rm, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
@@ -10,6 +8,7 @@ import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge } from '../http/errors';
 import { fileTypeOf, SIGNATURE_BYTES } from './file-type';
 import type { FileType } from './file-type';
+import { withTemporaryFile } from './temporary-file';
 
 export interface Upload {
   /** A temporary file, removed when the request has been handled. */
@@ -60,19 +59,15 @@ async function saveFile(
 }
 
 /** Hands the multipart `file` to `handle`. It waits on disk, so that uploads take no memory. */
-export async function receiveUpload<Result>(
+export function receiveUpload<Result>(
   request: FastifyRequest,
   limit: UploadLimit,
   handle: (upload: Upload) => Promise<Result>,
 ): Promise<Result> {
-  const folder = await mkdtemp(join(tmpdir(), 'warraq-upload-'));
-  const path = join(folder, 'file');
-  try {
+  return withTemporaryFile(async (path) => {
     const name = (await saveFile(request, limit, path)) ?? '';
     const { size } = await stat(path);
     const type = fileTypeOf(await buffer(createReadStream(path, { end: SIGNATURE_BYTES })));
-    return await handle({ path, name, size, type });
-  } finally {
-    await rm(folder, { recursive: true, force: true, maxRetries: 3 });
-  }
+    return handle({ path, name, size, type });
+  });
 }

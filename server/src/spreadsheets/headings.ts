@@ -1,0 +1,75 @@
+import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
+import type { SheetColumn } from '@warraq/domain/spreadsheet';
+import type { ColumnMatch } from '@warraq/domain/spreadsheet-choices';
+
+import { isFilled, isWords, textOf } from './table';
+import type { Cell, Table } from './table';
+import { keyOf, namesOf, vocabulary } from './words';
+
+const MAX_HEADING_LENGTH = 40;
+
+const priceHeadings = [
+  ...['Price', 'Unit price', 'Retail', 'Retail price', 'Selling price', 'Sale price'],
+  ...['السعر', 'سعر البيع', 'سعر المفرد', 'المفرد', 'سعر الوحدة', 'سعر القطعة', 'سعر النسخة'],
+];
+const currencies = [
+  '',
+  'IQD',
+  'in IQD',
+  'د.ع',
+  'دينار',
+  'دينار عراقي',
+  'بالدينار',
+  'بالدينار العراقي',
+];
+
+/** Headings with one meaning. Two of them for one column leave the choice to the seller. */
+const sureColumnNamed = vocabulary(
+  namesOf(sheetColumns, columnHeadings, {
+    name: ['Product name', 'اسم المنتج'],
+    section: ['اسم القسم'],
+    price: priceHeadings.flatMap((price) => currencies.map((currency) => `${price} ${currency}`)),
+    type: ['Kind', 'نوع المنتج'],
+    stage: ['School stage', 'المرحلة الدراسية'],
+    grade: ['الصف الدراسي'],
+    soldOut: ['نفذت الكمية', 'نفد', 'نفدت'],
+    hidden: ['مخفية'],
+  }),
+);
+
+/** Headings that count when no better one does, best first: الصنف is a name, or beside one a section. */
+const likelyHeadings: [SheetColumn, string[]][] = [
+  ['name', ['اسم المادة', 'اسم الصنف', 'اسم الكتاب', 'عنوان الكتاب', 'اسم الملزمة', 'اسم السلعة']],
+  ['name', ['المنتج', 'الكتاب', 'الملزمة', 'المادة', 'السلعة', 'البيان', 'الصنف']],
+  ['name', ['Item name', 'Book name', 'Book title', 'Product', 'Title', 'Item']],
+  ['section', ['التصنيف', 'الفئة', 'المجموعة', 'الصنف', 'Category', 'Group']],
+];
+const likelyColumnNamed = vocabulary(likelyHeadings.toReversed());
+
+/** The column that a cell would name if it were a heading. */
+export function columnNamed(cell: Cell): SheetColumn | undefined {
+  const text = textOf(cell);
+  if (text.length > MAX_HEADING_LENGTH) return undefined;
+  return sureColumnNamed(text) ?? likelyColumnNamed(text);
+}
+
+/** A column headed Item often only numbers the rows. */
+function holdsMostlyNumbers({ rows }: Table, at: number): boolean {
+  const cells = rows.map((row) => row.cells[at]).filter(isFilled);
+  return cells.filter(isWords).length < cells.length / 2;
+}
+
+/** What each column of a table holds, as far as its headings tell. */
+export function columnsByHeading(table: Table): ColumnMatch {
+  const headings = Array.from(table.header.cells, textOf);
+  const keys = headings.map(keyOf);
+  const columns = headings.map((heading) => sureColumnNamed(heading) ?? null);
+  for (const [column, words] of likelyHeadings) {
+    for (const word of words) {
+      const at = keys.indexOf(keyOf(word));
+      const isOpen = columns[at] === null && !columns.includes(column);
+      if (isOpen && !holdsMostlyNumbers(table, at)) columns[at] = column;
+    }
+  }
+  return columns;
+}

@@ -1,0 +1,78 @@
+import { describe, expect, test } from 'vitest';
+
+import { aProduct, menuOf, offers, physics, plan, preview, updatedBy } from './builders';
+
+describe('a list that is imported again means the same products', () => {
+  test('when its section was renamed in the file', async () => {
+    expect(
+      await preview('Name,Section,Price\nPen,Writing,500', menuOf([aProduct()])),
+    ).toMatchObject({
+      added: 0,
+      updates: [{ changes: [{ column: 'section', from: 'Pens', to: 'Writing' }] }],
+      similar: { same: 1 },
+    });
+  });
+
+  test('when a grade was added to a row', async () => {
+    const book = aProduct({ name: 'Physics', kind: 'other' });
+
+    const updated = await updatedBy(
+      'Name,Section,Grade\nPhysics,Pens,السادس العلمي',
+      menuOf([book]),
+    );
+
+    expect(updated).toEqual([{ ...physics(6), id: book.id }]);
+  });
+
+  test('when a grade was added in the app, and keeps that grade', async () => {
+    const file = 'Name,Section,Stage,Grade\nPhysics,Pens,,';
+
+    expect(await plan(file, menuOf([physics(6)]))).toMatchObject({ unchanged: 1 });
+  });
+
+  test('unless the seller says that they are new', async () => {
+    const file = 'Name,Section,Price\nPen,Writing,500';
+
+    expect(await preview(file, menuOf([aProduct()]), { similar: 'new' })).toMatchObject({
+      added: 1,
+      updated: 0,
+    });
+  });
+});
+
+describe('a new row', () => {
+  const menu = menuOf([aProduct({ name: 'دفتر 60 ورقة' })]);
+
+  test.each([
+    ['in another of the sections', 'دفتر 60 ورقة,Offers'],
+    ['with its words in another order', 'الدفتر (ورقة60),Pens'],
+  ])('is pointed out when it has the name of a product %s', async (_how, cells) => {
+    expect(await preview(`Name,Section,Price\n${cells},500`, menu)).toMatchObject({
+      additions: [{ resembles: { name: 'دفتر 60 ورقة', section: 'Pens' } }],
+      similar: { new: 1 },
+    });
+  });
+
+  test('changes the product that it resembles when the seller says so', async () => {
+    const updated = await updatedBy('Name,Section,Price\nدفتر 60 ورقة,Offers,750', menu, {
+      similar: 'same',
+    });
+
+    expect(updated).toMatchObject([{ sectionId: offers.id, price: 750 }]);
+  });
+
+  test('for another grade resembles nothing, and shows its grade', async () => {
+    const file = 'Name,Section,Price,Grade\nPhysics,Pens,500,الخامس العلمي';
+
+    expect(await preview(file, menuOf([physics(6)]))).toMatchObject({
+      additions: [{ school: '5th preparatory, scientific' }],
+      similar: { same: 0, new: 0 },
+    });
+  });
+
+  test('is added when an earlier row gave their namesake its first grade', async () => {
+    const file = 'Name,Section,Price,Grade\nPhysics,Pens,500,خامس علمي\nPhysics,Pens,500,سادس علمي';
+
+    expect(await preview(file, menuOf([physics(null)]))).toMatchObject({ updated: 1, added: 1 });
+  });
+});
