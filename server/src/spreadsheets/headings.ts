@@ -32,6 +32,7 @@ const sureColumnNamed = vocabulary(
     type: ['Kind', 'نوع المنتج'],
     stage: ['School stage', 'المرحلة الدراسية'],
     grade: ['الصف الدراسي'],
+    author: ['Teacher', 'المؤلف', 'المدرس', 'الأستاذ', 'اسم المؤلف', 'اسم المدرس', 'اسم الأستاذ'],
     soldOut: ['نفذت الكمية', 'نفد', 'نفدت'],
     hidden: ['مخفية'],
   }),
@@ -70,6 +71,12 @@ export function columnsByHeading(table: Table): ColumnMatch {
       const isOpen = columns[at] === null && !columns.includes(column);
       if (isOpen && !holdsMostlyNumbers(table, at)) columns[at] = column;
     }
+  }
+  // Beside a better name and a grade, المادة is the school subject.
+  const subjectAt = keys.indexOf(keyOf('المادة'));
+  const isForSchool = columns.includes('stage') || columns.includes('grade');
+  if (isForSchool && columns[subjectAt] === null && !columns.includes('subject')) {
+    columns[subjectAt] = 'subject';
   }
   return columns;
 }

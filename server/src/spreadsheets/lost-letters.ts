@@ -6,7 +6,7 @@ import type { MatchedTable, Row } from './table';
 const LOST_WORD = /(?<![\p{L}?])\?{3,}/u;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 
-const textColumns = ['name', 'section', 'description'] as const;
+const textColumns = ['name', 'section', 'author', 'description'] as const;
 
 function hasLostWord(table: MatchedTable, row: Row): boolean {
   const exportCode = textOf(cellIn(table, row, 'exportCode'));

@@ -1,12 +1,13 @@
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
+import { foldName, foldText } from '@warraq/domain/text';
 
 import { onlyEditedCells } from './export-code';
 import type { EditedRow } from './export-code';
 import { indexBy } from './index-by';
-import { foldName, looseName } from './names';
 import type { SectionPlan } from './plan-sections';
 import type { MenuRow } from './read-row';
 import type { FieldValue, Menu, SheetProduct } from './sheet-product';
+import { wordsOf } from './words';
 
 export interface MatchedRow extends EditedRow {
   /** The menu's sections that have the name of the row's section. Undefined if it names none. */
@@ -18,16 +19,24 @@ export interface MatchedRow extends EditedRow {
 }
 
 /** Beside the name and the section, these tell two products apart. */
-export const tellingFields = ['stage', 'grade', 'branch'] as const;
+export const tellingFields = ['stage', 'grade', 'branch', 'author'] as const;
 
 /** Empty for a product that has no such detail. */
 export function foldDetail(value: FieldValue = null): string {
-  return value === null || value === 'none' ? '' : String(value);
+  return value === null || value === 'none' ? '' : foldName(String(value));
+}
+
+/** The same for names that differ in the order of their words, in punctuation or in ال. */
+function looseName(name = ''): string {
+  return wordsOf(foldText(name).replace(/\d+/g, ' $& ')).sort().join(' ');
 }
 
 function hasSameDetails({ fields }: MenuRow, product: SheetProduct): boolean {
   return tellingFields.every(
-    (name) => !(name in fields) || foldDetail(fields[name]) === foldDetail(product[name]),
+    (name) =>
+      !(name in fields) ||
+      fields[name] === product[name] ||
+      foldDetail(fields[name]) === foldDetail(product[name]),
   );
 }
 
@@ -55,7 +64,7 @@ function matchExactly(rows: MenuRow[], menu: Menu, sections: SectionPlan): Match
     if (withId) return { ...onlyEditedCells(row, withId[0]), sectionIds, matches: withId };
 
     const placed = { ...row, sectionIds, matches: [] };
-    const matches = (byName.get(foldName(row.fields.name)) ?? []).filter(
+    const matches = (byName.get(foldName(row.fields.name ?? '')) ?? []).filter(
       (product) => isInSection(placed, product) && hasSameDetails(row, product),
     );
     return { ...placed, matches };
@@ -68,7 +77,7 @@ function isLikelySame(
   product: SheetProduct,
   listedSections: Set<string>,
 ): boolean {
-  if (foldName(row.fields.name) !== foldName(product.name)) return false;
+  if (foldName(row.fields.name ?? '') !== foldName(product.name)) return false;
   const isSectionRenamed = row.sectionIds?.length === 0 && !listedSections.has(product.sectionId);
   return row.section === undefined || isInSection(row, product) || isSectionRenamed;
 }

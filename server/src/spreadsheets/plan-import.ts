@@ -3,10 +3,10 @@ import type { Section } from '@warraq/domain/menu';
 import type { ImportProblem, LeftOut, SheetColumn } from '@warraq/domain/spreadsheet';
 import { isImportable } from '@warraq/domain/spreadsheet-choices';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
+import { foldName } from '@warraq/domain/text';
 
 import { foldDetail, matchRows, tellingFields } from './match-rows';
 import type { MatchedRow } from './match-rows';
-import { foldName } from './names';
 import { planRow, problemIn } from './plan-row';
 import { planSections } from './plan-sections';
 import type { MenuFile } from './read-menu-file';

@@ -16,6 +16,8 @@ const NEW_PRODUCT = {
   stage: 'none',
   grade: null,
   branch: null,
+  subject: null,
+  author: null,
   description: null,
   soldOut: false,
   hidden: false,
@@ -75,10 +77,20 @@ function changed(
 
   const fields = row.similar ? withoutEmptyDetails(row.fields) : row.fields;
   const merged = { ...product, ...fields, kind: kindOf(fields, product.kind) };
-  // A row found by its name may spell that name loosely, so only a row with the id renames.
-  const name = row.id === product.id ? merged.name : product.name;
+  // A row found by its name and author may spell them loosely, so only a row with the id renames.
+  const { name, author } =
+    row.id === product.id
+      ? merged
+      : { name: product.name, author: product.author ?? merged.author };
   // What no longer fits is cleared, unless the row itself says it: that is a problem to report.
-  return { ...merged, ...fitSchoolDetails(merged.kind, merged), ...fields, name, sectionId };
+  return {
+    ...merged,
+    ...fitSchoolDetails(merged.kind, merged),
+    ...fields,
+    name,
+    author,
+    sectionId,
+  };
 }
 
 /** The product as the row would leave it. */

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
+import { foldName } from '@warraq/domain/text';
 
 import { indexBy } from './index-by';
-import { foldedNamesOf, foldName } from './names';
 import type { MenuRow } from './read-row';
 import type { Menu } from './sheet-product';
 
@@ -16,9 +16,14 @@ export interface SectionPlan {
   added: Section[];
 }
 
+/** A section answers to its name in either language. */
+function foldedNamesOf({ nameAr, nameEn }: Section): string[] {
+  return [nameAr, nameEn ?? nameAr].map(foldName);
+}
+
 /** Whether any of the rows is about a product that is in the section. */
 function mentionProductIn(rows: MenuRow[], section: Section, menu: Menu): boolean {
-  const mentioned = new Set(rows.flatMap((row) => [row.id, foldName(row.fields.name)]));
+  const mentioned = new Set(rows.flatMap((row) => [row.id, foldName(row.fields.name ?? '')]));
   return menu.products
     .filter((product) => product.sectionId === section.id)
     .some(({ id, name }) => mentioned.has(id) || mentioned.has(foldName(name)));
@@ -27,7 +32,7 @@ function mentionProductIn(rows: MenuRow[], section: Section, menu: Menu): boolea
 /** A renamed section also answers to a former name, in a file that lists its products under it. */
 function indexSections(rows: MenuRow[], menu: Menu): Map<string, Section[]> {
   const byName: Map<string, Section[]> = indexBy(menu.sections, foldedNamesOf);
-  const rowsBySection = indexBy(rows, (row) => [foldName(row.section ?? row.defaultSection)]);
+  const rowsBySection = indexBy(rows, (row) => [foldName(row.section ?? row.defaultSection ?? '')]);
   for (const former of menu.formerNames) {
     const name = foldName(former.name);
     const section = menu.sections.find(({ id }) => id === former.sectionId);

@@ -11,7 +11,7 @@ import type { ProductRow } from './pick-product-rows';
 import { readSchool } from './read-school';
 import { cellIn, figureIn, placeOf, textOf } from './table';
 import type { Cell, MatchedTable } from './table';
-import { answerNamed, kindNamed } from './words';
+import { answerNamed, kindNamed, meansNone, subjectNamed } from './words';
 
 /** What a row says about its product. A column that the file lacks is absent here too. */
 export interface MenuRow {
@@ -45,7 +45,7 @@ function readWords(texts: Texts): { values: Record<string, unknown>; codes: Code
   const codes: Codes = school.codes;
   const values: Record<string, unknown> = school.details;
 
-  for (const column of ['name', 'price', 'description'] as const) {
+  for (const column of ['name', 'price', 'author', 'description'] as const) {
     if (column in texts) values[column] = texts[column];
   }
   for (const column of ['soldOut', 'hidden'] as const) {
@@ -56,6 +56,10 @@ function readWords(texts: Texts): { values: Record<string, unknown>; codes: Code
   if (texts.type) {
     values.kind = kindNamed(texts.type);
     if (!values.kind) codes.type = 'type_unknown';
+  }
+  if (texts.subject !== undefined) {
+    values.subject = meansNone(texts.subject) ? null : subjectNamed(texts.subject);
+    if (values.subject === undefined) codes.subject = 'invalid';
   }
   return { values, codes };
 }

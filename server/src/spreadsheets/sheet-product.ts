@@ -3,6 +3,7 @@ import type { Language } from '@warraq/domain/language';
 import type { Product, Section } from '@warraq/domain/menu';
 import { branchNames, kindNames, stageNames } from '@warraq/domain/school-words';
 import type { SheetColumn } from '@warraq/domain/spreadsheet';
+import { subjectNames } from '@warraq/domain/subjects';
 
 import type { ImportTables } from '../database/tables/imports';
 import { answerNames } from './words';
@@ -18,6 +19,8 @@ export const productFields = [
   'description',
   'soldOut',
   'hidden',
+  'subject',
+  'author',
 ] as const;
 
 export const storedFields = ['sectionId', ...productFields] as const;
@@ -63,6 +66,8 @@ export function cellsOf(product: SheetProduct, section: string, language: Langua
     stage: product.stage === 'none' ? '' : stageNames[language][product.stage],
     grade: String(product.grade ?? ''),
     branch: product.branch ? branchNames[language][product.branch] : '',
+    subject: product.subject ? subjectNames[language][product.subject] : '',
+    author: product.author ?? '',
     description: product.description ?? '',
     soldOut: product.soldOut ? yes : no,
     hidden: product.hidden ? yes : no,

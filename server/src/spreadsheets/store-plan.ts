@@ -14,7 +14,7 @@ export async function menuOutline(db: Database, shopId: string): Promise<string 
   const { rows } = await sql<{ outline: string }>`
     select md5(string_agg(line, '' order by line collate "C")) as outline
     from (
-      select row(id, "sectionId", name, kind, stage, grade, branch)::text as line
+      select row(id, "sectionId", name, kind, stage, grade, branch, subject, author)::text as line
       from products where "shopId" = ${shopId}
       union all
       select row(id, "nameAr", "nameEn")::text from sections where "shopId" = ${shopId}

@@ -3,6 +3,7 @@ import { languages } from '@warraq/domain/language';
 import type { Language } from '@warraq/domain/language';
 import { branches, gradesOf, productKinds, schoolStages } from '@warraq/domain/school';
 import { branchNames, gradeName, kindNames, stageNames } from '@warraq/domain/school-words';
+import { subjectNames, subjects } from '@warraq/domain/subjects';
 import { searchWords } from '@warraq/domain/text';
 
 /** What a text means, or undefined for an unknown word. */
@@ -12,7 +13,7 @@ type Entry<Meaning> = [meaning: Meaning, words: string[]];
 
 /** A text's folded words, without punctuation or ال. */
 export function wordsOf(text: string): string[] {
-  return searchWords(text.normalize('NFKC').replace(/[_\-–—.,،:*/()[\]]/g, ' '));
+  return searchWords(text.replace(/[_\-–—.,،:*/()[\]]/g, ' '));
 }
 
 /** One key for "Sold out", "sold_out" and "SoldOut", and for "الإعدادية" and "اعداديه". */
@@ -80,6 +81,21 @@ export const gradeNamed = vocabulary(
 );
 
 export const branchNamed = vocabulary(namesOf(branches, branchNames));
+
+export const subjectNamed = vocabulary(
+  namesOf(subjects, subjectNames, {
+    islamic_education: ['Islamic', 'إسلامية'],
+    arabic: ['عربي', 'العربية'],
+    english: ['إنكليزي', 'الإنكليزية', 'إنجليزي', 'الإنجليزية', 'اللغة الإنجليزية'],
+    mathematics: ['Maths', 'Math'],
+    geography: ['الجغرافيا'],
+    philosophy: ['الفلسفة'],
+    ethics: ['أخلاقية'],
+    computing: ['Computer', 'حاسبات'],
+    french: ['فرنسي', 'الفرنسية'],
+    kurdish: ['كردي', 'الكردية'],
+  }),
+);
 
 export const answerNamed = vocabulary([
   [true, [answerNames.ar.yes, answerNames.en.yes, 'Y', 'True', '1', '✓', '☑', 'صح', 'صحيح']],

@@ -17,6 +17,7 @@ const USUAL_WIDTH = 14;
 const widths: Partial<Record<SheetColumn, number>> = {
   name: 48,
   section: 22,
+  author: 22,
   description: 40,
   id: 38,
 };

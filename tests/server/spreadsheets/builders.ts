@@ -30,6 +30,8 @@ export function aProduct(details: Partial<SheetProduct> = {}): SheetProduct {
     stage: 'none',
     grade: null,
     branch: null,
+    subject: null,
+    author: null,
     description: null,
     soldOut: false,
     hidden: false,

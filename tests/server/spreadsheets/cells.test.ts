@@ -35,6 +35,8 @@ describe('a cell', () => {
     ['Grade', 'الصف السادس', { grade: 6 }],
     ['Grade', 'سادس علمي', { stage: 'preparatory', grade: 6, branch: 'scientific' }],
     ['Stage', 'الثالث المتوسط', { stage: 'intermediate', grade: 3 }],
+    ['Subject', 'انكليزي', { subject: 'english' }],
+    ['المدرس', 'أ. سامر', { author: 'أ. سامر' }],
     ['Price', '5 آلاف', { price: 5_000 }],
     ['Description', '#N/A', { description: null }],
     ['Branch', 'ادبي', { branch: 'literary' }],
@@ -58,6 +60,7 @@ describe('a cell', () => {
     ['grade', 'الخامس السادس', 'grade_unknown'],
     ['grade', '7', 'grade_not_in_stage'],
     ['branch', 'Applied', 'branch_unknown'],
+    ['subject', 'Cookery', 'invalid'],
     ['hidden', 'maybe', 'yes_or_no'],
   ])('under %s that holds "%s" has the problem %s', async (column, value, code) => {
     expect(await contentsOf(`Name,Description,${column}\nPen,Blue,${value}`)).toMatchObject({

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { addedBy, aWorkbook, menuOf, preview, problemsOf, refusalOf } from './builders';
+import { addedBy, aWorkbook, contentsOf, menuOf, preview, problemsOf, refusalOf } from './builders';
 
 describe('headings', () => {
   test.each([
@@ -18,6 +18,12 @@ describe('headings', () => {
     const file = 'Item,Name,Category,Section,Price\nA1,Pen,Tools,Pens,500';
 
     expect(await addedBy(file)).toEqual(['Pen, Pens, 500']);
+  });
+
+  test('make المادة the subject beside a name and a grade', async () => {
+    const { rows } = await contentsOf('اسم الكتاب,المادة,الصف\nالمرشد,فيزياء,6');
+
+    expect(rows).toMatchObject([{ fields: { name: 'المرشد', subject: 'physics' } }]);
   });
 
   test('on two lines give the retail price', async () => {

@@ -1,5 +1,6 @@
 import { languages } from '@warraq/domain/language';
 import { branches, fitSchoolDetails, productKinds, schoolStages } from '@warraq/domain/school';
+import { subjects } from '@warraq/domain/subjects';
 import { cleanLine, cleanText } from '@warraq/domain/text';
 import { writeWorkbook } from '@warraq/server/spreadsheets/write-workbook';
 import fc from 'fast-check';
@@ -108,6 +109,8 @@ test('importing an export changes nothing, whatever the menu holds', async () =>
     stage: fc.constantFrom(...schoolStages),
     grade: fc.option(fc.integer({ min: 1, max: 6 })),
     branch: fc.option(fc.constantFrom(...branches)),
+    subject: fc.option(fc.constantFrom(...subjects)),
+    author: fc.option(name),
     soldOut: fc.boolean(),
     hidden: fc.boolean(),
   });

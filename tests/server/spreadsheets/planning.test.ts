@@ -64,6 +64,17 @@ describe('matching', () => {
     expect(updated).toEqual([{ ...sixth, price: 9000 }]);
   });
 
+  test('the teacher tells two products of one name apart', async () => {
+    const byHuda = aProduct({ author: 'Huda' });
+
+    const updated = await updatedBy(
+      'Name,Teacher,Price\nPen,HUDA,750',
+      menuOf([aProduct({ author: 'Samir' }), byHuda]),
+    );
+
+    expect(updated).toEqual([{ ...byHuda, price: 750 }]);
+  });
+
   test('several matches are a problem on that row', async () => {
     const problems = await problemsOf('Name,Price\nPhysics,9000', menuOf([physics(5), physics(6)]));
 

@@ -30,6 +30,8 @@ const physicsNotes = {
   stage: 'preparatory',
   grade: 6,
   branch: 'scientific',
+  subject: 'physics',
+  author: 'أ. سامر',
   description: 'Part 1\nand 2',
   soldOut: true,
 } as const;
@@ -39,7 +41,7 @@ describe('an export', () => {
     const seller = await pendingShop({ language: 'en' });
 
     expect(rowsIn(await exported(seller))).toEqual([
-      'Name,Section,Price,Type,Stage,Grade,Branch,Description,Sold out,Hidden,ID,Export code'.split(
+      'Name,Section,Price,Type,Stage,Grade,Branch,Subject,Teacher or author,Description,Sold out,Hidden,ID,Export code'.split(
         ',',
       ),
     ]);
@@ -59,6 +61,8 @@ describe('an export', () => {
       'الإعدادية',
       6,
       'العلمي',
+      'الفيزياء',
+      'أ. سامر',
       'Part 1\nand 2',
       'نعم',
       'لا',
