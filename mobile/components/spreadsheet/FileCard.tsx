@@ -1,4 +1,5 @@
 import { formatAmount } from '@warraq/domain/amount';
+import type { ImportReport } from '@warraq/domain/spreadsheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -13,17 +14,25 @@ const figures = [
   { outcome: 'added', tone: 'green' },
   { outcome: 'updated', tone: 'blue' },
   { outcome: 'unchanged', tone: 'grey' },
+  { outcome: 'leftOutCount', tone: 'amber' },
 ] as const;
 
 interface FileCardProps {
   name: string;
-  saved?: boolean;
-  counts?: Record<'added' | 'updated' | 'unchanged', number>;
+  status?: 'preview' | 'saving' | 'unconfirmed' | 'done';
+  counts?: ImportReport;
   onClose?: () => void;
+  children?: ReactNode;
 }
 
 /** The chosen file, and what its rows come to once that is known. */
-export function FileCard({ name, saved = false, counts, onClose }: FileCardProps): ReactNode {
+export function FileCard({
+  name,
+  status = 'preview',
+  counts,
+  onClose,
+  children,
+}: FileCardProps): ReactNode {
   const { t } = useLocale();
   return (
     <Card className="gap-3">
@@ -34,30 +43,31 @@ export function FileCard({ name, saved = false, counts, onClose }: FileCardProps
             {name}
           </Text>
           <Text variant="detail" color="quiet">
-            {t(saved ? 'common.saved' : 'spreadsheet.preview')}
+            {t(`spreadsheet.status.${status}`)}
           </Text>
         </View>
         {onClose && <IconButton icon="close" label={t('spreadsheet.putAway')} onPress={onClose} />}
       </View>
       {counts && (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-1.5">
           {figures.map(({ outcome, tone }) => (
             <View
               key={outcome}
               accessible
-              aria-label={`${t(`spreadsheet.${outcome}`)}: ${counts[outcome]}`}
-              className={`flex-1 items-center rounded-tile px-1 py-2.5 ${tintClasses[tone]}`}
+              aria-label={`${t(`spreadsheet.counts.${outcome}`)}: ${counts[outcome]}`}
+              className={`grow items-center rounded-tile px-1 py-1.5 ${tintClasses[tone]}`}
             >
               <Text variant="heading" color={tone} maxFontSizeMultiplier={1.3}>
                 {formatAmount(counts[outcome])}
               </Text>
               <Text variant="caption" weight="semibold" color={tone} className="text-center">
-                {t(`spreadsheet.${outcome}`)}
+                {t(`spreadsheet.counts.${outcome}`)}
               </Text>
             </View>
           ))}
         </View>
       )}
+      {children}
     </Card>
   );
 }

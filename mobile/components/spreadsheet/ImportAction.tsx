@@ -18,7 +18,8 @@ function canBeApplied({ problemCount, added, updated }: ImportReport): boolean {
 export function ImportAction({ menuImport }: { menuImport: MenuImport }): ReactNode {
   const { t } = useLocale();
   const editsWaiting = useMenuEditsWaiting();
-  const { step, progress, choose, checkOnline, applyOnline } = menuImport;
+  const { step, progress, choose, checkOnline, applyOnline, confirmOnline, isConfirming } =
+    menuImport;
 
   if (step.name === 'checking' || step.name === 'saving') {
     const label = t(progress < 1 ? 'spreadsheet.sending' : `spreadsheet.${step.name}`);
@@ -29,12 +30,18 @@ export function ImportAction({ menuImport }: { menuImport: MenuImport }): ReactN
     );
   }
   if (step.name === 'failed' && !explainRefusedFile(step.error, t)) {
-    return (
-      <Button icon="refresh" label={t('common.retry')} onPress={() => checkOnline(step.file)} />
-    );
+    return <Button icon="refresh" label={t('common.retry')} onPress={() => checkOnline(step)} />;
   }
   if (step.name === 'preview' && canBeApplied(step.report)) {
-    return <Button label={t('spreadsheet.apply')} onPress={() => applyOnline(step.file)} />;
+    return <Button label={t('spreadsheet.apply')} onPress={() => applyOnline(step)} />;
+  }
+  if (step.name === 'preview' && step.report.offStepPrices > 0 && !step.choices.prices) {
+    const round = (): void => checkOnline(step, { prices: 'rounded' });
+    return <Button label={t('spreadsheet.offStep.action')} onPress={round} />;
+  }
+  if (step.name === 'unconfirmed') {
+    const label = t('spreadsheet.unconfirmed.action');
+    return <Button icon="refresh" label={label} busy={isConfirming} onPress={confirmOnline} />;
   }
   if (step.name === 'done') {
     return (

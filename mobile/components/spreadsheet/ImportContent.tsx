@@ -4,16 +4,15 @@ import { useLocale } from '../../i18n/useLocale';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
 import { SkeletonCards } from '../ui/SkeletonCards';
-import { explainRefusedFile } from './explain-refused-file';
+import { FailedCheck } from './FailedCheck';
 import { FileCard } from './FileCard';
 import { HowItWorks } from './HowItWorks';
 import { ImportPreview } from './ImportPreview';
-import { ImportProblems } from './ImportProblems';
 import type { MenuImport } from './useMenuImport';
 
 export function ImportContent({ menuImport }: { menuImport: MenuImport }): ReactNode {
-  const { t, explain } = useLocale();
-  const { step, startOver } = menuImport;
+  const { t } = useLocale();
+  const { step, startOver, checkOnline, setMatching } = menuImport;
 
   switch (step.name) {
     case 'start':
@@ -27,27 +26,45 @@ export function ImportContent({ menuImport }: { menuImport: MenuImport }): React
         </ScrollBody>
       );
 
-    case 'failed': {
-      const refusal = explainRefusedFile(step.error, t);
+    case 'failed':
       return (
         <ScrollBody>
           <FileCard name={step.file.name} onClose={startOver} />
-          <EmptyState
-            icon={refusal ? 'alert-circle-outline' : 'cloud-offline-outline'}
-            tone={refusal ? 'red' : 'amber'}
-            title={t(refusal ? 'spreadsheet.refused' : 'spreadsheet.notChecked')}
-            message={refusal ?? explain(step.error)}
+          <FailedCheck
+            error={step.error}
+            encoding={step.choices.encoding}
+            onChoose={(choices) => checkOnline(step, choices)}
           />
         </ScrollBody>
       );
-    }
 
     case 'preview':
-    case 'saving': {
-      const Report = step.report.problemCount > 0 ? ImportProblems : ImportPreview;
-      const onClose = step.name === 'preview' ? startOver : undefined;
-      return <Report fileName={step.file.name} report={step.report} onClose={onClose} />;
-    }
+      return (
+        <ImportPreview
+          step={step}
+          actions={{
+            close: startOver,
+            matchColumns: () => setMatching(true),
+            choose: (choices) => checkOnline(step, choices),
+          }}
+        />
+      );
+
+    case 'saving':
+      return <ImportPreview step={step} />;
+
+    case 'unconfirmed':
+      return (
+        <ScrollBody>
+          <FileCard status="unconfirmed" name={step.file.name} />
+          <EmptyState
+            icon="help-circle-outline"
+            tone="amber"
+            title={t('spreadsheet.unconfirmed.title')}
+            message={t('spreadsheet.unconfirmed.message')}
+          />
+        </ScrollBody>
+      );
 
     case 'done':
       return (
@@ -57,7 +74,7 @@ export function ImportContent({ menuImport }: { menuImport: MenuImport }): React
             title={t('spreadsheet.done.title')}
             message={t('spreadsheet.done.message')}
           />
-          <FileCard saved name={step.file.name} counts={step.report} onClose={startOver} />
+          <FileCard status="done" name={step.file.name} counts={step.report} onClose={startOver} />
         </ScrollBody>
       );
   }

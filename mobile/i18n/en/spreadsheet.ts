@@ -1,4 +1,8 @@
-import { rowProblemMessages, sheetRefusalMessages } from '@warraq/domain/spreadsheet';
+import {
+  leftOutMessages,
+  rowProblemMessages,
+  sheetRefusalMessages,
+} from '@warraq/domain/spreadsheet';
 
 export const spreadsheet = {
   title: 'Menu spreadsheet',
@@ -30,7 +34,8 @@ export const spreadsheet = {
   },
   import: {
     title: 'Bring it back here',
-    message: 'As .xlsx or CSV. You see the changes before they are saved, and nothing is deleted.',
+    message:
+      'Or bring a supplier’s price list. You see the changes before they are saved, and nothing is deleted.',
   },
   editsWaiting: {
     title: 'Some menu edits are still on this phone',
@@ -43,10 +48,12 @@ export const spreadsheet = {
     name: 'As customers see it.',
     section: 'A section that you don’t have yet is made for you.',
     price: 'In dinars, in multiples of 250.',
-    type: 'Book, Study notes, Stationery or Other. A new product with no type is Other.',
+    type: 'Book, Study notes, Stationery or Other. With no type, a new product is Other, or Book if it has a stage.',
     stage: 'Primary, Intermediate, Preparatory or University. Books and study notes need one.',
-    grade: 'A number from 1 to 6.',
+    grade: 'A number from 1 to 6, or words such as 6th scientific.',
     branch: 'Scientific or Literary, for the preparatory stage.',
+    subject: 'Such as Physics or Arabic, for books and study notes.',
+    author: 'Tells two products of the same name apart.',
     description: 'An empty cell removes the description.',
     soldOut: 'Yes or No. An empty cell is No.',
     hidden: 'Yes hides the product from customers. An empty cell is No.',
@@ -68,19 +75,89 @@ export const spreadsheet = {
   tooLarge: 'A file is at most %{megabytes} MB. Remove its pictures and other sheets.',
   refusals: sheetRefusalMessages,
 
-  preview: 'Nothing is saved yet',
-  added: 'New',
-  updated: 'Changed',
-  unchanged: 'Unchanged',
+  encoding: {
+    title: 'How was this file saved?',
+    message: 'Its text is not UTF-8. Choose one, then check the words in the preview.',
+    'windows-1256': 'Saved by Arabic Excel',
+    'utf-16le': 'Unicode text',
+    check: 'Do the words look wrong?',
+    tryOther: 'Try “%{encoding}”',
+  },
+
+  columns: {
+    title: 'Match the columns',
+    ignored: 'Not imported: %{headings}',
+    unnamed: 'Column %{number}',
+    skip: 'Skip',
+    question: 'What does this column hold?',
+    missing: 'Choose the column that holds: %{column}',
+    repeated: 'Only one column can hold: %{column}',
+    sectionQuestion: 'No column names the section. Use:',
+    sheets: 'Sheet names',
+    oneSection: 'One section',
+    sectionName: 'Section for new products',
+    leftOut: {
+      one: '1 row is not a product and is left out',
+      other: '%{formattedCount} rows are not products and are left out',
+    },
+    preview: {
+      zero: 'Preview',
+      one: 'Preview 1 product',
+      other: 'Preview %{formattedCount} products',
+    },
+  },
+
+  status: {
+    preview: 'Nothing is saved yet',
+    saving: 'Being saved',
+    unconfirmed: 'Not confirmed yet',
+    done: 'Saved',
+  },
+  counts: {
+    added: 'New',
+    updated: 'Changed',
+    unchanged: 'Unchanged',
+    leftOutCount: 'Left out',
+    problemCount: 'Problems',
+  },
   row: 'Row %{row}',
   emptyCell: '(empty)',
   change: '%{column}: from %{from} to %{to}',
   notListed: { one: 'And 1 more', other: 'And %{formattedCount} more' },
   newSections: { one: '1 new section', other: '%{formattedCount} new sections' },
-  ignoredHeadings: 'These columns are not imported',
+  leftOut: leftOutMessages,
+  offStep: {
+    title: {
+      one: '1 price is not a multiple of 250',
+      other: '%{formattedCount} prices are not multiples of 250',
+    },
+    action: 'Round them to the nearest 250',
+    done: {
+      one: '1 price is rounded to the nearest 250',
+      other: '%{formattedCount} prices are rounded to the nearest 250',
+    },
+  },
+  similar: {
+    new: {
+      title: {
+        one: '1 new row looks like a product that you have',
+        other: '%{formattedCount} new rows look like products that you have',
+      },
+      action: 'Change those products instead',
+    },
+    same: {
+      title: {
+        one: '1 row is taken to mean a similar product that you have',
+        other: '%{formattedCount} rows are taken to mean similar products that you have',
+      },
+      action: 'Add them as new instead',
+    },
+    product: 'Like “%{name}” in %{section}',
+  },
   nothingToDo: {
     title: 'Nothing to change',
-    message: 'Your menu already has everything in this file.',
+    message:
+      'No row adds or changes a product. In an export, only the cells that you change count.',
   },
   noRows: {
     title: 'This file has no products',
@@ -89,7 +166,14 @@ export const spreadsheet = {
   problemCount: { one: '1 problem to fix', other: '%{formattedCount} problems to fix' },
   fixProblems: 'Correct the file, then choose it again. Until then, none of it is saved.',
   problems: rowProblemMessages,
+  subjectUnknown: 'Write a school subject, such as Physics, or leave it empty',
 
+  unconfirmed: {
+    title: 'We could not confirm the import',
+    message: 'It may have been saved. We will tell you as soon as the connection is back.',
+    action: 'Check now',
+  },
+  notSaved: 'The import did not go through, and nothing was saved. Try again.',
   done: {
     title: 'Your menu is up to date',
     message: 'You can now add photos to your products from the menu.',

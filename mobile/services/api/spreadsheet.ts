@@ -1,6 +1,7 @@
 import type { Language } from '@warraq/domain/language';
 import { limits } from '@warraq/domain/limits';
 import type { ImportReport } from '@warraq/domain/spreadsheet';
+import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 import type { AxiosInstance } from 'axios';
 
 import type { UploadPart } from '../../device/device';
@@ -13,8 +14,9 @@ export interface SpreadsheetFile {
   part: UploadPart;
 }
 
-interface ImportOptions {
+interface ImportOptions extends ImportChoices {
   dryRun: boolean;
+  importId?: string;
   language: Language;
   onProgress: (fraction: number) => void;
 }
@@ -36,4 +38,9 @@ export async function importSpreadsheet(
     params,
     onUploadProgress: ({ progress }) => onProgress(progress ?? 0),
   });
+}
+
+/** Whether the import was saved. One that was not can no longer be. */
+export async function settleImport(http: AxiosInstance, importId: string): Promise<boolean> {
+  return (await http.post<{ saved: boolean }>('/products/import/settle', { importId })).data.saved;
 }

@@ -1,0 +1,81 @@
+import { sectionName } from '@warraq/domain/menu';
+import type { ReactNode } from 'react';
+
+import { useMenu } from '../../hooks/useMenu';
+import { useLocale } from '../../i18n/useLocale';
+import { Card } from '../ui/Card';
+import { FilterChip } from '../ui/FilterChip';
+import { FilterRow } from '../ui/FilterRow';
+import { Segments } from '../ui/Segments';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+
+const sources = ['sheets', 'oneSection'] as const;
+
+export interface SectionSource {
+  from: (typeof sources)[number];
+  /** As typed. It is kept while the sheets' names are chosen. */
+  name: string;
+}
+
+interface SectionSourceCardProps {
+  sheets: string[];
+  value: SectionSource;
+  error: string | undefined;
+  onChange: (value: SectionSource) => void;
+}
+
+/** Asks where new products go when no column names their section. */
+export function SectionSourceCard({
+  sheets,
+  value,
+  error,
+  onChange,
+}: SectionSourceCardProps): ReactNode {
+  const { t, language } = useLocale();
+  const sections = useMenu().menu?.sections ?? [];
+  const names = [...new Set(sections.map((section) => sectionName(section, language)))];
+  const setName = (name: string): void => onChange({ ...value, name });
+
+  return (
+    <Card className="gap-2.5">
+      <Text role="heading" variant="strong">
+        {t('spreadsheet.columns.sectionQuestion')}
+      </Text>
+      {sheets.length > 0 && (
+        <Segments
+          options={sources.map((from) => ({
+            value: from,
+            label: t(`spreadsheet.columns.${from}`),
+          }))}
+          value={value.from}
+          onChange={(from) => onChange({ ...value, from })}
+        />
+      )}
+      {value.from === 'sheets' ? (
+        <Text variant="detail" color="quiet" numberOfLines={2}>
+          {sheets.join(' · ')}
+        </Text>
+      ) : (
+        <>
+          <TextField
+            label={t('spreadsheet.columns.sectionName')}
+            value={value.name}
+            error={error}
+            onChangeText={setName}
+          />
+          <FilterRow>
+            {names.map((name) => (
+              <FilterChip
+                key={name}
+                label={name}
+                selected={name === value.name}
+                onPress={() => setName(name)}
+              />
+            ))}
+          </FilterRow>
+        </>
+      )}
+    </Card>
+  );
+}
