@@ -9,6 +9,7 @@ test.each([
   ['ar', 'university', 1, null, 'المرحلة الأولى'],
   ['ar', 'primary', null, null, 'الابتدائية'],
   ['en', 'preparatory', 6, null, '6th preparatory'],
+  ['en', 'preparatory', 6, 'scientific', '6th scientific'],
   ['en', 'preparatory', null, 'literary', 'Preparatory, literary'],
   ['en', 'university', 2, null, 'University, year 2'],
   ['en', 'none', null, null, null],

@@ -55,9 +55,9 @@ function arabicLabel(stage: SchoolStage, { grade, branch }: SchoolDetails): stri
 }
 
 function englishLabel(stage: SchoolStage, { grade, branch }: SchoolDetails): string {
-  if (grade !== null && stage === 'university') return `University, year ${String(grade)}`;
-  const level = grade === null ? stageNames.en[stage] : `${gradeName(stage, grade, 'en')} ${stage}`;
-  return branch ? `${level}, ${branch}` : level;
+  if (grade === null) return branch ? `${stageNames.en[stage]}, ${branch}` : stageNames.en[stage];
+  if (stage === 'university') return `University, year ${String(grade)}`;
+  return `${gradeName(stage, grade, 'en')} ${branch ?? stage}`;
 }
 
 /** "6th preparatory" or "السادس العلمي"; null for a product with no stage. */

@@ -1,3 +1,4 @@
+import { aWorkbook } from '../server/spreadsheets/builders';
 import { scene } from './scene';
 
 const files = {
@@ -49,12 +50,62 @@ scene('spreadsheet-import', async ({ app, server, language, snap }) => {
   await app.button('spreadsheet.apply').waitFor();
   await snap('added');
 
-  await app.tab('spreadsheet.updated').click();
+  await app.tab('spreadsheet.counts.updated').click();
   await app.scrollToEnd();
   await snap('changed');
 
+  await app.fail('/products/import');
+  await app.press('spreadsheet.apply');
+  await app.heading('spreadsheet.unconfirmed.title').waitFor();
+  await app.button('spreadsheet.unconfirmed.action').click({ trial: true });
+  await snap('unconfirmed');
+
+  await app.mendNetwork();
+  await app.press('spreadsheet.unconfirmed.action');
   await app.press('spreadsheet.apply');
   await app.heading('spreadsheet.done.title').waitFor();
+});
+
+scene('spreadsheet-supplier', async ({ app, server, language, snap }) => {
+  const headings = ['المادة', 'سعر المفرد', 'سعر الجملة', 'الصف'];
+  const rows = [
+    ['قائمة أسعار 2027'],
+    headings,
+    ['قلم جاف', 500, 350],
+    ['دفتر 60 ورقة', 1_000, 800],
+    ['ملزمة الفيزياء', 8_000, 6_500, 'السادس العلمي'],
+    ['المجموع', 9_500, 7_650],
+  ];
+  const buffer = aWorkbook([{ rows }], 'xls');
+  const seller = await server.pendingShop({ language });
+  await seller.addSection({ nameAr: 'القرطاسية' });
+  await seller.addProduct({ name: 'دفتر (60) ورقة' });
+  await app.open('/spreadsheet', { as: seller });
+
+  await app.chooseFile(app.button('spreadsheet.choose'), {
+    name: 'prices-2027.xls',
+    mimeType: 'application/vnd.ms-excel',
+    buffer,
+  });
+  await app.tab('spreadsheet.columns.sheets').click();
+  await snap('columns');
+
+  await app.page.getByRole('button', { name: 'سعر الجملة' }).click();
+  await snap('column');
+  await app.page.getByRole('radio', { checked: true }).click();
+
+  await app.tab('spreadsheet.columns.oneSection').click();
+  await app.page.getByRole('button', { name: 'القرطاسية' }).click();
+  await snap('section');
+
+  await app.press('spreadsheet.columns.preview', { count: 3 });
+  await app.button('spreadsheet.apply').waitFor();
+  await snap('preview');
+  await app.scrollToEnd();
+  await snap('rows');
+
+  await app.tab('spreadsheet.counts.leftOutCount').click();
+  await app.scrollToEnd();
 });
 
 scene('spreadsheet-checking', async ({ app, server, language, snap }) => {
@@ -62,10 +113,14 @@ scene('spreadsheet-checking', async ({ app, server, language, snap }) => {
   await app.open('/spreadsheet', { as: await server.pendingShop({ language }) });
 
   await app.chooseFile(app.button('spreadsheet.choose'), csv(faulty));
-  await app.text('spreadsheet.fixProblems').waitFor();
+  await app.button('spreadsheet.offStep.action').waitFor();
   await snap('problems');
 
   await app.chooseFile(app.button('spreadsheet.chooseAnother'), csv(`\uFEFF${faulty}`, 'utf16le'));
+  await app.heading('spreadsheet.encoding.title').waitFor();
+  await snap('encoding');
+
+  await app.chooseFile(app.button('spreadsheet.chooseAnother'), csv('Name,Price\n??? ???,500'));
   await app.heading('spreadsheet.refused').waitFor();
   await snap('refused');
 

@@ -12,6 +12,7 @@ import { View } from 'react-native';
 
 import type { Translate } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
+import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { Inset } from '../ui/Inset';

@@ -1,5 +1,5 @@
 import { languages } from '@warraq/domain/language';
-import { branches, fitSchoolDetails, gradesOf, schoolStages } from '@warraq/domain/school';
+import { branches, gradesOf, hasBranches, schoolStages } from '@warraq/domain/school';
 import { schoolLabel } from '@warraq/domain/school-words';
 import { describe, expect, test } from 'vitest';
 
@@ -79,7 +79,7 @@ describe('a cell', () => {
 describe('a grade', () => {
   const everyBadge = schoolStages.flatMap((stage) =>
     [...gradesOf[stage], null].flatMap((grade) =>
-      [...branches, null].map((branch) => fitSchoolDetails('book', { stage, grade, branch })),
+      [...(hasBranches(stage) ? branches : []), null].map((branch) => ({ stage, grade, branch })),
     ),
   );
 

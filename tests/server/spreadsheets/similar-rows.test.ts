@@ -65,7 +65,7 @@ describe('a new row', () => {
     const file = 'Name,Section,Price,Grade\nPhysics,Pens,500,الخامس العلمي';
 
     expect(await preview(file, menuOf([physics(6)]))).toMatchObject({
-      additions: [{ school: '5th preparatory, scientific' }],
+      additions: [{ school: '5th scientific' }],
       similar: { same: 0, new: 0 },
     });
   });
