@@ -102,6 +102,7 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
       query: { dryRun: 'false' },
       file: Buffer.from('name,section,price\nPen,Pens,500\n'),
     },
+    'POST /products/import/settle': { body: { importId: randomUUID() } },
     'POST /images': { query: { shape: 'square' }, file: photo },
     'GET /images/:id.jpg': { id: idIn(imageUrl) },
     'GET /images/:id.thumb.jpg': { id: idIn(imageUrl) },
