@@ -1,9 +1,12 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { baghdadDay, baghdadInstant, shiftDay } from '@warraq/domain/baghdad-time';
+import CashScreen from '@warraq/mobile/app/(app)/cash';
 import { locales } from '@warraq/mobile/i18n/locales';
 
+import { deliveriesOf } from '../support/deliveries';
 import { openApp, tap, world } from '../support/open-app';
+import { destination, showScreen } from '../support/show-screen';
 import { takingsOf } from '../support/takings';
 
 describe('Cash summary', () => {
@@ -28,7 +31,7 @@ describe('Cash summary', () => {
     await takings.deliverByDriver({ deliveryFee: 3_000 });
     await takings.deliverOutsideOrder({ cashToCollect: 15_000 });
 
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
 
     await screen.findByText('2 orders delivered');
     await expectTogether('3,000', 'IQD', 'Sales in the app');
@@ -42,14 +45,14 @@ describe('Cash summary', () => {
     const seller = await world.openShop();
     await takingsOf(world, seller, 2_000).deliverOutsideOrder({ cashToCollect: 0 });
 
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
 
     await expectTogether('You owe', '2,000 IQD');
   });
 
   test('a bar picks its day', async () => {
     const { seller, bar } = await shopThatDelivered(3);
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
     await screen.findByText('Nothing delivered on this day');
 
     await tap(bar, 'radio');
@@ -59,7 +62,7 @@ describe('Cash summary', () => {
 
   test('an earlier week can be reached', async () => {
     const { seller, bar } = await shopThatDelivered(10);
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
 
     await tap('Earlier week');
     await tap(bar, 'radio');
@@ -70,21 +73,23 @@ describe('Cash summary', () => {
   test('a row opens its order', async () => {
     const seller = await world.openShop();
     await takingsOf(world, seller).deliverByDriver({ customerName: 'Omar Saad' });
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
 
     await tap(/Omar Saad/);
 
-    expect(await screen.findByText('A4 notebook')).toBeOnTheScreen();
+    const [{ orderId }] = await deliveriesOf(seller);
+    expect(await destination()).toBe(`/order/${orderId}`);
   });
 
   test('an outside order’s row opens its delivery', async () => {
     const seller = await world.openShop();
     await takingsOf(world, seller).deliverOutsideOrder();
-    await openApp({ as: seller, at: '/cash' });
+    await showScreen(<CashScreen />, { as: seller });
 
     await tap(/Outside order/);
 
-    expect(await screen.findByText('Delivered to the customer')).toBeOnTheScreen();
+    const [{ id }] = await deliveriesOf(seller);
+    expect(await destination()).toBe(`/delivery/${id}`);
   });
 
   test('offline, it opens with the figures that My profile had loaded', async () => {

@@ -1,12 +1,16 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { baghdadDay, baghdadInstant, shiftDay } from '@warraq/domain/baghdad-time';
+import OrdersScreen from '@warraq/mobile/app/(app)/(tabs)/orders';
+import OrderSearchScreen from '@warraq/mobile/app/(app)/order/search';
 import { addMinutes } from 'date-fns/addMinutes';
 import { RefreshControl } from 'react-native';
 
 import { ok } from '../support/caller';
 import { fillIn, openApp, tap, world } from '../support/open-app';
+import { startPhoneClock } from '../support/phone-clock';
 import type { Seller } from '../support/seller';
+import { destination, showScreen } from '../support/show-screen';
 
 const findCard = (name: string | RegExp) => screen.findByRole('button', { name });
 
@@ -16,7 +20,7 @@ describe('the lists', () => {
     const { id } = await seller.addProduct();
     const { number } = await seller.placeOrder({ items: [{ productId: id, qty: 3 }] });
 
-    await openApp({ as: seller });
+    await showScreen(<OrdersScreen />, { as: seller });
 
     expect(await findCard('Review order')).toHaveTextContent(
       new RegExp(`#${number}.*New.*3 items.*A4 notebook.*Karrada.*7,500 IQD`),
@@ -30,7 +34,7 @@ describe('the lists', () => {
     await world.setClock(null);
     await seller.placeOrder();
 
-    await openApp({ as: seller });
+    await showScreen(<OrdersScreen />, { as: seller });
 
     const [first] = await screen.findAllByRole('button', { name: 'Review order' });
     expect(first).toHaveTextContent(/New · 2 hr.*Mansour/);
@@ -42,36 +46,42 @@ describe('the lists', () => {
     await seller.orderIn('accepted');
     await seller.orderIn('ready');
 
-    await openApp({ as: seller });
+    await showScreen(<OrdersScreen />, { as: seller });
 
     expect(await screen.findByRole('tab', { name: 'Active · 2' })).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'New' })).toHaveTextContent('New1');
   });
 
-  test('the end of a list brings its next page', async () => {
+  test('the end of Done brings its next page', async () => {
     const seller = await world.openShop();
     const items = [{ productId: (await seller.addProduct()).id, qty: 1 }];
-    await Promise.all(Array.from({ length: 21 }, () => seller.placeOrder({ items })));
-    const { network } = await openApp({ as: seller });
+    const orders = await Promise.all(
+      Array.from({ length: 21 }, () => seller.placeOrder({ items })),
+    );
+    await Promise.all(
+      orders.map(({ id }) => ok(world.customer.post(`/customer/orders/${id}/cancel`))),
+    );
+    const { network } = await showScreen(<OrdersScreen />, { as: seller });
+    await tap('Done', 'tab');
 
-    fireEvent((await screen.findAllByText('Review order'))[0], 'endReached');
+    fireEvent((await screen.findAllByText('Zainab Ali'))[0], 'endReached');
 
     await waitFor(() =>
-      expect(network.requests).toContainEqual(expect.stringMatching(/segment=new&cursor=/)),
+      expect(network.requests).toContainEqual(expect.stringMatching(/segment=done&cursor=/)),
     );
   });
 
   test('an approved shop with no products is led to its menu', async () => {
-    await openApp({ as: await world.openShop() });
+    await showScreen(<OrdersScreen />, { as: await world.openShop() });
 
     await tap('Fill your menu');
 
-    expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+    expect(await destination()).toBe('/menu');
   });
 
   test('pulling the list down fetches it again', async () => {
     const seller = await world.openShop();
-    const { network } = await openApp({
+    const { network } = await showScreen(<OrdersScreen />, {
       as: seller,
       prepare: (phone) => phone.network.setLiveLinkDown(true),
     });
@@ -120,7 +130,7 @@ describe('the lists', () => {
       await seller.placeOrder();
       const shop = await seller.review(status, 'Unpaid fees');
 
-      await openApp({ as: { token: seller.token, shop }, at: '/orders' });
+      await showScreen(<OrdersScreen />, { as: { token: seller.token, shop } });
 
       expect(await findCard('Review order')).toBeOnTheScreen();
     },
@@ -128,23 +138,34 @@ describe('the lists', () => {
 });
 
 describe('search', () => {
+  async function searchFor(text: string, seller: Seller) {
+    const clock = startPhoneClock();
+    await showScreen(<OrderSearchScreen />, { as: seller });
+    await fillIn('Number, name or phone', text);
+    await clock.skip(1);
+  }
+
+  test('it opens from the lists', async () => {
+    await showScreen(<OrdersScreen />, { as: await world.openShop() });
+
+    await tap('Search orders');
+
+    expect(await destination()).toBe('/order/search');
+  });
+
   test('a phone typed in Arabic digits finds that customer’s past order alone', async () => {
     const seller = await world.openShop();
     await seller.orderIn('delivered', { customerName: 'Omar Saad', customerPhone: '07801234567' });
     await seller.orderIn('delivered');
-    await openApp({ as: seller });
 
-    await tap('Search orders');
-    await fillIn('Number, name or phone', '٠٧٨٠ ١٢٣');
+    await searchFor('٠٧٨٠ ١٢٣', seller);
 
     expect(await findCard('Omar Saad')).toBeOnTheScreen();
     expect(screen.queryByText('Zainab Ali')).not.toBeOnTheScreen();
   });
 
   test('a search that matches nothing says so', async () => {
-    await openApp({ as: await world.openShop(), at: '/order/search' });
-
-    await fillIn('Number, name or phone', '#99 & more');
+    await searchFor('#99 & more', await world.openShop());
 
     expect(await screen.findByText('No orders match')).toBeOnTheScreen();
   });
@@ -155,7 +176,7 @@ describe('the open switch', () => {
 
   async function pausedShop() {
     const seller = await world.openShop();
-    const phone = await openApp({ as: seller });
+    const phone = await showScreen(<OrdersScreen />, { as: seller });
     await tap('Taking orders', 'switch');
     await screen.findByText('Customers see your shop as closed');
     return { seller, phone };
@@ -181,7 +202,7 @@ describe('the open switch', () => {
   });
 
   test('an unsent pause does not make the empty list say that the shop is closed', async () => {
-    const phone = await openApp({ as: await world.openShop() });
+    const phone = await showScreen(<OrdersScreen />, { as: await world.openShop() });
     await screen.findByText('No new orders');
     phone.setAirplaneMode(true);
 
@@ -195,15 +216,15 @@ describe('the open switch', () => {
     const seller = await world.openShop();
     await seller.addProduct();
     await seller.updateShop({ hours: seller.shop.hours.map((day) => ({ ...day, closed: true })) });
-    await openApp({ as: seller });
+    await showScreen(<OrdersScreen />, { as: seller });
 
     await tap('Change the hours');
 
-    expect(await screen.findByRole('switch', { name: 'Open on Friday' })).toBeOnTheScreen();
+    expect(await destination()).toBe('/settings/hours');
   });
 
   test('a pause that has not reached the server says so', async () => {
-    const phone = await openApp({ as: await world.openShop() });
+    const phone = await showScreen(<OrdersScreen />, { as: await world.openShop() });
     phone.setAirplaneMode(true);
 
     await tap('Taking orders', 'switch');
@@ -245,7 +266,7 @@ describe('the open switch', () => {
   test('a pause’s end can be taken away again', async () => {
     const seller = await world.openShop();
     await seller.updateShop({ pausedUntil: openingIn(3, seller).toISOString() });
-    await openApp({ as: seller });
+    await showScreen(<OrdersScreen />, { as: seller });
 
     await tap('Change when to reopen');
     await tap('When I switch orders on');

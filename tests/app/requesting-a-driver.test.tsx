@@ -1,24 +1,33 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import SendToDriverScreen from '@warraq/mobile/app/(app)/delivery/new';
+import OrderScreen from '@warraq/mobile/app/(app)/order/[id]';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { bookDriver, companyOf, deliveriesOf, outsideOrder } from '../support/deliveries';
 import { fillIn, openApp, tap, world } from '../support/open-app';
 import { fillInOutsideOrder } from '../support/outside-order-form';
+import { startPhoneClock } from '../support/phone-clock';
 import type { FakePhone } from '../support/phone/fake-phone';
+import { destination, showScreen } from '../support/show-screen';
 
 const CONFIRM_REQUEST = /^POST \/deliveries$/;
 const company = () => companyOf(world.anyone);
 const button = (name: string) => screen.queryByRole('button', { name });
-const deliveryScreen = () => screen.findByRole('button', { name: 'Cancel delivery' });
+const untilDeliveryOpens = async () =>
+  expect(await destination()).toMatch(/^\/delivery\/[\da-f-]{36}$/);
 
 beforeEach(() => company().behave({ mode: 'manual', fee: 2_750 }));
 
-async function openReadyOrder() {
+async function showReadyOrder() {
   const seller = await world.openShop();
   const order = await seller.orderIn('ready');
-  return { seller, order, phone: await openApp({ as: seller, at: `/order/${order.id}` }) };
+  return {
+    seller,
+    order,
+    phone: await showScreen(<OrderScreen />, { as: seller, params: { id: order.id } }),
+  };
 }
 
 async function fillInForm(details?: { cash: string }) {
@@ -26,9 +35,9 @@ async function fillInForm(details?: { cash: string }) {
   await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3361&z=17');
 }
 
-async function openFilledForm(details?: { cash: string }) {
+async function showFilledForm(details?: { cash: string }) {
   const seller = await world.openShop();
-  const phone = await openApp({ as: seller, at: '/delivery/new' });
+  const phone = await showScreen(<SendToDriverScreen />, { as: seller });
   await fillInForm(details);
   return { seller, phone };
 }
@@ -41,17 +50,25 @@ async function loseAnswerToConfirm(phone: FakePhone) {
 }
 
 describe('the quote sheet', () => {
-  test("shows the customer's fee beside the driver's, and what the shop is left with", async () => {
-    await openReadyOrder();
+  test('shows the customer’s fee beside the driver’s', async () => {
+    await showReadyOrder();
 
     await tap('Request driver');
 
-    expect(await screen.findByText('Customer’s delivery fee')).toBeOnTheScreen();
-    expect(screen.getByText(/^1,750.IQD$/)).toBeOnTheScreen();
+    await screen.findByText(/^2,750.IQD$/);
+    expect(screen.root).toHaveTextContent(/Customer’s delivery fee3,000.IQD/);
+  });
+
+  test('shows what the shop is left with after the driver’s fee', async () => {
+    await showReadyOrder();
+
+    await tap('Request driver');
+
+    expect(await screen.findByText(/^1,750.IQD$/)).toBeOnTheScreen();
   });
 
   test('says that the shop pays when there is no cash to collect', async () => {
-    await openFilledForm({ cash: '0' });
+    await showFilledForm({ cash: '0' });
 
     await tap('See the fee');
 
@@ -59,7 +76,7 @@ describe('the quote sheet', () => {
   });
 
   test("counts down from ten minutes although the phone's clock is a day out", async () => {
-    await openFilledForm();
+    await showFilledForm();
     await world.setClock(addDays(new Date(), 1));
 
     await tap('See the fee');
@@ -68,28 +85,31 @@ describe('the quote sheet', () => {
   });
 
   test('fetches a new quote by itself when the time is up', async () => {
-    const { phone } = await openFilledForm();
-    phone.network.answer('POST /deliveries/quote', 200, { fee: 2_000, expiresInSeconds: 0 });
-
+    const clock = startPhoneClock();
+    const { phone } = await showFilledForm();
+    phone.network.answer('POST /deliveries/quote', 200, { fee: 2_000, expiresInSeconds: 10 });
     await tap('See the fee');
+    await screen.findByText(/^2,000.IQD$/);
+
+    await clock.skip(11);
 
     expect(await screen.findByText(/^2,750.IQD$/)).toBeOnTheScreen();
   });
 
   test('books on one Confirm when an expired quote is renewed at the same fee', async () => {
-    const { seller } = await openFilledForm();
+    const { seller } = await showFilledForm();
     await tap('See the fee');
     await screen.findByText(/^Valid for/);
     await world.setClock(addMinutes(new Date(), 11));
 
     await tap('Confirm');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await deliveriesOf(seller)).toMatchObject([{ fee: 2_750 }]);
   });
 
   test('needs a new Confirm when the renewed fee is another', async () => {
-    const { seller } = await openFilledForm();
+    const { seller } = await showFilledForm();
     await tap('See the fee');
     await screen.findByText(/^Valid for/);
     await company().behave({ fee: 4_000 });
@@ -102,7 +122,7 @@ describe('the quote sheet', () => {
   });
 
   test('books after Retry when the company had refused the booking', async () => {
-    const { seller } = await openReadyOrder();
+    const { seller } = await showReadyOrder();
     await tap('Request driver');
     await screen.findByText(/^Valid for/);
     await company().behave({ mode: 'refuse' });
@@ -113,12 +133,12 @@ describe('the quote sheet', () => {
     await tap('Retry');
     await tap('Confirm');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
   });
 
   test('keeps a refusal on screen through a sync', async () => {
-    const { seller, phone } = await openReadyOrder();
+    const { seller, phone } = await showReadyOrder();
     await company().behave({ mode: 'refuse' });
     await tap('Request driver');
     await screen.findByText(/cannot take this trip/);
@@ -127,12 +147,12 @@ describe('the quote sheet', () => {
     await seller.placeOrder();
     phone.returnToApp();
 
-    await screen.findByText('You have a new order');
+    await waitFor(() => expect(phone.sound.ringing).toBe(true));
     expect(screen.getByText(/cannot take this trip/)).toBeOnTheScreen();
   });
 
   test('offers Deliver myself when the quote times out', async () => {
-    const { phone } = await openReadyOrder();
+    const { phone } = await showReadyOrder();
     phone.network.answer('POST /deliveries/quote', 504, {
       code: 'courier_unreachable',
       message: '',
@@ -146,7 +166,7 @@ describe('the quote sheet', () => {
   });
 
   test('says so when another phone has taken the order out meanwhile', async () => {
-    const { seller, order } = await openReadyOrder();
+    const { seller, order } = await showReadyOrder();
     await tap('Request driver');
     await screen.findByText(/^Valid for/);
     await seller.takeTo(order, 'out_for_delivery');
@@ -157,23 +177,23 @@ describe('the quote sheet', () => {
   });
 
   test('books one driver when the answer to Confirm is lost and the seller starts again', async () => {
-    const { seller, phone } = await openFilledForm();
+    const { seller, phone } = await showFilledForm();
     await loseAnswerToConfirm(phone);
     await tap('Not now');
 
     await tap('See the fee');
     await tap('Try again');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
   });
 });
 
 describe('an outside order typed again after a lost answer and a restart', () => {
   async function typeItAgain() {
-    const { seller, phone } = await openFilledForm();
+    const { seller, phone } = await showFilledForm();
     await loseAnswerToConfirm(phone);
-    await phone.restart('/delivery/new');
+    await phone.restart();
     await fillInForm();
     await tap('See the fee');
     return seller;
@@ -191,7 +211,7 @@ describe('an outside order typed again after a lost answer and a restart', () =>
 
     await tap('View the delivery');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
   });
 
@@ -200,25 +220,25 @@ describe('an outside order typed again after a lost answer and a restart', () =>
 
     await tap('Book another driver');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await company().driversBookedBy(seller)).toHaveLength(2);
   });
 });
 
 describe('Send order to driver', () => {
   test('sends what was typed, with the pin of a pasted link', async () => {
-    const { seller } = await openFilledForm();
+    const { seller } = await showFilledForm();
     await fillIn('Note for the driver', 'Second floor');
 
     await tap('See the fee');
     await tap('Confirm');
 
-    await deliveryScreen();
+    await untilDeliveryOpens();
     expect(await deliveriesOf(seller)).toMatchObject([{ ...outsideOrder, note: 'Second floor' }]);
   });
 
   test('has no pin until one is placed', async () => {
-    await openApp({ as: await world.openShop(), at: '/delivery/new' });
+    await showScreen(<SendToDriverScreen />, { as: await world.openShop() });
     await fillInOutsideOrder();
 
     await tap('See the fee');
@@ -227,7 +247,7 @@ describe('Send order to driver', () => {
   });
 
   test('drops a pasted pin when a link without coordinates is pasted over it', async () => {
-    await openFilledForm();
+    await showFilledForm();
 
     await fillIn('Map link or coordinates', 'https://maps.app.goo.gl/4xKq9');
 
@@ -248,7 +268,7 @@ describe('Send order to driver', () => {
   });
 
   test('stays open when a lost answer turns out to have been a refusal', async () => {
-    const { phone } = await openFilledForm();
+    const { phone } = await showFilledForm();
     await tap('See the fee');
     await screen.findByText(/^Valid for/);
     await company().behave({ mode: 'refuse' });
@@ -270,12 +290,12 @@ describe('Send order to driver', () => {
     await tap('See the fee');
     await tap('Confirm');
 
-    await deliveryScreen();
+    await screen.findByRole('button', { name: 'Cancel delivery' });
     expect((await deliveriesOf(seller))[0]).toMatchObject({ ...outsideOrder, status: 'requested' });
   });
 
   test('keeps what was typed after a refusal', async () => {
-    await openFilledForm();
+    await showFilledForm();
     await company().behave({ mode: 'refuse' });
     await tap('See the fee');
     await screen.findByText(/cannot take this trip/);

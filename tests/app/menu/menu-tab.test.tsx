@@ -1,21 +1,33 @@
 import { describe, expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import MenuTab from '@warraq/mobile/app/(app)/(tabs)/menu';
+import OrdersScreen from '@warraq/mobile/app/(app)/(tabs)/orders';
+import SectionsScreen from '@warraq/mobile/app/(app)/sections';
 
 import { stockPens, untilStored } from '../../support/menu';
-import { fillIn, openApp, tap, world } from '../../support/open-app';
+import { fillIn, tap, untilGone, world } from '../../support/open-app';
+import { startPhoneClock } from '../../support/phone-clock';
 import type { Seller } from '../../support/seller';
+import { destination, showScreen } from '../../support/show-screen';
 import { storedSections } from '../../support/stored';
 
-async function openStockedMenu() {
+async function showStockedMenu() {
   const seller = await world.pendingShop();
   const notes = { kind: 'notes', stage: 'preparatory' } as const;
   await seller.addProduct({ name: 'Biology', ...notes, grade: 5, soldOut: true });
   await seller.addProduct({ name: 'Physics', ...notes, grade: 6 });
   await seller.addProduct({ name: 'Sketch pad', hidden: true });
   const archive = await seller.addSection({ nameAr: 'Last year' });
-  const phone = await openApp({ as: seller, at: '/menu' });
+  const clock = startPhoneClock();
+  const phone = await showScreen(<MenuTab />, { as: seller });
   await screen.findByText('3 products in 2 sections');
-  return { seller, archive, phone };
+
+  async function search(text: string) {
+    await fillIn('Search products', text);
+    await clock.skip(1);
+  }
+
+  return { seller, archive, phone, search };
 }
 
 const soldOutSwitches = () => screen.queryAllByLabelText(/^Sold out: /);
@@ -27,7 +39,7 @@ const untilListed = (names: string[]) => waitFor(() => expect(listed()).toEqual(
 
 describe('the list', () => {
   test('a row shows its price and its school badge', async () => {
-    await openStockedMenu();
+    await showStockedMenu();
 
     expect(screen.getByRole('button', { name: 'Physics' })).toHaveTextContent(
       /6th preparatory.*1,500\sIQD/,
@@ -35,46 +47,71 @@ describe('the list', () => {
   });
 
   test('one tap hides a product', async () => {
-    const { seller } = await openStockedMenu();
+    const { seller } = await showStockedMenu();
 
     await tap('Hidden: Physics', 'switch');
 
     await untilStored(seller, [{ hidden: false }, { name: 'Physics', hidden: true }, {}]);
   });
 
-  test('a row edited offline is marked until the server has the edit', async () => {
-    const { phone } = await openStockedMenu();
-
+  test('a row edited offline is marked as waiting', async () => {
+    const { phone } = await showStockedMenu();
     act(() => phone.setAirplaneMode(true));
-    await tap('Sold out: Physics', 'switch');
-    expect(await screen.findByRole('button', { name: 'Waiting' })).toHaveTextContent(/Physics/);
 
-    act(() => phone.setAirplaneMode(false));
-    await waitFor(() => expect(screen.queryByText('Waiting')).not.toBeOnTheScreen());
+    await tap('Sold out: Physics', 'switch');
+
+    expect(await screen.findByRole('button', { name: 'Waiting' })).toHaveTextContent(/Physics/);
   });
 
-  test('a menu that failed to load offers Retry and does not look empty', async () => {
-    const seller = await world.pendingShop();
-    await seller.addProduct();
-    const phone = await openApp({
-      as: seller,
-      at: '/menu',
-      prepare: ({ network }) => network.setDown(true),
+  test('a row stops waiting once the server has its edit', async () => {
+    const { phone } = await showStockedMenu();
+    act(() => phone.setAirplaneMode(true));
+    await tap('Sold out: Physics', 'switch');
+    const mark = await screen.findByText('Waiting');
+
+    act(() => phone.setAirplaneMode(false));
+
+    await untilGone(mark);
+  });
+
+  describe('when it fails to load', () => {
+    async function showFailedMenu() {
+      const seller = await world.pendingShop();
+      await seller.addProduct();
+      const clock = startPhoneClock();
+      const phone = await showScreen(<MenuTab />, {
+        as: seller,
+        prepare: ({ network }) => network.setDown(true),
+      });
+      await screen.findByText('Offline');
+      await clock.skip(1);
+      return { phone, retry: await screen.findByRole('button', { name: 'Retry' }) };
+    }
+
+    test('it does not look empty', async () => {
+      await showFailedMenu();
+
+      expect(screen.queryByText('Add your first product')).not.toBeOnTheScreen();
     });
-    const retry = await screen.findByRole('button', { name: 'Retry' });
 
-    phone.network.setDown(false);
-    fireEvent.press(retry);
+    test('Retry brings it', async () => {
+      const { phone, retry } = await showFailedMenu();
+      // Sync would bring it too, a moment later.
+      phone.network.holdRequest('GET /sync');
+      phone.network.setDown(false);
 
-    await untilListed(['A4 notebook']);
+      fireEvent.press(retry);
+
+      await untilListed(['A4 notebook']);
+    });
   });
 });
 
 describe('search and filters', () => {
   test('an Arabic stage word finds a product with an English name', async () => {
-    await openStockedMenu();
+    const { search } = await showStockedMenu();
 
-    await fillIn('Search products', 'سادس');
+    await search('سادس');
 
     await untilListed(['Physics']);
   });
@@ -83,27 +120,36 @@ describe('search and filters', () => {
     ['Sold out', 'Biology'],
     ['Hidden', 'Sketch pad'],
   ])('the %s chip lists only such products', async (chip, name) => {
-    await openStockedMenu();
+    await showStockedMenu();
 
     fireEvent.press(screen.getByLabelText(chip));
 
     await untilListed([name]);
   });
 
-  test('the stage filter counts each grade and lists the chosen one', async () => {
-    await openStockedMenu();
+  test('the stage filter counts the products of each grade', async () => {
+    await showStockedMenu();
 
     await tap('Stage');
     await tap('Preparatory', 'radio');
-    await tap('5th · 1', 'radio');
+
+    expect(await screen.findByRole('radio', { name: '5th · 1' })).toBeOnTheScreen();
+  });
+
+  test('the stage filter lists the chosen grade', async () => {
+    await showStockedMenu();
+
+    await tap('Stage');
+    await tap('Preparatory', 'radio');
+    await tap(/^5th/, 'radio');
     await tap('Show 1 product');
 
     await untilListed(['Biology']);
   });
 
   test('No matches leads back to all the products', async () => {
-    await openStockedMenu();
-    await fillIn('Search products', 'chemistry');
+    const { search } = await showStockedMenu();
+    await search('chemistry');
 
     await tap('Show all products');
 
@@ -112,22 +158,34 @@ describe('search and filters', () => {
 });
 
 describe('selecting several', () => {
-  test('Select all takes what the search found, and changes it in one request', async () => {
-    const { seller, phone } = await openStockedMenu();
-    await fillIn('Search products', 'preparatory');
-    await untilListed(['Biology', 'Physics']);
-
+  async function markAllSoldOut() {
     await tap('Manage the menu');
     await tap('Select several');
     await tap('Select all');
     await tap('Mark the selected as sold out');
+  }
+
+  test('Select all takes only what the search found', async () => {
+    const { seller, search } = await showStockedMenu();
+    await search('preparatory');
+    await untilListed(['Biology', 'Physics']);
+
+    await markAllSoldOut();
 
     await untilStored(seller, [{ soldOut: true }, { soldOut: true }, { soldOut: false }]);
+  });
+
+  test('the selected products change in one request', async () => {
+    const { seller, phone } = await showStockedMenu();
+
+    await markAllSoldOut();
+
+    await untilStored(seller, Array(3).fill({ soldOut: true }));
     expect(phone.network.requests.filter((line) => line.startsWith('PATCH'))).toHaveLength(1);
   });
 
   test('a long press starts a selection that moves to another section', async () => {
-    const { seller, archive } = await openStockedMenu();
+    const { seller, archive } = await showStockedMenu();
     const [notebooks] = await storedSections(seller);
 
     fireEvent(screen.getByRole('button', { name: 'Biology' }), 'longPress');
@@ -143,11 +201,12 @@ describe('selecting several', () => {
 });
 
 describe('a long menu', () => {
-  async function openLongMenu(sections = 1) {
+  async function showLongMenu(sections = 1) {
     const seller = await world.pendingShop();
-    await stockPens(seller, { products: 1_000, sections });
-    await openApp({ as: seller, at: '/menu' });
+    await stockPens(seller, { products: 500, sections });
+    const phone = await showScreen(<MenuTab />, { as: seller });
     await screen.findByText('Pen 0009');
+    return phone;
   }
 
   function scrollTo(y: number) {
@@ -157,24 +216,27 @@ describe('a long menu', () => {
   }
 
   test('mounts only the rows in view', async () => {
-    await openLongMenu();
+    await showLongMenu();
 
     expect(listed().length).toBeLessThan(20);
   });
 
   test('redraws one row for a sold-out tap', async () => {
-    await openLongMenu();
+    const { network } = await showLongMenu();
+    const edit = network.holdRequest('PATCH /products');
     const drawnBefore = soldOutSwitches().map(({ props }) => props);
 
     await tap('Sold out: Pen 0003', 'switch');
-    await waitFor(() => expect(screen.queryByText('Waiting')).not.toBeOnTheScreen());
+    const mark = await screen.findByText('Waiting');
+    edit.release();
+    await untilGone(mark);
 
     const drawnAfter = soldOutSwitches().map(({ props }) => props);
     expect(drawnBefore.filter((props) => !drawnAfter.includes(props))).toHaveLength(1);
   });
 
   test('scrolls on past its first hundred rows', async () => {
-    await openLongMenu();
+    await showLongMenu();
 
     scrollTo(9_000);
     await screen.findByText('Pen 0095');
@@ -184,7 +246,7 @@ describe('a long menu', () => {
   });
 
   test('reaches its last section through the section filter', async () => {
-    await openLongMenu(4);
+    await showLongMenu(4);
 
     await tap('Section');
     await tap('Shelf 4', 'radio');
@@ -197,21 +259,29 @@ describe('sections', () => {
   const untilSections = (seller: Seller, sections: object[]) =>
     waitFor(async () => expect(await storedSections(seller)).toMatchObject(sections));
 
-  test('a section with an English name is shown by it in English', async () => {
+  test('a new section is saved with both its names', async () => {
     const seller = await world.pendingShop();
-    await openApp({ as: seller, at: '/sections' });
+    await showScreen(<SectionsScreen />, { as: seller });
 
     await tap('Add a section');
     await fillIn('Section name', 'الدفاتر');
     await fillIn('English name', 'Notebooks');
     await tap('Add the section');
 
-    expect(await screen.findByText('Notebooks')).toBeOnTheScreen();
     await untilSections(seller, [{ nameAr: 'الدفاتر', nameEn: 'Notebooks' }]);
   });
 
+  test('a section with an English name is shown by it in English', async () => {
+    const seller = await world.pendingShop();
+    await seller.addSection({ nameAr: 'الدفاتر', nameEn: 'Notebooks' });
+
+    await showScreen(<SectionsScreen />, { as: seller });
+
+    expect(await screen.findByText('Notebooks')).toBeOnTheScreen();
+  });
+
   test('a section is renamed from its heading', async () => {
-    const { seller } = await openStockedMenu();
+    const { seller } = await showStockedMenu();
 
     await tap('Options for Last year');
     await tap('Rename');
@@ -221,18 +291,28 @@ describe('sections', () => {
     await untilSections(seller, [{ nameAr: 'Notebooks' }, { nameAr: 'Old editions' }]);
   });
 
-  test('an arrow moves a section up', async () => {
-    const { seller } = await openStockedMenu();
+  test('a heading leads to reordering', async () => {
+    await showStockedMenu();
 
     await tap('Options for Last year');
     await tap('Reorder sections');
+
+    expect(await destination()).toBe('/sections');
+  });
+
+  test('an arrow moves a section up', async () => {
+    const seller = await world.pendingShop();
+    await seller.addSection({ nameAr: 'Notebooks' });
+    await seller.addSection({ nameAr: 'Last year' });
+    await showScreen(<SectionsScreen />, { as: seller });
+
     await tap('Move Last year up');
 
     await untilSections(seller, [{ nameAr: 'Last year' }, { nameAr: 'Notebooks' }]);
   });
 
   test('an empty section is deleted after a confirmation', async () => {
-    const { seller } = await openStockedMenu();
+    const { seller } = await showStockedMenu();
 
     await tap('Options for Last year');
     await tap('Delete the section');
@@ -242,7 +322,7 @@ describe('sections', () => {
   });
 
   test('a section with products says why it cannot be deleted', async () => {
-    await openStockedMenu();
+    await showStockedMenu();
 
     await tap('Options for Notebooks');
 
@@ -253,7 +333,7 @@ describe('sections', () => {
   test('the 201st section is refused on the phone', async () => {
     const seller = await world.pendingShop();
     await stockPens(seller, { products: 200, sections: 200 });
-    const phone = await openApp({ as: seller, at: '/sections' });
+    const phone = await showScreen(<SectionsScreen />, { as: seller });
 
     await tap('Add a section');
     await fillIn('Section name', 'One more');
@@ -265,10 +345,10 @@ describe('sections', () => {
 });
 
 test('a line of the readiness checklist opens its screen', async () => {
-  await openApp({ as: await world.pendingShop(), at: '/orders' });
+  await showScreen(<OrdersScreen />, { as: await world.pendingShop() });
   await screen.findByText('1 of 4');
 
   await tap('Products');
 
-  expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+  expect(await destination()).toBe('/menu');
 });

@@ -1,13 +1,19 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { NewProduct } from '@warraq/domain/menu-changes';
+import { fireEvent, screen } from '@testing-library/react-native';
+import ProductScreen from '@warraq/mobile/app/(app)/product/[id]';
+import NewProductScreen from '@warraq/mobile/app/(app)/product/new';
+import { AddProduct } from '@warraq/mobile/components/product-editor/AddProduct';
+import { firstDraft } from '@warraq/mobile/services/menu/product-draft';
 
 import { ok } from '../../support/caller';
-import { stockPens, untilStored } from '../../support/menu';
-import { fillIn, openApp, tap, world } from '../../support/open-app';
+import { untilStored } from '../../support/menu';
+import { fillIn, openApp, tap, untilGone, world } from '../../support/open-app';
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
-import type { Seller } from '../../support/seller';
-import { storedProducts } from '../../support/stored';
+import { upload } from '../../support/sample-files';
+import { destination, showScreen } from '../../support/show-screen';
+import { product as aProduct, section as aSection } from './records';
 
 const sixthScientific = {
   kind: 'notes',
@@ -17,32 +23,38 @@ const sixthScientific = {
 } as const;
 const anImage = expect.stringMatching(/^\/images\//);
 
-async function startNotebook(
-  stock: (seller: Seller) => Promise<unknown> = (seller) => seller.addSection(),
-) {
-  const seller = await world.pendingShop();
-  await stock(seller);
-  const phone = await openApp({ as: seller, at: '/product/new' });
+async function fillInNotebook() {
   await fillIn('Name', 'A4 notebook');
   await fillIn('Price', '1500');
   await tap('Stationery', 'radio');
+}
+
+async function startNotebook() {
+  const seller = await world.pendingShop();
+  await seller.addSection();
+  const phone = await showScreen(<NewProductScreen />, { as: seller });
+  await fillInNotebook();
   return { seller, phone };
 }
 
-async function editPhysics(details: Partial<NewProduct> = {}) {
+async function shopWithPhysics() {
   const seller = await world.pendingShop();
-  const product = await seller.addProduct({ name: 'Physics', ...sixthScientific, ...details });
-  const phone = await openApp({ as: seller, at: '/menu' });
-  await tap('Physics');
-  await screen.findByText('Edit product');
-  return { seller, product, phone };
+  return { seller, product: await seller.addProduct({ name: 'Physics', ...sixthScientific }) };
 }
 
-async function takePhoto(phone: Awaited<ReturnType<typeof openApp>>) {
-  phone.camera.next = tinyJpeg;
-  await tap('Photo');
-  await tap('Take a photo');
-  await waitFor(() => expect(screen.queryByText('Take a photo')).not.toBeOnTheScreen());
+async function editPhysics() {
+  const { seller, product } = await shopWithPhysics();
+  await showScreen(<ProductScreen />, { as: seller, params: { id: product.id } });
+  await screen.findByDisplayValue('Physics');
+  return { seller, product };
+}
+
+async function editPhysicsFromMenu() {
+  const { seller, product } = await shopWithPhysics();
+  await openApp({ as: seller, at: '/menu' });
+  await tap('Physics');
+  await screen.findByDisplayValue('Physics');
+  return { seller, product };
 }
 
 describe('a new product', () => {
@@ -68,15 +80,18 @@ describe('a new product', () => {
     await startNotebook();
     await tap('Book', 'radio');
     await tap('Save');
-    await screen.findByText('Choose a school stage');
+    const error = await screen.findByText('Choose a school stage');
 
     await tap('Primary', 'radio');
 
-    await waitFor(() => expect(screen.queryByText('Choose a school stage')).not.toBeOnTheScreen());
+    await untilGone(error);
   });
 
   test('a double tap on Save adds one product', async () => {
-    await startNotebook();
+    const seller = await world.pendingShop();
+    await seller.addSection();
+    await openApp({ as: seller, at: '/product/new' });
+    await fillInNotebook();
     const save = screen.getByRole('button', { name: 'Save' });
 
     fireEvent.press(save);
@@ -104,8 +119,12 @@ describe('a new product', () => {
 
   test('its photo reaches the server', async () => {
     const { seller, phone } = await startNotebook();
+    phone.camera.next = tinyJpeg;
+    await tap('Photo');
+    const sheet = await screen.findByText('Take a photo');
 
-    await takePhoto(phone);
+    await tap('Take a photo');
+    await untilGone(sheet);
     await tap('Save');
 
     await untilStored(seller, [{ imageUrl: anImage }]);
@@ -125,7 +144,20 @@ describe('a new product', () => {
   });
 
   test('the 10,001st is refused on the phone, with what was typed kept', async () => {
-    await startNotebook((seller) => stockPens(seller, { products: 10_000 }));
+    const menu = {
+      sections: [aSection(randomUUID())],
+      products: Array(10_000).fill(aProduct({ name: 'Pen' })),
+    };
+    await showScreen(
+      <AddProduct
+        menu={menu}
+        draft={firstDraft(menu, {})}
+        subtitle={undefined}
+        onAddAnother={() => {}}
+      />,
+      { as: await world.pendingShop() },
+    );
+    await fillInNotebook();
 
     await tap('Save');
 
@@ -159,7 +191,7 @@ describe('editing a product', () => {
   });
 
   test('another phone’s change to another field survives', async () => {
-    const { seller, product } = await editPhysics();
+    const { seller, product } = await editPhysicsFromMenu();
     await ok(seller.api.patch(`/products/${product.id}`, { name: 'Physics 2027' }));
     await screen.findByText('Physics 2027', { includeHiddenElements: true });
 
@@ -181,7 +213,7 @@ describe('editing a product', () => {
   });
 
   test('Keep editing keeps what was typed', async () => {
-    await editPhysics();
+    await editPhysicsFromMenu();
     await fillIn('Price', '9000');
 
     await tap('Back');
@@ -191,7 +223,7 @@ describe('editing a product', () => {
   });
 
   test('Discard leaves the product as it was', async () => {
-    await editPhysics();
+    await editPhysicsFromMenu();
     await tap('Primary', 'radio');
 
     await tap('Back');
@@ -202,24 +234,38 @@ describe('editing a product', () => {
     );
   });
 
-  test('Delete removes it only after a confirmation', async () => {
+  test('Delete, once confirmed, removes it', async () => {
     const { seller } = await editPhysics();
 
     await tap('Delete the product');
-    expect(await storedProducts(seller)).toHaveLength(1);
     await tap('Delete');
 
+    expect(await destination()).toBe('/');
     await untilStored(seller, []);
-    expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
+  });
+
+  test('Delete that is not confirmed leaves it to be edited', async () => {
+    const { seller, product } = await editPhysics();
+
+    await tap('Delete the product');
+    await tap('Not now');
+    await fillIn('Price', '9000');
+    await tap('Save');
+
+    await untilStored(seller, [{ id: product.id, price: 9_000 }]);
   });
 
   test('Duplicate adds an in-stock copy with the same details and photo', async () => {
-    const { seller, phone } = await editPhysics({ soldOut: true });
-    await takePhoto(phone);
-    await tap('Save');
-    await untilStored(seller, [{ imageUrl: anImage }]);
+    const seller = await world.pendingShop();
+    const { url: imageUrl } = await ok(upload(seller.api, '/images', tinyJpeg));
+    const { id } = await seller.addProduct({
+      name: 'Physics',
+      ...sixthScientific,
+      soldOut: true,
+      imageUrl,
+    });
+    await openApp({ as: seller, at: `/product/${id}` });
 
-    await tap('Physics');
     await tap('Duplicate');
     await screen.findByText('New product');
     await fillIn('Name', 'Physics, part 2');
@@ -227,7 +273,7 @@ describe('editing a product', () => {
 
     await untilStored(seller, [
       { name: 'Physics', soldOut: true },
-      { name: 'Physics, part 2', soldOut: false, imageUrl: anImage, ...sixthScientific },
+      { name: 'Physics, part 2', soldOut: false, imageUrl, ...sixthScientific },
     ]);
   });
 });
