@@ -81,10 +81,6 @@ scene('hours', async (stage) => {
   await app.toggle('settings.hours.openOn', { day: app.format.weekday(SUNDAY) }).click();
   await snap('overnight');
 
-  await app.page
-    .getByRole('button', { name: app.t('settings.hours.copy') })
-    .first()
-    .click();
   await app.scrollToEnd();
 });
 
@@ -100,6 +96,7 @@ scene('hours-closed', async (stage) => {
 scene('print-prices', async (stage) => {
   const { app, snap } = stage;
   await app.open('/settings/printing', { as: await tradingShop(stage) });
+  await app.fill('settings.printing.colourPage', '1,500');
   await snap('usual');
 
   await app.toggle('settings.printing.toggle').click();

@@ -6,14 +6,15 @@ export interface Phone {
   insets: { top: number; bottom: number };
 }
 
-// A cheap Android phone, and the largest iPhone.
+// A cheap Android phone, the same with its display zoomed, and the largest iPhone.
 export const smallPhone: Phone = { width: 360, height: 640, insets: { top: 24, bottom: 24 } };
+const narrowPhone: Phone = { width: 320, height: 570, insets: smallPhone.insets };
 const largePhone: Phone = { width: 430, height: 932, insets: { top: 59, bottom: 34 } };
 
 const schemes = ['light', 'dark'] as const;
 
 const allVariants = languages.flatMap((language) =>
-  [smallPhone, largePhone].flatMap((phone) =>
+  [smallPhone, narrowPhone, largePhone].flatMap((phone) =>
     schemes.map((scheme) => ({
       language,
       phone,
