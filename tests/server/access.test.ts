@@ -13,6 +13,7 @@ const openToAnyone = [
   'POST /auth/check-code',
   'POST /auth/login',
   'POST /auth/reset',
+  'GET /account/deletion',
   'GET /images/:id.jpg',
   'GET /images/:id.thumb.jpg',
   'GET /health',
