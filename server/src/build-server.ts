@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 
 import { accountRoutes } from './accounts/routes';
-import { findSession } from './accounts/sessions';
+import { createSessionFinder } from './accounts/sessions';
 import { cashRoutes } from './cash/routes';
 import type { Context } from './context';
 import { connectDatabase } from './database/connect';
@@ -61,16 +61,17 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   const db = connectDatabase(databaseUrl);
   const app = await createApp({ log, trustedProxies });
   app.addHook('onClose', () => db.destroy());
+  const findSession = createSessionFinder(db, now);
   const context: Context = {
     ...gateways,
     db,
     now,
     sms: withHourlyCeiling(gateways.sms, { db, now, perHour: smsPerHour }),
-    live: openLiveLink(app, databaseUrl, (token) => findSession(db, token, now())),
+    live: openLiveLink(app, databaseUrl, findSession),
     log: app.log,
   };
 
-  guardRoutes(app, context, keys);
+  guardRoutes(app, findSession, keys);
   refuseOvertakenEdits(app, db);
   for (const addRoutes of subjects) addRoutes(app, context);
   return { app, context };

@@ -11,7 +11,7 @@ import { fastify } from 'fastify';
 
 import { createTestDatabase } from './database';
 import { startProductionServer } from './production-server';
-import type { ProductionServer } from './production-server';
+import type { ProcessOptions, ProductionServer } from './production-server';
 import { connectWorld } from './world';
 
 export type Platform = Awaited<ReturnType<typeof startPlatform>>;
@@ -31,7 +31,7 @@ async function startKannelStandIn() {
 }
 
 /** What production servers need around them, all on loopback: a database, a folder, Kannel and a company. */
-export async function startPlatform({ onLog = (_line: string) => {} } = {}) {
+export async function startPlatform(options: ProcessOptions = {}) {
   const database = await createTestDatabase();
   const db = connectDatabase(database.url);
   const filesFolder = await mkdtemp(join(tmpdir(), 'warraq-files-'));
@@ -58,7 +58,7 @@ export async function startPlatform({ onLog = (_line: string) => {} } = {}) {
   const worldAt = (url: string) => connectWorld(url, async (phone) => kannel.outbox.sentTo(phone));
 
   async function startServer(overrides: Record<string, string> = {}) {
-    const server = await startProductionServer({ ...settings, ...overrides }, onLog);
+    const server = await startProductionServer({ ...settings, ...overrides }, options);
     servers.push(server);
     return { ...server, ...worldAt(server.url) };
   }

@@ -10,20 +10,26 @@ export const startArguments = rootPackage.scripts.start.split(' ').slice(1);
 
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
 
+export interface ProcessOptions {
+  onLog?: (line: string) => void;
+  /** The checkout whose built server runs. */
+  checkout?: string;
+}
+
 /** The built server, in a process of its own. */
 export async function startProductionServer(
   settings: Record<string, string>,
-  onLog: (line: string) => void,
+  { onLog, checkout = repository }: ProcessOptions,
 ) {
   const child = spawn(process.execPath, startArguments, {
-    cwd: repository,
+    cwd: checkout,
     env: settings,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'close');
   const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
-      onLog(line);
+      onLog?.(line);
       const address = /Server listening at (http:[^"]+)/.exec(line)?.[1];
       if (address) resolve(address);
     });

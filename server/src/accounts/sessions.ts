@@ -1,5 +1,8 @@
+import DataLoader from 'dataloader';
+import { isAfter } from 'date-fns/isAfter';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
+import { sql } from 'kysely';
 
 import type { Database } from '../database/connect';
 import { newSessionToken, sha256 } from './secrets';
@@ -8,6 +11,8 @@ export interface Session {
   tokenHash: string;
   shopId: string;
 }
+
+export type SessionFinder = (token: string) => Promise<Session | undefined>;
 
 const IDLE_DAYS = 30;
 // Recording every use would turn each read into a write.
@@ -27,28 +32,49 @@ export async function startSession(db: Database, shopId: string, now: Date): Pro
   return token;
 }
 
-/** Finding a session counts as using it. */
-export async function findSession(
-  db: Database,
-  token: string,
-  now: Date,
-): Promise<Session | undefined> {
-  const tokenHash = sha256(token);
-  const session = await db
+/** Passes over locked rows, since two servers could each hold one that the other waits for. */
+async function recordUse(db: Database, hashes: string[], now: Date): Promise<void> {
+  const unlocked = db
     .selectFrom('sessions')
-    .select(['shopId', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!session) return undefined;
+    .select('tokenHash')
+    .where('tokenHash', '=', sql<string>`any(${hashes})`)
+    .forNoKeyUpdate()
+    .skipLocked();
+  await db
+    .updateTable('sessions')
+    .set({ lastUsedAt: now })
+    .where('tokenHash', 'in', unlocked)
+    .execute();
+}
 
-  const lastUsedAt = new Date(session.lastUsedAt);
-  if (lastUsedAt <= idleLimit(now)) return undefined;
-  if (lastUsedAt <= subMinutes(now, RECORD_USE_EVERY_MINUTES)) {
-    await db
-      .updateTable('sessions')
-      .set({ lastUsedAt: now })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
-  }
-  return { tokenHash, shopId: session.shopId };
+/** Finding a session counts as using it. */
+async function findSessions(
+  db: Database,
+  tokens: readonly string[],
+  now: Date,
+): Promise<(Session | undefined)[]> {
+  const hashes = tokens.map(sha256);
+  const rows = await db
+    .selectFrom('sessions')
+    .select(['tokenHash', 'shopId', 'lastUsedAt'])
+    .where('tokenHash', '=', sql<string>`any(${hashes})`)
+    .execute();
+  const lasting = rows.filter(({ lastUsedAt }) => isAfter(lastUsedAt, idleLimit(now)));
+
+  const unrecorded = lasting
+    .filter(({ lastUsedAt }) => !isAfter(lastUsedAt, subMinutes(now, RECORD_USE_EVERY_MINUTES)))
+    .map(({ tokenHash }) => tokenHash);
+  if (unrecorded.length > 0) await recordUse(db, unrecorded, now);
+
+  const found = new Map(lasting.map(({ tokenHash, shopId }) => [tokenHash, { tokenHash, shopId }]));
+  return hashes.map((hash) => found.get(hash));
+}
+
+/** Requests that arrive together share one query. Nothing is kept, so a sign-out holds at once. */
+export function createSessionFinder(db: Database, now: () => Date): SessionFinder {
+  const loader = new DataLoader((tokens: readonly string[]) => findSessions(db, tokens, now()), {
+    cache: false,
+    batchScheduleFn: setImmediate,
+  });
+  return (token) => loader.load(token);
 }

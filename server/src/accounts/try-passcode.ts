@@ -23,7 +23,7 @@ async function countTry({ db, now }: Context, phone: string): Promise<void> {
     await lockPhone(trx, phone);
     const earlier = await trx
       .selectFrom('passcode_tries')
-      .selectAll()
+      .select(['count', 'nextTryAt'])
       .where('phone', '=', phone)
       .executeTakeFirst();
     const waitMs =

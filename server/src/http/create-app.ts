@@ -20,6 +20,8 @@ export interface HttpSettings {
 }
 
 const SLOWEST_UPLOAD_MS = 5 * 60_000;
+// Up to the size of a full page, streaming an answer to another thread costs more than it saves.
+const COMPRESS_IN_PLACE_BYTES = 128 * 1024;
 
 /** Many clients name a content type on every POST, body or not, and Fastify would refuse that. */
 function allowEmptyBodies(app: FastifyInstance): void {
@@ -69,7 +71,11 @@ export async function createApp({ log, trustedProxies }: HttpSettings): Promise<
   app.setNotFoundHandler(() => {
     throw notFound('route');
   });
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESS_IN_PLACE_BYTES,
+  });
   await app.register(multipart);
   await app.register(rateLimit, {
     global: false,

@@ -3,9 +3,7 @@ import { timingSafeEqual } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { sha256 } from '../accounts/secrets';
-import { findSession } from '../accounts/sessions';
-import type { Session } from '../accounts/sessions';
-import type { Context } from '../context';
+import type { Session, SessionFinder } from '../accounts/sessions';
 import { unauthorized } from './errors';
 
 export interface ApiKeys {
@@ -43,7 +41,7 @@ function isSameKey(given: string, expected: string): boolean {
   return timingSafeEqual(Buffer.from(sha256(given)), Buffer.from(sha256(expected)));
 }
 
-export function guardRoutes(app: FastifyInstance, context: Context, keys: ApiKeys): void {
+export function guardRoutes(app: FastifyInstance, findSession: SessionFinder, keys: ApiKeys): void {
   app.decorateRequest('session');
   // Before the body is read, so that a stranger cannot make the server take an upload.
   app.addHook('preParsing', async (request) => {
@@ -54,7 +52,7 @@ export function guardRoutes(app: FastifyInstance, context: Context, keys: ApiKey
       if (!isSameKey(token, keys[access])) throw unauthorized();
       return;
     }
-    const session = await findSession(context.db, token, context.now());
+    const session = await findSession(token);
     if (!session) throw unauthorized();
     request.session = session;
   });

@@ -1,6 +1,6 @@
 import type { Pool, PoolClient } from 'pg';
 
-import { createPool } from '../database/connect';
+import { createPool } from '../database/pool';
 
 /**
  * socket.io's adapter listens on one connection, and never returns it to the pool if it drops.

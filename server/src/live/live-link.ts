@@ -5,7 +5,7 @@ import type { Change, LiveEvents } from '@warraq/domain/sync';
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 
-import type { Session } from '../accounts/sessions';
+import type { Session, SessionFinder } from '../accounts/sessions';
 import { createAdapterPool } from './adapter-pool';
 
 /** Call these after the commit. A message between servers can be lost, so phones also poll. */
@@ -22,7 +22,7 @@ type NoEvents = Record<string, never>;
 export function openLiveLink(
   app: FastifyInstance,
   databaseUrl: string,
-  sessionOf: (token: string) => Promise<Session | undefined>,
+  findSession: SessionFinder,
 ): LiveLink {
   const pool = createAdapterPool(databaseUrl);
   const io = new Server<NoEvents, LiveEvents, NoEvents, Session>(app.server, {
@@ -37,7 +37,7 @@ export function openLiveLink(
 
   io.use((socket, next) => {
     const token: unknown = socket.handshake.auth.token;
-    sessionOf(typeof token === 'string' ? token : '').then(
+    findSession(typeof token === 'string' ? token : '').then(
       (session) => {
         if (session) socket.data = session;
         next(session ? undefined : new Error('unauthorized'));

@@ -24,13 +24,13 @@ interface CursorReading {
 }
 
 function writtenSince(since: string, unbrokenRuns: string[]): RawBuilder<boolean> | null {
-  const [run = '', oldestRunning, firstUnstarted, ...running] = since.split(/[:,]/).filter(Boolean);
-  if (!unbrokenRuns.includes(run) || !firstUnstarted) return null;
+  const [run = '', oldestRunning, firstUnseen, ...running] = since.split(/[:,]/).filter(Boolean);
+  if (!unbrokenRuns.includes(run) || !firstUnseen) return null;
   // The first line is a range for the index. Its end leaves out restored rows, which can carry ids
   // that this database has not reached yet.
   return sql<boolean>`
     "changedIn" >= ${oldestRunning} and "changedIn" < pg_snapshot_xmax(pg_current_snapshot())::text::bigint
-    and ("changedIn" >= ${firstUnstarted} or "changedIn" = any(${running}))`;
+    and ("changedIn" >= ${firstUnseen} or "changedIn" = any(${running}))`;
 }
 
 /** Read it before the rows that it stands for. */
@@ -38,30 +38,4 @@ export async function readCursor(db: Database, since?: string | null): Promise<C
   const { run, unbrokenRuns, snapshot } = await readDatabaseState(db);
   const changed = since ? writtenSince(since, unbrokenRuns) : null;
   return { cursor: `${run}:${snapshot}`, changed, run };
-}
-
-/** Read it before the rows that it stands for. */
-export async function currentCursor(db: Database): Promise<string> {
-  // Transaction ids mean nothing after a restore or a failover. Either changes the part before
-  // the colon: when PostgreSQL started, and which copy of the tables this is.
-  const { cursor } = await db
-    .selectNoFrom(
-      sql<string>`extract(epoch from pg_postmaster_start_time())::bigint
-        || '-' || 'shops'::regclass::oid
-        || ':' || pg_snapshot_xmin(pg_current_snapshot())`.as('cursor'),
-    )
-    .executeTakeFirstOrThrow();
-  return cursor;
-}
-
-/** The condition for rows written since the cursor, or null if the cursor no longer applies. */
-export function changedSince(
-  since: string | null | undefined,
-  current: string,
-): RawBuilder<boolean> | null {
-  const [origin, transactionId] = since?.split(':') ?? [];
-  if (origin !== current.split(':')[0]) return null;
-  // Restored rows can carry ids that this server has not reached yet.
-  return sql<boolean>`"changedIn" >= ${transactionId}
-    and "changedIn" < pg_snapshot_xmax(pg_current_snapshot())::text::bigint`;
 }
