@@ -4,6 +4,7 @@ import type { BaghdadDay } from './baghdad-time';
 export interface CashRow {
   orderId: string | null;
   orderNumber: number | null;
+  outsideNumber: number | null;
   /** Null when the seller delivered it. */
   deliveryId: string | null;
   customerName: string;

@@ -1,7 +1,8 @@
 import { clamp } from 'date-fns/clamp';
 
-import { isActiveDelivery } from './delivery';
-import type { Delivery, DeliveryStatus } from './delivery';
+import { deliveryStatuses, endedUndelivered, isActiveDelivery } from './delivery';
+import type { Delivery, DeliveryEvent, DeliveryStatus } from './delivery';
+import { foldText } from './text';
 
 export const reportedStatuses = [
   'assigned',
@@ -20,57 +21,84 @@ export interface DeliveryReport {
   at: string;
   driverName?: string | null;
   driverPhone?: string | null;
+  reason?: string | null;
+  cashCollected?: number | null;
 }
 
-export interface DeliveryProgress extends Pick<
-  Delivery,
-  'status' | 'events' | 'driverName' | 'driverPhone'
-> {
+type Driver = Pick<Delivery, 'driverName' | 'driverPhone'>;
+
+export interface DeliveryProgress
+  extends Driver, Pick<Delivery, 'status' | 'events' | 'endReason' | 'cashCollected'> {
   /** The report that named the driver, so that an older one cannot bring the last driver back. */
   driverSequence: number;
 }
 
-/** The steps that a report (column) adds to a delivery in each status (row). */
-// prettier-ignore
-const stepsAdded: Record<DeliveryStatus, Partial<Record<ReportedStatus, ReportedStatus[]>>> = {
-  requested: { assigned: ['assigned'], picked_up: ['picked_up'], delivered: ['picked_up', 'delivered'], cancelled: ['cancelled'], failed: ['failed'] },
-  assigned:  {                         picked_up: ['picked_up'], delivered: ['picked_up', 'delivered'], cancelled: ['cancelled'], failed: ['failed'] },
-  picked_up: {                                                   delivered: ['delivered'],              cancelled: ['cancelled'], failed: ['failed'] },
-  delivered: {},
-  cancelled: {},
-  failed:    {},
-};
+export function isFurther(status: DeliveryStatus, than: DeliveryStatus): boolean {
+  return deliveryStatuses.indexOf(status) > deliveryStatuses.indexOf(than);
+}
+
+/** Puts a step in its place. One that is there already keeps the earlier of its two times. */
+function withStep(events: DeliveryEvent[], step: DeliveryEvent, now: Date): DeliveryEvent[] {
+  const earlier = events.filter(({ status }) => isFurther(step.status, status));
+  const later = events.filter(({ status }) => isFurther(status, step.status));
+  // The company's clock may be off, and a timeline must run forwards.
+  const room = { start: earlier.at(-1)?.at ?? now, end: events[earlier.length]?.at ?? now };
+  return [...earlier, { status: step.status, at: clamp(step.at, room).toISOString() }, ...later];
+}
 
 function withSteps(
   progress: DeliveryProgress,
-  report: DeliveryReport,
+  { status, at }: DeliveryReport,
   now: Date,
 ): DeliveryProgress {
-  const steps = stepsAdded[progress.status][report.status] ?? [];
-  // The company's clock may be off, and a timeline must run forwards.
-  const lastStepAt = progress.events.at(-1)?.at ?? now;
-  const at = clamp(report.at, { start: lastStepAt, end: now }).toISOString();
+  const impliesPickup = status === 'delivered' && isFurther('picked_up', progress.status);
+  const events = impliesPickup
+    ? withStep(progress.events, { status: 'picked_up', at }, now)
+    : progress.events;
   return {
     ...progress,
-    status: steps.at(-1) ?? progress.status,
-    events: [...progress.events, ...steps.map((status) => ({ status, at }))],
+    status: isFurther(status, progress.status) ? status : progress.status,
+    events: withStep(events, { status, at }, now),
   };
+}
+
+function areDifferentDrivers(a: Driver, b: Driver): boolean {
+  if (a.driverName && b.driverName) return foldText(a.driverName) !== foldText(b.driverName);
+  return a.driverPhone !== null && b.driverPhone !== null && a.driverPhone !== b.driverPhone;
 }
 
 function withDriver(progress: DeliveryProgress, report: DeliveryReport): DeliveryProgress {
   const { sequence, driverName = null, driverPhone = null } = report;
-  const namesDriver = driverName !== null || driverPhone !== null;
-  if (!namesDriver || sequence <= progress.driverSequence) return progress;
-  return { ...progress, driverName, driverPhone, driverSequence: sequence };
+  if (driverName === null && driverPhone === null) return progress;
+
+  const reported = { driverName, driverPhone };
+  const [newer, older] =
+    sequence > progress.driverSequence ? [reported, progress] : [progress, reported];
+  const sameDriver = areDifferentDrivers(newer, older) ? newer : older;
+  return {
+    ...progress,
+    driverName: newer.driverName ?? sameDriver.driverName,
+    driverPhone: newer.driverPhone ?? sameDriver.driverPhone,
+    driverSequence: Math.max(sequence, progress.driverSequence),
+  };
 }
 
+function withOutcome(progress: DeliveryProgress, report: DeliveryReport): DeliveryProgress {
+  const { reason = null, cashCollected = null } = report;
+  if (endedUndelivered(report)) return { ...progress, endReason: progress.endReason ?? reason };
+  if (report.status !== 'delivered') return progress;
+  return { ...progress, cashCollected: progress.cashCollected ?? cashCollected };
+}
+
+/** A status only moves forwards, and a delivery ends once. A late report fills in what it knows. */
 export function applyReport(
   progress: DeliveryProgress,
   report: DeliveryReport,
   now: Date,
 ): DeliveryProgress {
-  if (!isActiveDelivery(progress)) return progress;
-  return withDriver(withSteps(progress, report, now), report);
+  const bothEnd = !isActiveDelivery(progress) && !isActiveDelivery(report);
+  if (bothEnd && report.status !== progress.status) return progress;
+  return withOutcome(withDriver(withSteps(progress, report, now), report), report);
 }
 
 /** Whether the seller should be told: of each step, and of another driver coming to the shop. */

@@ -1,9 +1,17 @@
 import { lazy } from 'yup';
 import type { InferType } from 'yup';
 
-import { endedUndelivered } from './delivery';
+import { isActiveDelivery } from './delivery';
 import type { Delivery } from './delivery';
-import { cashField, idField, phoneField, pinFields, recordOf, textField } from './fields';
+import {
+  cashField,
+  flagField,
+  idField,
+  phoneField,
+  pinFields,
+  recordOf,
+  textField,
+} from './fields';
 import type { Order } from './order';
 import type { Shop } from './shop';
 import { awaitsApproval } from './shop';
@@ -17,6 +25,8 @@ export const outsideOrderSchema = recordOf({
   addressText: textField('address'),
   ...pinFields,
   cashToCollect: cashField,
+  /** The driver collects the fee from the customer too, on top of `cashToCollect`. */
+  addFee: flagField.nullable().optional(),
   note: textField('note').nullable().optional(),
 });
 export type OutsideOrder = InferType<typeof outsideOrderSchema>;
@@ -43,7 +53,7 @@ export function canSendOutsideOrders({ status }: Pick<Shop, 'status'>): boolean 
 
 /** Only an outside order: a platform order gets its next driver from its own screen. */
 export function canSendAgain(delivery: Delivery, shop: Pick<Shop, 'status'>): boolean {
-  return delivery.orderId === null && endedUndelivered(delivery) && canSendOutsideOrders(shop);
+  return delivery.orderId === null && !isActiveDelivery(delivery) && canSendOutsideOrders(shop);
 }
 
 /** A suspended shop still finishes the orders that it has. */

@@ -1,5 +1,5 @@
 import { endedUndelivered, isActiveDelivery } from './delivery';
-import type { Delivery, DeliveryStatus } from './delivery';
+import type { Delivery, DeliveryEvent, DeliveryStatus } from './delivery';
 
 export interface TimelineStep {
   status: DeliveryStatus;
@@ -9,6 +9,14 @@ export interface TimelineStep {
 }
 
 const usualPath: readonly DeliveryStatus[] = ['requested', 'assigned', 'picked_up', 'delivered'];
+
+function reportedTime(events: DeliveryEvent[], step: DeliveryStatus): string | null {
+  const timeOf = (wanted: DeliveryStatus): string | null =>
+    events.find(({ status }) => status === wanted)?.at ?? null;
+  // A pickup that is known only because the goods arrived is stored with the time of their arrival.
+  const isImplied = step === 'picked_up' && timeOf(step) === timeOf('delivered');
+  return isImplied ? null : timeOf(step);
+}
 
 /** The steps behind a delivery, then either those ahead of it or the way that it ended. */
 export function timelineOf(delivery: Pick<Delivery, 'status' | 'events'>): TimelineStep[] {
@@ -21,6 +29,6 @@ export function timelineOf(delivery: Pick<Delivery, 'status' | 'events'>): Timel
   return [...behind, ...ahead].map((step) => ({
     status: step,
     reached: behind.includes(step),
-    at: events.find((event) => event.status === step)?.at ?? null,
+    at: reportedTime(events, step),
   }));
 }

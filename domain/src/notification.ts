@@ -1,4 +1,5 @@
 import type { Page } from './api';
+import type { DeliveryStatus } from './delivery';
 
 export type NotificationKind =
   'new_order' | 'order_cancelled' | 'delivery_update' | 'admin_note' | 'approval';
@@ -11,6 +12,8 @@ export interface ShopNotification {
   body: string;
   /** The order or delivery that it is about. */
   refId: string | null;
+  /** Only on a `delivery_update`: the step that it tells of. */
+  deliveryStatus?: DeliveryStatus;
   read: boolean;
   createdAt: string;
 }

@@ -1,47 +1,97 @@
+import { decodeBase32 } from 'geohashing';
+import { decode as decodePlusCode } from 'pluscodes';
+
+import type { FieldErrorCode } from './field-errors';
 import type { Pin } from './pin';
 import { cleanLine, toLatinDigits } from './text';
 
-export type PastedPinProblem = 'no_coordinates' | 'link_without_coordinates' | 'several_places';
+export type PastedPinProblem = Extract<FieldErrorCode, `link_${string}`>;
 
-const DECIMAL = /(-?\d+\.\d+)/.source;
-const PAIR = `${DECIMAL}°? ?N?[,;+ ]+${DECIMAL}`;
-const DEGREES_MINUTES_SECONDS = /(\d{1,3}° ?\d{1,2}['′’] ?\d{1,2}(?:\.\d+)?)["″”] ?/.source;
+const DECIMAL = /-?\d{1,3}\.\d+/.source;
+const DEGREES_MINUTES_SECONDS = /\d{1,3}° ?\d{1,2}['′’] ?\d{1,2}(?:\.\d+)?/.source;
+const PLUS_CODE_DIGIT = '[2-9CFGHJMPQRVWX]';
 
-// Surest first: a link often holds the centre of the sender's map as well as the place itself.
-const coordinatePatterns = [
-  `!3d${DECIMAL}!4d${DECIMAL}`,
-  `mlat=${DECIMAL}&mlon=${DECIMAL}`,
-  `(?:[?&](?:q|query|daddr|destination|coordinate)=(?:loc:)?|/place/|/search/)${PAIR}`,
-  `\\bll[=.]${PAIR}`,
-  `${DEGREES_MINUTES_SECONDS}N[,+ ]*${DEGREES_MINUTES_SECONDS}E`,
-  PAIR,
-].map((source) => new RegExp(source, 'gi'));
+/** The ways to write a point. A match's groups are a latitude and a longitude, or a plus code. */
+const POINT = `(?:${[
+  `(${DECIMAL})°? ?N?[,;+ ]+(${DECIMAL})`,
+  `(${DEGREES_MINUTES_SECONDS})["″”] ?N[,+ ]*(${DEGREES_MINUTES_SECONDS})["″”] ?E`,
+  `(${PLUS_CODE_DIGIT}{8}\\+${PLUS_CODE_DIGIT}{2,7})`,
+].join('|')})`;
+
+const LINK = /\S*(?:[/=@]|geo:)\S*/gi;
+const SHORT_LINK = /goo\.gl\/|\bg\.co\/|share\.google\/|maps\.apple\/|bit\.ly\/|osm\.org\/go\//i;
+const ROUTE = /\/dir(?:ections)?[/?]|[?&](?:saddr|daddr|origin|destination|to)=/i;
+// Seven characters are a city block, and the library reads at most nine.
+const WAZE_GEOHASH = /waze\.com\/ul\/h([0-9b-hjkmnp-z]{7,9})/gi;
+
+/** Where a route's link holds its end. Its other points are its start, its stops and the view. */
+const destinationRoles = [
+  `[?&](?:daddr|destination|to)=(?:loc:|ll\\.)?${POINT}(?![^&\\s]*to:)`,
+  `/dir/(?:[^/\\s]*/)+${POINT}/?(?:@|data=|\\?|\\s|$)`,
+];
+
+/** Where any other link holds its place, surest first. */
+const placeRoles = [
+  `!3d(${DECIMAL})!4d(${DECIMAL})`,
+  `[?&]mlat=(${DECIMAL})&mlon=(${DECIMAL})`,
+  `(?:[?&](?:q|query|coordinate)=(?:loc:)?|/place/|/search/|plus\\.codes/)\\+?${POINT}`,
+  // Beside these, `q` is a label to Apple, but a search around the point to Waze and to `geo:`.
+  `maps\\.apple\\.com/\\S*[?&]ll=${POINT}`,
+  `waze\\.com/(?!\\S*[?&]q=)\\S*[?&]ll=${POINT}`,
+  `geo:(?!\\S*[?&]q=)${POINT}`,
+  // A view that names nothing and is zoomed in on one street.
+  `/maps/@${POINT},(?:1[6-9]|2\\d)(?:\\.\\d+)?z`,
+];
+
+function normalise(pasted: string): string {
+  return toLatinDigits(cleanLine(pasted))
+    .replace(/%20/g, '+')
+    .replace(/%C2%B0|%[2-7][\dA-F]/gi, decodeURIComponent)
+    .replace(/٫/g, '.')
+    .replace(/[,،] ?/g, ',');
+}
 
 function toDegrees(written: string): number {
   const [degrees = 0, minutes = 0, seconds = 0] = written.split(/[°'′’]/).map(Number);
   return degrees + minutes / 60 + seconds / 3600;
 }
 
-function pinsMatching(pattern: RegExp, text: string): Pin[] {
-  return Array.from(text.matchAll(pattern), ([, lat = '', lng = '']) => ({
-    lat: toDegrees(lat),
-    lng: toDegrees(lng),
-  }));
+function pinsMatching(pattern: string, text: string): Pin[] {
+  return Array.from(text.matchAll(new RegExp(pattern, 'gi'))).flatMap((match) => {
+    const [first = '', second] = match.slice(1).filter(Boolean);
+    if (second) return { lat: toDegrees(first), lng: toDegrees(second) };
+    const centre = decodePlusCode(first.toUpperCase());
+    return centre ? { lat: centre.latitude, lng: centre.longitude } : [];
+  });
 }
 
-/** Reads coordinates, or a map link that holds them. Nothing is looked up, so a short link cannot be read. */
-export function readPastedPin(pasted: string): Pin | PastedPinProblem {
-  const text = toLatinDigits(cleanLine(pasted))
-    .replace(/٫/g, '.')
-    .replace(/،|%2C/gi, ',')
-    .replace(/%3A/gi, ':')
-    .replace(/%20/g, ' ');
+function wazePins(text: string): Pin[] {
+  return Array.from(text.matchAll(WAZE_GEOHASH), ([, geohash = '']) => {
+    const { lat, lng } = decodeBase32(geohash.toLowerCase());
+    return { lat, lng };
+  });
+}
 
-  for (const pattern of coordinatePatterns) {
-    const [pin, ...others] = pinsMatching(pattern, text);
-    if (!pin) continue;
-    const allAgree = others.every(({ lat, lng }) => lat === pin.lat && lng === pin.lng);
-    return allAgree ? pin : 'several_places';
-  }
-  return /https?:\/\/|goo\.gl/i.test(text) ? 'link_without_coordinates' : 'no_coordinates';
+function whyUnread(text: string): PastedPinProblem {
+  if (SHORT_LINK.test(text)) return 'link_short';
+  return text.match(LINK) ? 'link_without_place' : 'link_no_coordinates';
+}
+
+/**
+ * Reads coordinates, a full plus code, or a map link that holds its place. A link's other points,
+ * such as the centre of the sender's map, never count. Nothing is looked up.
+ */
+export function readPastedPin(pasted: string): Pin | PastedPinProblem {
+  const text = normalise(pasted);
+  const roles = ROUTE.test(text) ? destinationRoles : placeRoles;
+  const readings = [
+    ...roles.map((role) => pinsMatching(role, text)),
+    wazePins(text),
+    pinsMatching(POINT, text.replace(LINK, ' ')),
+  ];
+
+  const [pin, ...others] = readings.find((pins) => pins.length > 0) ?? [];
+  if (!pin) return whyUnread(text);
+  const allAgree = others.every(({ lat, lng }) => lat === pin.lat && lng === pin.lng);
+  return allAgree ? pin : 'link_several_places';
 }

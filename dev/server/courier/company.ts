@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import type { DeliveryStatus } from '@warraq/domain/delivery';
-import { canCancelDelivery, deliveryStatuses } from '@warraq/domain/delivery';
+import { canCancelDelivery } from '@warraq/domain/delivery';
+import { isFurther } from '@warraq/domain/delivery-progress';
 import type { DeliveryReport, ReportedStatus } from '@warraq/domain/delivery-progress';
 import type {
   BookingRequest,
@@ -16,7 +17,7 @@ import { feeByDistance } from './fee';
 export const courierModes = ['timer', 'manual', 'refuse', 'timeout', 'book_then_timeout'] as const;
 export type CourierMode = (typeof courierModes)[number];
 
-export type Happening = Pick<DeliveryReport, 'status' | 'driverName' | 'driverPhone'>;
+export type Happening = Omit<DeliveryReport, 'sequence' | 'at'>;
 
 export interface BookingSummary {
   deliveryId: string;
@@ -43,10 +44,6 @@ const timetable: { status: ReportedStatus; afterSeconds: number }[] = [
   { status: 'picked_up', afterSeconds: 20 },
   { status: 'delivered', afterSeconds: 45 },
 ];
-
-function isFurther(status: DeliveryStatus, than: DeliveryStatus): boolean {
-  return deliveryStatuses.indexOf(status) > deliveryStatuses.indexOf(than);
-}
 
 /** The books of a made-up delivery company, kept in memory. */
 export class Company {
@@ -93,17 +90,21 @@ export class Company {
 
   /** Writes an event in the books without sending it. The same happening twice is the same event. */
   record(reference: string, happening: Happening, at = this.clock()): CourierEvent {
-    const { status, driverName, driverPhone } =
-      happening.status === 'assigned' ? { ...USUAL_DRIVER, ...happening } : happening;
+    const details = happening.status === 'assigned' ? { ...USUAL_DRIVER, ...happening } : happening;
+    const { status, driverName, driverPhone } = details;
     const events = this.eventsOf(reference);
     const earlier = events.findLast((event) => event.status === status);
     const isSameDriver = earlier?.driverName === driverName && earlier?.driverPhone === driverPhone;
     if (earlier && isSameDriver) return earlier;
 
-    const sequence = events.length + 1;
-    const event = { reference, sequence, status, at: at.toISOString(), driverName, driverPhone };
+    const event = { ...details, reference, sequence: events.length + 1, at: at.toISOString() };
     this.events.set(reference, [...events, event]);
     return event;
+  }
+
+  /** Loses a booking, as a company would whose database was restored from a backup. */
+  forget(reference: string): void {
+    this.drivers.delete(reference);
   }
 
   /** Moves the drivers along the timetable, and returns the events that this made. */

@@ -1,7 +1,7 @@
 import { cashField, choiceField, flagField, idField, recordOf } from '@warraq/domain/fields';
 import { reportFields } from '@warraq/server/gateways/courier-messages';
 import { Refusal } from '@warraq/server/http/errors';
-import { parse } from '@warraq/server/http/input';
+import { parse, pathId } from '@warraq/server/http/input';
 import type { FastifyInstance } from 'fastify';
 
 import { courierModes } from './company';
@@ -17,6 +17,8 @@ const happeningSchema = recordOf({
   status: reportFields.status,
   driverName: reportFields.driverName,
   driverPhone: reportFields.driverPhone,
+  reason: reportFields.reason,
+  cashCollected: reportFields.cashCollected,
   /** It happens, and the company never sends the event. */
   lost: flagField.optional(),
 });
@@ -38,4 +40,9 @@ export function addCourierHooks(app: FastifyInstance, { company, send }: Courier
   });
 
   app.get('/dev/courier/bookings', () => ({ items: company.bookings() }));
+
+  app.delete('/dev/courier/bookings/:id', (request, reply) => {
+    company.forget(pathId(request));
+    return reply.status(204).send();
+  });
 }

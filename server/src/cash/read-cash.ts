@@ -6,6 +6,9 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/connect';
 
+/** The cash that counts for a delivery, as `cashOf` in the domain says. */
+export const driverCash = sql<number>`coalesce("cashCollected", "cashToCollect")`;
+
 /** What was delivered from `firstDay` to `lastDay`, by the seller or by drivers. */
 async function listDelivered(
   db: Database,
@@ -18,13 +21,14 @@ async function listDelivered(
     and "endedAt" >= ${baghdadInstant(firstDay)}
     and "endedAt" < ${baghdadInstant(shiftDay(lastDay, 1))}`;
   const { rows } = await sql<CashRow>`
-    select id as "orderId", number as "orderNumber", null::uuid as "deliveryId", "customerName",
+    select id as "orderId", number as "orderNumber", null::integer as "outsideNumber",
+      null::uuid as "deliveryId", "customerName",
       subtotal as sales, total as cash, 0 as "driverFee", "endedAt" as "deliveredAt"
     from orders where ${deliveredThen} and "deliveryMode" = 'self'
     union all
-    select "orderId", "orderNumber", id, "customerName",
+    select "orderId", "orderNumber", "outsideNumber", id, "customerName",
       coalesce((select subtotal from orders where orders.id = deliveries."orderId"), 0),
-      "cashToCollect", fee, "endedAt"
+      ${driverCash}, fee, "endedAt"
     from deliveries where ${deliveredThen}
     order by "deliveredAt" desc, "orderNumber" desc
   `.execute(db);

@@ -5,7 +5,7 @@ import type { Context } from '../context';
 import type { BookingRequest } from '../gateways/courier';
 import { lockShop } from '../shops/get-shop';
 import { askCourier } from './ask-courier';
-import { deliveryColumns } from './read-deliveries';
+import { deliveryBookedBy } from './read-deliveries';
 import { changesTo, ownReport, recordReports } from './record-reports';
 import { courierRefused } from './refusals';
 import { storeRequest } from './store-request';
@@ -39,12 +39,7 @@ export async function bookDelivery(
   const { db, live, now } = context;
   const { delivery, request } = await db.transaction().execute(async (trx) => {
     const shop = await lockShop(trx, shopId, now());
-    const earlier = await trx
-      .selectFrom('deliveries')
-      .select(deliveryColumns)
-      .where('quoteId', '=', quoteId)
-      .where('shopId', '=', shopId)
-      .executeTakeFirst();
+    const earlier = await deliveryBookedBy(trx, shopId, quoteId);
     if (earlier) return { delivery: earlier, request: null };
     const { delivery, quoteRef } = await storeRequest(trx, shop, quoteId, now());
     return { delivery, request: toBookingRequest(shop, delivery, quoteRef) };
@@ -58,6 +53,7 @@ export async function bookDelivery(
 
   await recordReports(context, delivery.id, [ownReport('failed', now())], {
     sellerKnows: 'failed',
+    bookingProblem: 'refused',
   });
   throw courierRefused();
 }

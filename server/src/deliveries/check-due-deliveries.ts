@@ -1,24 +1,38 @@
+import { canCancelDelivery } from '@warraq/domain/delivery';
+
 import type { Context } from '../context';
 import { askCourier } from './ask-courier';
-import { claimChecks } from './check-schedule';
+import { claimChecks, countNotFound } from './check-schedule';
 import type { DueCheck } from './check-schedule';
 import { ownReport, recordReports } from './record-reports';
 
 const CHECKS_AT_ONCE = 20;
 const ROUNDS_PER_RUN = 10;
+/** A company may mislay a booking that it confirmed for a few minutes, as during a failover. */
+const DOUBTED_NOT_BOOKED_ANSWERS = 2;
 
 /** Resolves to whether the company answered. */
-async function checkDelivery(context: Context, { id, confirming }: DueCheck): Promise<boolean> {
+async function checkDelivery(context: Context, check: DueCheck): Promise<boolean> {
+  const { id } = check;
+  const believesNotBooked = check.confirming || check.timesNotFound >= DOUBTED_NOT_BOOKED_ANSWERS;
+  const canEnd = believesNotBooked && canCancelDelivery(check);
   const booking = await askCourier(context, async (courier) => {
     const found = await courier.lookUp(id);
-    // Our request may still be on its way. Cancelling closes the reference, so it can book nobody.
-    return found === 'not_booked' && confirming ? courier.cancel(id) : found;
+    // The booking may yet turn up. Cancelling closes the reference, so it can send nobody.
+    return found === 'not_booked' && canEnd ? courier.cancel(id) : found;
   });
   if (booking === 'unknown') return false;
 
-  if (booking !== 'not_booked') await recordReports(context, id, booking.events);
-  else if (confirming) await recordReports(context, id, [ownReport('failed', context.now())]);
-  else context.log.warn({ deliveryId: id }, 'the delivery company has lost a booking');
+  if (booking !== 'not_booked') {
+    await recordReports(context, id, booking.events);
+  } else if (believesNotBooked) {
+    // After pickup a driver has the goods, and only support can find out how the trip ended.
+    const ending = canEnd ? [ownReport('failed', context.now())] : [];
+    await recordReports(context, id, ending, { bookingProblem: 'untraced' });
+  } else {
+    context.log.warn({ deliveryId: id }, 'the delivery company cannot find a booking');
+    await countNotFound(context.db, id, context.now());
+  }
   return true;
 }
 

@@ -8,7 +8,9 @@ import type { Database } from '../database/connect';
 const UNANSWERED_SECONDS = 30;
 const QUIET_SECONDS = 120;
 
-export type DueCheck = Pick<Delivery, 'id' | 'confirming'>;
+export interface DueCheck extends Pick<Delivery, 'id' | 'status' | 'confirming'> {
+  timesNotFound: number;
+}
 
 /** Call it in each transaction that makes a delivery or hears of one. */
 export async function scheduleCheck(trx: Database, delivery: Delivery, now: Date): Promise<void> {
@@ -20,7 +22,20 @@ export async function scheduleCheck(trx: Database, delivery: Delivery, now: Date
   await trx
     .insertInto('delivery_checks')
     .values({ deliveryId: delivery.id, dueAt })
-    .onConflict((conflict) => conflict.column('deliveryId').doUpdateSet({ dueAt }))
+    .onConflict((conflict) =>
+      conflict.column('deliveryId').doUpdateSet({ dueAt, timesNotFound: 0 }),
+    )
+    .execute();
+}
+
+export async function countNotFound(db: Database, deliveryId: string, now: Date): Promise<void> {
+  await db
+    .updateTable('delivery_checks')
+    .set((eb) => ({
+      timesNotFound: eb('timesNotFound', '+', 1),
+      dueAt: addSeconds(now, QUIET_SECONDS),
+    }))
+    .where('deliveryId', '=', deliveryId)
     .execute();
 }
 
@@ -42,6 +57,6 @@ export function claimChecks(db: Database, now: Date, limit: number): Promise<Due
     .innerJoin('deliveries', 'deliveries.id', 'due.deliveryId')
     .set({ dueAt: addSeconds(now, UNANSWERED_SECONDS) })
     .whereRef('delivery_checks.deliveryId', '=', 'due.deliveryId')
-    .returning(['deliveries.id', 'deliveries.confirming'])
+    .returning(['deliveries.id', 'deliveries.status', 'deliveries.confirming', 'timesNotFound'])
     .execute();
 }

@@ -25,7 +25,7 @@ export async function reserveOrder(
   if (!canRequestDriver(order)) throw orderNotReady(order);
   return trx
     .updateTable('orders')
-    .set({ deliveryMode: 'driver', deliveryId, updatedAt: at })
+    .set({ deliveryMode: 'driver', deliveryId, cancelRequest: null, updatedAt: at })
     .where('id', '=', order.id)
     .returning(orderColumns)
     .executeTakeFirstOrThrow();

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { isActiveDelivery } from '@warraq/domain/delivery';
-import type { Delivery } from '@warraq/domain/delivery';
-import { applyReport, isNews } from '@warraq/domain/delivery-progress';
+import { isActiveDelivery, needsSupport } from '@warraq/domain/delivery';
+import type { BookingProblem, Delivery } from '@warraq/domain/delivery';
+import { applyReport, isFurther, isNews } from '@warraq/domain/delivery-progress';
 import type {
   DeliveryProgress,
   DeliveryReport,
@@ -16,7 +16,7 @@ import { notFound } from '../http/errors';
 import { addNotification } from '../notifications/add-notification';
 import { scheduleCheck } from './check-schedule';
 import { followStep } from './linked-order';
-import { deliveryColumns } from './read-deliveries';
+import { deliveryColumns, getDelivery } from './read-deliveries';
 
 type DeliveryRow = Delivery & DeliveryProgress;
 
@@ -46,11 +46,19 @@ async function lockDelivery(trx: Database, id: string): Promise<DeliveryRow> {
 }
 
 async function notify(trx: Database, delivery: Delivery, createdAt: Date): Promise<void> {
-  const { id, shopId, status, orderNumber, customerName, driverName } = delivery;
   await addNotification(trx, {
-    shopId,
-    refId: id,
-    facts: { kind: 'delivery_update', status, orderNumber, customerName, driverName },
+    shopId: delivery.shopId,
+    refId: delivery.id,
+    facts: {
+      kind: 'delivery_update',
+      status: delivery.status,
+      orderNumber: delivery.orderNumber,
+      outsideNumber: delivery.outsideNumber,
+      customerName: delivery.customerName,
+      driverName: delivery.driverName,
+      endReason: delivery.endReason,
+      bookingProblem: delivery.bookingProblem,
+    },
     createdAt,
   });
 }
@@ -60,50 +68,67 @@ async function saveWithOrder(
   before: DeliveryRow,
   after: DeliveryRow,
 ): Promise<void> {
-  const { id, orderId, status, confirming, events, driverName, driverPhone, driverSequence } =
-    after;
+  const { id, orderId, events } = after;
   await trx
     .updateTable('deliveries')
     .set({
-      status,
-      confirming,
-      driverName,
-      driverPhone,
-      driverSequence,
+      status: after.status,
+      confirming: after.confirming,
+      bookingProblem: after.bookingProblem,
+      driverName: after.driverName,
+      driverPhone: after.driverPhone,
+      driverSequence: after.driverSequence,
+      cashCollected: after.cashCollected,
+      endReason: after.endReason,
       events: JSON.stringify(events),
       endedAt: isActiveDelivery(after) ? null : events.at(-1)?.at,
     })
     .where('id', '=', id)
     .execute();
   if (orderId === null) return;
-  for (const step of events.slice(before.events.length)) await followStep(trx, orderId, step);
+  // A step that is filled in late moves nothing: the order may be on its next delivery by now.
+  const stepsForwards = events.filter(({ status }) => isFurther(status, before.status));
+  for (const step of stepsForwards) await followStep(trx, orderId, step);
+}
+
+/** A late report must not bring a driver's name back into a deleted account. */
+function isAnonymised({ customerPhone }: Delivery): boolean {
+  return customerPhone === '';
+}
+
+interface Circumstances {
+  /** A status that the seller learns from their own request's answer, and needs no notification of. */
+  sellerKnows?: ReportedStatus;
+  bookingProblem?: BookingProblem | null;
 }
 
 /**
  * The only place where a delivery changes. Its steps, its order's moves and their notifications
- * commit together. `sellerKnows` is a status that the seller learns from their own request's answer.
+ * commit together.
  */
 export async function recordReports(
   { db, live, now }: Context,
   id: string,
   reports: DeliveryReport[],
-  { sellerKnows }: { sellerKnows?: ReportedStatus } = {},
+  { sellerKnows, bookingProblem = null }: Circumstances = {},
 ): Promise<Delivery> {
   const { delivery, hasChanged } = await db.transaction().execute(async (trx) => {
     const before = await lockDelivery(trx, id);
-    // Any word about a booking, even an empty list of events, settles whether it was made.
-    let after = { ...before, confirming: false };
-    for (const report of reports) {
+    // Any word about a booking, even an empty list of events, settles whether the company has it.
+    let after = isActiveDelivery(before)
+      ? { ...before, confirming: false, bookingProblem }
+      : before;
+    for (const report of isAnonymised(before) ? [] : reports) {
       const next = { ...after, ...applyReport(after, report, now()) };
       if (isNews(after, next) && next.status !== sellerKnows) await notify(trx, next, now());
       after = next;
     }
+    if (needsSupport(after) && !needsSupport(before)) await notify(trx, after, now());
 
     const hasChanged = !isDeepStrictEqual(before, after);
     if (hasChanged) await saveWithOrder(trx, before, after);
     await scheduleCheck(trx, after, now());
-    const { driverSequence, ...delivery } = after;
-    return { delivery, hasChanged };
+    return { delivery: await getDelivery(trx, before), hasChanged };
   });
 
   if (hasChanged) live.tell(delivery.shopId, [...changesTo(delivery), { kind: 'notifications' }]);

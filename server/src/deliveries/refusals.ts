@@ -13,6 +13,10 @@ export function orderNotReady(order: Order): Refusal {
   return conflict('order_not_ready', 'The order is not waiting for a driver.', order);
 }
 
+export function quoteExpired(): Refusal {
+  return conflict('quote_expired', 'The quote no longer holds. Ask for a new one.');
+}
+
 export function courierRefused(): Refusal {
   return new Refusal(502, {
     code: 'courier_refused',

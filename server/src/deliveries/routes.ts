@@ -5,14 +5,18 @@ import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { forAnyone, forBackOffice } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
+import { onlyPage } from '../http/paging';
 import { bookDelivery } from './book-delivery';
 import { cancelDelivery } from './cancel-delivery';
+import { listUntraced } from './list-untraced';
 import { quoteDelivery } from './quote-delivery';
 import { deliveriesQuery, getDelivery, listDeliveries } from './read-deliveries';
 import { receiveEvent } from './receive-event';
 import { resolutionSchema, resolveDelivery } from './resolve-delivery';
+import { customersQuery, suggestCustomers } from './suggest-customers';
+import { withdrawQuote } from './withdraw-quote';
 
-const confirmationSchema = recordOf({ quoteId: idField });
+const quoteIdSchema = recordOf({ quoteId: idField });
 
 /** In a scope of its own, where JSON stays text: the signature covers the body as it was sent. */
 function addEventRoute(app: FastifyInstance, context: Context): void {
@@ -38,8 +42,17 @@ export function deliveryRoutes(app: FastifyInstance, context: Context): void {
   );
 
   app.post('/deliveries', (request) =>
-    bookDelivery(context, request.session.shopId, parse(confirmationSchema, request.body).quoteId),
+    bookDelivery(context, request.session.shopId, parse(quoteIdSchema, request.body).quoteId),
   );
+
+  app.post('/deliveries/withdraw-quote', (request) =>
+    withdrawQuote(context, request.session.shopId, parse(quoteIdSchema, request.body).quoteId),
+  );
+
+  app.get('/deliveries/customers', async (request) => {
+    const { phone } = parse(customersQuery, request.query);
+    return onlyPage(await suggestCustomers(db, request.session.shopId, phone));
+  });
 
   app.get('/deliveries', (request) =>
     listDeliveries(db, request.session.shopId, parse(deliveriesQuery, request.query)),
@@ -48,6 +61,10 @@ export function deliveryRoutes(app: FastifyInstance, context: Context): void {
   app.get('/deliveries/:id', (request) => getDelivery(db, ownId(request)));
 
   app.post('/deliveries/:id/cancel', (request) => cancelDelivery(context, ownId(request)));
+
+  app.get('/admin/untraced-deliveries', forBackOffice, async () =>
+    onlyPage(await listUntraced(db)),
+  );
 
   app.post('/admin/deliveries/:id/resolve', forBackOffice, (request) =>
     resolveDelivery(context, pathId(request), parse(resolutionSchema, request.body)),

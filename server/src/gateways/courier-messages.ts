@@ -12,6 +12,7 @@ import {
   textField,
   wholeNumberField,
 } from '@warraq/domain/fields';
+import { limits } from '@warraq/domain/limits';
 import { parseAnyPhone } from '@warraq/domain/phone';
 
 const MAX_EVENTS = 1_000;
@@ -29,6 +30,11 @@ export const reportFields = {
   at: instantField,
   driverName: textField('name').nullable().optional(),
   driverPhone: driverPhoneField.nullable().optional(),
+  reason: textField('note').nullable().optional(),
+  // A platform order's total can be above the limit for cash that a seller types.
+  cashCollected: wholeNumberField({ min: 0, max: limits.payment.max }, 'invalid')
+    .nullable()
+    .optional(),
 };
 
 export const eventSchema = recordOf({ reference: idField, ...reportFields });

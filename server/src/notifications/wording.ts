@@ -1,7 +1,11 @@
 import { formatAmount } from '@warraq/domain/amount';
+import { needsSupport } from '@warraq/domain/delivery';
 import type { Language } from '@warraq/domain/language';
+import type { ShopNotification } from '@warraq/domain/notification';
 
-import type { NotificationFacts } from '../database/tables/notifications';
+import type { DeliveryFacts, NotificationFacts } from '../database/tables/notifications';
+
+type Wording = Pick<ShopNotification, 'title' | 'body' | 'deliveryStatus'>;
 
 const english = {
   newOrder: (number: string) => `New order ${number}`,
@@ -22,6 +26,8 @@ const english = {
     cancelled: 'Delivery cancelled',
     failed: 'Delivery failed',
   },
+  needsSupport: 'Call support about this delivery',
+  untraced: 'The company has no record of the booking',
   review: {
     approved: 'Your shop is approved',
     rejected: 'Your shop needs changes',
@@ -49,6 +55,8 @@ const arabic: typeof english = {
     cancelled: 'أُلغي التوصيل',
     failed: 'تعذّر التوصيل',
   },
+  needsSupport: 'اتصل بالدعم بشأن هذا التوصيل',
+  untraced: 'لا تجد الشركة هذا الحجز في سجلاتها',
   review: {
     approved: 'تم اعتماد مكتبتك',
     rejected: 'مكتبتك تحتاج إلى تعديلات',
@@ -57,16 +65,31 @@ const arabic: typeof english = {
   visible: 'يمكن للزبائن الآن رؤية مكتبتك والطلب منها.',
 };
 
+const wordsIn: Record<Language, typeof english> = { ar: arabic, en: english };
+
 /** Inside Arabic text, #1042 turns round unless it is isolated. */
 function orderNumber(number: number, language: Language): string {
   return language === 'ar' ? `\u2066#${number}\u2069` : `#${number}`;
 }
 
-export function wordNotification(
-  facts: NotificationFacts,
-  language: Language,
-): { title: string; body: string } {
-  const words = language === 'ar' ? arabic : english;
+function wordDeliveryUpdate(facts: DeliveryFacts, language: Language): Wording {
+  const words = wordsIn[language];
+  const { status, customerName, driverName, bookingProblem = null } = facts;
+  const order =
+    facts.orderNumber === null
+      ? [words.outsideOrder, facts.outsideNumber].filter(Boolean).join(' ')
+      : words.order(orderNumber(facts.orderNumber, language));
+  const driver = status === 'assigned' && driverName && words.driver(driverName);
+  const reason = bookingProblem === 'untraced' ? words.untraced : facts.endReason;
+  return {
+    title: needsSupport({ status, bookingProblem }) ? words.needsSupport : words.delivery[status],
+    body: [order, customerName, driver, reason].filter(Boolean).join(' · '),
+    deliveryStatus: status,
+  };
+}
+
+export function wordNotification(facts: NotificationFacts, language: Language): Wording {
+  const words = wordsIn[language];
   switch (facts.kind) {
     case 'new_order':
       return {
@@ -78,18 +101,8 @@ export function wordNotification(
         title: words.cancelled(orderNumber(facts.orderNumber, language)),
         body: [words.cancelledBy[facts.by], facts.note].filter(Boolean).join('\n'),
       };
-    case 'delivery_update': {
-      const order =
-        facts.orderNumber === null
-          ? words.outsideOrder
-          : words.order(orderNumber(facts.orderNumber, language));
-      const driver =
-        facts.status === 'assigned' && facts.driverName && words.driver(facts.driverName);
-      return {
-        title: words.delivery[facts.status],
-        body: [order, facts.customerName, driver].filter(Boolean).join(' · '),
-      };
-    }
+    case 'delivery_update':
+      return wordDeliveryUpdate(facts, language);
     case 'admin_note':
       return { title: facts.title, body: facts.body };
     case 'approval':

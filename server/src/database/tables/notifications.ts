@@ -1,8 +1,20 @@
-import type { DeliveryStatus } from '@warraq/domain/delivery';
+import type { BookingProblem, DeliveryStatus } from '@warraq/domain/delivery';
 import type { ShopStatus } from '@warraq/domain/shop';
 import type { Generated, GeneratedAlways } from 'kysely';
 
 import type { Json, Synced, Time } from './columns';
+
+/** The optional facts are missing from what release 1.0 stored. */
+export interface DeliveryFacts {
+  kind: 'delivery_update';
+  status: DeliveryStatus;
+  orderNumber: number | null;
+  outsideNumber?: number | null;
+  customerName: string;
+  driverName: string | null;
+  endReason?: string | null;
+  bookingProblem?: BookingProblem | null;
+}
 
 /** Stored as facts and worded when read, so that old notifications follow a change of language. */
 export type NotificationFacts =
@@ -13,13 +25,7 @@ export type NotificationFacts =
       by: 'customer' | 'platform';
       note: string | null;
     }
-  | {
-      kind: 'delivery_update';
-      status: DeliveryStatus;
-      orderNumber: number | null;
-      customerName: string;
-      driverName: string | null;
-    }
+  | DeliveryFacts
   | { kind: 'admin_note'; title: string; body: string }
   | { kind: 'approval'; status: Exclude<ShopStatus, 'pending'>; reason: string | null };
 
