@@ -32,3 +32,11 @@ test.each(['cancelled', 'failed'] as const)('%s replaces the steps that never ca
 
   expect(steps).toEqual(['requested', 'assigned', end]);
 });
+
+test('a pickup that only the delivery implies has no time', () => {
+  expect(timelineAfter('requested', 'picked_up', 'delivered')).toContainEqual({
+    status: 'picked_up',
+    reached: true,
+    at: null,
+  });
+});

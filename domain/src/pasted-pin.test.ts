@@ -36,8 +36,46 @@ test.each([
   expect(readPastedPin(pasted)).toEqual({ lat: 33.3152, lng: 44.3661 });
 });
 
-test('degrees, minutes and seconds place the pin', () => {
-  expect(readPastedPin(`33°18'54.7"N 44°21'58.0"E`)).toEqual({
+test.each([
+  'https://www.google.com/maps/dir/33.25,44.42/33.3152,44.3661',
+  'https://www.google.com/maps/dir//33.3152,44.3661/@33.28,44.30,12z',
+  'https://www.google.com/maps/dir/?api=1&origin=33.25,44.42&destination=33.3152,44.3661',
+  'https://maps.apple.com/?saddr=33.25,44.42&daddr=33.3152,44.3661',
+  'https://www.waze.com/live-map/directions?from=ll.33.25%2C44.42&to=ll.33.3152%2C44.3661',
+])('the route %s places the pin at its end', (pasted) => {
+  expect(readPastedPin(pasted)).toEqual({ lat: 33.3152, lng: 44.3661 });
+});
+
+test.each([
+  'google.com/maps/dir/33.25,44.42/Cafe',
+  'google.com/maps/dir/33.25,44.42/',
+  'google.com/maps/dir/Home/33.25,44.42/Ridha Cafe/@33.28,44.30,12z',
+  'google.com/maps?saddr=33.25,44.42&daddr=Cafe',
+  'google.com/maps?daddr=33.25,44.42+to:Cafe',
+  'google.com/maps/dir//Cafe/@33.28,44.30,12z/data=!1d44.3661!2d33.3152',
+  'https://www.google.com/maps/search/cafe/@33.28,44.30,17z',
+  'https://www.google.com/maps/place/Cafe/@33.28,44.30,17z',
+  'https://www.google.com/maps/@33.28,44.30,12z',
+  'https://maps.google.com/?ll=33.28,44.30&q=Cafe',
+  'https://maps.apple.com/?q=Cafe&sll=33.28,44.30',
+  'https://waze.com/ul?ll=33.28,44.30&q=Cafe',
+  'https://www.openstreetmap.org/directions?route=33.25%2C44.42%3B',
+  'https://yandex.com/maps/?ll=44.30%2C33.28&z=12',
+  'geo:33.28,44.30?q=Cafe',
+])('%s is refused, since none of its points is the place', (pasted) => {
+  expect(readPastedPin(pasted)).toBe('link_without_place');
+});
+
+test.each([
+  `33°18'54.7"N 44°21'58.0"E`,
+  "https://www.google.com/maps/place/33%C2%B018'54.7%22N+44%C2%B021'58.0%22E/@33.2,44.1,14z",
+  'https://waze.com/ul/hsvzt98f7j',
+  '8H568988+3C',
+  'الموقع 8h568988+3c بغداد',
+  'https://plus.codes/8H568988+3C',
+  'https://www.google.com/maps/search/?api=1&query=8H568988%2B3C',
+])('%s places the pin within a few metres', (pasted) => {
+  expect(readPastedPin(pasted)).toEqual({
     lat: expect.closeTo(33.3152, 4),
     lng: expect.closeTo(44.3661, 4),
   });
@@ -47,19 +85,23 @@ test('a minus sign is kept', () => {
   expect(readPastedPin('-33.3152, -44.3661')).toEqual({ lat: -33.3152, lng: -44.3661 });
 });
 
-test('a short link is named as a link without coordinates', () => {
-  expect(readPastedPin('https://maps.app.goo.gl/4xKq9')).toBe('link_without_coordinates');
+test('a short link is named as one', () => {
+  expect(readPastedPin('https://maps.app.goo.gl/4xKq9')).toBe('link_short');
 });
 
-test('a route between two places is not guessed at', () => {
-  const route = 'https://www.google.com/maps/dir/33.31,44.36/33.35,44.42';
+test('coordinates beside a short link place the pin', () => {
+  const pasted = '33.3152, 44.3661 https://maps.app.goo.gl/4xKq9';
 
-  expect(readPastedPin(route)).toBe('several_places');
+  expect(readPastedPin(pasted)).toEqual({ lat: 33.3152, lng: 44.3661 });
 });
 
-test.each(['', 'الكرادة', '33.3152', '0770 123 4567', '33,3152 44,3661'])(
+test('two places are not guessed between', () => {
+  expect(readPastedPin('33.31,44.36 or 33.35,44.42')).toBe('link_several_places');
+});
+
+test.each(['', 'الكرادة', '33.3152', '0770 123 4567', '33,3152 44,3661', '8988+3C Baghdad'])(
   '%j holds no coordinates',
   (pasted) => {
-    expect(readPastedPin(pasted)).toBe('no_coordinates');
+    expect(readPastedPin(pasted)).toBe('link_no_coordinates');
   },
 );

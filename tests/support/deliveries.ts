@@ -65,6 +65,8 @@ export function companyOf(anyone: AxiosInstance) {
       details: Omit<Happening, 'status'> & { lost?: boolean } = {},
     ) => ok(anyone.post('/dev/courier/events', { deliveryId: id, status, ...details })),
 
+    loseBooking: ({ id }: Pick<Delivery, 'id'>) => ok(anyone.delete(`/dev/courier/bookings/${id}`)),
+
     async driversBookedBy(seller: Seller) {
       const { items } = await ok(anyone.get<{ items: BookingSummary[] }>('/dev/courier/bookings'));
       return items.filter(({ shopPhone }) => shopPhone === seller.shop.phone);

@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
+import type { NewPayment } from '@warraq/domain/cash-balance';
 import type { OutsideOrder, QuoteRequest } from '@warraq/domain/delivery-request';
 import type { OrderRequest } from '@warraq/server/orders/order-request';
 
@@ -24,4 +27,12 @@ export function takingsOf(world: World, seller: Seller, fee = 2_000) {
     deliverOutsideOrder: (details?: Partial<OutsideOrder>) =>
       sendDriver({ ...outsideOrder, ...details }),
   };
+}
+
+/** Records a payment with the delivery company. It gives the whole answer, refusals included. */
+export function pay(
+  seller: Seller,
+  { id = randomUUID(), ...payment }: NewPayment & { id?: string },
+) {
+  return seller.api.put(`/cash/payments/${id}`, payment);
 }
