@@ -19,7 +19,7 @@ import { awaitsApproval } from './shop';
 export const QUOTE_LIFE_SECONDS = 10 * 60;
 
 /** An order taken outside the platform: the Send order to driver form. */
-export const outsideOrderSchema = recordOf({
+export const outsideOrderFields = {
   customerName: textField('name').nullable().optional(),
   customerPhone: phoneField,
   addressText: textField('address'),
@@ -28,7 +28,8 @@ export const outsideOrderSchema = recordOf({
   /** The driver collects the fee from the customer too, on top of `cashToCollect`. */
   addFee: flagField.nullable().optional(),
   note: textField('note').nullable().optional(),
-});
+};
+const outsideOrderSchema = recordOf(outsideOrderFields);
 export type OutsideOrder = InferType<typeof outsideOrderSchema>;
 
 const platformOrderSchema = recordOf({ orderId: idField });

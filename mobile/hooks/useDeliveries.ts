@@ -1,13 +1,22 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { isActiveDelivery } from '@warraq/domain/delivery';
-import type { Delivery } from '@warraq/domain/delivery';
+import type { Delivery, Recipient } from '@warraq/domain/delivery';
 
 import { useServices } from '../contexts/services';
-import { cancelDelivery, fetchDeliveries, fetchDelivery } from '../services/api/deliveries';
+import {
+  cancelDelivery,
+  fetchCustomers,
+  fetchDeliveries,
+  fetchDelivery,
+} from '../services/api/deliveries';
 import { isRequestError } from '../services/api/request-error';
-import { byCursor, useHeld, useRecord, useUnfinished, withEndedSince } from './records';
+import { byId } from '../services/by-id';
+import { byCursor, itemsIn, useHeld, useRecord, useUnfinished, withEndedSince } from './records';
 import type { ServerList, ServerRecord } from './records';
+
+/** The server suggests nobody for fewer. */
+const DIGITS_FOR_SUGGESTIONS = 4;
 
 function newestFirst(a: Delivery, b: Delivery): number {
   return Date.parse(b.createdAt) - Date.parse(a.createdAt);
@@ -32,6 +41,32 @@ export function useDeliveries(): ServerList<Delivery> {
   if (!active.items) return active;
   const items = [...active.items, ...withEndedSince(query, ended, newestFirst)];
   return { query, items: query.data || items.length > 0 ? items : undefined };
+}
+
+export function useDeliverySearch(q: string): ServerList<Delivery> {
+  const { http, deliveries } = useServices();
+  const query = useInfiniteQuery({
+    queryKey: ['deliveries', 'pages', { q }],
+    queryFn: ({ pageParam: cursor }) => fetchDeliveries(http, { q, cursor }),
+    ...byCursor,
+    gcTime: 0,
+  });
+  const held = byId(useHeld(deliveries));
+  return { query, items: itemsIn(query.data)?.map((found) => held.get(found.id) ?? found) };
+}
+
+/** The shop's earlier outside customers whose phone holds these digits. */
+export function useCustomersWith(digits: string): Recipient[] {
+  const { http } = useServices();
+  const enabled = digits.length >= DIGITS_FOR_SUGGESTIONS;
+  const { data } = useQuery({
+    queryKey: ['customers', digits],
+    queryFn: () => fetchCustomers(http, digits),
+    enabled,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  return enabled && data ? data : [];
 }
 
 export function useDelivery(id: string): ServerRecord<Delivery> {

@@ -8,5 +8,5 @@ import { stateLooks, stateOf } from './delivery-state';
 export function DeliveryChip({ delivery }: { delivery: Delivery }): ReactNode {
   const { t } = useLocale();
   const state = stateOf(delivery);
-  return <Chip label={t(`deliveries.state.${state}`)} {...stateLooks[state]} />;
+  return <Chip label={t(`deliveries.state.${state}`)} tone={stateLooks[state].tone} />;
 }

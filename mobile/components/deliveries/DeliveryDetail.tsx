@@ -1,51 +1,49 @@
-import { endedUndelivered } from '@warraq/domain/delivery';
 import type { Delivery } from '@warraq/domain/delivery';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useMarkReadAbout } from '../../hooks/useNotifications';
 import { useLocale } from '../../i18n/useLocale';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { FactRow } from '../ui/FactRow';
-import { RowGroup } from '../ui/RowGroup';
-import { SettingsRow } from '../ui/SettingsRow';
+import { Divider } from '../ui/Divider';
+import { Screen } from '../ui/Screen';
+import { driverToCall } from './delivery-state';
 import { orderName } from './delivery-words';
+import { DeliveryChip } from './DeliveryChip';
+import { DeliveryExtras } from './DeliveryExtras';
+import { DeliveryMoney } from './DeliveryMoney';
 import { DeliveryStanding } from './DeliveryStanding';
 import { RecipientCard } from './RecipientCard';
 import { StepTimeline } from './StepTimeline';
+import { useNextActions } from './useNextActions';
 
 export function DeliveryDetail({ delivery }: { delivery: Delivery }): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
-  const { orderId, status } = delivery;
-  useMarkReadAbout(delivery.id, delivery.events.length);
+  const [mainAction, otherAction] = useNextActions(delivery);
+  useMarkReadAbout(delivery.id, delivery.revision);
 
   return (
-    <>
-      <Card>
-        <DeliveryStanding delivery={delivery} />
+    <Screen
+      title={locale.t('deliveries.detailTitle')}
+      subtitle={orderName(locale, delivery)}
+      trailing={<DeliveryChip delivery={delivery} />}
+      footer={
+        mainAction && (
+          <>
+            <Button {...mainAction} />
+            {otherAction && <Button small variant="secondary" {...otherAction} />}
+          </>
+        )
+      }
+    >
+      <Card className="gap-3">
+        <DeliveryStanding delivery={delivery} offersCall={driverToCall(delivery) === null} />
+        <Divider />
+        <StepTimeline delivery={delivery} />
       </Card>
-      <StepTimeline delivery={delivery} />
-      <Card className="gap-1">
-        <FactRow label={t('deliveries.money.fee')} value={format.money(delivery.fee)} />
-        <FactRow
-          total={!endedUndelivered(delivery)}
-          label={t(status === 'delivered' ? 'deliveries.money.collected' : 'deliveries.money.cash')}
-          value={format.money(delivery.cashToCollect)}
-        />
-      </Card>
+      <DeliveryMoney delivery={delivery} />
       <RecipientCard recipient={delivery} note={delivery.note} />
-      {orderId !== null && (
-        <RowGroup>
-          <SettingsRow
-            icon="receipt-outline"
-            tone="green"
-            title={t('deliveries.viewOrder')}
-            subtitle={orderName(locale, delivery.orderNumber)}
-            onPress={() => router.dismissTo(`/order/${orderId}`)}
-          />
-        </RowGroup>
-      )}
-    </>
+      <DeliveryExtras delivery={delivery} />
+    </Screen>
   );
 }

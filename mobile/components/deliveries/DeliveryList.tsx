@@ -1,4 +1,3 @@
-import { isActiveDelivery } from '@warraq/domain/delivery';
 import { canSendPlatformOrders } from '@warraq/domain/delivery-request';
 import type { ReactNode } from 'react';
 
@@ -8,29 +7,16 @@ import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
-import { Text } from '../ui/Text';
-import { DeliveryCard } from './DeliveryCard';
+import { DeliveryRow } from './DeliveryRow';
 
 export function DeliveryList(): ReactNode {
-  const { t } = useLocale();
   const now = useNow(60);
-  const deliveries = useDeliveries();
-  const firstEndedId = deliveries.items?.find((delivery) => !isActiveDelivery(delivery))?.id;
-
   return (
     <PagedList
-      {...deliveries}
+      joined
+      {...useDeliveries()}
       empty={<NoDeliveries />}
-      renderItem={(delivery) => (
-        <>
-          {delivery.id === firstEndedId && (
-            <Text role="heading" variant="subheading" className="mb-2 ms-1 mt-1">
-              {t('deliveries.list.earlier')}
-            </Text>
-          )}
-          <DeliveryCard delivery={delivery} now={now} />
-        </>
-      )}
+      renderItem={(delivery) => <DeliveryRow delivery={delivery} now={now} />}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { isActiveDelivery } from '@warraq/domain/delivery';
 import type { Delivery } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -5,15 +6,22 @@ import { View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { CallButton } from '../ui/CallButton';
 import { Text } from '../ui/Text';
+import { TellCustomerButton } from './TellCustomerButton';
 
-export function DriverRow({ delivery }: { delivery: Delivery }): ReactNode {
+export function DriverRow({
+  delivery,
+  offersCall,
+}: {
+  delivery: Delivery;
+  offersCall: boolean;
+}): ReactNode {
   const { t, format } = useLocale();
   const { driverName, driverPhone } = delivery;
   const name = driverName ?? t('deliveries.driver');
 
   return (
     <View className="flex-row items-center gap-3">
-      <View aria-hidden className="h-12 w-12 items-center justify-center rounded-full bg-blue-tint">
+      <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-blue-tint">
         <Text variant="subheading" color="blue" maxFontSizeMultiplier={1.3}>
           {Array.from(name)[0]?.toUpperCase()}
         </Text>
@@ -28,7 +36,10 @@ export function DriverRow({ delivery }: { delivery: Delivery }): ReactNode {
           </Text>
         )}
       </View>
-      {driverPhone !== null && <CallButton worded name={name} phone={driverPhone} />}
+      {isActiveDelivery(delivery) && (
+        <TellCustomerButton delivery={delivery} worded={!offersCall} />
+      )}
+      {offersCall && driverPhone !== null && <CallButton name={name} phone={driverPhone} />}
     </View>
   );
 }

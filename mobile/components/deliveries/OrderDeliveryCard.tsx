@@ -31,7 +31,7 @@ function LatestDelivery({
 }): ReactNode {
   const { t, explain } = useLocale();
   const { data: delivery, error } = useDelivery(id);
-  useMarkReadAbout(id, delivery?.events.length);
+  useMarkReadAbout(id, delivery?.revision);
 
   return (
     <Card className="gap-3">

@@ -1,20 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
+import { ConfirmQuoteButton } from './ConfirmQuoteButton';
 import type { DriverRequest } from './useDriverRequestOnline';
-import type { ShownQuote } from './useQuote';
 
 interface QuoteActionsProps {
   driverRequest: DriverRequest;
   onDeliverMyself: (() => void) | undefined;
   onClose: () => void;
-}
-
-function confirmLabel({ activeDeliveryId, replacedFee }: ShownQuote): MessageKey {
-  if (activeDeliveryId) return 'deliveries.quote.samePhone.confirm';
-  return replacedFee === null ? 'common.confirm' : 'deliveries.quote.confirmNewFee';
 }
 
 export function QuoteActions({
@@ -25,18 +19,21 @@ export function QuoteActions({
   const { t } = useLocale();
   const { stage, isConfirming, confirm, quoteAgain } = driverRequest;
 
+  if (stage.name === 'quoting') {
+    return <Button busy label={t('deliveries.quote.asking')} onPress={quoteAgain} />;
+  }
+  if (stage.name === 'quoted') {
+    return (
+      <ConfirmQuoteButton
+        key={stage.quote.quoteId}
+        quote={stage.quote}
+        busy={isConfirming}
+        onPress={() => confirm(stage.quote)}
+      />
+    );
+  }
   return (
     <>
-      {stage.name === 'quoting' && (
-        <Button busy label={t('deliveries.quote.asking')} onPress={quoteAgain} />
-      )}
-      {stage.name === 'quoted' && (
-        <Button
-          label={t(confirmLabel(stage.quote))}
-          busy={isConfirming}
-          onPress={() => confirm(stage.quote)}
-        />
-      )}
       {stage.name === 'unanswered' && (
         <Button
           icon="refresh"
@@ -56,9 +53,9 @@ export function QuoteActions({
         />
       )}
       <Button
+        small
         variant="secondary"
         label={t(stage.name === 'orderChanged' ? 'deliveries.viewOrder' : 'common.notNow')}
-        disabled={isConfirming}
         onPress={onClose}
       />
     </>

@@ -1,27 +1,31 @@
 import type { Delivery } from '@warraq/domain/delivery';
+import { limits } from '@warraq/domain/limits';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
-import { Banner } from '../ui/Banner';
+import { Divider } from '../ui/Divider';
 import { lightTap } from '../ui/haptics';
-import { Inset } from '../ui/Inset';
 import { Sheet } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
-import { explainDeliveryFailure, orderName } from './delivery-words';
+import { Text } from '../ui/Text';
+import { Toggle } from '../ui/Toggle';
+import { explainDeliveryFailure } from './delivery-words';
 import { QuoteActions } from './QuoteActions';
-import { QuoteFigures } from './QuoteFigures';
+import { QuoteCash } from './QuoteCash';
+import { QuoteCountdown } from './QuoteCountdown';
+import { QuoteFee } from './QuoteFee';
+import { QuoteWarning } from './QuoteWarning';
+import { RecipientRow } from './RecipientRow';
 import type { Shipment } from './shipment';
-import { StopRow } from './StopRow';
 import { useDriverRequestOnline } from './useDriverRequestOnline';
 
 interface QuoteSheetProps {
   shipment: Shipment;
-  /** A hidden sheet keeps its quote. */
-  visible?: boolean;
   onBooked: (delivery: Delivery) => void;
-  onClose: (outcome: { mayHaveBooked: boolean }) => void;
+  /** It gets the quote whose Confirm had no answer, if there is one: that may have booked a driver. */
+  onClose: (unansweredQuoteId: string | null) => void;
   onDeliverMyself?: () => void;
   /** For the unfinished delivery that already goes to this phone. */
   onViewDelivery: (id: string) => void;
@@ -29,33 +33,42 @@ interface QuoteSheetProps {
 
 /** Asks for a quote as it mounts, and books the driver on Confirm. */
 export function QuoteSheet({
-  shipment,
-  visible,
+  shipment: { request, recipient, agreedFee },
   onBooked,
   onClose,
   onDeliverMyself,
   onViewDelivery,
 }: QuoteSheetProps): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
-  const shop = useShop();
-  const driverRequest = useDriverRequestOnline(shipment.request, (delivery) => {
-    lightTap();
-    onBooked(delivery);
-  });
+  const [addFee, setAddFee] = useState(false);
+  const isOutside = !('orderId' in request);
+  const driverRequest = useDriverRequestOnline(
+    isOutside ? { ...request, addFee } : request,
+    (delivery) => {
+      lightTap();
+      onBooked(delivery);
+    },
+  );
   const { stage, isConfirming, quoteAgain } = driverRequest;
-  const activeDeliveryId = stage.name === 'quoted' ? stage.quote.activeDeliveryId : null;
+  const quote = 'quote' in stage ? stage.quote : undefined;
+  const feeFits = quote && (addFee || quote.cashToCollect + quote.fee <= limits.cash.max);
 
   function close(): void {
-    if (!isConfirming) onClose({ mayHaveBooked: stage.name === 'unanswered' });
+    if (!isConfirming) onClose(stage.name === 'unanswered' ? stage.quote.quoteId : null);
+  }
+
+  function viewDelivery(id: string): void {
+    if (!isConfirming) onViewDelivery(id);
+  }
+
+  function changeAddFee(value: boolean): void {
+    if (stage.name === 'quoted' && !isConfirming) setAddFee(value);
   }
 
   return (
     <Sheet
-      visible={visible}
-      icon="bicycle-outline"
-      title={t('deliveries.quote.title')}
-      subtitle={orderName(locale, shipment.orderNumber)}
+      title={locale.t('deliveries.quote.title')}
+      heading={<RecipientRow icon="location" recipient={recipient} className="" />}
       onClose={close}
       failure={stage.name === 'failed' ? explainDeliveryFailure(locale, stage.error) : null}
       footer={
@@ -66,45 +79,45 @@ export function QuoteSheet({
         />
       }
     >
-      {activeDeliveryId && (
-        <Banner
-          tone="amber"
-          icon="alert-circle-outline"
-          title={t('deliveries.quote.samePhone.title')}
-          message={t('deliveries.quote.samePhone.message')}
-          action={{
-            label: t('deliveries.viewDelivery'),
-            onPress: () => onViewDelivery(activeDeliveryId),
-          }}
-        />
+      <Divider />
+      {stage.name === 'quoting' && !quote && <QuoteSkeleton />}
+      {quote && (
+        <QuoteFee quote={quote}>
+          {stage.name === 'quoted' && (
+            <QuoteCountdown holdsUntil={quote.holdsUntil} onExpired={quoteAgain} />
+          )}
+        </QuoteFee>
       )}
-      <Inset>
-        <StopRow end="from" name={shop.name} address={shop.addressText} />
-        <StopRow
-          end="to"
-          name={shipment.customerName ?? format.phone(shipment.customerPhone)}
-          address={shipment.addressText}
-        />
-      </Inset>
-      {stage.name === 'quoting' && (
-        <Skeleton>
-          <View className="h-4 w-24 rounded-full bg-well" />
-          <View className="h-10 w-44 rounded-tile bg-well" />
-          <View className="mt-3 h-4 rounded-full bg-well" />
-          <View className="h-4 rounded-full bg-well" />
-        </Skeleton>
+      <QuoteWarning stage={stage} onViewDelivery={viewDelivery} />
+      {isOutside && feeFits && stage.name !== 'unanswered' && (
+        <AddFeeRow value={addFee} onChange={changeAddFee} />
       )}
-      {stage.name === 'quoted' && (
-        <QuoteFigures quote={stage.quote} shipment={shipment} onExpired={quoteAgain} />
-      )}
-      {(stage.name === 'unanswered' || stage.name === 'orderChanged') && (
-        <Banner
-          tone="amber"
-          icon="alert-circle-outline"
-          title={t(`deliveries.quote.${stage.name}.title`)}
-          message={t(`deliveries.quote.${stage.name}.message`)}
-        />
+      {quote && (
+        <QuoteCash quote={quote} agreedFee={agreedFee} isBeingReplaced={stage.name === 'quoting'} />
       )}
     </Sheet>
+  );
+}
+
+function QuoteSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="h-4 w-24 rounded-full bg-well" />
+      <View className="h-10 w-44 rounded-tile bg-well" />
+      <View className="mt-3 h-4 rounded-full bg-well" />
+      <View className="h-4 rounded-full bg-well" />
+    </Skeleton>
+  );
+}
+
+function AddFeeRow(toggle: { value: boolean; onChange: (value: boolean) => void }): ReactNode {
+  const label = useLocale().t('deliveries.quote.addFee');
+  return (
+    <View className="flex-row items-center gap-3 rounded-tile bg-page px-3">
+      <Text variant="strong" className="flex-1">
+        {label}
+      </Text>
+      <Toggle label={label} {...toggle} />
+    </View>
   );
 }

@@ -1,31 +1,60 @@
 import { canSendOutsideOrders } from '@warraq/domain/delivery-request';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
-import { Chip } from '../ui/Chip';
-import { FloatingButton } from '../ui/FloatingButton';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
-/** For a TabScreen's `pinned`. */
-export function SendToDriverButton(): ReactNode {
+function openForm(): void {
+  router.navigate('/delivery/new');
+}
+
+/** `compact` fits beside a tab's title. */
+export function SendToDriverButton({ compact = false }: { compact?: boolean }): ReactNode {
   const { t } = useLocale();
   const shop = useShop();
-  const isAllowed = canSendOutsideOrders(shop);
+  const label = t('deliveries.send.title');
+  const disabled = !canSendOutsideOrders(shop);
   const reason = shop.status === 'suspended' ? 'whileSuspended' : 'afterApproval';
 
+  if (compact) return <CompactButton label={label} disabled={disabled} />;
   return (
-    <View pointerEvents="box-none" className="items-end gap-1.5">
-      {!isAllowed && (
-        <Chip tone="amber" icon="lock-closed" label={t(`deliveries.send.${reason}`)} />
+    <View className="gap-1">
+      <Button small icon="bicycle-outline" label={label} disabled={disabled} onPress={openForm} />
+      {disabled && (
+        <Text variant="caption" color="quiet" className="text-center">
+          {t(`deliveries.send.${reason}`)}
+        </Text>
       )}
-      <FloatingButton
-        icon="bicycle-outline"
-        label={t('deliveries.send.title')}
-        disabled={!isAllowed}
-        onPress={() => router.navigate('/delivery/new')}
-      />
     </View>
+  );
+}
+
+function CompactButton({ label, disabled }: { label: string; disabled: boolean }): ReactNode {
+  const color = disabled ? 'quiet' : 'ink';
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={openForm}
+      className="min-h-11 max-w-[124px] flex-row items-center gap-1.5 rounded-tile border border-line bg-card px-2.5 active:opacity-60"
+    >
+      <Icon name="bicycle-outline" size={18} color={color} />
+      <Text
+        variant="caption"
+        weight="bold"
+        color={color}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.15}
+        className="shrink"
+      >
+        {label}
+      </Text>
+    </Pressable>
   );
 }

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import { useNow } from '../../hooks/ui/useNow';
 import { useLocale } from '../../i18n/useLocale';
-import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { TimelineNode } from './TimelineNode';
 
@@ -14,11 +13,11 @@ export function StepTimeline({ delivery }: { delivery: Delivery }): ReactNode {
   const now = useNow(60);
   const steps = timelineOf(delivery);
   return (
-    <Card>
+    <View>
       {steps.map((step, index) => (
         <Step key={step.status} step={step} next={steps[index + 1]} now={now} />
       ))}
-    </Card>
+    </View>
   );
 }
 
@@ -41,11 +40,11 @@ function Step({ step, next, now }: StepProps): ReactNode {
         <TimelineNode status={status} reached={reached} />
         {next && (
           <View
-            className={`my-[3px] min-h-5 w-0.5 grow rounded-full ${next.reached ? 'bg-action' : 'bg-line'}`}
+            className={`min-h-2 w-0.5 grow rounded-full ${next.reached ? 'bg-action' : 'bg-line'}`}
           />
         )}
       </View>
-      <View className="min-h-[26px] flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3 self-start">
+      <View className="min-h-7 flex-1 flex-row flex-wrap content-center items-center justify-between gap-x-3 self-start">
         <Text variant="strong" color={reached ? 'ink' : 'quiet'}>
           {name}
         </Text>

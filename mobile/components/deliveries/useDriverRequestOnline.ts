@@ -5,12 +5,18 @@ import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import { useServices } from '../../contexts/services';
 import { useOneAtATime } from '../../hooks/ui/useOneAtATime';
 import { bookDelivery } from '../../services/api/deliveries';
-import { hasCode, isRequestError, isUnsettled } from '../../services/api/request-error';
+import {
+  hasCode,
+  isRequestError,
+  isUnsettled,
+  RequestError,
+} from '../../services/api/request-error';
 import { useQuote } from './useQuote';
 import type { ShownQuote } from './useQuote';
 
 export type DriverRequestStage =
-  | { name: 'quoting' }
+  /** `quote` is the one that is being replaced. */
+  | { name: 'quoting'; quote: ShownQuote | undefined }
   | { name: 'quoted'; quote: ShownQuote }
   /** Confirm got no answer, so a driver may be booked. Only confirming the same quote is safe. */
   | { name: 'unanswered'; quote: ShownQuote }
@@ -30,6 +36,12 @@ function mayHaveBooked(error: Error): boolean {
   return isUnsettled(error) && !hasCode(error, 'courier_refused');
 }
 
+/** A quote that is not found expired so long ago that it was deleted. */
+function needsNewQuote(error: unknown): boolean {
+  const codes = ['quote_expired', 'duplicate_delivery', 'not_found'] as const;
+  return codes.some((code) => hasCode(error, code));
+}
+
 /** From a quote to a booked driver. */
 export function useDriverRequestOnline(
   request: QuoteRequest,
@@ -39,14 +51,19 @@ export function useDriverRequestOnline(
   const quoting = useQuote(request);
   const oneAtATime = useOneAtATime();
 
-  /** Null when the quote had expired and no new one came at the same fee. */
+  /** Null when the quote no longer held, and the seller has yet to see the one that replaces it. */
   async function book(quote: ShownQuote): Promise<Delivery | null> {
-    return bookDelivery(http, quote.quoteId).catch(async (error: unknown) => {
-      if (!hasCode(error, 'quote_expired')) throw error;
+    const delivery = await bookDelivery(http, quote.quoteId).catch(async (error: unknown) => {
+      if (!needsNewQuote(error)) throw error;
       const renewed = await quoting.refetch();
-      const isSameFee = renewed.isSuccess && renewed.data.fee === quote.fee;
-      return isSameFee ? bookDelivery(http, renewed.data.quoteId) : null;
+      const isAsSeen = renewed.isSuccess && !renewed.data.isChanged;
+      return isAsSeen ? bookDelivery(http, renewed.data.quoteId) : null;
     });
+    // An earlier Confirm was refused and its answer lost, so this repeat found the refused booking.
+    if (delivery?.bookingProblem === 'refused') {
+      throw new RequestError(502, { code: 'courier_refused', message: 'The booking was refused' });
+    }
+    return delivery;
   }
 
   const booking = useMutation({
@@ -65,10 +82,10 @@ export function useDriverRequestOnline(
     const error = booking.error ?? quoting.error;
     if (quote && booking.error && mayHaveBooked(booking.error))
       return { name: 'unanswered', quote };
-    if (isFetching) return { name: 'quoting' };
+    if (isFetching) return { name: 'quoting', quote };
     if (hasCode(error, 'order_not_ready')) return { name: 'orderChanged' };
     if (error) return { name: 'failed', error };
-    return quote ? { name: 'quoted', quote } : { name: 'quoting' };
+    return quote ? { name: 'quoted', quote } : { name: 'quoting', quote };
   }
 
   return {

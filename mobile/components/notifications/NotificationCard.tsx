@@ -5,13 +5,14 @@ import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
 import { notificationPath } from '../../services/alerts/notification-path';
+import { stateLooks } from '../deliveries/delivery-state';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
 import { kindLooks } from './kind-looks';
 
 export function NotificationCard({ notification }: { notification: ShopNotification }): ReactNode {
-  const { kind, title, body, read, createdAt } = notification;
+  const { kind, deliveryStatus, title, body, read, createdAt } = notification;
   const { t, format } = useLocale();
   const time = format.time(createdAt);
 
@@ -22,7 +23,7 @@ export function NotificationCard({ notification }: { notification: ShopNotificat
       spokenLabel={[...(read ? [] : [t('notifications.unread')]), title, body, time].join(', ')}
     >
       <View className={`flex-row gap-3 p-3.5 ${read ? 'bg-card' : 'bg-accent/5'}`}>
-        <IconTile round {...kindLooks[kind]} />
+        <IconTile round {...(deliveryStatus ? stateLooks[deliveryStatus] : kindLooks[kind])} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-start gap-2">
             <Text

@@ -1,15 +1,14 @@
 import type { Page } from '@warraq/domain/api';
-import type { Delivery, DeliverySegment, Quote } from '@warraq/domain/delivery';
+import type { Delivery, DeliverySegment, Quote, Recipient } from '@warraq/domain/delivery';
 import type { QuoteRequest } from '@warraq/domain/delivery-request';
 import type { AxiosInstance } from 'axios';
 
 import { PAGE_SIZE } from './paging';
 import type { Paging } from './paging';
-import { RequestError } from './request-error';
 
 export async function fetchDeliveries(
   http: AxiosInstance,
-  query: { segment: DeliverySegment } & Paging,
+  query: { segment?: DeliverySegment; q?: string } & Paging,
 ): Promise<Page<Delivery>> {
   const params = { limit: PAGE_SIZE, ...query };
   return (await http.get<Page<Delivery>>('/deliveries', { params })).data;
@@ -19,15 +18,28 @@ export async function fetchDelivery(http: AxiosInstance, id: string): Promise<De
   return (await http.get<Delivery>(`/deliveries/${encodeURIComponent(id)}`)).data;
 }
 
+export async function fetchCustomers(http: AxiosInstance, phone: string): Promise<Recipient[]> {
+  return (await http.get<Page<Recipient>>('/deliveries/customers', { params: { phone } })).data
+    .items;
+}
+
 export async function fetchQuote(http: AxiosInstance, request: QuoteRequest): Promise<Quote> {
   return (await http.post<Quote>('/deliveries/quote', request)).data;
 }
 
 export async function bookDelivery(http: AxiosInstance, quoteId: string): Promise<Delivery> {
-  const delivery = (await http.post<Delivery>('/deliveries', { quoteId })).data;
-  if (delivery.status !== 'failed') return delivery;
-  // The answer to an earlier Confirm was lost, and this repeat shows that it came to nothing.
-  throw new RequestError(502, { code: 'courier_refused', message: 'The booking failed' });
+  return (await http.post<Delivery>('/deliveries', { quoteId })).data;
+}
+
+/** Gives the delivery that the quote booked. After null, it never books one. */
+export async function withdrawQuote(
+  http: AxiosInstance,
+  quoteId: string,
+): Promise<Delivery | null> {
+  const answer = await http.post<{ delivery: Delivery | null }>('/deliveries/withdraw-quote', {
+    quoteId,
+  });
+  return answer.data.delivery;
 }
 
 export async function cancelDelivery(http: AxiosInstance, id: string): Promise<Delivery> {

@@ -1,19 +1,27 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { BalanceLink } from '../../../components/cash/BalanceLink';
 import { DeliveryList } from '../../../components/deliveries/DeliveryList';
 import { SendToDriverButton } from '../../../components/deliveries/SendToDriverButton';
+import { IconButton } from '../../../components/ui/IconButton';
 import { TabScreen } from '../../../components/ui/TabScreen';
-import { useCounts } from '../../../hooks/useCounts';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function DeliveriesScreen(): ReactNode {
   const { t } = useLocale();
-  const { activeDeliveries } = useCounts();
   return (
     <TabScreen
       title={t('deliveries.title')}
-      subtitle={t('deliveries.list.active', { count: activeDeliveries })}
-      pinned={<SendToDriverButton />}
+      action={
+        <IconButton
+          icon="search"
+          label={t('deliveries.search.title')}
+          onPress={() => router.navigate('/delivery/search')}
+        />
+      }
+      controls={<SendToDriverButton />}
+      lead={<BalanceLink />}
     >
       <DeliveryList />
     </TabScreen>

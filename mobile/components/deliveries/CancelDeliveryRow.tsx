@@ -4,19 +4,19 @@ import type { ReactNode } from 'react';
 import { useToast } from '../../contexts/toast';
 import { useCancelDeliveryOnline } from '../../hooks/useDeliveries';
 import { useLocale } from '../../i18n/useLocale';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { lightTap } from '../ui/haptics';
+import { SettingsRow } from '../ui/SettingsRow';
 import { explainDeliveryFailure } from './delivery-words';
 
-export function CancelDeliveryButton({ deliveryId }: { deliveryId: string }): ReactNode {
+export function CancelDeliveryRow({ deliveryId }: { deliveryId: string }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const toast = useToast();
   const cancelling = useCancelDeliveryOnline(deliveryId);
   const [isAsking, setIsAsking] = useState(false);
 
-  // A toast, since this button is gone by then if pickup won the race.
+  // A toast, since this row is gone by then if pickup won the race.
   function cancel(): void {
     setIsAsking(false);
     cancelling
@@ -26,11 +26,11 @@ export function CancelDeliveryButton({ deliveryId }: { deliveryId: string }): Re
 
   return (
     <>
-      <Button
-        variant="danger"
-        label={t('deliveries.cancel.action')}
-        busy={cancelling.isPending}
-        onPress={() => setIsAsking(true)}
+      <SettingsRow
+        icon="close-circle-outline"
+        tone="red"
+        title={t(cancelling.isPending ? 'deliveries.cancel.asking' : 'deliveries.cancel.action')}
+        onPress={cancelling.isPending ? undefined : () => setIsAsking(true)}
       />
       <Dialog
         visible={isAsking}
