@@ -1,3 +1,6 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+
 import type { BaghdadDay } from './baghdad-time';
 
 /** One delivered order, or one delivered outside order. */
@@ -32,6 +35,10 @@ export interface CashFigures {
 /** The answer to `GET /cash?day=`. Rows are newest first. */
 export interface CashDay extends CashFigures {
   rows: CashRow[];
+}
+
+export function isDay(value: unknown): value is BaghdadDay {
+  return typeof value === 'string' && /^2\d{3}-\d\d-\d\d$/.test(value) && isValid(parseISO(value));
 }
 
 function total(rows: readonly CashRow[], amount: 'sales' | 'cash' | 'driverFee'): number {

@@ -1,8 +1,11 @@
 import { baghdadDay } from '@warraq/domain/baghdad-time';
+import { isDay } from '@warraq/domain/cash';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { BalanceLink } from '../../components/cash/BalanceLink';
 import { weekAround } from '../../components/cash/cash-week';
 import { CashRowCard } from '../../components/cash/CashRowCard';
 import { DaySummary } from '../../components/cash/DaySummary';
@@ -16,8 +19,10 @@ import { useLocale } from '../../i18n/useLocale';
 export default function CashScreen(): ReactNode {
   const { t } = useLocale();
   const now = useNow();
-  const [day, setDay] = useState(baghdadDay(now));
-  const week = weekAround(day, baghdadDay(now));
+  const today = baghdadDay(now);
+  const asked = useLocalSearchParams<{ day?: string }>().day;
+  const [day, setDay] = useState(isDay(asked) && asked < today ? asked : today);
+  const week = weekAround(day, today);
   const weekQuery = useCashWeek(week.lastDay);
   const dayQuery = useCashDay(day);
   const refresh = (): Promise<unknown> => Promise.all([weekQuery.refetch(), dayQuery.refetch()]);
@@ -31,6 +36,7 @@ export default function CashScreen(): ReactNode {
         onRefresh={refresh}
         ListHeaderComponent={
           <View className="gap-3 px-4 pb-2">
+            <BalanceLink />
             <WeekChart week={week} query={weekQuery} day={day} now={now} onPick={setDay} />
             <DaySummary
               query={dayQuery}

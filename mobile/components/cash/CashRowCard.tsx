@@ -32,7 +32,7 @@ export function CashRowCard({ row }: { row: CashRow }): ReactNode {
         <IconTile size={38} {...collectorLooks[byDriver ? 'drivers' : 'seller']} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
-            <Text variant="strong">{orderName(locale, row.orderNumber)}</Text>
+            <Text variant="strong">{orderName(locale, row)}</Text>
             <Text variant="strong" weight="bold">
               {format.money(row.cash)}
             </Text>
@@ -43,7 +43,7 @@ export function CashRowCard({ row }: { row: CashRow }): ReactNode {
             </Text>
             <Text variant="caption" color="quiet">
               {byDriver
-                ? t('deliveries.list.fee', { fee: format.money(row.driverFee) })
+                ? t('cash.rows.fee', { fee: format.money(row.driverFee) })
                 : t('cash.rows.bySeller')}
             </Text>
           </View>

@@ -7,6 +7,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { LoadFailure } from '../ui/LoadFailure';
 import { SkeletonCards } from '../ui/SkeletonCards';
 import { Text } from '../ui/Text';
+import { CollectedCard } from './CollectedCard';
 import { SalesCard } from './SalesCard';
 import { SettlementCard } from './SettlementCard';
 
@@ -42,6 +43,7 @@ export function DaySummary({ query, fromWeek, now, onRetry }: DaySummaryProps): 
   return (
     <>
       <SalesCard figures={figures} now={now} />
+      <CollectedCard figures={figures} />
       <SettlementCard figures={figures} />
       <Text role="heading" variant="subheading" className="px-1 pt-1">
         {t('cash.rows.title')}

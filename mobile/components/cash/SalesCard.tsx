@@ -4,13 +4,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import { tintClasses } from '../../theme/tints';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { collectorLooks } from './collectors';
-import type { Collector } from './collectors';
 
 export function SalesCard({ figures, now }: { figures: CashFigures; now: Date }): ReactNode {
   const { t, format } = useLocale();
@@ -41,26 +37,6 @@ export function SalesCard({ figures, now }: { figures: CashFigures; now: Date })
           {t('cash.sales')}
         </Text>
       </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Collected by="seller" amount={figures.sellerCash} />
-        <Collected by="drivers" amount={figures.driverCash} />
-      </View>
     </Card>
-  );
-}
-
-function Collected({ by, amount }: { by: Collector; amount: number }): ReactNode {
-  const { t, format } = useLocale();
-  const { icon, tone } = collectorLooks[by];
-  return (
-    <View accessible className={`min-w-[48%] grow gap-0.5 rounded-tile p-3 ${tintClasses[tone]}`}>
-      <View className="flex-row items-center gap-1.5">
-        <Icon name={icon} size={16} color={tone} />
-        <Text variant="caption" weight="semibold" color={tone}>
-          {t(`cash.collectedBy.${by}`)}
-        </Text>
-      </View>
-      <Text variant="subheading">{format.money(amount)}</Text>
-    </View>
   );
 }

@@ -2,24 +2,18 @@ import type { CashFigures } from '@warraq/domain/cash';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { MessageKey } from '../../i18n/translate';
 import { useLocale } from '../../i18n/useLocale';
 import { tintClasses } from '../../theme/tints';
-import type { Tone } from '../../theme/tokens';
 import { Card } from '../ui/Card';
 import { FactRow } from '../ui/FactRow';
 import { Text } from '../ui/Text';
-
-function balanceOf(toSettle: number): { label: MessageKey; tone: Tone } {
-  if (toSettle > 0) return { label: 'cash.settlement.companyOwes', tone: 'green' };
-  if (toSettle < 0) return { label: 'cash.settlement.shopOwes', tone: 'red' };
-  return { label: 'cash.settlement.even', tone: 'grey' };
-}
+import { debtorOf, debtorTones } from './balance-words';
 
 export function SettlementCard({ figures }: { figures: CashFigures }): ReactNode {
   const { t, format } = useLocale();
   const { driverCash, driverFees, toSettle, outsideOrdersDelivered } = figures;
-  const balance = balanceOf(toSettle);
+  const debtor = debtorOf(toSettle);
+  const tone = debtorTones[debtor];
 
   return (
     <Card className="gap-2.5">
@@ -37,12 +31,12 @@ export function SettlementCard({ figures }: { figures: CashFigures }): ReactNode
       <FactRow label={t('cash.settlement.fees')} value={format.money(driverFees)} />
       <View
         accessible
-        className={`flex-row flex-wrap items-center justify-between gap-x-3 rounded-tile px-3 py-2.5 ${tintClasses[balance.tone]}`}
+        className={`flex-row flex-wrap items-center justify-between gap-x-3 rounded-tile px-3 py-2.5 ${tintClasses[tone]}`}
       >
-        <Text variant="strong" color={balance.tone}>
-          {t(balance.label)}
+        <Text variant="strong" color={tone}>
+          {t(`cash.settlement.owedBy.${debtor}`)}
         </Text>
-        <Text variant="heading" color={balance.tone}>
+        <Text variant="heading" color={tone}>
           {format.money(Math.abs(toSettle))}
         </Text>
       </View>

@@ -33,14 +33,11 @@ export function DestinationPinFields({ form }: { form: OutsideOrderForm }): Reac
     const isErasing = link.startsWith(changed);
     if (isPlacedByHand && isErasing) return;
 
+    setIsPlacedByHand(false);
     const reading = readPastedPin(changed);
-    if (typeof reading !== 'string') {
-      placePin(form, reading);
-      setIsPlacedByHand(false);
-    } else if (isPinFromLink) {
-      // A pin must not outlive the link that it came from: that was some other place.
-      placePin(form, null);
-    }
+    if (typeof reading !== 'string') placePin(form, reading);
+    // A pin must not outlive the link that it came from: that was some other place.
+    else if (isPinFromLink) placePin(form, null);
   }
 
   return (

@@ -1,23 +1,27 @@
 import type { deliveries as english } from '../en/deliveries';
-import { leftToRight } from '../left-to-right';
 import type { Translation } from '../translation';
 
 export const deliveries: Translation<typeof english> = {
   title: 'توصيلاتي',
   detailTitle: 'التوصيل',
-  outsideOrder: 'طلب خارجي',
+  outsideOrder: 'طلب خارجي %{number}',
+  outside: 'خارجي %{number}',
   driver: 'المندوب',
   customer: 'الزبون',
   viewOrder: 'عرض الطلب',
   viewDelivery: 'عرض التوصيل',
   readyAgain: 'عاد الطلب جاهزاً. اطلب مندوباً آخر، أو أوصله بنفسك.',
   stepToCome: 'ليس بعد',
+  callDriver: 'اتصل بالمندوب',
+  callSupport: 'اتصل بدعم ورّاق',
+  nothingToPay: 'لا يُدفع شيء عند الاستلام.',
 
   state: {
     confirming: 'قيد التأكيد',
     requested: 'تم طلب مندوب',
     assigned: 'تم تعيين مندوب',
     picked_up: 'استلمه المندوب',
+    untraced: 'اتصل بالدعم',
     delivered: 'تم التسليم',
     cancelled: 'ملغى',
     failed: 'تعذّر التوصيل',
@@ -27,6 +31,7 @@ export const deliveries: Translation<typeof english> = {
     requested: 'جارٍ البحث عن مندوب',
     assigned: 'المندوب في الطريق إلى مكتبتك',
     picked_up: 'في الطريق إلى الزبون',
+    untraced: 'لا تجد الشركة هذا التوصيل',
     delivered: 'وصل الطلب إلى الزبون',
     cancelled: 'أُلغي التوصيل',
     failed: 'لم يصل الطلب إلى الزبون',
@@ -36,9 +41,15 @@ export const deliveries: Translation<typeof english> = {
     requested: 'سنخبرك فور تعيين مندوب.',
     assigned: 'غلّف الطلب ليكون جاهزاً للاستلام.',
     picked_up: 'الطلب الآن مع المندوب.',
+    untraced: 'البضاعة مع المندوب. اتصل بالدعم ليتابعها مع الشركة.',
     delivered: 'أُضيف إلى حساب الصندوق.',
     cancelled: 'لن يأتي مندوب لاستلامه.',
-    failed: 'تعذّر على الشركة إتمام التوصيل.',
+    failed: 'لم يستلم أي مندوب البضاعة.',
+    goodsWithDriver: 'البضاعة ما زالت مع المندوب. اطلب منه إعادتها.',
+  },
+  problems: {
+    refused: 'رفضت الشركة هذا التوصيل',
+    untraced: 'لا تجد الشركة هذا الحجز في سجلاتها',
   },
   money: {
     fee: 'أجرة المندوب',
@@ -47,19 +58,19 @@ export const deliveries: Translation<typeof english> = {
     collected: 'المبلغ المستلم من الزبون',
     yours: 'الصافي لك',
     youPay: 'عليك للشركة',
+    asked: 'كان المطلوب من الزبون %{cash}.',
+    notCounted: 'لا يُحسب لهذا التوصيل مبلغ ولا أجرة.',
+  },
+  tell: {
+    action: 'أبلغ الزبون',
+    intro: 'طلبك من %{shop} سيصلك مع المندوب.',
+    driver: 'المندوب: %{name}',
+    phone: 'هاتف المندوب: %{phone}',
+    cash: 'المبلغ المطلوب نقداً: %{cash}',
+    failed: 'تعذّرت مشاركة الرسالة. أعد المحاولة.',
   },
 
   list: {
-    active: {
-      zero: 'لا توجد توصيلات جارية',
-      one: 'توصيلة واحدة جارية',
-      two: 'توصيلتان جاريتان',
-      few: '%{formattedCount} توصيلات جارية',
-      many: '%{formattedCount} توصيلة جارية',
-      other: '%{formattedCount} توصيلة جارية',
-    },
-    earlier: 'السابقة',
-    fee: 'الأجرة %{fee}',
     none: {
       title: 'لا توجد توصيلات بعد',
       message: 'اطلب مندوباً لطلب جاهز، أو أرسل طلباً وصلك من خارج التطبيق.',
@@ -68,6 +79,11 @@ export const deliveries: Translation<typeof english> = {
       title: 'يبدأ التوصيل بعد اعتماد مكتبتك',
       message: 'عندها يمكنك طلب المندوبين ومتابعتهم من هنا.',
     },
+  },
+  search: {
+    title: 'البحث في التوصيلات',
+    prompt: 'ابحث عن أي توصيل',
+    none: 'لا توجد توصيلات مطابقة',
   },
 
   send: {
@@ -82,13 +98,8 @@ export const deliveries: Translation<typeof english> = {
     pin: 'موقع الزبون',
     paste: 'رابط الخريطة أو الإحداثيات',
     pasteHint: 'الصق الموقع الذي أرسله الزبون ليُحدَّد على الخريطة.',
-    pasteProblems: {
-      no_coordinates: `الصق رابط خريطة، أو رقمين مثل ${leftToRight('33.3152, 44.3661')}`,
-      link_without_coordinates:
-        'لا توجد إحداثيات في هذا الرابط. افتحه وانسخها، أو حدّد الموقع على الخريطة.',
-      several_places: 'يوجد هنا أكثر من موقع. الصق موقع الزبون وحده.',
-    },
-    cashHint: 'كل ما يدفعه الزبون للمندوب، مع أجرة التوصيل. اكتب 0 إن كان مدفوعاً.',
+    clearLink: 'مسح الرابط',
+    cashHint: 'يمكنك إضافة الأجرة في الخطوة التالية. اكتب 0 إن كان مدفوعاً.',
     note: 'ملاحظة للمندوب',
     again: 'إرساله من جديد',
     submit: 'عرض الأجرة',
@@ -97,9 +108,11 @@ export const deliveries: Translation<typeof english> = {
   quote: {
     title: 'اطلب مندوباً',
     asking: 'جارٍ حساب الأجرة',
-    validFor: 'الأجرة ثابتة لمدة %{time}',
+    validFor: 'ثابتة لمدة %{time}',
     feeChanged: 'تغيّرت أجرة المندوب من %{fee} إلى',
-    confirmNewFee: 'تأكيد الأجرة الجديدة',
+    totalChanged: 'تغيّر مبلغ الطلب، وكان %{total}',
+    addFee: 'أضف الأجرة إلى المبلغ',
+    confirm: 'تأكيد بأجرة %{fee}',
     deliverMyself: 'سأوصله بنفسي',
     unanswered: {
       title: 'ربما حُجز مندوب بالفعل',
@@ -111,8 +124,7 @@ export const deliveries: Translation<typeof english> = {
     },
     samePhone: {
       title: 'لديك توصيل جارٍ إلى الرقم نفسه',
-      message: 'لا تتابع إلا إذا كان هذا طلباً آخر.',
-      confirm: 'احجز مندوباً آخر',
+      confirm: 'مندوب آخر بأجرة %{fee}',
     },
     orderChanged: {
       title: 'تغيّر هذا الطلب',
@@ -120,8 +132,16 @@ export const deliveries: Translation<typeof english> = {
     },
   },
 
+  earlier: {
+    title: 'وصل طلبك السابق',
+    message: 'حُجز مندوب بالبيانات التي كانت قبل تعديلك.',
+    replace: 'ألغِ السابق وأرسل هذا',
+    keep: 'أبقِ السابق وأرسل هذا أيضاً',
+  },
+
   cancel: {
     action: 'إلغاء التوصيل',
+    asking: 'جارٍ طلب الإلغاء من الشركة',
     title: 'هل تريد إلغاء التوصيل؟',
     message: 'سنطلب من الشركة إلغاء حجز المندوب. يمكنك طلب مندوب آخر بعد ذلك.',
     confirm: 'نعم، ألغِ التوصيل',

@@ -1,19 +1,24 @@
 export const deliveries = {
   title: 'My deliveries',
   detailTitle: 'Delivery',
-  outsideOrder: 'Outside order',
+  outsideOrder: 'Outside order %{number}',
+  outside: 'Outside %{number}',
   driver: 'Driver',
   customer: 'Customer',
   viewOrder: 'View the order',
   viewDelivery: 'View the delivery',
   readyAgain: 'The order is ready again. Request another driver, or deliver it yourself.',
   stepToCome: 'Not yet',
+  callDriver: 'Call the driver',
+  callSupport: 'Call Warraq support',
+  nothingToPay: 'Nothing to pay on receipt.',
 
   state: {
     confirming: 'Confirming',
     requested: 'Requested',
     assigned: 'Driver assigned',
     picked_up: 'Picked up',
+    untraced: 'Call support',
     delivered: 'Delivered',
     cancelled: 'Cancelled',
     failed: 'Failed',
@@ -23,6 +28,7 @@ export const deliveries = {
     requested: 'Looking for a driver',
     assigned: 'The driver is coming to your shop',
     picked_up: 'On the way to the customer',
+    untraced: 'The company cannot find this delivery',
     delivered: 'Delivered to the customer',
     cancelled: 'The delivery was cancelled',
     failed: 'The delivery failed',
@@ -32,9 +38,15 @@ export const deliveries = {
     requested: 'We will tell you as soon as one is assigned.',
     assigned: 'Have the order packed and ready.',
     picked_up: 'The driver has the order.',
+    untraced: 'A driver has the goods. Call support, who will trace them with the company.',
     delivered: 'It counts in your cash summary.',
     cancelled: 'No driver is coming for it.',
-    failed: 'The company could not complete it.',
+    failed: 'No driver picked the goods up.',
+    goodsWithDriver: 'The driver still has the goods. Ask for them back.',
+  },
+  problems: {
+    refused: 'The company refused the trip',
+    untraced: 'The company has no record of the booking',
   },
   money: {
     fee: 'Driver’s fee',
@@ -43,16 +55,19 @@ export const deliveries = {
     collected: 'Cash collected',
     yours: 'Yours after the fee',
     youPay: 'You pay the company',
+    asked: 'The driver was asked to collect %{cash}.',
+    notCounted: 'No cash or fee counts for this delivery.',
+  },
+  tell: {
+    action: 'Tell the customer',
+    intro: 'Your order from %{shop} is coming with a driver.',
+    driver: 'Driver: %{name}',
+    phone: 'Driver’s phone: %{phone}',
+    cash: 'To pay in cash: %{cash}',
+    failed: 'The message could not be shared. Try again.',
   },
 
   list: {
-    active: {
-      zero: 'None in progress',
-      one: '1 in progress',
-      other: '%{formattedCount} in progress',
-    },
-    earlier: 'Earlier',
-    fee: 'Fee %{fee}',
     none: {
       title: 'No deliveries yet',
       message: 'Request a driver from a ready order, or send an order that you took yourself.',
@@ -62,10 +77,11 @@ export const deliveries = {
       message: 'Once your shop is approved, you can request drivers and follow them here.',
     },
   },
+  search: { title: 'Search deliveries', prompt: 'Find any delivery', none: 'No deliveries match' },
 
   send: {
     title: 'Send order to driver',
-    subtitle: 'An order taken outside the app',
+    subtitle: 'For an order taken outside the app',
     afterApproval: 'Available after approval',
     whileSuspended: 'Not available while suspended',
     name: 'Customer’s name',
@@ -75,14 +91,8 @@ export const deliveries = {
     pin: 'Customer’s location',
     paste: 'Map link or coordinates',
     pasteHint: 'Paste the location that the customer sent, and the pin is placed for you.',
-    pasteProblems: {
-      no_coordinates: 'Paste a map link, or two numbers such as 33.3152, 44.3661',
-      link_without_coordinates:
-        'This link holds no coordinates. Open it and copy them, or place the pin by hand.',
-      several_places: 'This holds more than one place. Paste only the customer’s location.',
-    },
-    cashHint:
-      'Everything that the customer hands the driver, delivery included. Enter 0 if it is paid.',
+    clearLink: 'Clear the link',
+    cashHint: 'You can add the driver’s fee next. Enter 0 if it is paid.',
     note: 'Note for the driver',
     again: 'Send it again',
     submit: 'See the fee',
@@ -93,7 +103,9 @@ export const deliveries = {
     asking: 'Getting the fee',
     validFor: 'Valid for %{time}',
     feeChanged: 'The fee has changed from %{fee} to',
-    confirmNewFee: 'Confirm the new fee',
+    totalChanged: 'The order’s total has changed from %{total}',
+    addFee: 'Add the fee to the cash',
+    confirm: 'Confirm for %{fee}',
     deliverMyself: 'Deliver myself',
     unanswered: {
       title: 'Your request may have gone through',
@@ -106,8 +118,7 @@ export const deliveries = {
     },
     samePhone: {
       title: 'A delivery to this phone is already in progress',
-      message: 'Go on only if this is another order.',
-      confirm: 'Book another driver',
+      confirm: 'Book another for %{fee}',
     },
     orderChanged: {
       title: 'This order has changed',
@@ -115,8 +126,16 @@ export const deliveries = {
     },
   },
 
+  earlier: {
+    title: 'Your earlier request went through',
+    message: 'A driver is booked with the details from before your changes.',
+    replace: 'Cancel it, and send this one',
+    keep: 'Keep it, and send this one too',
+  },
+
   cancel: {
     action: 'Cancel delivery',
+    asking: 'Asking the company to cancel',
     title: 'Cancel this delivery?',
     message: 'We will ask the company to call off the driver. You can request another afterwards.',
     confirm: 'Yes, cancel it',

@@ -1,9 +1,8 @@
 import { baghdadDay } from '@warraq/domain/baghdad-time';
 import type { BaghdadDay } from '@warraq/domain/baghdad-time';
+import { isDay } from '@warraq/domain/cash';
 import { paymentSchema } from '@warraq/domain/cash-balance';
 import { field, recordOf } from '@warraq/domain/fields';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
@@ -13,10 +12,6 @@ import { onlyPage } from '../http/paging';
 import { recordPayment, removePayment } from './payments';
 import { balanceQuery, readBalance, readStatement } from './read-balance';
 import { readCashDay, readCashWeek } from './read-cash';
-
-function isDay(value: unknown): value is BaghdadDay {
-  return typeof value === 'string' && /^2\d{3}-\d\d-\d\d$/.test(value) && isValid(parseISO(value));
-}
 
 const dayField = field(isDay, 'invalid');
 const dayQuery = recordOf({ day: dayField.nullable().optional() });

@@ -6,10 +6,12 @@ import { DeliveryList } from '../../../components/deliveries/DeliveryList';
 import { SendToDriverButton } from '../../../components/deliveries/SendToDriverButton';
 import { IconButton } from '../../../components/ui/IconButton';
 import { TabScreen } from '../../../components/ui/TabScreen';
+import { useShop } from '../../../hooks/useShop';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function DeliveriesScreen(): ReactNode {
   const { t } = useLocale();
+  const shop = useShop();
   return (
     <TabScreen
       title={t('deliveries.title')}
@@ -21,7 +23,7 @@ export default function DeliveriesScreen(): ReactNode {
         />
       }
       controls={<SendToDriverButton />}
-      lead={<BalanceLink />}
+      lead={shop.status !== 'pending' && <BalanceLink />}
     >
       <DeliveryList />
     </TabScreen>
