@@ -1,4 +1,4 @@
-import type { Delivery } from '@warraq/domain/delivery';
+import type { Recipient } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -8,10 +8,11 @@ import { CallButton } from '../ui/CallButton';
 import { Card } from '../ui/Card';
 import { IconLine } from '../ui/IconLine';
 import { Text } from '../ui/Text';
+import { WhatsAppButton } from '../ui/WhatsAppButton';
 
 interface RecipientCardProps {
   /** An order or a delivery. */
-  recipient: Pick<Delivery, 'customerName' | 'customerPhone' | 'addressText' | 'lat' | 'lng'>;
+  recipient: Recipient;
   note?: string | null;
 }
 
@@ -21,7 +22,7 @@ export function RecipientCard({ recipient, note = null }: RecipientCardProps): R
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <Text variant="subheading" weight="semibold">
             {name}
@@ -30,6 +31,7 @@ export function RecipientCard({ recipient, note = null }: RecipientCardProps): R
             {format.phone(recipient.customerPhone)}
           </Text>
         </View>
+        <WhatsAppButton name={name} phone={recipient.customerPhone} />
         <CallButton name={name} phone={recipient.customerPhone} />
       </View>
       <IconLine icon="location-outline" text={recipient.addressText} />

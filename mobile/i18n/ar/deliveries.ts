@@ -113,6 +113,7 @@ export const deliveries: Translation<typeof english> = {
     totalChanged: 'تغيّر مبلغ الطلب، وكان %{total}',
     addFee: 'أضف الأجرة إلى المبلغ',
     confirm: 'تأكيد بأجرة %{fee}',
+    booked: 'تم طلب مندوب للطلب %{order}',
     deliverMyself: 'سأوصله بنفسي',
     unanswered: {
       title: 'ربما حُجز مندوب بالفعل',

@@ -106,6 +106,7 @@ export const deliveries = {
     totalChanged: 'The order’s total has changed from %{total}',
     addFee: 'Add the fee to the cash',
     confirm: 'Confirm for %{fee}',
+    booked: 'Driver requested for order %{order}',
     deliverMyself: 'Deliver myself',
     unanswered: {
       title: 'Your request may have gone through',

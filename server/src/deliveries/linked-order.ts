@@ -5,7 +5,7 @@ import type { Order } from '@warraq/domain/order';
 
 import type { Database } from '../database/connect';
 import type { OwnId } from '../http/input';
-import { orderColumns } from '../orders/get-order';
+import { lockOrder, orderColumns } from '../orders/get-order';
 import { moveOrders } from '../orders/move-orders';
 import { orderNotReady } from './refusals';
 
@@ -16,12 +16,7 @@ export async function reserveOrder(
   deliveryId: string,
   at: Date,
 ): Promise<Order> {
-  const order = await trx
-    .selectFrom('orders')
-    .select(orderColumns)
-    .where((eb) => eb.and(which))
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow();
+  const order = await lockOrder(trx, which);
   if (!canRequestDriver(order)) throw orderNotReady(order);
   return trx
     .updateTable('orders')

@@ -1,0 +1,29 @@
+import type { BalanceEntry, Statement } from '@warraq/domain/cash-balance';
+
+import type { Locale } from '../../i18n/locales';
+import { slipPage, typed } from '../../services/slip/slip-page';
+import type { Letterhead } from '../../services/slip/slip-page';
+import { debtorOf, describeEntry } from './balance-words';
+
+function entryHtml(entry: BalanceEntry, locale: Locale): string {
+  const { title, detail, change } = describeEntry(locale, entry, locale.format.date(entry.at));
+  return `<tr><td>${title}<small>${typed(detail)}</small></td><td class="amount">${change}</td></tr>`;
+}
+
+function balanceHtml(end: 'opening' | 'closing', balance: number, { t, format }: Locale): string {
+  return `<section class="totals">
+    <p class="total row">${t(`cash.statement.${end}`)} <span>${format.money(Math.abs(balance))}</span></p>
+    <small>${t(`cash.statement.owedBy.${debtorOf(balance)}`)}</small>
+  </section>`;
+}
+
+/** A period of the shop's account, worded so that the company can read it too. */
+export function statementHtml(statement: Statement, shop: Letterhead, locale: Locale): string {
+  const { t, format } = locale;
+  const { from, to, openingBalance, closingBalance, items } = statement;
+  const body = `<p class="note">${t('cash.week.range', { first: format.date(from), last: format.date(to) })}</p>
+  ${balanceHtml('opening', openingBalance, locale)}
+  <table>${items.map((entry) => entryHtml(entry, locale)).join('')}</table>
+  ${balanceHtml('closing', closingBalance, locale)}`;
+  return slipPage({ title: t('cash.statement.title'), at: new Date(), body }, shop, locale);
+}
