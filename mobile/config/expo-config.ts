@@ -5,7 +5,12 @@ import path from 'node:path';
 import { version } from '../package.json';
 import { palettes } from '../theme/tokens';
 import { readMapsKey } from './build-settings';
-import { withLargerStorage, withoutRemotePush, withWholeLabels } from './plugins';
+import {
+  withLargerStorage,
+  withListeningService,
+  withoutRemotePush,
+  withWholeLabels,
+} from './plugins';
 import { systemTexts, toLocale } from './system-texts';
 
 // Both stores want a higher number with every upload.
@@ -57,6 +62,8 @@ export function createExpoConfig(projectRoot: string, identifier: string): ExpoC
     },
     plugins: [
       'expo-router',
+      // iOS 27 ends an app at launch unless it adopts the scene life cycle.
+      ['expo-build-properties', { ios: { enableSceneSupport: true } }],
       ['expo-dev-client', { addGeneratedScheme: false }],
       [
         'expo-splash-screen',
@@ -86,7 +93,8 @@ export function createExpoConfig(projectRoot: string, identifier: string): ExpoC
           locationWhenInUsePermission: texts.location,
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
-          motionUsagePermission: false,
+          // The library links Core Motion, and the App Store refuses a build that lacks this text.
+          motionUsagePermission: texts.motion,
         },
       ],
       ['expo-secure-store', { faceIDPermission: false }],
@@ -94,5 +102,5 @@ export function createExpoConfig(projectRoot: string, identifier: string): ExpoC
     ],
   };
 
-  return withoutRemotePush(withWholeLabels(withLargerStorage(config)));
+  return withoutRemotePush(withWholeLabels(withLargerStorage(withListeningService(config))));
 }

@@ -1,5 +1,6 @@
 import {
   AndroidConfig,
+  withAndroidManifest,
   withAndroidStyles,
   withEntitlementsPlist,
   withGradleProperties,
@@ -38,4 +39,34 @@ export const withoutRemotePush: ConfigPlugin = (config) =>
   withEntitlementsPlist(config, (entitlements) => {
     delete entitlements.modResults['aps-environment'];
     return entitlements;
+  });
+
+// Android 15 ends a `dataSync` service after six hours, and a shop's day is longer.
+const LISTENING_SERVICE = {
+  $: {
+    'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+    'android:foregroundServiceType': 'specialUse',
+  },
+  property: {
+    $: {
+      'android:name': 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE',
+      'android:value':
+        'Keeps the shop connected while it takes orders, so that a new order rings at once.',
+    },
+  },
+};
+
+/** react-native-background-actions has no plugin, and declares its service with no type. */
+export const withListeningService: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (manifest) => {
+    AndroidConfig.Permissions.ensurePermissions(manifest.modResults, [
+      'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
+      'android.permission.WAKE_LOCK',
+    ]);
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults);
+    const others = (application.service ?? []).filter(
+      ({ $ }) => $['android:name'] !== LISTENING_SERVICE.$['android:name'],
+    );
+    application.service = [...others, LISTENING_SERVICE];
+    return manifest;
   });

@@ -51,12 +51,17 @@ export interface MovableMapProps {
   onMoved: (centre: Pin) => void;
 }
 
+export interface Fix extends Pin {
+  /** It may be streets or kilometres off, as indoors or with only approximate location allowed. */
+  isRough?: boolean;
+}
+
 /** Both maps fill their parent and draw no pin: the app lays its own over the centre. */
 export interface Maps {
   Still: ComponentType<{ centre: Pin }>;
   Movable: ComponentType<MovableMapProps>;
   /** Asks for permission if needed, and gives up after a few seconds. */
-  locate: () => Promise<Pin | 'denied' | 'unavailable'>;
+  locate: () => Promise<Fix | 'denied' | 'unavailable'>;
 }
 
 /** What FormData takes as a file. */

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { shallow } from 'zustand/shallow';
 
 import type { Network } from './device';
 
@@ -8,14 +9,20 @@ const isConnected = (state: NetworkState): boolean => state.isConnected ?? true;
 export const network: Network = {
   watch(listener) {
     let wantsFirstState = true;
-    void getNetworkStateAsync().then((state) => {
-      if (wantsFirstState) listener(isConnected(state));
-    });
+    let lastState: NetworkState | undefined;
 
-    const subscription = addNetworkStateListener((state) => {
+    function report(state: NetworkState): void {
       wantsFirstState = false;
+      // Android repeats the state whenever the signal's strength changes.
+      if (shallow(state, lastState)) return;
+      lastState = state;
       listener(isConnected(state));
+    }
+
+    void getNetworkStateAsync().then((state) => {
+      if (wantsFirstState) report(state);
     });
+    const subscription = addNetworkStateListener(report);
 
     return () => {
       wantsFirstState = false;

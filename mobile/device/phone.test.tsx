@@ -58,6 +58,14 @@ describe('the network', () => {
     expect(reports).toEqual([true, false]);
   });
 
+  test('does not pass on a state that the system repeats', async () => {
+    const { reports, disconnect } = watchConnectedPhone();
+    await nativeAnswers();
+    disconnect();
+    disconnect();
+    expect(reports).toEqual([true, false]);
+  });
+
   test('does not let a slow first answer undo a change', async () => {
     const { reports, disconnect } = watchConnectedPhone();
     disconnect();

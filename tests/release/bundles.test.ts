@@ -45,6 +45,13 @@ describe.each(['android', 'ios'])('the %s bundle', (platform) => {
   });
 });
 
+test.each([
+  ['android', true],
+  ['ios', false],
+])('the %s bundle holds the listening service: %s', (platform, holdsIt) => {
+  expect(sources(platform).join().includes('react-native-background-actions')).toBe(holdsIt);
+});
+
 test('the Android bundle is at most 5.5 MB', () => {
   expect(bytecode('android').length).toBeLessThanOrEqual(5_500_000);
 });

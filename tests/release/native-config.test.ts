@@ -54,12 +54,24 @@ describe('the Android app', () => {
       'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.ACCESS_NETWORK_STATE',
       'android.permission.CAMERA',
+      'android.permission.FOREGROUND_SERVICE',
+      'android.permission.FOREGROUND_SERVICE_SPECIAL_USE',
       'android.permission.INTERNET',
       'android.permission.MODIFY_AUDIO_SETTINGS',
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.VIBRATE',
+      'android.permission.WAKE_LOCK',
       // The camera needs it on Android 9 and older.
       'android.permission.WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  test('listens in a service that has no time limit, and says why', () => {
+    expect(manifest.application[0].service).toMatchObject([
+      {
+        $: { 'android:foregroundServiceType': 'specialUse' },
+        property: { $: { 'android:value': expect.stringContaining('a new order rings') } },
+      },
     ]);
   });
 
@@ -100,6 +112,7 @@ describe('the iOS app', () => {
     expect(prompts).toEqual([
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
   });
@@ -109,6 +122,10 @@ describe('the iOS app', () => {
       'CFBundleDisplayName',
       ...prompts,
     ]);
+  });
+
+  test('has the scene life cycle that iOS 27 demands', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest).toHaveProperty('UISceneConfigurations');
   });
 
   test('does not run in the background', () => {

@@ -66,7 +66,7 @@ export function PinPicker({
         <View className="w-full gap-3 rounded-card bg-surface p-4" style={shadows.floating}>
           {outside ? (
             <FailureBanner message={t('errors.fields.pin_outside_iraq')} />
-          ) : locating === 'denied' || locating === 'unavailable' ? (
+          ) : locating !== 'idle' && locating !== 'searching' ? (
             <Banner tone="amber" icon="navigate-outline" title={t(`location.${locating}`)} />
           ) : (
             <View className="flex-row items-center gap-3">

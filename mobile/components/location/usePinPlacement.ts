@@ -2,8 +2,9 @@ import type { Pin } from '@warraq/domain/pin';
 import { useRef, useState } from 'react';
 
 import { useServices } from '../../contexts/services';
+import type { Fix } from '../../device/device';
 
-type Locating = 'idle' | 'searching' | 'denied' | 'unavailable';
+type Locating = 'idle' | 'searching' | 'rough' | 'denied' | 'unavailable';
 
 interface PinPlacement {
   /** Where the map was last sent. */
@@ -35,15 +36,16 @@ export function usePinPlacement(start: Pin): PinPlacement {
     takeFix(await device.maps.locate());
   }
 
-  function takeFix(fix: Pin | 'denied' | 'unavailable'): void {
+  function takeFix(fix: Fix | 'denied' | 'unavailable'): void {
     if (!wantsFix.current) return;
     if (typeof fix === 'string') {
       setLocating(fix);
       return;
     }
-    setLocating('idle');
-    setFocus({ ...fix });
-    setPlaced(fix);
+    const { isRough, ...pin } = fix;
+    setLocating(isRough ? 'rough' : 'idle');
+    setFocus(pin);
+    setPlaced(isRough ? null : pin);
   }
 
   return { focus, placed, locating, moveByHand, locate };

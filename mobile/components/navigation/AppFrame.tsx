@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { LocaleProvider, ThemeProvider } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -32,11 +33,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   }, [ready]);
 
   if (!ready) return null;
+  const barIcons = scheme === 'dark' ? 'light' : 'dark';
   return (
     <KeyboardProvider>
       <LocaleProvider direction={direction}>
         <ThemeProvider value={navigatorTheme(scheme)}>
-          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <StatusBar style={barIcons} />
+          <NavigationBar style={barIcons} />
           <ThemeRoot>
             <ToastProvider>{children}</ToastProvider>
           </ThemeRoot>

@@ -1,12 +1,6 @@
-import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { motion } from '../../theme/tokens';
 
@@ -17,17 +11,13 @@ interface AppearProps {
   children: ReactNode;
 }
 
-/** Fades its children in as they mount. */
+/** Fades its children in as they mount. At rest they are visible, so a lost animation hides nothing. */
 export function Appear({ rise = 0, style, children }: AppearProps): ReactNode {
-  const progress = useSharedValue(0);
-  const entrance = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * rise }],
-  }));
-
-  useEffect(() => {
-    progress.set(withTiming(1, { ...motion.glide, easing: Easing.out(Easing.cubic) }));
-  }, [progress]);
-
-  return <Animated.View style={[style, entrance]}>{children}</Animated.View>;
+  const isStill = useReducedMotion();
+  const entrance = {
+    animationName: { from: { opacity: 0, transform: [{ translateY: rise }] } },
+    animationDuration: motion.glide.duration,
+    animationTimingFunction: 'ease-out',
+  } as const;
+  return <Animated.View style={[style, !isStill && entrance]}>{children}</Animated.View>;
 }

@@ -1,3 +1,4 @@
+import { toLatinDigits } from '@warraq/domain/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,8 @@ export function SearchWell({ label, ...input }: SearchWellProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         {...input}
+        // Groups of Arabic digits turn round in either direction.
+        onChangeText={(text) => input.onChangeText(toLatinDigits(text))}
       />
       {input.value !== '' && (
         <IconButton

@@ -5,6 +5,7 @@ export const location = {
   instruction: 'Move the map until the pin is on the door.',
   confirm: 'Confirm location',
   locate: 'Go to my location',
+  rough: 'This is only roughly where you are. Move the map to the door.',
   denied: 'Warraq has no access to your location. Move the map by hand.',
   unavailable: 'Your location could not be found. Move the map by hand.',
 };
