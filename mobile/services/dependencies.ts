@@ -10,6 +10,7 @@ import type { Disk } from '../stores/disk';
 import type { EditQueue } from '../stores/edit-queue';
 import type { PreferencesStore } from '../stores/preferences';
 import type { SessionStore } from '../stores/session';
+import type { TicksStore } from '../stores/ticks';
 import type { HeldRecords } from './cache/held-records';
 import type { Settings } from './settings';
 
@@ -27,4 +28,5 @@ export interface Dependencies {
   preferences: PreferencesStore;
   queue: EditQueue;
   alerts: AlertsStore;
+  ticks: TicksStore;
 }

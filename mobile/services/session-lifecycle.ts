@@ -34,7 +34,7 @@ export function startSessionLifecycle(
   deps: Dependencies,
   { savedAccount, savedCache }: Parts,
 ): SessionLifecycle {
-  const { device, http, queryClient, session, preferences, queue, alerts } = deps;
+  const { device, http, queryClient, session, preferences, queue, alerts, ticks } = deps;
   let work: Sync | undefined;
   let lastShopId: string | undefined;
 
@@ -58,6 +58,7 @@ export function startSessionLifecycle(
     work = undefined;
     void savedCache.clear();
     alerts.setState(noAlerts);
+    ticks.setState({}, true);
     device.files.clearDownloads();
   }
 

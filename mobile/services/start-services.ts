@@ -7,6 +7,7 @@ import { createDisk } from '../stores/disk';
 import { loadEditQueue } from '../stores/edit-queue';
 import { loadPreferences } from '../stores/preferences';
 import { createSessionStore } from '../stores/session';
+import { loadTicks } from '../stores/ticks';
 import { createClient } from './api/client';
 import { fetchDeliveries } from './api/deliveries';
 import { downloadFile } from './api/download';
@@ -18,6 +19,7 @@ import { loadSavedCache } from './cache/saved-cache';
 import type { Dependencies } from './dependencies';
 import { createEditActions } from './edits/edit-actions';
 import type { EditActions } from './edits/edit-actions';
+import { forgetTicksOfEndedOrders } from './forget-ticks';
 import { loadSavedAccount } from './saved-account';
 import { startSessionLifecycle } from './session-lifecycle';
 import type { SessionLifecycle } from './session-lifecycle';
@@ -34,11 +36,12 @@ export interface Services extends Dependencies, SessionLifecycle {
 /** Builds everything behind the screens. It waits for the disk, never for the network. */
 export async function startServices(device: Device, settings: Settings): Promise<Services> {
   const disk = createDisk(device.storage);
-  const [savedAccount, preferences, queue, alerts] = await Promise.all([
+  const [savedAccount, preferences, queue, alerts, ticks] = await Promise.all([
     loadSavedAccount(disk, device.tokenStore),
     loadPreferences(disk, device.language()),
     loadEditQueue(disk),
     loadAlerts(disk),
+    loadTicks(disk),
   ]);
   const queryClient = createQueryClient();
   const savedCache = await loadSavedCache(disk, queryClient, savedAccount.account?.shop.id);
@@ -65,7 +68,9 @@ export async function startServices(device: Device, settings: Settings): Promise
     preferences,
     queue,
     alerts,
+    ticks,
   };
+  forgetTicksOfEndedOrders(deps);
   return {
     ...deps,
     ...startSessionLifecycle(deps, { savedAccount, savedCache }),

@@ -50,12 +50,51 @@ test('an answered order sends none', async () => {
   expect(await reminders()).toEqual([]);
 });
 
-test('one order sends one SMS, however long it waits', async () => {
+test('an unanswered order sends an SMS every ten minutes, three in all', async () => {
   const { reminders } = await shopWithNewOrder();
+  const countsByMinute: Record<number, number> = {};
 
-  for (const minute of [2, 13, 30]) await atMinute(minute);
+  for (const minute of [2, 11, 12, 21, 22, 32, 480]) {
+    await atMinute(minute);
+    countsByMinute[minute] = (await reminders()).length;
+  }
+
+  expect(countsByMinute).toEqual({ 2: 1, 11: 1, 12: 2, 21: 2, 22: 3, 32: 3, 480: 3 });
+});
+
+test('answering the order ends its reminders', async () => {
+  const { seller, order, reminders } = await shopWithNewOrder();
+  await atMinute(2);
+  await seller.takeTo(order, 'accepted');
+
+  await atMinute(12);
 
   expect(await reminders()).toHaveLength(1);
+});
+
+test('a later order gets three of its own', async () => {
+  const { seller, reminders } = await shopWithNewOrder();
+  for (const minute of [2, 12, 22]) await atMinute(minute);
+  await seller.placeOrder();
+
+  for (const minute of [32, 42, 52, 62]) await atMinute(minute);
+
+  expect(await reminders()).toHaveLength(6);
+});
+
+test.each([
+  ['en', 1, 'Warraq: 1 new order is waiting for your answer. Open the app.'],
+  ['en', 2, 'Warraq: 2 new orders are waiting for your answer. Open the app.'],
+  ['ar', 2, 'ورّاق: لديك طلبان جديدان بانتظار ردّك. افتح التطبيق.'],
+  ['ar', 3, 'ورّاق: لديك 3 طلبات جديدة بانتظار ردّك. افتح التطبيق.'],
+  ['ar', 11, 'ورّاق: لديك 11 طلباً جديداً بانتظار ردّك. افتح التطبيق.'],
+])('in %s the SMS says that %i wait', async (language, waiting, text) => {
+  const { seller, reminders } = await shopWithNewOrder({ language });
+  for (let placed = 1; placed < waiting; placed += 1) await seller.placeOrder();
+
+  await atMinute(2);
+
+  expect(await reminders()).toMatchObject([{ text }]);
 });
 
 test.each([

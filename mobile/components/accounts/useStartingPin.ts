@@ -6,7 +6,7 @@ import { useServices } from '../../contexts/services';
 
 export interface StartingPin {
   /** What put the pin where it is. */
-  source: 'searching' | 'device' | 'baghdad' | 'seller';
+  source: 'searching' | 'device' | 'rough' | 'baghdad' | 'seller';
   /** Looks for the phone's location, the first time that it is called. */
   find: () => Promise<void>;
   /** From now on a late fix leaves the pin alone. */
@@ -25,9 +25,12 @@ export function useStartingPin(movePin: (pin: Pin) => void): StartingPin {
     const fix = await device.maps.locate();
     if (placed.current) return;
 
-    const usable = typeof fix !== 'string' && isInIraq(fix);
-    if (usable) movePin(fix);
-    setSource(usable ? 'device' : 'baghdad');
+    if (typeof fix === 'string' || !isInIraq(fix)) {
+      setSource('baghdad');
+      return;
+    }
+    movePin(fix);
+    setSource(fix.isRough ? 'rough' : 'device');
   }
 
   function markPlaced(): void {

@@ -37,6 +37,7 @@ export const accounts = {
     pin: {
       searching: 'Finding your location…',
       device: 'This is where you are now. Move the pin if the shop is elsewhere.',
+      rough: 'This is only roughly where you are. Move the pin to your shop.',
       baghdad: 'The pin is on central Baghdad. Move it to your shop.',
       seller: 'Drivers will collect orders here.',
     },

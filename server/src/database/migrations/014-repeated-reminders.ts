@@ -6,6 +6,7 @@ export const repeatedReminders: Migration = {
     await sql`
       alter table accounts add column "reminderTimes" timestamptz[] not null default '{}';
       update accounts set "reminderTimes" = array["remindedAt"] where "remindedAt" is not null;
+      alter table accounts drop column "remindedAt";
     `.execute(db);
   },
 };

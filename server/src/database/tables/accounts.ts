@@ -8,8 +8,8 @@ export interface AccountTables {
     shopId: string;
     phone: string;
     passcodeHash: string;
-    /** When the owner last got an SMS about unanswered orders. */
-    remindedAt: Time | null;
+    /** When the owner got the last few SMS about unanswered orders, latest first. */
+    reminderTimes: Generated<string[]>;
   };
   sessions: {
     tokenHash: string;
