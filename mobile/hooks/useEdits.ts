@@ -2,18 +2,55 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { useServices } from '../contexts/services';
+import { useToast } from '../contexts/toast';
+import { useLocale } from '../i18n/useLocale';
 import type { EditActions } from '../services/edits/edit-actions';
+import { shownEdits } from '../services/edits/optimistic';
+import type { Shown } from '../services/edits/optimistic';
+import { outcomeOfEdits } from '../services/edits/outcome';
+import type { Edited } from '../services/edits/outcome';
+import { unsavedEntries } from '../services/edits/unsaved-edits';
+import type { UnsavedEntry } from '../services/edits/unsaved-edits';
 import type { DiskProblem } from '../stores/disk';
 import type { Edit } from '../stores/edit';
-import { waitingEdits, waitingEntries } from '../stores/edit-queue';
-import type { QueueEntry } from '../stores/edit-queue';
+import { isWaiting, waitingEdits } from '../stores/edit-queue';
 import { useShopId } from './useSession';
+
+/** An edit that takes longer than this to send is called waiting. */
+export const USUAL_SENDING_MS = 3_000;
 
 export function useEdits(): EditActions {
   return useServices().edits;
 }
 
-/** The same array for as long as that resource's waiting edits stay the same. */
+/**
+ * Call it right after queueing. It shows `message` once the server has every edit to those
+ * records, and otherwise says that they wait. A refusal has its own banner.
+ */
+export function useToastWhenSaved(): (message: string, edited: Edited) => void {
+  const services = useServices();
+  const { t } = useLocale();
+  const toast = useToast();
+  return (message, edited) => {
+    void outcomeOfEdits(services, edited, USUAL_SENDING_MS).then((outcome) => {
+      if (outcome === 'saved') toast(message);
+      if (outcome === 'waiting') toast(t('edits.waitingToBeSent'), 'info');
+    });
+  };
+}
+
+/** What to lay over that resource's cache. The array stays the same until its edits change. */
+export function useShownEdits(resource: Edit['resource']): Shown[] {
+  const shopId = useShopId();
+  return useStore(
+    useServices().queue,
+    useShallow(({ entries }) =>
+      shownEdits(entries, shopId).filter((edit) => edit.resource === resource),
+    ),
+  );
+}
+
+/** Those that the server has yet to take. */
 export function useWaitingEdits(resource: Edit['resource']): Edit[] {
   const shopId = useShopId();
   return useStore(
@@ -22,27 +59,17 @@ export function useWaitingEdits(resource: Edit['resource']): Edit[] {
   );
 }
 
-/** Oldest first. Each is kept, across restarts too, until it is dismissed. */
-export function useRefusedEdits(): { refused: QueueEntry[]; dismiss: (entry: QueueEntry) => void } {
-  const { queue } = useServices();
+export function useUnsavedEdits(): { waiting: UnsavedEntry[]; refused: UnsavedEntry[] } {
   const shopId = useShopId();
-  const refused = useStore(
-    queue,
-    useShallow(({ entries }) =>
-      entries.filter((entry) => entry.shopId === shopId && entry.refusal),
-    ),
+  const unsaved = useStore(
+    useServices().queue,
+    useShallow(({ entries }) => unsavedEntries(entries, shopId)),
   );
-  return { refused, dismiss: (seen) => queue.getState().removeWhere((entry) => entry === seen) };
+  return { waiting: unsaved.filter(isWaiting), refused: unsaved.filter(({ refusal }) => refusal) };
 }
 
-export function useConnection(): { offline: boolean; waitingEdits: number } {
-  const { connection, queue } = useServices();
-  const shopId = useShopId();
-  const offline = useStore(connection) === 'offline';
-  return {
-    offline,
-    waitingEdits: useStore(queue, (state) => waitingEntries(state, shopId).length),
-  };
+export function useConnection(): { offline: boolean } {
+  return { offline: useStore(useServices().connection) === 'offline' };
 }
 
 export function useDiskProblem(): { problem: DiskProblem | null; dismiss: () => void } {

@@ -1,21 +1,20 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
-import type { Shop } from '@warraq/domain/shop';
 import { useState } from 'react';
 
 import { useServices } from '../contexts/services';
-import { changeShop, resubmitShop } from '../services/api/shop';
+import { resubmitShop } from '../services/api/shop';
 import { refresh } from '../services/cache/query-client';
 import { shopQuery } from '../services/cache/shop-queries';
 import { applyShopEdits } from '../services/edits/optimistic';
 import type { OptimisticShop } from '../services/edits/optimistic';
-import { waitingEdits } from '../stores/edit-queue';
-import { useWaitingEdits } from './useEdits';
-import { useShopId } from './useSession';
+import { outcomeOfEdits } from '../services/edits/outcome';
+import type { Outcome } from '../services/edits/outcome';
+import { useShownEdits, useWaitingEdits } from './useEdits';
 
 export function useShop(): OptimisticShop {
   const services = useServices();
-  const edits = useWaitingEdits('shop');
+  const edits = useShownEdits('shop');
   const { data } = useQuery(shopQuery(services));
   // Signing out empties the cache a moment before the screens close.
   const [account] = useState(services.session.getState().account);
@@ -29,23 +28,18 @@ export function useSwitchWaiting(): boolean {
   return useWaitingEdits('shop').some(({ action }) => action === 'switch');
 }
 
-export function useResubmitShopOnline(): UseMutationResult<Shop, Error, void> {
+/** The review must see the corrections, so it resubmits only if their outcome is `saved`. */
+export function useResubmitShopOnline(): UseMutationResult<Outcome, Error, void> {
   const services = useServices();
-  const { http, queryClient, queue } = services;
-  const shopId = useShopId();
+  const { http, queryClient } = services;
   return useMutation({
-    mutationFn: async () => {
-      // The review must see the corrections, which may be waiting behind photos.
-      for (const edit of waitingEdits(queue.getState(), shopId)) {
-        if (edit.resource === 'shop' && edit.action === 'change')
-          await changeShop(http, edit.changes);
-      }
-      return resubmitShop(http);
-    },
-    onSuccess: (shop) => {
-      queryClient.setQueryData(shopQuery(services).queryKey, shop);
+    async mutationFn() {
+      const corrections = await outcomeOfEdits(services, 'shop');
+      if (corrections !== 'saved') return corrections;
+      queryClient.setQueryData(shopQuery(services).queryKey, await resubmitShop(http));
       // A slow reply may already be older than the review's answer.
       void refresh(queryClient, shopQuery(services));
+      return corrections;
     },
   });
 }

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
-/** Offline when the phone has no network or the last request got no answer. */
+/** Offline when the phone has no network or the server could not serve the last request. */
 export type ConnectionStore = StoreApi<'online' | 'offline'>;
 
 export function createConnectionStore(): ConnectionStore {

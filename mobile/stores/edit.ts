@@ -1,6 +1,8 @@
 import type {
   BulkProductChanges,
+  NewPrice,
   NewProduct,
+  NewProductWithId,
   NewSection,
   ProductChanges,
   SectionChanges,
@@ -28,14 +30,46 @@ export type SectionEdit = { resource: 'sections' } & (
 
 export type ProductEdit = { resource: 'products' } & (
   | { action: 'create'; id: string; product: NewProduct }
-  | { action: 'createMany'; items: (NewProduct & { id: string })[] }
+  | { action: 'createMany'; items: NewProductWithId[] }
   | { action: 'change'; id: string; changes: ProductChanges }
   | { action: 'changeMany'; ids: string[]; changes: Omit<BulkProductChanges, 'ids'> }
-  | { action: 'setPrices'; items: { id: string; price: number }[] }
+  | { action: 'setPrices'; items: NewPrice[] }
   | { action: 'photo'; id: string; photo: string }
   | { action: 'delete'; id: string }
   | { action: 'deleteMany'; ids: string[] }
 );
 
-/** Sending an edit twice does what sending it once does. Edits are stored on disk as they are. */
-export type Edit = ShopEdit | SectionEdit | ProductEdit;
+export interface NotificationEdit {
+  resource: 'notifications';
+  action: 'read';
+  /** One notification, those about an order or a delivery, or all; none newer than `upTo`. */
+  which: { id?: string; refId?: string; upTo?: string };
+  /** How many of them this phone was showing as unread. */
+  unread: number;
+}
+
+/** An edit holds absolute values, and is stored on disk as it is. */
+export type Edit = ShopEdit | SectionEdit | ProductEdit | NotificationEdit;
+
+/** The sections or products that an edit makes, changes or deletes. */
+export function idsOf(edit: Edit): string[] {
+  if ('id' in edit) return [edit.id];
+  if ('ids' in edit) return edit.ids;
+  return 'items' in edit ? edit.items.map(({ id }) => id) : [];
+}
+
+/** The sections that an edit puts products in. */
+export function targetSectionIds(edit: Edit): string[] {
+  if (edit.resource !== 'products') return [];
+  if (edit.action === 'create') return [edit.product.sectionId];
+  if (edit.action === 'createMany') return edit.items.map(({ sectionId }) => sectionId);
+  return 'changes' in edit && edit.changes.sectionId ? [edit.changes.sectionId] : [];
+}
+
+export function creates({ action }: Edit): boolean {
+  return action === 'create' || action === 'createMany';
+}
+
+export function deletes({ action }: Edit): boolean {
+  return action === 'delete' || action === 'deleteMany';
+}

@@ -9,6 +9,7 @@ import {
   applyProductEdits,
   applySectionEdits,
   applyShopEdits,
+  shownEdits,
 } from '@warraq/mobile/services/edits/optimistic';
 import { startServices } from '@warraq/mobile/services/start-services';
 import { waitingEdits } from '@warraq/mobile/stores/edit-queue';
@@ -24,18 +25,19 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
   const phone = await createFakePhone(serverUrl);
   let services = await startServices(phone.device, phone.settings);
 
-  const waiting = () =>
-    waitingEdits(services.queue.getState(), services.session.getState().account?.shop.id);
+  const shopId = () => services.session.getState().account?.shop.id;
+  const waiting = () => waitingEdits(services.queue.getState(), shopId());
+  const shown = () => shownEdits(services.queue.getState().entries, shopId());
 
-  /** Waits until the first sync is in, every edit is sent and nothing is being fetched. */
+  /** Waits until the first sync is in, every edit is in the cache and nothing is being fetched. */
   async function settled() {
     await expect
       .poll(() => ({
         synced: !Object.values(services.alerts.getState()).includes(null),
-        waiting: waiting(),
+        edits: shown(),
         fetching: services.queryClient.isFetching(),
       }))
-      .toEqual({ synced: true, waiting: [], fetching: 0 });
+      .toEqual({ synced: true, edits: [], fetching: 0 });
   }
 
   /** Waits for the sync that `cause` leads to, and for what it refetches. */
@@ -81,8 +83,8 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
     deliveries: () => cached(services, ({ deliveries }) => deliveries.query)?.items ?? [],
     waiting,
     refused: () => services.queue.getState().entries.filter(({ refusal }) => refusal),
-    shop: () => applyShopEdits(cached(services, shopQuery)!, waiting()),
-    sections: () => applySectionEdits(cached(services, sectionsQuery) ?? [], waiting()),
-    products: () => applyProductEdits(cached(services, productsQuery)?.items ?? [], waiting()),
+    shop: () => applyShopEdits(cached(services, shopQuery)!, shown()),
+    sections: () => applySectionEdits(cached(services, sectionsQuery) ?? [], shown()),
+    products: () => applyProductEdits(cached(services, productsQuery)?.items ?? [], shown()),
   };
 }

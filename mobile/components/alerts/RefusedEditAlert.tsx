@@ -1,23 +1,29 @@
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useRefusedEdits } from '../../hooks/useEdits';
+import { useServices } from '../../contexts/services';
+import { useUnsavedEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import { RequestError } from '../../services/api/request-error';
+import { discardEdit, lacksSection } from '../../services/edits/unsaved-edits';
+import { creates } from '../../stores/edit';
+import { explainRefusal } from '../edits/describe-edit';
 import { Banner } from '../ui/Banner';
 import { Floating } from './Floating';
 
 export function RefusedEditAlert(): ReactNode {
-  const { t, explain } = useLocale();
-  const { refused, dismiss } = useRefusedEdits();
-  const [oldest, ...others] = refused;
-  if (!oldest?.refusal) return null;
+  const locale = useLocale();
+  const { t } = locale;
+  const { queue } = useServices();
+  const [oldest, ...others] = useUnsavedEdits().refused;
+  const isListOpen = usePathname() === '/edits';
+  if (!oldest?.refusal || isListOpen) return null;
 
-  const { edit, subject, refusal } = oldest;
+  const { id, edit, subject, refusal } = oldest;
+  const isNew = creates(edit);
   const title = subject
-    ? t('alerts.refused.subject', { name: subject })
-    : t(`alerts.refused.${edit.resource}`);
-  const reason = explain(new RequestError(refusal.status, { ...refusal, message: title }));
-  const more = others.length > 0 ? [t('alerts.refused.more', { count: others.length })] : [];
+    ? t(isNew ? 'edits.undone.new' : 'edits.undone.subject', { name: subject })
+    : t(isNew ? 'edits.undone.newProducts' : `edits.undone.${edit.resource}`);
+  const more = others.length > 0 ? [t('edits.undone.more', { count: others.length })] : [];
 
   return (
     <Floating announcement={title}>
@@ -25,8 +31,13 @@ export function RefusedEditAlert(): ReactNode {
         tone="amber"
         icon="arrow-undo"
         title={title}
-        message={[reason, ...more].join('\n')}
-        onDismiss={() => dismiss(oldest)}
+        message={[explainRefusal(locale, refusal), ...more].join('\n')}
+        action={{
+          label: t(lacksSection(oldest) ? 'edits.chooseSection' : 'edits.review'),
+          onPress: () => router.navigate('/edits'),
+        }}
+        // What was typed for a new product is thrown away only from the list, after a question.
+        onDismiss={isNew ? undefined : () => discardEdit(queue, id)}
       />
     </Floating>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
+import { BalanceWarning } from '../cash/BalanceWarning';
 import { TopicRow } from '../profile/TopicRow';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -39,6 +40,7 @@ export function ConfirmByWord({ onConfirmed }: { onConfirmed: () => void }): Rea
           />
         ))}
       </RowGroup>
+      <BalanceWarning />
       <Card>
         <FormTextField
           control={form.control}

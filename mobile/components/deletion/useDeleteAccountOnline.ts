@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { UseMutationResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useServices } from '../../contexts/services';
-import { deleteAccount } from '../../services/api/account';
-import { isUnsettled } from '../../services/api/request-error';
-import { fetchShop } from '../../services/api/shop';
+import { useShopId } from '../../hooks/useSession';
+import { deleteAccount, isAccountDeleted } from '../../services/api/account';
+import { hasCode, isUnsettled } from '../../services/api/request-error';
 
 const RECHECK_MS = 2_000;
 
@@ -13,28 +14,31 @@ export function useDeleteAccountOnline(
   onDeleted: () => void,
 ): UseMutationResult<void, Error, string> {
   const { http, session, forget } = useServices();
+  // The session may end before the answer comes.
+  const [shopId] = useState(useShopId());
 
   async function finish(): Promise<void> {
     await forget();
     onDeleted();
   }
 
-  // After a lost reply, a 401 is the only sign that the account is gone.
-  async function finishIfSessionEnded(): Promise<void> {
-    if (session.getState().expired) await finish();
-  }
-
-  // A mutation, so that it goes on asking after the screen has closed.
-  const { mutate: askUntilAnswered } = useMutation({
-    mutationFn: () => fetchShop(http),
+  // A lost reply or a 401 proves nothing: a reset passcode also ends the session. This is a
+  // mutation, so that it goes on asking after the screen has closed.
+  const { mutate: askWhetherDeleted } = useMutation({
+    mutationFn: () => isAccountDeleted(http, shopId),
     retry: (_failures, error) => isUnsettled(error),
     retryDelay: RECHECK_MS,
-    onError: finishIfSessionEnded,
+    async onSuccess(isDeleted) {
+      const signedInShopId = session.getState().account?.shop.id ?? shopId;
+      if (isDeleted && signedInShopId === shopId) await finish();
+    },
   });
 
   return useMutation({
     mutationFn: (passcode) => deleteAccount(http, passcode),
     onSuccess: finish,
-    onError: (error) => (isUnsettled(error) ? askUntilAnswered() : finishIfSessionEnded()),
+    onError(error) {
+      if (isUnsettled(error) || hasCode(error, 'unauthorized')) askWhetherDeleted();
+    },
   });
 }

@@ -6,7 +6,6 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
-import { useConnection } from '../../hooks/useEdits';
 import { OfflineBar } from '../ui/OfflineBar';
 
 /** The frame of a tab that starts with a hero under the status bar, in place of a header. */
@@ -14,15 +13,15 @@ export function HeroScroll({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const tabBar = useTabBarFrame();
   const isFocused = useIsFocused();
-  const { offline } = useConnection();
   const [scrolled, setScrolled] = useState(false);
 
   return (
     <View className="flex-1 bg-page">
       {isFocused && <StatusBar style="light" />}
-      {/* Keeps the light status bar readable once the hero has moved from under it. */}
+      {/* These keep the light status bar readable when the hero is pushed down or scrolled away. */}
+      <View className="absolute inset-x-0 bg-hero" style={{ height: insets.top }} />
       <View
-        className={`z-10 ${scrolled || offline ? 'bg-hero' : 'bg-hero/0'}`}
+        className={`z-10 ${scrolled ? 'bg-hero' : 'bg-hero/0'}`}
         style={{ paddingTop: insets.top }}
       >
         <OfflineBar />

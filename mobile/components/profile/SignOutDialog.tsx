@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useConnection } from '../../hooks/useEdits';
+import { useUnsavedEdits } from '../../hooks/useEdits';
 import { useSession } from '../../hooks/useSession';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
@@ -9,7 +9,7 @@ import { Dialog } from '../ui/Dialog';
 export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useLocale();
   const { signOut } = useSession();
-  const { waitingEdits } = useConnection();
+  const waitingEdits = useUnsavedEdits().waiting.length;
   const losesEdits = waitingEdits > 0;
 
   return (

@@ -24,6 +24,7 @@ export interface DialogProps {
   cancelLabel?: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** What was confirmed can no longer be called off, so nothing closes the dialog. */
   busy?: boolean;
   /** Why confirming failed. */
   failure?: string | null;
@@ -49,13 +50,17 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
+  function cancel(): void {
+    if (!busy) onCancel();
+  }
+
   return (
-    <Overlay title={title} onClose={onCancel}>
+    <Overlay title={title} onClose={cancel}>
       <View
         className="flex-1 items-center justify-center px-6"
         style={{ paddingTop: insets.top + 16, paddingBottom: insets.bottom + 16 }}
       >
-        <Scrim onPress={onCancel} />
+        <Scrim onPress={cancel} />
         <Appear rise={16} style={{ flexShrink: 1, width: '100%', maxWidth: 380 }}>
           <View
             role="alertdialog"
@@ -88,6 +93,7 @@ export function Dialog({
               <Button
                 variant="secondary"
                 label={cancelLabel ?? t('common.notNow')}
+                disabled={busy}
                 onPress={onCancel}
               />
             </View>

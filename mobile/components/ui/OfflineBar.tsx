@@ -1,32 +1,61 @@
+import { router, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { useConnection } from '../../hooks/useEdits';
+import { useNow } from '../../hooks/ui/useNow';
+import { useConnection, useUnsavedEdits, USUAL_SENDING_MS } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** Shows while the server is out of reach, and also online while an edit is slow to be sent. */
 export function OfflineBar(): ReactNode {
-  const { t } = useLocale();
-  const { offline, waitingEdits } = useConnection();
-  if (!offline) return null;
+  const { offline } = useConnection();
+  const { waiting } = useUnsavedEdits();
+  const [oldest] = waiting;
+  const bar = <Bar offline={offline} count={waiting.length} />;
+  if (offline) return bar;
+  return oldest && <OnceOverdue queuedAt={oldest.queuedAt}>{bar}</OnceOverdue>;
+}
 
-  return (
+function OnceOverdue({ queuedAt, children }: { queuedAt: number; children: ReactNode }): ReactNode {
+  return useNow(1).getTime() - queuedAt >= USUAL_SENDING_MS && children;
+}
+
+function Bar({ offline, count }: { offline: boolean; count: number }): ReactNode {
+  const { t } = useLocale();
+  const opensList = usePathname() !== '/edits' && count > 0;
+
+  const status = (
     <View
-      accessible
+      accessible={!opensList}
       role="status"
       aria-live="polite"
       className="flex-row flex-wrap items-center justify-center gap-x-2 bg-soft px-4 py-1.5"
     >
-      <Icon name="cloud-offline" size={15} color="page" />
-      <Text variant="label" weight="bold" color="page">
-        {t('notices.offline')}
-      </Text>
-      {waitingEdits > 0 && (
-        <Text variant="detail" color="page">
-          {t('notices.waitingEdits', { count: waitingEdits })}
+      <Icon name={offline ? 'cloud-offline' : 'cloud-upload'} size={15} color="page" />
+      {offline && (
+        <Text variant="label" weight="bold" color="page">
+          {t('notices.offline')}
         </Text>
       )}
+      {count > 0 && (
+        <Text variant="detail" color="page">
+          {t('notices.waitingEdits', { count })}
+        </Text>
+      )}
+      {opensList && <Icon name="chevron-forward" size={15} color="page" />}
     </View>
+  );
+  if (!opensList) return status;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => router.navigate('/edits')}
+      className="min-h-11 justify-center bg-soft active:opacity-80"
+    >
+      {status}
+    </Pressable>
   );
 }

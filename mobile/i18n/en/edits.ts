@@ -1,1 +1,74 @@
-export const edits = {};
+export const edits = {
+  waitingToBeSent: 'Waiting to be sent. Customers do not see this yet.',
+
+  title: 'Unsaved edits',
+  subtitle: 'Customers do not see these yet',
+  empty: {
+    title: 'Nothing is waiting',
+    message: 'An edit is listed here until Warraq has it.',
+  },
+  waiting: 'Waiting to be sent',
+  refused: 'Not accepted',
+  review: 'See the unsaved edits',
+  chooseSection: 'Choose another section',
+  sectionIsForAll: 'For all that was meant for the deleted one',
+  discard: {
+    action: 'Discard',
+    spoken: 'Discard: %{about}, %{does}',
+    title: 'Discard this edit?',
+    message: '%{about}\n%{does}',
+  },
+
+  about: {
+    shop: 'Your shop',
+    sections: 'Your sections',
+    products: { one: '1 product', other: '%{formattedCount} products' },
+  },
+  separator: ', ',
+  details: 'Change the details',
+  shop: {
+    open: 'Take orders',
+    pause: 'Pause orders',
+    hours: 'Change the hours',
+    printing: 'Change printing',
+    address: 'Change the address',
+    language: 'Change the language',
+    logo: 'New logo',
+    removeLogo: 'Remove the logo',
+  },
+  sections: {
+    create: 'New section',
+    change: 'Rename the section',
+    order: 'Change their order',
+    delete: 'Delete the section',
+  },
+  products: {
+    create: 'New product at %{price}',
+    createMany: 'Add to the menu',
+    soldOut: 'Mark sold out',
+    inStock: 'Mark in stock',
+    hide: 'Hide from customers',
+    show: 'Show to customers',
+    price: 'Set the price to %{price}',
+    setPrices: 'Change the price',
+    move: 'Move to another section',
+    photo: 'New photo',
+    removePhoto: 'Remove the photo',
+    delete: 'Delete the product',
+    deleteMany: 'Delete from the menu',
+  },
+
+  undone: {
+    new: '“%{name}” was not added',
+    newProducts: 'Your new products were not added',
+    subject: 'A change to “%{name}” was undone',
+    shop: 'A change to your shop was undone',
+    sections: 'A change to your sections was undone',
+    products: 'A change to your products was undone',
+    more: { one: '1 more was undone too', other: '%{formattedCount} more were undone too' },
+  },
+  beforeReview: {
+    waiting: 'Your changes are still waiting to be sent. Try again once they have gone.',
+    undone: 'One of your changes was not saved. Check the details and try again.',
+  },
+};

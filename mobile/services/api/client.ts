@@ -1,28 +1,13 @@
-import type { ErrorBody } from '@warraq/domain/api';
+import { ANSWER_HEADER } from '@warraq/domain/api';
 import axios from 'axios';
 import type { AxiosInstance, AxiosResponse } from 'axios';
 
 import type { ConnectionStore } from '../../stores/connection';
-import { expireSession } from '../../stores/session';
 import type { SessionStore } from '../../stores/session';
-import { numberEdits } from './number-edits';
-import { noAnswerError, RequestError } from './request-error';
+import { judgeAnswer } from './judge-answer';
+import { noAnswerError } from './request-error';
 
 const TIMEOUT_MS = 15_000;
-
-/** For a photo, a spreadsheet or a whole menu on a weak network. */
-export const TRANSFER_TIMEOUT_MS = 180_000;
-
-function isErrorBody(body: unknown): body is ErrorBody {
-  return typeof body === 'object' && body !== null && 'code' in body;
-}
-
-function refusalOf({ status, data, headers }: AxiosResponse<unknown>): RequestError {
-  const body: ErrorBody = isErrorBody(data)
-    ? data
-    : { code: 'internal', message: `HTTP ${status}` };
-  return new RequestError(status, body, Number(headers['retry-after']) || null);
-}
 
 function tokenSentWith({ config }: AxiosResponse): string | undefined {
   const header = config.headers.Authorization;
@@ -49,13 +34,13 @@ export function createClient(
 
   http.interceptors.response.use(
     (response) => {
-      connection.setState('online');
-      const token = tokenSentWith(response);
-      const { account } = session.getState();
-      const isForAnotherAccount = token && account && token !== account.token;
-      if (isForAnotherAccount) throw noAnswerError();
-      if (response.status === 401) expireSession(session, token);
-      if (response.status >= 300) throw refusalOf(response);
+      const failure = judgeAnswer({ session, connection }, tokenSentWith(response), {
+        isFromWarraq: ANSWER_HEADER in response.headers,
+        status: response.status,
+        body: response.data,
+        retryAfterSeconds: Number(response.headers['retry-after']) || null,
+      });
+      if (failure) throw failure;
       return response;
     },
     (error: unknown) => {
@@ -64,6 +49,5 @@ export function createClient(
     },
   );
 
-  numberEdits(http);
   return http;
 }

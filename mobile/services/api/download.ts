@@ -1,45 +1,45 @@
-import { CanceledError } from 'axios';
+import { isCancel } from 'axios';
 
 import type { Download, LocalFile } from '../../device/device';
-import { expireSession } from '../../stores/session';
 import type { Dependencies } from '../dependencies';
-import { noAnswerError, RequestError } from './request-error';
+import { judgeAnswer } from './judge-answer';
+import { noAnswerError } from './request-error';
 import { untilStalled } from './until-stalled';
 
-export type DownloadRequest = Omit<Download, 'url' | 'token'> & {
-  path: string;
-  signal?: AbortSignal;
-};
+export type DownloadRequest = Omit<Download, 'url' | 'token'> & { path: string };
 
-const STALL_MS = 30_000;
-
-/** A download goes straight to disk, past axios, so it repeats what the client does for a request. */
+/** Goes straight to disk, past axios. If `signal` ends it, it rejects with a CanceledError. */
 export async function downloadFile(
-  { device, settings, session, connection }: Dependencies,
-  { path, signal: cancel, ...download }: DownloadRequest,
+  deps: Dependencies,
+  { path, ...download }: DownloadRequest,
 ): Promise<LocalFile> {
+  const { device, settings, session, connection } = deps;
   const token = session.getState().account?.token ?? '';
-  const result = await untilStalled({ stallMs: STALL_MS, cancel }, (signal, reportProgress) => {
-    function onProgress(fraction: number): void {
-      reportProgress();
-      download.onProgress(fraction);
-    }
-    const request = { ...download, url: settings.serverUrl + path, token, signal, onProgress };
-    return device.files.download(request);
-  }).catch(() => null);
 
-  if (cancel?.aborted) throw new CanceledError();
-  connection.setState(result ? 'online' : 'offline');
-  if (!result) throw noAnswerError();
+  const result = await untilStalled(download.signal, (signal, reportProgress) =>
+    device.files.download({
+      ...download,
+      url: settings.serverUrl + path,
+      token,
+      signal,
+      onProgress(fraction) {
+        reportProgress();
+        download.onProgress(fraction);
+      },
+    }),
+  ).catch((error: unknown) => {
+    if (isCancel(error)) throw error;
+    connection.setState('offline');
+    throw noAnswerError();
+  });
+
+  if ('refusedWith' in result) {
+    throw judgeAnswer(deps, token, { ...result, status: result.refusedWith }) ?? noAnswerError();
+  }
+  connection.setState('online');
   if (token !== session.getState().account?.token) {
     device.files.clearDownloads();
     throw noAnswerError();
-  }
-  if ('refusedWith' in result) {
-    const status = result.refusedWith;
-    if (status === 401) expireSession(session, token);
-    const code = status === 404 ? 'not_found' : 'internal';
-    throw new RequestError(status, { code, message: `HTTP ${status}` });
   }
   return result;
 }

@@ -8,7 +8,8 @@ export async function uploadImage(
   http: AxiosInstance,
   photo: UploadPart,
   shape: PhotoShape,
+  signal: AbortSignal,
 ): Promise<string> {
   const params = shape === 'square' ? { shape } : {};
-  return (await postFile<{ url: string }>(http, '/images', photo, { params })).url;
+  return (await postFile<{ url: string }>(http, '/images', photo, { params, signal })).url;
 }

@@ -21,20 +21,3 @@ export async function fetchNotification(
   const path = `/notifications/${encodeURIComponent(id)}`;
   return (await http.get<ShopNotification>(path, { params: { language } })).data;
 }
-
-export async function markNotificationRead(http: AxiosInstance, id: string): Promise<void> {
-  await http.put(`/notifications/${encodeURIComponent(id)}`, { read: true });
-}
-
-/** `refId` is an order's or a delivery's id. */
-export async function markNotificationsReadAbout(
-  http: AxiosInstance,
-  refId: string,
-): Promise<void> {
-  // The reply is a page of the list, which nothing here reads.
-  await http.put('/notifications', { read: true, refId }, { params: { limit: 1 } });
-}
-
-export async function markAllNotificationsRead(http: AxiosInstance): Promise<void> {
-  await http.put('/notifications', { read: true });
-}

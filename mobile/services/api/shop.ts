@@ -1,13 +1,8 @@
 import type { Shop } from '@warraq/domain/shop';
-import type { ShopChanges } from '@warraq/domain/shop-changes';
 import type { AxiosInstance } from 'axios';
 
 export async function fetchShop(http: AxiosInstance): Promise<Shop> {
   return (await http.get<Shop>('/shop')).data;
-}
-
-export async function changeShop(http: AxiosInstance, changes: ShopChanges): Promise<void> {
-  await http.put('/shop', changes);
 }
 
 export async function resubmitShop(http: AxiosInstance): Promise<Shop> {

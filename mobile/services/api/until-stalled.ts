@@ -1,26 +1,35 @@
-/** Tells the watch that bytes have moved, and how much longer than usual the next may take. */
+import { CanceledError } from 'axios';
+import type { GenericAbortSignal } from 'axios';
+
+const STALL_MS = 30_000;
+
+/** Says that bytes have moved, and how much longer than usual the next ones may take. */
 type ReportProgress = (extraMs?: number) => void;
 
-/** Runs a transfer for as long as it keeps moving. `cancel` ends it sooner. */
+/** Runs a transfer for as long as it keeps moving. `cancel` ends it with a CanceledError. */
 export async function untilStalled<Result>(
-  { stallMs, cancel }: { stallMs: number; cancel?: AbortSignal },
+  cancel: GenericAbortSignal | undefined,
   transfer: (signal: AbortSignal, reportProgress: ReportProgress) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
-  const end = (): void => controller.abort();
-  let timer = setTimeout(end, stallMs);
+  const abort = (): void => controller.abort();
+  let timer = setTimeout(abort, STALL_MS);
+  let hasEnded = false;
 
   function reportProgress(extraMs = 0): void {
     clearTimeout(timer);
-    timer = setTimeout(end, stallMs + extraMs);
+    if (!hasEnded) timer = setTimeout(abort, STALL_MS + extraMs);
   }
 
-  if (cancel?.aborted) end();
-  cancel?.addEventListener('abort', end);
+  if (cancel?.aborted) abort();
+  cancel?.addEventListener?.('abort', abort);
   try {
     return await transfer(controller.signal, reportProgress);
+  } catch (cause) {
+    throw cancel?.aborted ? new CanceledError() : new Error('The transfer broke off', { cause });
   } finally {
+    hasEnded = true;
     clearTimeout(timer);
-    cancel?.removeEventListener('abort', end);
+    cancel?.removeEventListener?.('abort', abort);
   }
 }

@@ -1,7 +1,10 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import type { UploadPart } from '../../device/device';
-import { TRANSFER_TIMEOUT_MS } from './client';
+import { asTransfer } from './transfer';
+
+/** A file may wait its turn at the server before it is opened. */
+const FILE_WORK_MS = 60_000;
 
 export async function postFile<Reply>(
   http: AxiosInstance,
@@ -11,5 +14,6 @@ export async function postFile<Reply>(
 ): Promise<Reply> {
   const form = new FormData();
   form.append('file', file);
-  return (await http.postForm<Reply>(path, form, { timeout: TRANSFER_TIMEOUT_MS, ...config })).data;
+  const transfer = { ...asTransfer, timeout: FILE_WORK_MS, ...config };
+  return (await http.postForm<Reply>(path, form, transfer)).data;
 }

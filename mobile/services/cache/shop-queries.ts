@@ -49,13 +49,11 @@ export function productsQuery({ http }: Dependencies): UseQueryOptions<SyncedPro
   return {
     queryKey: ['products'],
     async queryFn({ client, queryKey }) {
-      const state = client.getQueryState<SyncedProducts>(queryKey);
-      if (!state?.data) return fetchAll();
+      const known = client.getQueryData<SyncedProducts>(queryKey);
+      if (!known) return fetchAll();
       try {
-        // Most deltas are tiny, so only a second try waits long.
-        const patient = state.fetchFailureCount > 0;
-        const delta = await fetchProductChanges(http, state.data.syncCursor, { patient });
-        return { items: applyDelta(state.data.items, delta), syncCursor: delta.syncCursor };
+        const delta = await fetchProductChanges(http, known.syncCursor);
+        return { items: applyDelta(known.items, delta), syncCursor: delta.syncCursor };
       } catch (error) {
         if (!hasCode(error, 'cursor_expired')) throw error;
         return fetchAll();

@@ -1,6 +1,8 @@
+import { limits } from '@warraq/domain/limits';
 import { sectionName } from '@warraq/domain/menu';
 import type {
   BulkProductChanges,
+  NewPrice,
   NewProduct,
   NewSection,
   ProductChanges,
@@ -8,13 +10,12 @@ import type {
 } from '@warraq/domain/menu-changes';
 import type { ShopChanges } from '@warraq/domain/shop-changes';
 
-import type { Edit, SwitchChanges } from '../../stores/edit';
-import { waitingEdits } from '../../stores/edit-queue';
+import type { Edit, NotificationEdit, SwitchChanges } from '../../stores/edit';
+import { isWaiting } from '../../stores/edit-queue';
 import { cached, productsQuery, sectionsQuery } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
-import { applyProductEdits, applySectionEdits } from './optimistic';
-
-const PRODUCTS_PER_REQUEST = 200;
+import { applyProductEdits, applySectionEdits, shownEdits } from './optimistic';
+import { groupByCreation, replaces } from './related-edits';
 
 /** Each shows at once and is sent when it can be. Those that create return the new id. */
 export interface EditActions {
@@ -31,8 +32,9 @@ export interface EditActions {
   queueBulkProductChanges: (changes: BulkProductChanges) => void;
   queueProductDeletion: (id: string) => void;
   queueNewProducts: (products: NewProduct[]) => string[];
-  queuePrices: (items: { id: string; price: number }[]) => void;
+  queuePrices: (prices: NewPrice[]) => void;
   queueBulkProductDeletion: (ids: string[]) => void;
+  queueRead: (read: Pick<NotificationEdit, 'which' | 'unread'>) => void;
 }
 
 export function createEditActions(deps: Dependencies): EditActions {
@@ -40,11 +42,12 @@ export function createEditActions(deps: Dependencies): EditActions {
 
   function subjectOf(edit: Edit, earlier: Edit[]): string | null {
     if (!('id' in edit)) return null;
-    const edits = edit.action === 'create' ? [edit] : earlier;
     if (edit.resource === 'products') {
-      const products = applyProductEdits(cached(deps, productsQuery)?.items ?? [], edits);
+      if (edit.action === 'create') return edit.product.name;
+      const products = applyProductEdits(cached(deps, productsQuery)?.items ?? [], earlier);
       return products.find(({ id }) => id === edit.id)?.name ?? null;
     }
+    const edits = edit.action === 'create' ? [edit] : earlier;
     const sections = cached(deps, sectionsQuery) ?? [];
     const section = applySectionEdits(sections, edits).find(({ id }) => id === edit.id);
     return section ? sectionName(section, preferences.getState().language) : null;
@@ -54,12 +57,15 @@ export function createEditActions(deps: Dependencies): EditActions {
     const shopId = session.getState().account?.shop.id;
     const changesNothing = 'changes' in edit && Object.keys(edit.changes).length === 0;
     if (!shopId || changesNothing) return;
-    if (edit.action === 'switch') {
-      // Replaying earlier flips would open a paused shop for a moment.
-      queue.getState().removeWhere((old) => old.shopId === shopId && old.edit.action === 'switch');
-    }
-    const subject = subjectOf(edit, waitingEdits(queue.getState(), shopId));
+    const subject = subjectOf(edit, shownEdits(queue.getState().entries, shopId));
+    queue
+      .getState()
+      .removeWhere((old) => old.shopId === shopId && isWaiting(old) && replaces(edit, old.edit));
     queue.getState().add({ shopId, edit, subject });
+  }
+
+  function groupIds(ids: string[]): string[][] {
+    return groupByCreation(ids, (id) => id, queue.getState().entries);
   }
 
   return {
@@ -85,23 +91,29 @@ export function createEditActions(deps: Dependencies): EditActions {
     queueProductChanges: (id, changes) =>
       add({ resource: 'products', action: 'change', id, changes }),
     queueProductPhoto: (id, photo) => add({ resource: 'products', action: 'photo', id, photo }),
-    queueBulkProductChanges: ({ ids, ...changes }) =>
-      add({ resource: 'products', action: 'changeMany', ids, changes }),
+    queueBulkProductChanges({ ids: all, ...changes }) {
+      for (const ids of groupIds(all))
+        add({ resource: 'products', action: 'changeMany', ids, changes });
+    },
     queueProductDeletion: (id) => add({ resource: 'products', action: 'delete', id }),
     queueNewProducts(products) {
       const all = products.map((product) => ({ ...product, id: device.newId() }));
-      for (let start = 0; start < all.length; start += PRODUCTS_PER_REQUEST) {
-        const items = all.slice(start, start + PRODUCTS_PER_REQUEST);
+      for (let start = 0; start < all.length; start += limits.productsPerRequest) {
+        const items = all.slice(start, start + limits.productsPerRequest);
         add({ resource: 'products', action: 'createMany', items });
       }
       return all.map(({ id }) => id);
     },
-    queuePrices: (items) =>
-      add({
-        resource: 'products',
-        action: 'setPrices',
-        items: items.map(({ id, price }) => ({ id, price })),
-      }),
-    queueBulkProductDeletion: (ids) => add({ resource: 'products', action: 'deleteMany', ids }),
+    queuePrices(prices) {
+      const all = prices.map(({ id, price }) => ({ id, price }));
+      for (const items of groupByCreation(all, ({ id }) => id, queue.getState().entries)) {
+        add({ resource: 'products', action: 'setPrices', items });
+      }
+    },
+    queueBulkProductDeletion(all) {
+      for (const ids of groupIds(all)) add({ resource: 'products', action: 'deleteMany', ids });
+    },
+
+    queueRead: (read) => add({ resource: 'notifications', action: 'read', ...read }),
   };
 }

@@ -7,12 +7,16 @@ import { applyShopChanges } from '@warraq/domain/shop-changes';
 import { shallow } from 'zustand/shallow';
 
 import type { Edit, ProductEdit, SectionEdit, ShopEdit } from '../../stores/edit';
+import type { QueueEntry } from '../../stores/edit-queue';
 import { byId } from '../by-id';
 import { memoize } from '../memoize';
 import { replaceProducts } from '../menu/product-list';
 
+/** An edit that the server has taken is still shown, but no longer as waiting. */
+export type Shown<AnyEdit = Edit> = AnyEdit & { taken?: boolean };
+
 interface Waiting {
-  waiting?: true;
+  waiting?: boolean;
 }
 
 interface WaitingPhoto {
@@ -38,7 +42,17 @@ const blankProduct = {
   imageUrl: null,
   soldOut: false,
   hidden: false,
-} as const;
+} satisfies Partial<Product>;
+
+const asShown = memoize(({ edit, taken }: QueueEntry): Shown => ({ ...edit, taken }));
+
+export function shownEdits(entries: readonly QueueEntry[], shopId?: string): Shown[] {
+  return entries.filter((entry) => entry.shopId === shopId && !entry.refusal).map(asShown);
+}
+
+function isWaitingAfter({ taken }: Shown, record?: Waiting | null): boolean {
+  return !taken || record?.waiting === true;
+}
 
 function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
   if (edit.action === 'photo') return { ...shop, waitingPhoto: edit.photo };
@@ -46,23 +60,28 @@ function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
   return { ...applyShopChanges(shop, edit.changes), waitingPhoto };
 }
 
-export function applyShopEdits(shop: Shop, edits: Edit[]): OptimisticShop {
+export function applyShopEdits(shop: Shop, edits: Shown[]): OptimisticShop {
   return edits.filter((edit) => edit.resource === 'shop').reduce(editShop, shop);
 }
 
-function editSections(sections: OptimisticSection[], edit: SectionEdit): OptimisticSection[] {
+function editSections(
+  sections: OptimisticSection[],
+  edit: Shown<SectionEdit>,
+): OptimisticSection[] {
   switch (edit.action) {
     case 'create': {
       if (sections.some(({ id }) => id === edit.id)) return sections;
       const sortOrder = (sections.at(-1)?.sortOrder ?? -1) + 1;
       return [
         ...sections,
-        { ...blankSection, ...edit.section, id: edit.id, sortOrder, waiting: true },
+        { ...blankSection, ...edit.section, id: edit.id, sortOrder, waiting: isWaitingAfter(edit) },
       ];
     }
     case 'change':
       return sections.map((section) =>
-        section.id === edit.id ? { ...section, ...edit.changes, waiting: true } : section,
+        section.id === edit.id
+          ? { ...section, ...edit.changes, waiting: isWaitingAfter(edit, section) }
+          : section,
       );
     case 'order':
       return applySectionOrder(sections, edit.ids);
@@ -71,29 +90,24 @@ function editSections(sections: OptimisticSection[], edit: SectionEdit): Optimis
   }
 }
 
-export function applySectionEdits(sections: Section[], edits: Edit[]): OptimisticSection[] {
+export function applySectionEdits(sections: Section[], edits: Shown[]): OptimisticSection[] {
   return edits.filter((edit) => edit.resource === 'sections').reduce(editSections, sections);
 }
 
-type OneProductEdit = Extract<ProductEdit, { id: string }>;
+type OneProductEdit = Shown<Extract<ProductEdit, { id: string }>>;
 
 /** An edit of many products, as the edit that it makes to each. */
-const perProduct = memoize((edit: ProductEdit): OneProductEdit[] => {
-  const { resource } = edit;
+const perProduct = memoize((edit: Shown<ProductEdit>): OneProductEdit[] => {
+  const each = { resource: edit.resource, taken: edit.taken };
   switch (edit.action) {
     case 'createMany':
-      return edit.items.map(({ id, ...product }) => ({ resource, action: 'create', id, product }));
+      return edit.items.map(({ id, ...product }) => ({ ...each, action: 'create', id, product }));
     case 'changeMany':
-      return edit.ids.map((id) => ({ resource, action: 'change', id, changes: edit.changes }));
+      return edit.ids.map((id) => ({ ...each, action: 'change', id, changes: edit.changes }));
     case 'setPrices':
-      return edit.items.map(({ id, price }) => ({
-        resource,
-        action: 'change',
-        id,
-        changes: { price },
-      }));
+      return edit.items.map(({ id, ...changes }) => ({ ...each, action: 'change', id, changes }));
     case 'deleteMany':
-      return edit.ids.map((id) => ({ resource, action: 'delete', id }));
+      return edit.ids.map((id) => ({ ...each, action: 'delete', id }));
     default:
       return [edit];
   }
@@ -103,23 +117,24 @@ function editProduct(
   product: OptimisticProduct | null,
   edit: OneProductEdit,
 ): OptimisticProduct | null {
+  const waiting = isWaitingAfter(edit, product);
   if (edit.action === 'create') {
-    return { ...(product ?? { ...blankProduct, ...edit.product, id: edit.id }), waiting: true };
+    return { ...(product ?? { ...blankProduct, ...edit.product, id: edit.id }), waiting };
   }
   if (!product) return null;
   switch (edit.action) {
     case 'change': {
       const waitingPhoto = 'imageUrl' in edit.changes ? undefined : product.waitingPhoto;
-      return { ...applyProductChanges(product, edit.changes), waitingPhoto, waiting: true };
+      return { ...applyProductChanges(product, edit.changes), waitingPhoto, waiting };
     }
     case 'photo':
-      return { ...product, waitingPhoto: edit.photo, waiting: true };
+      return { ...product, waitingPhoto: edit.photo, waiting };
     case 'delete':
       return null;
   }
 }
 
-function editsByProductId(edits: Edit[]): Map<string, OneProductEdit[]> {
+function editsByProductId(edits: Shown[]): Map<string, OneProductEdit[]> {
   const grouped = new Map<string, OneProductEdit[]>();
   for (const edit of edits.filter((edit) => edit.resource === 'products').flatMap(perProduct)) {
     grouped.set(edit.id, [...(grouped.get(edit.id) ?? []), edit]);
@@ -130,7 +145,7 @@ function editsByProductId(edits: Edit[]): Map<string, OneProductEdit[]> {
 const productsById = memoize(byId<Product>);
 
 // A waiting row keeps its object while other rows are edited, so it is not drawn or folded again.
-const lastEdited = new WeakMap<object, { edits: Edit[]; result: OptimisticProduct | null }>();
+const lastEdited = new WeakMap<object, { edits: Shown[]; result: OptimisticProduct | null }>();
 
 function editedProduct(saved: Product | null, edits: OneProductEdit[]): OptimisticProduct | null {
   const origin = saved ?? edits[0];
@@ -142,7 +157,7 @@ function editedProduct(saved: Product | null, edits: OneProductEdit[]): Optimist
   return result;
 }
 
-export function applyProductEdits(products: Product[], edits: Edit[]): OptimisticProduct[] {
+export function applyProductEdits(products: Product[], edits: Shown[]): OptimisticProduct[] {
   const edited = new Map<string, OptimisticProduct | null>();
   for (const [id, ownEdits] of editsByProductId(edits)) {
     edited.set(id, editedProduct(productsById(products).get(id) ?? null, ownEdits));

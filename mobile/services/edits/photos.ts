@@ -1,24 +1,28 @@
 import type { PhotoShape } from '@warraq/domain/image-url';
 
+import type { Edit } from '../../stores/edit';
+import type { WithoutPhotos } from '../api/edits';
 import { uploadImage } from '../api/images';
-import { noAnswerError, RequestError } from '../api/request-error';
+import { RequestError } from '../api/request-error';
 import type { Dependencies } from '../dependencies';
 
 // The server removes a photo that nothing uses after a day.
 const REUSE_MS = 60 * 60_000;
 
-/** Takes the name of a photo on the phone, and gives its path on the server. */
-export type UploadPhoto = (photo: string, shape: PhotoShape) => Promise<string>;
+/** Uploads an edit's photo, and gives the change that puts it on its record. */
+type UploadPhoto = (
+  edit: Extract<Edit, { action: 'photo' }>,
+  signal: AbortSignal,
+) => Promise<WithoutPhotos<Edit>>;
 
-export function createPhotoUploader({ device, http, session }: Dependencies): UploadPhoto {
-  const { account } = session.getState();
+export function createPhotoUploader({ device, http }: Dependencies): UploadPhoto {
   // An edit that is retried after its photo got through does not send the photo again.
-  let last: { photo: string; url: string; sentAt: number } | undefined;
+  const uploaded = new Map<string, { url: string; at: number }>();
 
-  return async (photo, shape) => {
-    if (last?.photo === photo && Date.now() - last.sentAt < REUSE_MS) return last.url;
+  async function urlOf(photo: string, shape: PhotoShape, signal: AbortSignal): Promise<string> {
+    const earlier = uploaded.get(photo);
+    if (earlier && Date.now() - earlier.at < REUSE_MS) return earlier.url;
     const part = await device.photos.uploadPart(photo);
-    if (session.getState().account !== account) throw noAnswerError();
     if (!part) {
       throw new RequestError(422, {
         code: 'invalid',
@@ -26,8 +30,18 @@ export function createPhotoUploader({ device, http, session }: Dependencies): Up
         fields: { file: 'image_missing' },
       });
     }
-    last = { photo, url: await uploadImage(http, part, shape), sentAt: Date.now() };
-    return last.url;
+    const url = await uploadImage(http, part, shape, signal);
+    uploaded.set(photo, { url, at: Date.now() });
+    return url;
+  }
+
+  return async (edit, signal) => {
+    if (edit.resource === 'shop') {
+      const logoUrl = await urlOf(edit.photo, 'square', signal);
+      return { resource: 'shop', action: 'change', changes: { logoUrl } };
+    }
+    const imageUrl = await urlOf(edit.photo, 'original', signal);
+    return { resource: 'products', action: 'change', id: edit.id, changes: { imageUrl } };
   };
 }
 

@@ -13,7 +13,11 @@ import { noteSchema, sendNote } from './send-note';
 
 const notificationsQuery = recordOf({ ...pagingFields, ...readerFields });
 const markSchema = recordOf({ read: flagField });
-const markManySchema = recordOf({ read: flagField, refId: idField.optional() });
+const markManySchema = recordOf({
+  read: flagField,
+  refId: idField.optional(),
+  upTo: idField.optional(),
+});
 
 function queryOf({ session, query }: FastifyRequest): Reader & Paging {
   return { ...parse(notificationsQuery, query), shopId: session.shopId };
@@ -30,8 +34,8 @@ export function notificationRoutes(app: FastifyInstance, context: Context): void
 
   app.put('/notifications', async (request) => {
     const query = queryOf(request);
-    const { read, refId } = parse(markManySchema, request.body);
-    await markNotifications(context, { shopId: query.shopId, refId }, read);
+    const { read, ...which } = parse(markManySchema, request.body);
+    await markNotifications(context, { ...which, shopId: query.shopId }, read);
     return listNotifications(db, query);
   });
 

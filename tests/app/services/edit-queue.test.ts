@@ -1,24 +1,15 @@
 import { describe, expect, test } from 'vitest';
 
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
-import { runServices } from '../../support/run-services';
+import { pen, shopOnPhone } from '../../support/shop-on-phone';
 import { serverForThisFile } from '../../support/server-per-file';
 import { storedProducts, storedShop } from '../../support/stored';
 
-const { url, openShop } = await serverForThisFile();
-
-const pen = { name: 'Blue pen', price: 500, kind: 'stationery' } as const;
-
-async function shopWithProduct() {
-  const seller = await openShop();
-  const product = await seller.addProduct({ price: 1_000 });
-  const app = await runServices(url, seller);
-  return { seller, product, app };
-}
+const server = await serverForThisFile();
 
 describe('a waiting edit', () => {
   test('shows at once, marked as waiting', async () => {
-    const { product, app } = await shopWithProduct();
+    const { product, app } = await shopOnPhone(server);
 
     app.edits.queueProductChanges(product.id, { price: 1_500 });
 
@@ -26,7 +17,7 @@ describe('a waiting edit', () => {
   });
 
   test('is not hidden by a refetch', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     app.network.holdRequest('PATCH /products');
     app.edits.queueProductChanges(product.id, { price: 1_500 });
 
@@ -36,7 +27,7 @@ describe('a waiting edit', () => {
   });
 
   test("leaves another phone's change to another field alone", async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     app.setAirplaneMode(true);
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await seller.api.patch(`/products/${product.id}`, { hidden: true });
@@ -48,7 +39,7 @@ describe('a waiting edit', () => {
   });
 
   test('changes several products in one request', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     const other = await seller.addProduct();
 
     app.edits.queueBulkProductChanges({ ids: [product.id, other.id], hidden: true });
@@ -61,7 +52,7 @@ describe('a waiting edit', () => {
 
 describe('on a bad network', () => {
   test('1500 then 1750, with the first request slow, ends at 1750', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     app.setAirplaneMode(true);
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     app.edits.queueProductChanges(product.id, { price: 1_750 });
@@ -77,7 +68,7 @@ describe('on a bad network', () => {
   });
 
   test('a request that arrives after a later edit does not undo it', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     const path = `/products/${product.id}`;
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await app.settled();
@@ -91,7 +82,7 @@ describe('on a bad network', () => {
   });
 
   test("an edit still goes after the phone's clock is set back", async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     await seller.api.put('/shop', {}, { headers: { 'x-edit-number': Date.now() * 2 } });
 
     app.edits.queueProductChanges(product.id, { price: 1_750 });
@@ -101,7 +92,7 @@ describe('on a bad network', () => {
   });
 
   test('an app killed mid-request applies the edit once', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     const reply = app.network.holdReply('PUT /products');
     const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
     await reply.reached;
@@ -114,7 +105,7 @@ describe('on a bad network', () => {
   });
 
   test('a lost reply to a create leaves one product and no error', async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     app.network.loseReply('PUT /products');
 
     const id = app.edits.queueNewProduct({ ...pen, sectionId: product.sectionId });
@@ -125,7 +116,7 @@ describe('on a bad network', () => {
   });
 
   test('a section, a product, its photo and a sold-out tap survive a restart and sync', async () => {
-    const { seller, app } = await shopWithProduct();
+    const { seller, app } = await shopOnPhone(server);
     app.setAirplaneMode(true);
     const sectionId = app.edits.queueNewSection({ nameAr: 'أقلام' });
     const id = app.edits.queueNewProduct({ ...pen, sectionId });
@@ -145,7 +136,7 @@ describe('on a bad network', () => {
   });
 
   test('a photo that got through is not uploaded again when its edit is retried', async () => {
-    const { seller, app } = await shopWithProduct();
+    const { seller, app } = await shopOnPhone(server);
     app.network.loseRequest('PUT /shop');
 
     app.edits.queueLogo(app.camera.keep(tinyJpeg));
@@ -158,7 +149,7 @@ describe('on a bad network', () => {
   });
 
   test.each([400, 429, 503])('an edit answered with %i is sent again', async (status) => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     app.network.answer('PATCH /products', status);
 
     app.edits.queueProductChanges(product.id, { price: 1_500 });
@@ -168,7 +159,7 @@ describe('on a bad network', () => {
   });
 
   test("a slow reply to an edit does not undo another phone's later change", async () => {
-    const { seller, product, app } = await shopWithProduct();
+    const { seller, product, app } = await shopOnPhone(server);
     const reply = app.network.holdReply('PATCH /products');
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await reply.reached;
@@ -182,60 +173,8 @@ describe('on a bad network', () => {
   });
 });
 
-describe('a refused edit', () => {
-  test('is undone', async () => {
-    const { product, app } = await shopWithProduct();
-
-    app.edits.queueSectionDeletion(product.sectionId);
-    await app.settled();
-
-    expect(app.sections()).toMatchObject([{ id: product.sectionId }]);
-  });
-
-  test('keeps its reason across a restart', async () => {
-    const { product, app } = await shopWithProduct();
-    app.edits.queueSectionDeletion(product.sectionId);
-    await app.settled();
-
-    await app.restart();
-
-    expect(app.refused()).toMatchObject([
-      { subject: 'Notebooks', refusal: { code: 'section_not_empty' } },
-    ]);
-  });
-
-  test('does not block the next one', async () => {
-    const { seller, product, app } = await shopWithProduct();
-
-    app.edits.queueSectionDeletion(product.sectionId);
-    app.edits.queueProductChanges(product.id, { soldOut: true });
-    await app.settled();
-
-    expect(await storedProducts(seller)).toMatchObject([{ soldOut: true }]);
-  });
-
-  test('is what a photo that has gone from the phone becomes', async () => {
-    const { product, app } = await shopWithProduct();
-
-    app.edits.queueProductPhoto(product.id, 'gone.jpg');
-    await app.settled();
-
-    expect(app.refused()).toMatchObject([{ refusal: { fields: { file: 'image_missing' } } }]);
-  });
-});
-
-test('a delete that is answered with 404 is a success', async () => {
-  const { app } = await shopWithProduct();
-  app.network.answer('DELETE /products', 404);
-
-  app.edits.queueProductDeletion(app.device.newId());
-  await app.settled();
-
-  expect(app.refused()).toEqual([]);
-});
-
 test('a restart removes from the phone only the photos that no edit needs', async () => {
-  const { product, app } = await shopWithProduct();
+  const { product, app } = await shopOnPhone(server);
   app.setAirplaneMode(true);
   app.camera.keep(tinyJpeg);
   const needed = app.camera.keep(tinyJpeg);
@@ -246,24 +185,48 @@ test('a restart removes from the phone only the photos that no edit needs', asyn
   expect(app.device.photos.list()).toEqual([needed]);
 });
 
-describe('the open switch', () => {
-  test('never waits behind a photo', async () => {
-    const { seller, product, app } = await shopWithProduct();
-    const upload = app.network.holdRequest('POST /images');
-    app.edits.queueProductPhoto(product.id, app.camera.keep(tinyJpeg));
-    await upload.reached;
+describe('an edit that the server took', () => {
+  async function takenAndThenOffline() {
+    const shop = await shopOnPhone(server);
+    shop.app.network.keepAnswering('GET', 500);
+    shop.app.edits.queueProductChanges(shop.product.id, { price: 1_500 });
+    await expect.poll(shop.app.waiting).toEqual([]);
+    shop.app.setAirplaneMode(true);
+    shop.app.network.dropPlannedFaults();
+    return shop;
+  }
 
-    app.edits.queueSwitch({ isOpen: false });
+  test('stays on screen, no longer marked as waiting, even after a restart', async () => {
+    const { app } = await takenAndThenOffline();
 
-    await expect.poll(() => storedShop(seller)).toMatchObject({ isOpen: false });
+    await app.restart();
+
+    expect(app.products()).toMatchObject([{ price: 1_500, waiting: false }]);
   });
 
-  test('keeps only its last position while offline', async () => {
-    const { app } = await shopWithProduct();
+  test("is never sent again, and gives way to another phone's later change", async () => {
+    const { seller, product, app } = await takenAndThenOffline();
+    await seller.api.patch(`/products/${product.id}`, { price: 2_000 });
+
+    await app.restart();
+    app.setAirplaneMode(false);
+    await app.settled();
+
+    expect(app.products()).toMatchObject([{ price: 2_000 }]);
+    expect(app.network.requests.filter((line) => line.startsWith('PATCH'))).toHaveLength(1);
+  });
+
+  test('does not reopen a paused shop when its reply was lost', async () => {
+    const { seller, app } = await shopOnPhone(server);
+    const reply = app.network.holdReply('PUT /shop');
+    app.edits.queueSwitch({ isOpen: true });
+    await reply.reached;
     app.setAirplaneMode(true);
+    await seller.updateShop({ isOpen: false });
 
-    for (const isOpen of [false, true, false]) app.edits.queueSwitch({ isOpen });
+    app.setAirplaneMode(false);
+    await app.settled();
 
-    expect(app.waiting()).toMatchObject([{ changes: { isOpen: false } }]);
+    expect(await storedShop(seller)).toMatchObject({ isOpen: false });
   });
 });

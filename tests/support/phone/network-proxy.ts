@@ -6,6 +6,8 @@ import type { AddressInfo, Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
+import { ANSWER_HEADER } from '@warraq/domain/api';
+
 /** The start of a request line, such as `PATCH /products`, or a pattern for the whole line. */
 type Match = string | RegExp;
 
@@ -18,18 +20,27 @@ interface Reply {
 /** Decides what the phone gets. Null cuts the connection. */
 type Fault = (askServer: () => Promise<Reply>) => Promise<Reply | null>;
 
+function serversReply(status: number, body: object): Reply {
+  const headers = { 'content-type': 'application/json', [ANSWER_HEADER]: '1' };
+  return { status, headers, body: JSON.stringify(body) };
+}
+
+function proxysPage(status: number): Reply {
+  return { status, headers: { 'content-type': 'text/html' }, body: `<h1>${status}</h1>` };
+}
+
 function signal() {
   let fire = () => {};
   const fired = new Promise<void>((resolve) => (fire = resolve));
   return { fire, fired };
 }
 
-/** One phone's way to the server, on loopback. Each fault applies once, to the next match. */
+/** One phone's way to the server, on loopback. A fault applies to the next match, unless it is kept. */
 export async function startNetworkProxy(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);
   const sockets = new Set<Socket>();
   const liveLinks = new Set<Duplex>();
-  const faults = new Set<{ match: Match; fault: Fault }>();
+  const faults = new Set<{ match: Match; fault: Fault; lasts?: boolean }>();
   const requests: string[] = [];
   const lastSent = new Map<string, { headers: IncomingMessage['headers']; body: Buffer }>();
   let down = false;
@@ -49,7 +60,7 @@ export async function startNetworkProxy(serverUrl: string) {
       typeof match === 'string' ? line.startsWith(match) : match.test(line),
     );
     if (!found) return (askServer) => askServer();
-    faults.delete(found);
+    if (!found.lasts) faults.delete(found);
     return found.fault;
   }
 
@@ -96,6 +107,13 @@ export async function startNetworkProxy(serverUrl: string) {
     return { reached: arrival.fired, release: release.fire };
   }
 
+  /** Replies to every match, until the returned function is called. */
+  function keepReplying(match: Match, reply: Reply) {
+    const lasting = { match, fault: async () => reply, lasts: true };
+    faults.add(lasting);
+    return () => void faults.delete(lasting);
+  }
+
   function setDown(next: boolean) {
     down = next;
     if (down) sockets.forEach((socket) => socket.destroy());
@@ -121,11 +139,12 @@ export async function startNetworkProxy(serverUrl: string) {
     loseReply: (match: Match) => plan(match, (askServer) => askServer().then(() => null)),
     /** Answers in the server's place. */
     answer: (match: Match, status: number, body: object = {}) =>
-      plan(match, async () => ({
-        status,
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify(body),
-      })),
+      plan(match, async () => serversReply(status, body)),
+    keepAnswering: (match: Match, status: number, body: object = {}) =>
+      keepReplying(match, serversReply(status, body)),
+    /** Answers as a proxy or a Wi-Fi portal does, with a page of its own. */
+    answerAsProxy: (match: Match, status: number) => plan(match, async () => proxysPage(status)),
+    keepAnsweringAsProxy: (status: number) => keepReplying('', proxysPage(status)),
     dropPlannedFaults: () => faults.clear(),
     async close() {
       setDown(true);

@@ -19,6 +19,8 @@ export default function ShopSettingsScreen(): ReactNode {
   const exit = useSettingsExit(form.isDirty);
   const resubmission = useResubmitShopOnline();
   const isRejected = status === 'rejected';
+  const { data: outcome = 'saved' } = resubmission;
+  const reason = outcome === 'saved' ? form.failure : t(`edits.beforeReview.${outcome}`);
 
   function save(): void {
     form.submit((details) => {
@@ -30,8 +32,8 @@ export default function ShopSettingsScreen(): ReactNode {
   function resubmit(): void {
     form.submit(async (details) => {
       form.queueChanges(details);
-      await resubmission.mutateAsync();
-      exit.leaveSaved(t('settings.resubmit.done'));
+      const corrections = await resubmission.mutateAsync();
+      if (corrections === 'saved') exit.leaveSaved(t('settings.resubmit.done'));
     });
   }
 
@@ -39,7 +41,7 @@ export default function ShopSettingsScreen(): ReactNode {
     <Screen
       title={t('settings.title')}
       subtitle={t(isRejected ? 'settings.resubmit.advice' : 'settings.subtitle')}
-      failure={form.failure && t('settings.resubmit.failed', { reason: form.failure })}
+      failure={reason && t('settings.resubmit.failed', { reason })}
       footer={
         isRejected ? (
           <ResubmitFooter busy={resubmission.isPending} onSave={save} onResubmit={resubmit} />

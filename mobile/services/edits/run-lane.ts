@@ -1,0 +1,100 @@
+import type { Unsubscribe } from '../../device/device';
+import { waitingEntries } from '../../stores/edit-queue';
+import type { QueueEntry } from '../../stores/edit-queue';
+import type { Dependencies } from '../dependencies';
+import { stopTogether } from '../stop-together';
+import { nextInLane } from './lanes';
+import type { Lane } from './lanes';
+
+const FIRST_RETRY_MS = 500;
+const LONGEST_RETRY_MS = 30_000;
+
+interface LaneWork {
+  shopId: string;
+  lane: Lane;
+  /** Rejects if the entry is still waiting afterwards. */
+  settle: (entry: QueueEntry, signal: AbortSignal) => Promise<void>;
+  /** Called when the lane has sent all that it can for now. */
+  onRest: () => void;
+}
+
+/** Sends one lane's edits, one at a time, and rests for longer after each failure. */
+export function runLane(
+  { queue, connection }: Dependencies,
+  { shopId, lane, settle, onRest }: LaneWork,
+): Unsubscribe {
+  let stopped = false;
+  let underWay: { entry: QueueEntry; request: AbortController } | undefined;
+  let retryMs = FIRST_RETRY_MS;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function nextEntry(): QueueEntry | undefined {
+    const state = queue.getState();
+    return stopped ? undefined : nextInLane(lane, waitingEntries(state, shopId), state.failures);
+  }
+
+  /** False if the entry has to be tried again. */
+  async function tryOnce(entry: QueueEntry): Promise<boolean> {
+    const request = new AbortController();
+    const wasOnline = connection.getState() === 'online';
+    underWay = { entry, request };
+    try {
+      await settle(entry, request.signal);
+      return true;
+    } catch {
+      if (request.signal.aborted) return true;
+      // A try made offline says nothing about the edit, which keeps its place.
+      if (wasOnline) queue.getState().countFailure(entry.id);
+      return false;
+    }
+  }
+
+  async function sendWaiting(): Promise<void> {
+    let entry = underWay ? undefined : nextEntry();
+    if (!entry) return;
+    clearTimeout(retryTimer);
+    retryTimer = undefined;
+
+    while (entry && (await tryOnce(entry))) {
+      retryMs = FIRST_RETRY_MS;
+      entry = nextEntry();
+    }
+    underWay = undefined;
+    if (stopped) return;
+    if (entry) retryLater();
+    onRest();
+  }
+
+  function retryLater(): void {
+    retryTimer = setTimeout(() => {
+      retryTimer = undefined;
+      void sendWaiting();
+    }, retryMs);
+    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+  }
+
+  /** A rest that one edit has earned does not hold up an edit that has never failed. */
+  function mustRest(): boolean {
+    if (retryTimer === undefined) return false;
+    if (connection.getState() === 'offline') return true;
+    const next = nextEntry();
+    return !next || next.id in queue.getState().failures;
+  }
+
+  void sendWaiting();
+  return stopTogether([
+    queue.subscribe(({ entries }) => {
+      // The edit under way has been discarded, or replaced by a later one.
+      if (underWay && !entries.includes(underWay.entry)) underWay.request.abort();
+      if (!mustRest()) void sendWaiting();
+    }),
+    connection.subscribe((state) => {
+      if (state === 'online') void sendWaiting();
+    }),
+    () => {
+      stopped = true;
+      clearTimeout(retryTimer);
+      underWay?.request.abort();
+    },
+  ]);
+}
