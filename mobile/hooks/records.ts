@@ -1,5 +1,5 @@
 // What the resources' hooks share.
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import type { Page } from '@warraq/domain/api';
 
@@ -69,6 +69,22 @@ export function useRecord<Item extends Revised>(
     meta: { saved: 'recent' },
   });
   return held ? { data: held, error: null, refetch } : { data, error, refetch };
+}
+
+/** The server's matches for `q`, each shown as the phone holds it if it does. */
+export function useSearch<Item extends Revised>(
+  records: HeldRecords<Item>,
+  q: string,
+  fetchPage: (cursor: string | null) => Promise<Page<Item>>,
+): ServerList<Item> {
+  const query = useInfiniteQuery({
+    queryKey: [records.name, 'pages', { q }],
+    queryFn: ({ pageParam }) => fetchPage(pageParam),
+    ...byCursor,
+    gcTime: 0,
+  });
+  const held = byId(useHeld(records));
+  return { query, items: itemsIn(query.data)?.map((found) => held.get(found.id) ?? found) };
 }
 
 /** Adds what has ended since the pages were fetched, so that history is never fetched again for it. */

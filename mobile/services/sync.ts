@@ -6,6 +6,7 @@ import { fetchSyncState } from './api/sync';
 import { refreshChanged } from './cache/query-client';
 import { countsQuery } from './cache/shop-queries';
 import type { Dependencies } from './dependencies';
+import { isEchoOfBacklog } from './edits/taken-edits';
 import { jittered } from './jittered';
 import { stopTogether } from './stop-together';
 
@@ -74,7 +75,9 @@ export function startSync(deps: Dependencies, token: string): Sync {
   }
 
   const stop = stopTogether([
-    device.push.onMessage(syncNow),
+    device.push.onMessage((changes) => {
+      if (!isEchoOfBacklog(deps, changes)) syncNow();
+    }),
     // If the link was refused because the session is over, the reply is a 401.
     device.push.register({
       serverUrl: settings.serverUrl,

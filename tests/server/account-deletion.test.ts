@@ -11,6 +11,7 @@ import { bookDriver, companyOf, outsideOrder, quoteFor } from '../support/delive
 import { orderPrintJob, upload } from '../support/sample-files';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
+import { pay } from '../support/takings';
 import { newPhone, PASSCODE } from '../support/world';
 
 const { openShop, pendingShop, signUp, anyone, customer, requestCode, setClock, db, filesFolder } =
@@ -152,7 +153,8 @@ describe('afterwards', () => {
     );
     await quoteFor(seller, { ...outsideOrder, ...person });
     const delivery = await bookDriver(seller, { ...outsideOrder, ...person, note: 'Secret gate' });
-    await company.report(delivery, 'delivered', { driverName: 'Secret driver' });
+    await company.report(delivery, 'failed', { driverName: 'Secret driver', reason: 'Secret dog' });
+    await ok(pay(seller, { amount: 5_000, note: 'Secret receipt' }));
     await requestCode(seller.phone, 'reset');
 
     await ok(deleteAccount(seller));

@@ -9,6 +9,7 @@ import { ok } from './caller';
 import { bookDriver, outsideOrder, quoteFor } from './deliveries';
 import { aPdf, orderPrintJob, upload } from './sample-files';
 import { serverForThisFile } from './server-per-file';
+import { pay } from './takings';
 import type { TestServer } from './test-server';
 import { PASSCODE, shopDetails } from './world';
 
@@ -69,6 +70,7 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
   const delivery = await bookDriver(seller);
   const { quoteId } = await quoteFor(seller);
   const [notification] = await seller.notifications();
+  const payment = await ok(pay(seller, { amount: 5_000 }));
   const paging = { cursor: '1', limit: '10' };
   const lines = [
     { productId: product.id, qty: 1 },
@@ -119,9 +121,11 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     },
     'DELETE /orders/:id/cancel-request': { id: accepted.id },
     'GET /print-files/:id': { id: fileId },
-    'POST /deliveries/quote': { body: { ...outsideOrder, note: 'Blue gate' } },
+    'POST /deliveries/quote': { body: { ...outsideOrder, note: 'Blue gate', addFee: true } },
     'POST /deliveries': { body: { quoteId } },
-    'GET /deliveries': { query: { ...paging, segment: 'active' } },
+    'GET /deliveries': { query: { ...paging, segment: 'active', q: 'Noor' } },
+    'POST /deliveries/withdraw-quote': { body: { quoteId: randomUUID() } },
+    'GET /deliveries/customers': { query: { phone: '0770' } },
     'GET /deliveries/:id': { id: delivery.id },
     'POST /deliveries/:id/cancel': { id: delivery.id },
     'GET /notifications': { query: { ...paging, language: 'ar' } },
@@ -130,6 +134,10 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     'PUT /notifications/:id': { id: notification.id, body: { read: true } },
     'GET /cash': { query: { day: '2027-01-09' } },
     'GET /cash/week': { query: { day: '2027-01-09' } },
+    'GET /cash/balance': { query: { limit: '10', cursor: '1799000000000-1' } },
+    'GET /cash/statement': { query: { from: '2027-01-01', to: '2027-01-09' } },
+    'PUT /cash/payments/:id': { id: payment.id, body: { amount: 5_000, note: 'Receipt 418' } },
+    'DELETE /cash/payments/:id': { id: payment.id },
     'GET /sync': { query: { since: (await ok(seller.api.get('/sync'))).cursor, language: 'ar' } },
     'POST /crash-reports': {
       body: { errorType: 'TypeError', frames: ['render:1:2'], route: '/orders', version: '1.0.0' },

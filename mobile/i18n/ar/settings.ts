@@ -4,7 +4,6 @@ import type { Translation } from '../translation';
 export const settings: Translation<typeof english> = {
   title: 'إعدادات المكتبة',
   subtitle: 'ما يراه الزبائن والمندوبون',
-  savedOffline: 'حُفظ على هذا الهاتف، وسيراه الزبائن عند عودة الاتصال.',
 
   logo: 'الشعار',
   phone: 'هاتف المكتبة',
@@ -17,7 +16,7 @@ export const settings: Translation<typeof english> = {
     advice: 'صحّح البيانات ثم أعد إرسالها',
     action: 'إعادة الإرسال',
     done: 'أُرسلت مكتبتك للمراجعة، وسنبلغك بالنتيجة.',
-    failed: 'حُفظت البيانات ولم تُرسل للمراجعة. %{reason}',
+    failed: 'لم تُرسل مكتبتك للمراجعة. %{reason}',
   },
 
   hours: {

@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Shop settings',
   subtitle: 'What customers and drivers see',
-  savedOffline: 'Saved on this phone. Customers will see it once you are online.',
 
   logo: 'Logo',
   phone: 'Shop phone',
@@ -14,7 +13,7 @@ export const settings = {
     advice: 'Correct the details, then resubmit',
     action: 'Resubmit',
     done: 'Sent for review. We will tell you the result.',
-    failed: 'Saved, but not resubmitted. %{reason}',
+    failed: 'Not resubmitted. %{reason}',
   },
 
   hours: {

@@ -36,7 +36,14 @@ function upgradeOrder(order: Order): Order {
 }
 
 function upgradeDelivery(delivery: Delivery): Delivery {
-  return { ...delivery, revision: 0 };
+  return {
+    ...delivery,
+    revision: 0,
+    outsideNumber: null,
+    bookingProblem: null,
+    cashCollected: null,
+    endReason: null,
+  };
 }
 
 function listedIn<Item extends { id: string }>(queryClient: QueryClient, list: string): Item[] {

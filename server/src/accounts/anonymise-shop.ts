@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connect';
 
 const noPlace = { addressText: '', lat: 0, lng: 0 };
-const noCustomer = { ...noPlace, customerName: '', customerPhone: '' };
+const noCustomer = { ...noPlace, customerName: '', foldedName: '', customerPhone: '' };
 
 /** Customers often name a file after themselves. */
 function withoutFileName(item: OrderItem): OrderItem {
@@ -16,7 +16,6 @@ async function anonymiseOrders(trx: Database, shopId: string): Promise<void> {
     .updateTable('orders')
     .set({
       ...noCustomer,
-      foldedName: '',
       rejectNote: null,
       cancelNote: null,
       customerNote: null,
@@ -44,9 +43,10 @@ export async function anonymiseShop(trx: Database, shopId: string, now: Date): P
   await anonymiseOrders(trx, shopId);
   await trx
     .updateTable('deliveries')
-    .set({ ...noCustomer, note: null, driverName: null, driverPhone: null })
+    .set({ ...noCustomer, note: null, endReason: null, driverName: null, driverPhone: null })
     .where('shopId', '=', shopId)
     .execute();
+  await trx.updateTable('cash_payments').set({ note: null }).where('shopId', '=', shopId).execute();
   for (const table of [
     'quotes',
     'notifications',
