@@ -7,6 +7,7 @@ export const limits = {
   noteLength: 200,
   passcodeLength: { min: 6, max: 12 },
   smsCodeLength: 6,
+  smsCodeMinutes: 10,
 
   price: { min: 250, max: 10_000_000, step: 250 },
   pagePrice: { min: 1, max: 10_000 },

@@ -85,6 +85,7 @@ export async function shopWithSampleRequests({ openShop, customer, courier }: Te
     'POST /auth/reset': { body: { phone, code: '123456', passcode: PASSCODE } },
     'POST /auth/logout': {},
     'DELETE /account': { body: { passcode: 'not-this' } },
+    'GET /account/deletion': { query: { shopId: shop.id } },
     'PUT /shop': { body: { ...shop, logoUrl: imageUrl } },
     'POST /shop/resubmit': {},
     'PUT /sections': { body: { ids: [product.sectionId] } },

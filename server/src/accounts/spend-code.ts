@@ -1,4 +1,5 @@
 import type { TypedCode } from '@warraq/domain/accounts';
+import { limits } from '@warraq/domain/limits';
 import { addHours } from 'date-fns/addHours';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import { subHours } from 'date-fns/subHours';
@@ -10,7 +11,6 @@ import { invalid, tooOften } from '../http/errors';
 import { lockPhone } from './lock-phone';
 import { sha256 } from './secrets';
 
-const CODE_LIFE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const WRONG_TRIES_PER_HOUR = 10;
 
@@ -51,7 +51,7 @@ async function tryCode(
     .where('phone', '=', phone)
     .where('purpose', '=', purpose)
     .where('state', '!=', 'sending')
-    .where('createdAt', '>', subMinutes(now, CODE_LIFE_MINUTES).toISOString())
+    .where('createdAt', '>', subMinutes(now, limits.smsCodeMinutes).toISOString())
     .orderBy('createdAt', 'desc')
     .executeTakeFirst();
   if (!latest || isSpent(latest)) return null;
