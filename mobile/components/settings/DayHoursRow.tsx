@@ -50,6 +50,9 @@ export function DayHoursRow({ day, isToday, onChange }: DayHoursRowProps): React
               refused={hasEqualTimes}
               onChange={(opensAt) => onChange({ ...day, opensAt })}
             />
+            <Text aria-hidden color="quiet" className="-mx-1">
+              –
+            </Text>
             <TimeButton
               title={t('settings.hours.closesOn', { day: name })}
               time={day.closesAt}
