@@ -40,3 +40,11 @@ export function lineChangesError(bill: Bill, changes: LineChange[]): FieldErrorC
   }
   return itemCount(changedBill(bill, changes)) === 0 ? 'nothing_left' : null;
 }
+
+/** What the customer agreed to, before any line was lowered. */
+export function orderedTotal({ items, deliveryFee }: Bill): number {
+  return items.reduce(
+    (sum, { orderedQty, unitPrice }) => sum + orderedQty * unitPrice,
+    deliveryFee,
+  );
+}

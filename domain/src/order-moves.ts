@@ -46,11 +46,6 @@ export function canMove(order: OrderState, by: OrderActor, to: OrderStatus): boo
   );
 }
 
-/** Whether the order already stands where the seller's move would have put it. */
-export function isAlreadyMoved(order: OrderState, to: OrderStatus): boolean {
-  return order.status === to && order.deliveryMode === findMove('seller', to)?.toMode;
-}
-
 /** A new order can still be rejected, and one with a driver ends through its delivery. */
 export function canRequestCancel({ status, deliveryMode }: OrderState): boolean {
   return segmentOf[status] === 'active' && deliveryMode !== 'driver';
@@ -61,7 +56,7 @@ const noteOnReason = textField('note')
   .optional()
   .when('reason', { is: 'other', then: (note) => note.required('required') });
 
-/** The body of `POST /orders/:id/transition`, and the reject form. */
+/** The body of `POST /orders/:id/transition`. */
 export const transitionSchema = recordOf({
   to: choiceField(orderStatuses),
   reason: choiceField(rejectReasons)
@@ -73,6 +68,8 @@ export const transitionSchema = recordOf({
   moveId: idField.nullable().optional(),
 });
 export type Transition = InferType<typeof transitionSchema>;
+
+export const rejectionSchema = recordOf({ reason: choiceField(rejectReasons), note: noteOnReason });
 
 /** The body of `PUT /orders/:id/cancel-request`, and its form. */
 export const cancelRequestSchema = recordOf({

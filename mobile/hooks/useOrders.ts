@@ -1,11 +1,20 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useMutationState } from '@tanstack/react-query';
+import type { MutationState, UseMutationOptions, UseMutationResult } from '@tanstack/react-query';
 import { segmentOf } from '@warraq/domain/order';
 import type { Order } from '@warraq/domain/order';
-import type { Transition } from '@warraq/domain/order-moves';
+import type { LineChange } from '@warraq/domain/order-lines';
+import type { NewCancelRequest, Transition } from '@warraq/domain/order-moves';
+import type { AxiosInstance } from 'axios';
 
 import { useServices } from '../contexts/services';
-import { fetchOrder, fetchOrders, moveOrder } from '../services/api/orders';
+import {
+  changeOrderLines,
+  fetchOrder,
+  fetchOrders,
+  moveOrder,
+  requestCancel,
+  withdrawCancelRequest,
+} from '../services/api/orders';
 import { isRequestError } from '../services/api/request-error';
 import { byId } from '../services/by-id';
 import { byCursor, itemsIn, useHeld, useRecord, useUnfinished, withEndedSince } from './records';
@@ -22,16 +31,24 @@ export function useUnfinishedOrders(segment: 'new' | 'active'): ServerList<Order
   );
 }
 
-export function useDoneOrders(): ServerList<Order> {
+function lastEndedFirst(a: Order, b: Order): number {
+  return (
+    Date.parse(b.endedAt ?? b.updatedAt) - Date.parse(a.endedAt ?? a.updatedAt) ||
+    b.number - a.number
+  );
+}
+
+export function useDoneOrders({ enabled = true } = {}): ServerList<Order> {
   const { http, orders } = useServices();
   const query = useInfiniteQuery({
     queryKey: ['orders', 'pages', 'done'],
     queryFn: ({ pageParam: cursor }) => fetchOrders(http, { segment: 'done', cursor }),
     ...byCursor,
+    enabled,
     meta: { saved: 'firstPages' },
   });
   const ended = useHeld(orders).filter(({ status }) => segmentOf[status] === 'done');
-  const items = withEndedSince(query, ended, (a, b) => b.number - a.number);
+  const items = withEndedSince(query, ended, lastEndedFirst);
   return { query, items: query.data || items.length > 0 ? items : undefined };
 }
 
@@ -52,18 +69,46 @@ export function useOrder(id: string): ServerRecord<Order> {
   return useRecord(orders, id, () => fetchOrder(http, id));
 }
 
-function latestOrderIn(error: unknown): Order {
-  if (isRequestError<Order>(error) && error.status === 409 && error.current) return error.current;
-  throw error;
-}
+type OrderAction<Input> = UseMutationResult<Order, Error, Input>;
 
-/** Gives the order as it now stands, also when someone else moved it first. */
-export function useMoveOrderOnline(id: string): UseMutationResult<Order, Error, Transition> {
+function useOrderAction<Input>(
+  id: string,
+  send: (http: AxiosInstance, id: string, input: Input) => Promise<Order>,
+  options?: Pick<UseMutationOptions, 'mutationKey' | 'gcTime'>,
+): OrderAction<Input> {
   const { http, orders, syncNow } = useServices();
   return useMutation({
-    mutationFn: (transition) => moveOrder(http, id, transition).catch(latestOrderIn),
+    ...options,
+    mutationFn: (input) => send(http, id, input),
     onSuccess: (order) => orders.keep([order]),
-    // The move may have reached the server, and only its reply been lost.
-    onError: syncNow,
+    onError: (error) => {
+      if (isRequestError<Order>(error) && error.current) orders.keep([error.current]);
+      // The request may have reached the server, and only its reply been lost.
+      else syncNow();
+    },
   });
+}
+
+export function useMoveOrderOnline(id: string): OrderAction<Transition> {
+  return useOrderAction(id, moveOrder, { mutationKey: ['orders', 'move', id], gcTime: Infinity });
+}
+
+type SentMove = MutationState<Order, Error, Transition>;
+
+/** The moves of this order that any screen of this phone has sent, the latest first. */
+export function useSentMoves(id: string): SentMove[] {
+  const sent = useMutationState<SentMove>({ filters: { mutationKey: ['orders', 'move', id] } });
+  return [...sent].reverse();
+}
+
+export function useChangeLinesOnline(id: string): OrderAction<LineChange[]> {
+  return useOrderAction(id, changeOrderLines);
+}
+
+export function useRequestCancelOnline(id: string): OrderAction<NewCancelRequest> {
+  return useOrderAction(id, requestCancel);
+}
+
+export function useWithdrawCancelRequestOnline(id: string): OrderAction<void> {
+  return useOrderAction(id, withdrawCancelRequest);
 }

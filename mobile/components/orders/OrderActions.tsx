@@ -10,12 +10,13 @@ import type { OrderMover } from './useOrderMover';
 interface OrderActionsProps {
   next: ForwardMove;
   mover: OrderMover;
+  disabled: boolean;
   onAsk: (question: Question) => void;
 }
 
-export function OrderActions({ next, mover, onAsk }: OrderActionsProps): ReactNode {
+export function OrderActions({ next, mover, disabled, onAsk }: OrderActionsProps): ReactNode {
   const { t } = useLocale();
-  const forward = { label: t(`orders.moves.${next}`), busy: mover.isMoving };
+  const forward = { label: t(`orders.moves.${next}`), busy: mover.isMoving, disabled };
   const moveForward = (): void => mover.move({ to: next });
 
   switch (next) {
@@ -25,7 +26,7 @@ export function OrderActions({ next, mover, onAsk }: OrderActionsProps): ReactNo
           <Button
             variant="danger"
             label={t('orders.moves.rejected')}
-            disabled={mover.isMoving}
+            disabled={disabled || mover.isMoving}
             onPress={() => onAsk('rejected')}
             className="grow"
           />
@@ -41,7 +42,7 @@ export function OrderActions({ next, mover, onAsk }: OrderActionsProps): ReactNo
           <Button {...forward} variant="secondary" onPress={() => onAsk(next)} className="flex-1" />
           <Button
             label={t('orders.requestDriver')}
-            disabled={mover.isMoving}
+            disabled={disabled || mover.isMoving}
             onPress={() => onAsk('driver')}
             className="flex-1"
           />

@@ -1,5 +1,4 @@
 import type { Order } from '@warraq/domain/order';
-import { canMove } from '@warraq/domain/order-moves';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
@@ -9,59 +8,80 @@ import { useMarkReadAbout } from '../../hooks/useNotifications';
 import { useLocale } from '../../i18n/useLocale';
 import { OrderDeliveryCard } from '../deliveries/OrderDeliveryCard';
 import { RecipientCard } from '../deliveries/RecipientCard';
+import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
+import { CancelRequestBanner } from './CancelRequestBanner';
+import { OrderLines } from './lines/OrderLines';
 import { MovedNotice } from './MovedNotice';
+import { NextNewOrderActions } from './NextNewOrderActions';
 import { nextMove } from './order-standing';
 import { OrderActions } from './OrderActions';
-import { OrderBill } from './OrderBill';
 import { OrderExtras } from './OrderExtras';
 import { OrderHeadline } from './OrderHeadline';
 import { OrderOutcome } from './OrderOutcome';
-import { OrderQuestion } from './OrderQuestion';
+import { isSettled, OrderQuestion } from './OrderQuestion';
 import type { Question } from './OrderQuestion';
 import { OrderStatusChip } from './OrderStatusChip';
-import { useJustMoved } from './useJustMoved';
+import { OrderTotals } from './OrderTotals';
+import { useJustChanged } from './useJustChanged';
+import { useNextNewOrder } from './useNextNewOrder';
 import { useOrderMover } from './useOrderMover';
+import { useOtherPhone } from './useOtherPhone';
 
-export function OrderDetail({ order }: { order: Order }): ReactNode {
+interface OrderDetailProps {
+  order: Order;
+  /** Whether another order was on this screen a moment ago. */
+  justReplaced: boolean;
+}
+
+export function OrderDetail({ order, justReplaced }: OrderDetailProps): ReactNode {
   const { t, format, explain } = useLocale();
   const now = useNow();
-  const mover = useOrderMover(order);
-  const justMoved = useJustMoved(order);
   const [question, setQuestion] = useState<Question | null>(null);
+  const mover = useOrderMover(order);
+  const otherPhone = useOtherPhone(order, question);
+  const justMoved = useJustChanged(order.status);
+  const nextOrderId = useNextNewOrder(order);
   const next = nextMove(order);
   const isSellerOnTheWay = next === 'delivered';
   useMarkOrderSeen(order.id);
   useMarkReadAbout(order.id, order.cancelledBy);
 
-  // A question closes once its move is made, or someone else has ruled it out.
-  if (question && question !== 'driver' && !canMove(order, 'seller', question)) setQuestion(null);
+  if (question && isSettled(question, order)) setQuestion(null);
 
   function ask(asked: Question): void {
     mover.reset();
     setQuestion(asked);
   }
 
+  function footer(): ReactNode {
+    if (justMoved && !mover.isMoving && !otherPhone.news)
+      return <MovedNotice status={order.status} />;
+    const buttons = { mover, disabled: justMoved || justReplaced };
+    if (nextOrderId)
+      return <NextNewOrderActions {...buttons} order={order} nextOrderId={nextOrderId} />;
+    return next && <OrderActions {...buttons} next={next} onAsk={ask} />;
+  }
+
   return (
     <>
       <Screen
         title={t('orders.numbered', { number: format.orderNumber(order.number) })}
-        subtitle={format.dayAndTime(order.createdAt, now)}
+        subtitle={`${format.recentTime(order.createdAt, now)} · ${order.customerName}`}
         trailing={<OrderStatusChip order={order} now={now} />}
-        controls={<OrderHeadline order={order} mover={mover} />}
+        controls={<OrderHeadline order={order} otherPhone={otherPhone} />}
         failure={mover.error && !question ? explain(mover.error) : null}
-        footer={
-          justMoved ? (
-            <MovedNotice status={order.status} />
-          ) : (
-            next && <OrderActions next={next} mover={mover} onAsk={ask} />
-          )
-        }
+        footer={footer()}
       >
+        <CancelRequestBanner order={order} />
+        {order.customerNote !== null && (
+          <Banner tone="amber" icon="chatbubble-ellipses-outline" title={order.customerNote} />
+        )}
         <OrderOutcome order={order} now={now} />
         <OrderDeliveryCard order={order} />
         {isSellerOnTheWay && <RecipientCard recipient={order} />}
-        <OrderBill order={order} />
+        <OrderLines order={order} />
+        <OrderTotals order={order} />
         {!isSellerOnTheWay && <RecipientCard recipient={order} />}
         <OrderExtras order={order} />
       </Screen>

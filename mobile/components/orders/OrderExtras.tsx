@@ -1,4 +1,6 @@
 import type { Order } from '@warraq/domain/order';
+import { canRequestCancel } from '@warraq/domain/order-moves';
+import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
@@ -8,6 +10,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { slipHtml } from '../../services/slip/slip-html';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
+import { CancelRequestSheet } from './CancelRequestSheet';
 import { isCalledOff } from './order-standing';
 
 /** The slip, and the way to support. */
@@ -19,34 +22,40 @@ export function OrderExtras({ order }: { order: Order }): ReactNode {
     slipHtml(order, shop, locale),
   );
   const hasSlip = !isCalledOff(order);
+  const mayAskToCancel = canRequestCancel(order) && !order.cancelRequest;
+  const [isAsking, setAsking] = useState(false);
+  if (isAsking && !mayAskToCancel) setAsking(false);
 
   return (
-    <RowGroup>
-      {hasSlip && (
+    <>
+      <RowGroup>
+        {hasSlip && (
+          <SettingsRow
+            icon="print-outline"
+            tone="blue"
+            title={t('orders.slip.print')}
+            subtitle={t('orders.slip.printHint')}
+            onPress={slip.print}
+          />
+        )}
+        {hasSlip && (
+          <SettingsRow
+            icon="share-social-outline"
+            tone="green"
+            title={t('orders.slip.share')}
+            subtitle={t('orders.slip.shareHint')}
+            onPress={slip.share}
+          />
+        )}
         <SettingsRow
-          icon="print-outline"
-          tone="blue"
-          title={t('orders.slip.print')}
-          subtitle={t('orders.slip.printHint')}
-          onPress={slip.print}
+          icon="help-buoy-outline"
+          tone="amber"
+          title={t('orders.support.title')}
+          subtitle={t(mayAskToCancel ? 'orders.support.cancelOrCall' : 'orders.support.call')}
+          onPress={() => (mayAskToCancel ? setAsking(true) : call(supportPhone))}
         />
-      )}
-      {hasSlip && (
-        <SettingsRow
-          icon="share-social-outline"
-          tone="green"
-          title={t('orders.slip.share')}
-          subtitle={t('orders.slip.shareHint')}
-          onPress={slip.share}
-        />
-      )}
-      <SettingsRow
-        icon="help-buoy-outline"
-        tone="amber"
-        title={t('orders.support.title')}
-        subtitle={t('orders.support.subtitle')}
-        onPress={() => call(supportPhone)}
-      />
-    </RowGroup>
+      </RowGroup>
+      {isAsking && <CancelRequestSheet order={order} onClose={() => setAsking(false)} />}
+    </>
   );
 }

@@ -16,8 +16,8 @@ export function OrderOutcome({ order, now }: { order: Order; now: Date }): React
     return <Banner {...look} title={title} message={order.rejectNote} />;
   }
   if (order.deliveryMode !== 'self') return null;
-  if (order.status === 'delivered') {
-    const message = format.dayAndTime(order.updatedAt, now);
+  if (order.endedAt) {
+    const message = format.dayAndTime(order.endedAt, now);
     return <Banner {...look} title={t('orders.outcome.delivered')} message={message} />;
   }
   const message = t('orders.outcome.take', { amount: format.money(order.total) });

@@ -1,4 +1,5 @@
 import type { Order } from '@warraq/domain/order';
+import { canMove } from '@warraq/domain/order-moves';
 import type { ReactNode } from 'react';
 
 import { OrderQuoteSheet } from '../deliveries/OrderQuoteSheet';
@@ -9,7 +10,12 @@ import type { OrderMover } from './useOrderMover';
 /** A driver's quote, or a move that the seller has to confirm, by the status that it leads to. */
 export type Question = 'driver' | 'rejected' | 'out_for_delivery' | 'delivered';
 
-interface OrderQuestionProps {
+/** A question closes once its move is made, or someone else has ruled it out. */
+export function isSettled(question: Question, order: Order): boolean {
+  return question !== 'driver' && !canMove(order, 'seller', question);
+}
+
+export interface OrderQuestionProps {
   question: Question;
   order: Order;
   mover: OrderMover;
@@ -34,7 +40,7 @@ export function OrderQuestion({
         />
       );
     case 'rejected':
-      return <RejectSheet onReject={mover.submit} onClose={onClose} />;
+      return <RejectSheet order={order} onReject={mover.submit} onClose={onClose} />;
     case 'out_for_delivery':
     case 'delivered':
       return <OwnDeliveryDialog to={question} order={order} mover={mover} onClose={onClose} />;

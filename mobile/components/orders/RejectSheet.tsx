@@ -1,96 +1,59 @@
-import { limits } from '@warraq/domain/limits';
 import { rejectReasons } from '@warraq/domain/order';
-import type { RejectReason } from '@warraq/domain/order';
-import { transitionSchema } from '@warraq/domain/order-moves';
+import type { Order } from '@warraq/domain/order';
+import { rejectionSchema } from '@warraq/domain/order-moves';
 import type { Transition } from '@warraq/domain/order-moves';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
+import { nameInFull } from '../../i18n/describe-course';
 import { useLocale } from '../../i18n/useLocale';
-import { Button } from '../ui/Button';
-import { ChoiceGrid } from '../ui/ChoiceGrid';
-import { DiscardDialog } from '../ui/DiscardDialog';
-import { FormTextField } from '../ui/FormTextField';
-import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { TickBox } from '../ui/TickBox';
+import { useSellingOut } from './lines/useSellingOut';
+import { ReasonSheet } from './ReasonSheet';
 
 interface RejectSheetProps {
+  order: Order;
   onReject: (rejection: Transition) => Promise<unknown>;
   onClose: () => void;
 }
 
-const blank: { to: 'rejected'; reason: RejectReason | null; note: string } = {
-  to: 'rejected',
-  reason: null,
-  note: '',
-};
+export function RejectSheet({ order, onReject, onClose }: RejectSheetProps): ReactNode {
+  const { t, language } = useLocale();
+  const { onSale, markSoldOut } = useSellingOut(order.items);
+  const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
-export function RejectSheet({ onReject, onClose }: RejectSheetProps): ReactNode {
-  const { t } = useLocale();
-  const form = useCheckedForm(transitionSchema, blank);
-  const reason = useController({ control: form.control, name: 'reason', rules: { deps: 'note' } });
-  const chosen = reason.field.value;
-  // A small phone has no room above the keyboard for both the reasons and the note.
-  const isWritingNote = useKeyboardState(({ isVisible }) => isVisible) && chosen !== null;
-  const [isDiscarding, setDiscarding] = useState(false);
-
-  function close(): void {
-    if (form.getValues('note').trim() === '') onClose();
-    else setDiscarding(true);
+  function reject(rejection: Pick<Transition, 'reason' | 'note'>): Promise<unknown> {
+    // The shelf is empty whatever becomes of the rejection, so this does not wait for its answer.
+    if (rejection.reason === 'out_of_stock') markSoldOut(onSale.filter(({ id }) => ticked[id]));
+    return onReject({ to: 'rejected', ...rejection });
   }
 
+  const soldOutChoices = onSale.length > 0 && (
+    <View>
+      <Text variant="label" color="soft">
+        {t('orders.reject.markSoldOut')}
+      </Text>
+      {onSale.map((product) => (
+        <TickBox
+          key={product.id}
+          label={nameInFull(product, language)}
+          ticked={ticked[product.id] ?? false}
+          onChange={(isTicked) => setTicked({ ...ticked, [product.id]: isTicked })}
+        />
+      ))}
+    </View>
+  );
+
   return (
-    <Sheet
-      icon="close-circle-outline"
-      tone="red"
-      title={t('orders.reject.title')}
-      subtitle={t(isWritingNote ? `orders.reasons.${chosen}` : 'orders.reject.subtitle')}
-      failure={form.failure}
-      onClose={close}
-      footer={
-        <View className="flex-row gap-3">
-          <Button
-            variant="secondary"
-            label={t('common.notNow')}
-            onPress={close}
-            className="flex-1"
-          />
-          <Button
-            variant="danger"
-            label={t('orders.reject.action')}
-            busy={form.isSubmitting}
-            onPress={() => form.submit(onReject)}
-            className="flex-1"
-          />
-        </View>
-      }
-    >
-      {!isWritingNote && (
-        <ChoiceGrid
-          label={t('orders.reject.reason')}
-          options={rejectReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) }))}
-          value={chosen}
-          onChange={reason.field.onChange}
-          error={reason.fieldState.error && t('orders.reject.chooseReason')}
-        />
-      )}
-      {chosen !== null && (
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('orders.reject.note')}
-          optional={chosen !== 'other'}
-          limit={limits.noteLength}
-        />
-      )}
-      <DiscardDialog
-        visible={isDiscarding}
-        onConfirm={onClose}
-        onCancel={() => setDiscarding(false)}
-      />
-    </Sheet>
+    <ReasonSheet
+      words="reject"
+      reasons={rejectReasons.map((value) => ({ value, label: t(`orders.reasons.${value}`) }))}
+      schema={rejectionSchema}
+      followUps={{ out_of_stock: soldOutChoices }}
+      onSend={reject}
+      onClose={onClose}
+    />
   );
 }

@@ -13,3 +13,19 @@ export function nextMove(order: Order): ForwardMove | undefined {
 export function isCalledOff({ status }: Order): boolean {
   return status === 'rejected' || status === 'cancelled';
 }
+
+/** Null if the order has not moved, or if the customer, the back office or a driver moved it last. */
+export function sellersMoveBetween(before: Order, after: Order): ForwardMove | 'rejected' | null {
+  const { status, deliveryMode } = after;
+  if (status === before.status || status === 'new' || status === 'cancelled') return null;
+  if (status === 'out_for_delivery' || status === 'delivered') {
+    return deliveryMode === 'self' ? status : null;
+  }
+  const wasBroughtBack = before.status === 'out_for_delivery';
+  return wasBroughtBack ? null : status;
+}
+
+/** From Accept until the bag leaves the shop. */
+export function isBeingPicked({ status }: Order): boolean {
+  return status === 'accepted' || status === 'preparing' || status === 'ready';
+}

@@ -5,7 +5,12 @@ export const orders = {
   listSeparator: ', ',
 
   segments: { new: 'New', active: 'Active', done: 'Done' },
+  filters: { all: 'All', toPrepare: 'To prepare', ready: 'Ready', onTheWay: 'On the way' },
   empty: {
+    filtered: {
+      title: 'No orders at this step',
+      message: 'Your other active orders are under All.',
+    },
     new: { title: 'No new orders', message: 'Your phone rings when a customer orders.' },
     active: {
       title: 'Nothing in progress',
@@ -43,7 +48,11 @@ export const orders = {
     review: 'Review order',
     driverComing: 'Driver requested',
     withDriver: 'With the driver',
-    withYou: 'You are delivering',
+    withYou: 'Own delivery',
+    deliveryFailed: 'Delivery failed',
+    deliveryCancelled: 'Delivery cancelled',
+    cancelRequested: 'Cancel requested',
+    action: '%{action}, order %{number}',
   },
 
   customerNote: 'Customer’s note',
@@ -52,7 +61,50 @@ export const orders = {
   subtotal: 'Subtotal',
   deliveryFee: 'Delivery fee',
   total: 'Cash total',
-  support: { title: 'Problem with this order?', subtitle: 'Call Warraq support' },
+  orderedTotal: 'Before your change',
+  lines: {
+    title: 'Items',
+    picked: 'Picked %{progress}',
+    progress: '%{picked} of %{total}',
+    other: 'Other items',
+  },
+  supply: {
+    open: 'Something missing?',
+    title: 'What can you supply?',
+    subtitle: 'Agree it with the customer first.',
+    fewer: 'One fewer of %{name}',
+    more: 'One more of %{name}',
+    none: 'Remove %{name}',
+    all: 'Put back %{name}',
+    markSoldOut: {
+      one: 'Mark this product sold out',
+      other: 'Mark these %{formattedCount} products sold out',
+    },
+    newTotal: 'New cash total',
+    action: 'Change the order',
+    locked: 'This order can no longer be changed.',
+  },
+  support: {
+    title: 'Problem with this order?',
+    call: 'Call Warraq support',
+    cancelOrCall: 'Ask Warraq to cancel it, or call',
+    name: 'Warraq support',
+  },
+  cancelRequest: {
+    title: 'Ask Warraq to cancel?',
+    subtitle: 'The order stays open until Warraq answers',
+    note: 'Note to Warraq',
+    action: 'Send request',
+    reasons: {
+      customer_unreachable: 'Customer does not answer',
+      customer_refused: 'Customer refused it',
+      cannot_supply: 'I cannot supply it',
+      other: 'Another reason',
+    },
+    sent: 'You asked Warraq to cancel this order',
+    withdraw: 'Withdraw the request',
+    withdrawing: 'Withdrawing…',
+  },
   whatsApp: {
     message: 'Message %{name} on WhatsApp',
     missing: 'WhatsApp is not installed on this phone.',
@@ -71,6 +123,7 @@ export const orders = {
     out_for_delivery: 'Deliver myself',
     delivered: 'Mark delivered',
   },
+  nextNew: 'Next new order',
   requestDriver: 'Request driver',
   moved: {
     new: 'The order is new',
@@ -98,11 +151,12 @@ export const orders = {
   reject: {
     title: 'Reject this order?',
     subtitle: 'The customer sees the reason',
-    reason: 'Reason',
-    chooseReason: 'Choose a reason',
+    markSoldOut: 'Mark as sold out',
     note: 'Note to the customer',
     action: 'Reject order',
   },
+  reason: 'Reason',
+  chooseReason: 'Choose a reason',
   reasons: {
     out_of_stock: 'Out of stock',
     closing_soon: 'Closing soon',
@@ -111,18 +165,22 @@ export const orders = {
     other: 'Another reason',
   },
   overtaken: {
-    title: 'This order had already changed',
-    driver: 'A driver has been requested for it.',
-    elsewhere: 'Another phone moved it to “%{status}”.',
+    accepted: 'Another phone accepted it',
+    rejected: 'Another phone rejected it',
+    preparing: 'Another phone started preparing it',
+    ready: 'Another phone marked it ready',
+    out_for_delivery: 'Another phone started its delivery',
+    delivered: 'Another phone marked it delivered',
+    driver: 'Another phone requested a driver for it',
   },
   outcome: {
     rejected: 'Rejected: %{reason}',
     customer: 'Cancelled by the customer',
     platform: 'Cancelled by Warraq',
     stop: 'There is nothing to prepare or print.',
-    delivering: 'You are delivering this order',
+    delivering: 'Your shop is delivering this order',
     take: 'Take %{amount} from the customer.',
-    delivered: 'You delivered this order',
+    delivered: 'Your shop delivered this order',
   },
 
   search: {

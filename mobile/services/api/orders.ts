@@ -1,6 +1,7 @@
 import type { Page } from '@warraq/domain/api';
 import type { Order, OrderSegment } from '@warraq/domain/order';
-import type { Transition } from '@warraq/domain/order-moves';
+import type { LineChange } from '@warraq/domain/order-lines';
+import type { NewCancelRequest, Transition } from '@warraq/domain/order-moves';
 import type { AxiosInstance } from 'axios';
 
 import { PAGE_SIZE } from './paging';
@@ -31,4 +32,24 @@ export async function moveOrder(
   transition: Transition,
 ): Promise<Order> {
   return (await http.post<Order>(`${orderPath(id)}/transition`, transition)).data;
+}
+
+export async function changeOrderLines(
+  http: AxiosInstance,
+  id: string,
+  lines: LineChange[],
+): Promise<Order> {
+  return (await http.patch<Order>(`${orderPath(id)}/items`, { lines })).data;
+}
+
+export async function requestCancel(
+  http: AxiosInstance,
+  id: string,
+  request: NewCancelRequest,
+): Promise<Order> {
+  return (await http.put<Order>(`${orderPath(id)}/cancel-request`, request)).data;
+}
+
+export async function withdrawCancelRequest(http: AxiosInstance, id: string): Promise<Order> {
+  return (await http.delete<Order>(`${orderPath(id)}/cancel-request`)).data;
 }

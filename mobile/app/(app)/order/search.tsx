@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useDebounce } from 'use-debounce';
 
-import { SearchHint } from '../../../components/orders/SearchHint';
-import { SearchResults } from '../../../components/orders/SearchResults';
+import { SearchHint } from '../../../components/orders/list/SearchHint';
+import { SearchResults } from '../../../components/orders/list/SearchResults';
 import { Screen } from '../../../components/ui/Screen';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
 import { SearchWell } from '../../../components/ui/SearchWell';

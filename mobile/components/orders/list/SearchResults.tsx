@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useNow } from '../../hooks/ui/useNow';
-import { useOrderSearch } from '../../hooks/useOrders';
-import { useLocale } from '../../i18n/useLocale';
-import { PagedList } from '../ui/PagedList';
+import { useNow } from '../../../hooks/ui/useNow';
+import { useOrderSearch } from '../../../hooks/useOrders';
+import { useLocale } from '../../../i18n/useLocale';
+import { PagedList } from '../../ui/PagedList';
 import { OrderCard } from './OrderCard';
 import { SearchHint } from './SearchHint';
 

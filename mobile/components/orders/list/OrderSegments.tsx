@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCounts } from '../../hooks/useCounts';
-import { useLocale } from '../../i18n/useLocale';
-import { IconButton } from '../ui/IconButton';
-import { Segments } from '../ui/Segments';
+import { useCounts } from '../../../hooks/useCounts';
+import { useLocale } from '../../../i18n/useLocale';
+import { IconButton } from '../../ui/IconButton';
+import { Segments } from '../../ui/Segments';
 
 interface OrderSegmentsProps {
   value: OrderSegment;

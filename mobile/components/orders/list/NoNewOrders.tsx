@@ -2,12 +2,12 @@ import { availabilityOf } from '@warraq/domain/availability';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useCounts } from '../../hooks/useCounts';
-import { useProducts } from '../../hooks/useMenu';
-import { useShop, useSwitchWaiting } from '../../hooks/useShop';
-import { useLocale } from '../../i18n/useLocale';
-import type { Action } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
+import { useCounts } from '../../../hooks/useCounts';
+import { useProducts } from '../../../hooks/useMenu';
+import { useShop, useSwitchWaiting } from '../../../hooks/useShop';
+import { useLocale } from '../../../i18n/useLocale';
+import type { Action } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
 
 interface NoNewOrdersProps {
   now: Date;

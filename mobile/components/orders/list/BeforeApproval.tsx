@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useLocale } from '../../i18n/useLocale';
-import { SendToDriverButton } from '../deliveries/SendToDriverButton';
-import { ReadinessChecklist } from '../menu/ReadinessChecklist';
-import { IconTile } from '../ui/IconTile';
-import { ScrollBody } from '../ui/ScrollBody';
-import { Text } from '../ui/Text';
+import { useLocale } from '../../../i18n/useLocale';
+import { SendToDriverButton } from '../../deliveries/SendToDriverButton';
+import { ReadinessChecklist } from '../../menu/ReadinessChecklist';
+import { IconTile } from '../../ui/IconTile';
+import { ScrollBody } from '../../ui/ScrollBody';
+import { Text } from '../../ui/Text';
 
-/** The checklist is what the seller can act on, so nothing pushes it out of view or floats over it. */
+/** The checklist is what the seller can act on, so nothing pushes it out of view. */
 export function BeforeApproval(): ReactNode {
   const { t } = useLocale();
   return (

@@ -1,0 +1,81 @@
+import { formatAmount } from '@warraq/domain/amount';
+import { lineTotal } from '@warraq/domain/order';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { describeCourse } from '../../../i18n/describe-course';
+import { describePrintOptions } from '../../../i18n/describe-print-options';
+import { leftToRight } from '../../../i18n/left-to-right';
+import { useLocale } from '../../../i18n/useLocale';
+import { ProductTile } from '../../menu/ProductTile';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import type { Line } from './group-lines';
+
+const TILE_SIZE = 40;
+
+/** The name is never cut short: its last words may be all that tells two study notes apart. */
+export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
+  const { t, format, language } = useLocale();
+  const { qty, orderedQty, printJob } = item;
+  const course = describeCourse(item, language);
+
+  return (
+    <>
+      {printJob ? (
+        <IconTile icon="print" tone="blue" size={TILE_SIZE} />
+      ) : (
+        <ProductTile product={{ ...product, subject: item.subject }} size={TILE_SIZE} />
+      )}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="grow basis-3/5">
+          <View className="flex-row items-start gap-1.5">
+            <Text
+              variant="strong"
+              weight="bold"
+              color={qty > 1 ? 'amber' : 'soft'}
+              className={qty > 1 ? 'overflow-hidden rounded-md bg-amber-tint px-1.5' : ''}
+            >
+              {leftToRight(`${qty}×`)}
+            </Text>
+            <Text
+              variant="strong"
+              color={qty === 0 ? 'quiet' : 'ink'}
+              className={`flex-1 ${qty === 0 ? 'line-through' : ''}`}
+            >
+              {item.name}
+            </Text>
+          </View>
+          <View className="flex-row flex-wrap gap-x-2">
+            {printJob && (
+              <Text variant="strong" weight="bold" color="blue" className="shrink">
+                {describePrintOptions(printJob, t)}
+              </Text>
+            )}
+            <Detail text={course} weight="semibold" color="violet" />
+            <Detail text={item.author} weight="semibold" color="soft" />
+            <Detail text={qty !== 1 && format.money(item.unitPrice)} />
+            <Detail
+              text={qty < orderedQty && t('orders.ordered', { quantity: orderedQty })}
+              weight="semibold"
+              color="red"
+            />
+            <Detail text={product?.description} numberOfLines={1} />
+          </View>
+        </View>
+        <Text variant="strong">{formatAmount(lineTotal(item))}</Text>
+      </View>
+    </>
+  );
+}
+
+type DetailProps = ComponentProps<typeof Text> & { text: string | false | null | undefined };
+
+function Detail({ text, ...look }: DetailProps): ReactNode {
+  if (!text) return null;
+  return (
+    <Text variant="caption" color="quiet" className="shrink" {...look}>
+      {text}
+    </Text>
+  );
+}

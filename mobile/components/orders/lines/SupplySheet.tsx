@@ -1,0 +1,110 @@
+import { formatAmount } from '@warraq/domain/amount';
+import type { Order } from '@warraq/domain/order';
+import { canChangeLines, changedBill, lineChangesError } from '@warraq/domain/order-lines';
+import type { LineChange } from '@warraq/domain/order-lines';
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useOneAtATime } from '../../../hooks/ui/useOneAtATime';
+import { useChangeLinesOnline } from '../../../hooks/useOrders';
+import { useLocale } from '../../../i18n/useLocale';
+import { Button } from '../../ui/Button';
+import { CallButton } from '../../ui/CallButton';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { TickBox } from '../../ui/TickBox';
+import { WhatsAppButton } from '../../ui/WhatsAppButton';
+import { SupplyRow } from './SupplyRow';
+import { useSellingOut } from './useSellingOut';
+
+export function SupplySheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
+  const { t, explain } = useLocale();
+  const oneAtATime = useOneAtATime();
+  const { mutateAsync, isPending, error } = useChangeLinesOnline(order.id);
+  // Only the lines touched here are sent, so another phone's change to another line stays.
+  const [changes, setChanges] = useState<LineChange[]>([]);
+  const [marksSoldOut, setMarksSoldOut] = useState(false);
+  const bill = changedBill(order, changes);
+  const { onSale, markSoldOut } = useSellingOut(
+    bill.items.filter(({ qty, orderedQty }) => qty < orderedQty),
+  );
+  const customer = { name: order.customerName, phone: order.customerPhone };
+  const mistake = lineChangesError(order, changes);
+  const obstacle = canChangeLines(order)
+    ? mistake && t(`errors.fields.${mistake}`)
+    : t('orders.supply.locked');
+
+  function change(line: LineChange): void {
+    setChanges((earlier) => [...earlier.filter(({ index }) => index !== line.index), line]);
+  }
+
+  async function send(): Promise<void> {
+    await mutateAsync(changes);
+    if (marksSoldOut) markSoldOut(onSale);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('orders.supply.title')}
+      subtitle={t('orders.supply.subtitle')}
+      trailing={
+        <View className="flex-row gap-2">
+          <CallButton {...customer} />
+          <WhatsAppButton {...customer} />
+        </View>
+      }
+      failure={obstacle ?? (error && explain(error))}
+      busy={isPending}
+      onClose={onClose}
+      footer={
+        <View className="gap-1 border-t border-line">
+          {changes.length > 0 && onSale.length > 0 && (
+            <TickBox
+              label={t('orders.supply.markSoldOut', { count: onSale.length })}
+              ticked={marksSoldOut}
+              onChange={setMarksSoldOut}
+            />
+          )}
+          <NewTotal before={order.total} after={bill.total} />
+          <Button
+            label={t('orders.supply.action')}
+            busy={isPending}
+            disabled={changes.length === 0 || obstacle !== null}
+            onPress={() => oneAtATime(send)}
+          />
+        </View>
+      }
+    >
+      {order.items.map((item, index) => (
+        <SupplyRow
+          key={index}
+          item={item}
+          index={index}
+          qty={bill.items[index]?.qty ?? item.qty}
+          onChange={change}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+function NewTotal({ before, after }: { before: number; after: number }): ReactNode {
+  const { t, format } = useLocale();
+  return (
+    <View accessible className="min-h-10 flex-row flex-wrap items-center gap-x-2">
+      <Text variant="strong" className="grow">
+        {t(before === after ? 'orders.total' : 'orders.supply.newTotal')}
+      </Text>
+      {before !== after && (
+        <Text variant="detail" color="quiet" className="line-through">
+          {formatAmount(before)}
+        </Text>
+      )}
+      <Text variant="heading" color="action">
+        {format.money(after)}
+      </Text>
+    </View>
+  );
+}
