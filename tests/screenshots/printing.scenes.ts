@@ -9,9 +9,15 @@ scene('print-job', async ({ app, server, language, snap }) => {
     copies: 2,
     binding: true,
   });
-  await app.open(`/order/${order.id}`, { as: seller });
+  const open = () => app.open(`/order/${order.id}`, { as: seller });
+  await open();
   const download = app.button('printing.downloadFile', { name });
 
+  await download.click();
+  await app.text('printing.downloaded').waitFor();
+  await snap('downloaded');
+
+  await open();
   await app.fail('/print-files', 404);
   await download.click();
   await app.text('printing.fileGone').waitFor();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ReportedStatus } from '@warraq/domain/delivery-progress';
+import type { Language } from '@warraq/domain/language';
 import type { Product } from '@warraq/domain/menu';
 import type { Order, OrderStatus } from '@warraq/domain/order';
 import type { Shop } from '@warraq/domain/shop';
@@ -9,6 +10,8 @@ import { quoteDelivery } from '@warraq/server/deliveries/quote-delivery';
 import { recordReports } from '@warraq/server/deliveries/record-reports';
 import { markNotifications } from '@warraq/server/notifications/mark-notifications';
 import { cancelOrder } from '@warraq/server/orders/cancel-order';
+import { setCancelRequest } from '@warraq/server/orders/cancel-requests';
+import { changeLines } from '@warraq/server/orders/change-lines';
 import type { OrderRequest } from '@warraq/server/orders/order-request';
 import { placeOrder } from '@warraq/server/orders/place-order';
 import { transitionOrder } from '@warraq/server/orders/transition-order';
@@ -25,6 +28,10 @@ interface Story {
   driver?: ReportedStatus[];
   cancelled?: true;
   printing?: true;
+  /** A long list with a note. */
+  schoolList?: true;
+  firstLineMissing?: true;
+  refusedAtTheDoor?: true;
 }
 
 const DAY = 24 * 60;
@@ -40,6 +47,11 @@ const pastWeek = [6, 6, 5, 4, 4, 4, 3, 3, 2, 1, 1, 1].map((daysAgo, turn): Story
   minutesAgo: daysAgo * DAY + 300 - turn * 20,
 }));
 
+const rush = Array.from({ length: 12 }, (_, turn): Story => ({
+  minutesAgo: 28 - turn,
+  seller: untilReady.slice(0, 3 - Math.floor(turn / 4)),
+}));
+
 const stories: Story[] = [
   ...pastWeek,
   { minutesAgo: 260, ...byDriver },
@@ -47,25 +59,39 @@ const stories: Story[] = [
   { minutesAgo: 190, ...bySeller, printing: true },
   { minutesAgo: 150, cancelled: true },
   { minutesAgo: 120, ...byDriver },
+  { minutesAgo: 70, seller: untilReady, driver: ['assigned', 'picked_up', 'failed'] },
+  { minutesAgo: 65, seller: ['accepted', 'preparing'], schoolList: true },
+  { minutesAgo: 60, seller: [...untilReady, 'out_for_delivery'], refusedAtTheDoor: true },
   { minutesAgo: 55, seller: [...untilReady, 'out_for_delivery'] },
-  { minutesAgo: 40, seller: untilReady },
+  { minutesAgo: 40, seller: untilReady, schoolList: true, firstLineMissing: true },
   { minutesAgo: 30, seller: untilReady, driver: ['assigned'] },
-  { minutesAgo: 18, seller: ['accepted', 'preparing'] },
+  ...rush,
+  { minutesAgo: 15, seller: ['accepted', 'preparing'], printing: true },
   { minutesAgo: 10, seller: ['accepted'] },
   { minutesAgo: 4, printing: true },
+  { minutesAgo: 3, schoolList: true },
+  { minutesAgo: 2 },
+  { minutesAgo: 1 },
   { minutesAgo: 0 },
 ];
 
 const MINUTES_A_STEP = 4;
 const UNREAD_MINUTES = 5;
+const SCHOOL_LIST_LINES = 15;
 
-/** One to three products, different from one order to the next. */
-function sampleLines(menu: Product[], turn: number): OrderRequest['items'] {
+const schoolListNotes: Record<Language, string> = {
+  ar: 'الأغلفة زرقاء وليست حمراء رجاءً.',
+  en: 'Blue covers please, not red.',
+};
+
+/** A school list, or one to three products that differ from one order to the next. */
+function sampleLines(menu: Product[], story: Story, turn: number): OrderRequest['items'] {
   const onSale = menu.filter(({ soldOut, hidden }) => !soldOut && !hidden);
   const first = (turn * 5) % onSale.length;
-  return onSale
-    .slice(first, first + 1 + (turn % 3))
-    .map(({ id, kind }) => ({ productId: id, qty: kind === 'stationery' ? 3 : 1 }));
+  const products = story.schoolList
+    ? onSale.slice(0, SCHOOL_LIST_LINES)
+    : onSale.slice(first, first + 1 + (turn % 3));
+  return products.map(({ id, kind }) => ({ productId: id, qty: kind === 'stationery' ? 3 : 1 }));
 }
 
 async function playOut(
@@ -78,10 +104,13 @@ async function playOut(
   }
 
   if (story.cancelled) await cancelOrder(context, id, { by: 'customer', note: null });
+  if (story.firstLineMissing) await changeLines(context, { id, shopId }, [{ index: 0, qty: 0 }]);
   for (const to of story.seller ?? []) {
     letTimePass();
     await transitionOrder(context, { id, shopId }, { to, reason: 'out_of_stock' });
   }
+  if (story.refusedAtTheDoor)
+    await setCancelRequest(context, { id, shopId }, { reason: 'customer_refused' });
   if (!story.driver) return;
   const { quoteId } = await quoteDelivery(context, shopId, { orderId: id });
   const delivery = await bookDelivery(context, shopId, quoteId);
@@ -91,7 +120,7 @@ async function playOut(
   }
 }
 
-/** Winds the clock back and lives through a week, ending with an order in every state. */
+/** Winds the clock back and lives through a week, ending in a rush with an order in every state. */
 export async function addSampleOrders(
   server: BuiltDevServer,
   shop: Shop,
@@ -113,8 +142,9 @@ export async function addSampleOrders(
       id: randomUUID(),
       shopId: shop.id,
       ...sampleCustomer(turn, shop.language),
+      customerNote: story.schoolList && schoolListNotes[shop.language],
       deliveryFee: 3_000,
-      items: [...sampleLines(menu, turn), ...(story.printing ? [{ printJob }] : [])],
+      items: [...sampleLines(menu, story, turn), ...(story.printing ? [{ printJob }] : [])],
     });
     await playOut(server, order, story);
     if (story.minutesAgo > UNREAD_MINUTES)

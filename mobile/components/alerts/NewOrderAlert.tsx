@@ -44,9 +44,14 @@ export function NewOrderAlert(): ReactNode {
         className="min-h-12 flex-1 flex-row items-center gap-2.5 py-1 ps-4 active:opacity-70"
       >
         <Icon name="notifications" color="on-hero" />
-        <Text variant="strong" color="on-hero" maxFontSizeMultiplier={1.5} className="flex-1">
-          {`${title} · ${t('alerts.tapToOpen')}`}
-        </Text>
+        <View className="flex-1">
+          <Text variant="strong" weight="bold" color="on-hero" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
+          <Text variant="tiny" color="on-hero" maxFontSizeMultiplier={1.3}>
+            {t(count > 1 ? 'alerts.tapToOpenOldest' : 'alerts.tapToOpen')}
+          </Text>
+        </View>
       </Pressable>
       <Pressable
         role="button"

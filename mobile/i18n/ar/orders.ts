@@ -5,7 +5,6 @@ export const orders: Translation<typeof english> = {
   title: 'الطلبات',
   order: 'الطلب',
   numbered: 'طلب %{number}',
-  listSeparator: '، ',
 
   segments: { new: 'الجديدة', active: 'الجارية', done: 'السابقة' },
   filters: { all: 'الكل', toPrepare: 'للتجهيز', ready: 'جاهز', onTheWay: 'قيد التوصيل' },

@@ -2,7 +2,6 @@ export const orders = {
   title: 'Orders',
   order: 'Order',
   numbered: 'Order %{number}',
-  listSeparator: ', ',
 
   segments: { new: 'New', active: 'Active', done: 'Done' },
   filters: { all: 'All', toPrepare: 'To prepare', ready: 'Ready', onTheWay: 'On the way' },

@@ -1,4 +1,5 @@
 import type { Page } from '@warraq/domain/api';
+import type { Order } from '@warraq/domain/order';
 import { formatPhone } from '@warraq/domain/phone';
 import type { Shop } from '@warraq/domain/shop';
 
@@ -32,6 +33,25 @@ export async function showShops(): Promise<void> {
     shops.map(({ id, name, phone, status }) => ({
       id,
       label: `${formatPhone(phone)}, ${status}: ${name}`,
+    })),
+  );
+}
+
+export async function showCancelRequests(): Promise<void> {
+  const { items } = (await backOffice.get<Page<Order>>('/cancel-requests')).data;
+  showRows(
+    'cancel-requests',
+    items.map(({ id, shopId, number, cancelRequest }) => ({
+      parts: [
+        `#${number}`,
+        shops.find((shop) => shop.id === shopId)?.name,
+        cancelRequest?.reason,
+        cancelRequest?.note,
+      ].filter((part) => typeof part === 'string'),
+      actions: {
+        'Cancel the order': () =>
+          backOffice.post(`/orders/${id}/cancel`, { note: 'Cancelled as the shop asked.' }),
+      },
     })),
   );
 }

@@ -12,11 +12,12 @@ import type { Action } from './dom';
 const ORDERS_SHOWN = 8;
 const placedOrderIds: string[] = [];
 
-async function placeOrder(item: object): Promise<void> {
+async function placeOrder(item: object, customerNote?: FormDataEntryValue | null): Promise<void> {
   const { data: order } = await customer.post<Order>('/orders', {
     id: crypto.randomUUID(),
     shopId: shopSelect.value,
     ...sampleCustomer(placedOrderIds.length, chosenShop()?.language ?? 'ar'),
+    customerNote,
     deliveryFee: 3_000,
     items: [item],
   });
@@ -32,7 +33,12 @@ async function uploadPrintFile(chosen: FormDataEntryValue | null): Promise<strin
 }
 
 export function playCustomer(): void {
-  onSubmit('order-form', (form) => placeOrder(Object.fromEntries(form)));
+  onSubmit('order-form', (form) =>
+    placeOrder(
+      { productId: form.get('productId'), qty: form.get('qty') },
+      form.get('customerNote'),
+    ),
+  );
   onSubmit('print-form', async (form) => {
     const fileId = await uploadPrintFile(form.get('file'));
     await placeOrder({

@@ -126,6 +126,7 @@
             <select id="product" name="productId"></select
           ></label>
           <label>Quantity <input name="qty" type="number" value="1" /></label>
+          <label>Message to the shop <input name="customerNote" type="text" dir="auto" /></label>
           <button>Place order</button>
         </form>
         <form id="print-form">
@@ -166,6 +167,8 @@
             <button name="to" value="all">Send to every shop</button>
           </div>
         </form>
+        <h2>Cancel requests</h2>
+        <ul id="cancel-requests" aria-label="Cancel requests"></ul>
         <h2>Sent SMS</h2>
         <ul id="sms" aria-label="Sent SMS"></ul>
       </section>

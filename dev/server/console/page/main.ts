@@ -1,4 +1,4 @@
-import { playBackOffice, showShops, showSms } from './back-office';
+import { playBackOffice, showCancelRequests, showShops, showSms } from './back-office';
 import { playCourier, showBookings } from './courier';
 import { playCustomer, showMenu, showOrders } from './customer';
 import { attempt, productSelect, serverAway, shopSelect } from './dom';
@@ -8,7 +8,7 @@ const REFRESH_MS = 1_000;
 async function keepFresh(): Promise<void> {
   try {
     await showShops();
-    await Promise.all([showMenu(), showOrders(), showSms(), showBookings()]);
+    await Promise.all([showMenu(), showOrders(), showCancelRequests(), showSms(), showBookings()]);
     serverAway.hidden = true;
   } catch {
     serverAway.hidden = false;

@@ -39,6 +39,10 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
     setChanges((earlier) => [...earlier.filter(({ index }) => index !== line.index), line]);
   }
 
+  function close(): void {
+    if (!isPending) onClose();
+  }
+
   async function send(): Promise<void> {
     await mutateAsync(changes);
     if (marksSoldOut) markSoldOut(onSale);
@@ -56,8 +60,7 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
         </View>
       }
       failure={obstacle ?? (error && explain(error))}
-      busy={isPending}
-      onClose={onClose}
+      onClose={close}
       footer={
         <View className="gap-1 border-t border-line">
           {changes.length > 0 && onSale.length > 0 && (

@@ -4,7 +4,7 @@ import { useNow } from '../../../hooks/ui/useNow';
 import { useOrderSearch } from '../../../hooks/useOrders';
 import { useLocale } from '../../../i18n/useLocale';
 import { PagedList } from '../../ui/PagedList';
-import { OrderCard } from './OrderCard';
+import { OrderCard } from '../OrderCard';
 import { SearchHint } from './SearchHint';
 
 export function SearchResults({ search }: { search: string }): ReactNode {

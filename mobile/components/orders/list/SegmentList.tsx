@@ -13,7 +13,7 @@ import { CardAction } from './CardAction';
 import type { Asked } from './CardAction';
 import { CardQuestion } from './CardQuestion';
 import { NoNewOrders } from './NoNewOrders';
-import { OrderCard } from './OrderCard';
+import { OrderCard } from '../OrderCard';
 import { useSteadyOrders } from './useSteadyOrders';
 
 interface SegmentListProps {

@@ -3,13 +3,13 @@ import type { Order } from '@warraq/domain/order';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useDelivery } from '../../../hooks/useDeliveries';
-import type { MessageKey } from '../../../i18n/translate';
-import { useLocale } from '../../../i18n/useLocale';
-import { Chip } from '../../ui/Chip';
-import { Text } from '../../ui/Text';
-import { usePickingProgress } from '../lines/useTicks';
-import { OrderStatusChip } from '../OrderStatusChip';
+import { useDelivery } from '../../hooks/useDeliveries';
+import type { MessageKey } from '../../i18n/translate';
+import { useLocale } from '../../i18n/useLocale';
+import { Chip } from '../ui/Chip';
+import { Text } from '../ui/Text';
+import { usePickingProgress } from './lines/useTicks';
+import { OrderStatusChip } from './OrderStatusChip';
 
 /** A card's status, and whatever else the seller should know without opening the order. */
 export function CardStanding({ order, now }: { order: Order; now: Date }): ReactNode {

@@ -4,10 +4,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useLocale } from '../../../i18n/useLocale';
-import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { isCalledOff } from '../order-standing';
+import { useLocale } from '../../i18n/useLocale';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { isCalledOff } from './order-standing';
 import { CardStanding } from './CardStanding';
 
 interface OrderCardProps {
