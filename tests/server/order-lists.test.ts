@@ -71,6 +71,15 @@ describe('segments', () => {
   });
 });
 
+test('an order reads the same in a list, alone and as the answer to a move', async () => {
+  const seller = await openShop();
+
+  const moved = await seller.orderIn('delivered');
+
+  expect(await seller.getOrder(moved.id)).toEqual(moved);
+  expect((await ok(seller.api.get('/orders'))).items).toEqual([moved]);
+});
+
 test("a phone's HTTP cache may not keep a list of customers", async () => {
   expect((await (await openShop()).api.get('/orders')).headers['cache-control']).toBe('no-store');
 });

@@ -10,6 +10,7 @@ import { useLocale } from '../../i18n/useLocale';
 import { slipHtml } from '../../services/slip/slip-html';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
+import { SlipRows } from '../ui/SlipRows';
 import { CancelRequestSheet } from './CancelRequestSheet';
 import { isCalledOff } from './order-standing';
 
@@ -21,7 +22,6 @@ export function OrderExtras({ order }: { order: Order }): ReactNode {
   const slip = useSlip(`order-${order.number}.pdf`, (shop, locale) =>
     slipHtml(order, shop, locale),
   );
-  const hasSlip = !isCalledOff(order);
   const mayAskToCancel = canRequestCancel(order) && !order.cancelRequest;
   const [isAsking, setAsking] = useState(false);
   if (isAsking && !mayAskToCancel) setAsking(false);
@@ -29,24 +29,7 @@ export function OrderExtras({ order }: { order: Order }): ReactNode {
   return (
     <>
       <RowGroup>
-        {hasSlip && (
-          <SettingsRow
-            icon="print-outline"
-            tone="blue"
-            title={t('orders.slip.print')}
-            subtitle={t('orders.slip.printHint')}
-            onPress={slip.print}
-          />
-        )}
-        {hasSlip && (
-          <SettingsRow
-            icon="share-social-outline"
-            tone="green"
-            title={t('orders.slip.share')}
-            subtitle={t('orders.slip.shareHint')}
-            onPress={slip.share}
-          />
-        )}
+        {!isCalledOff(order) && <SlipRows {...slip} />}
         <SettingsRow
           icon="help-buoy-outline"
           tone="amber"

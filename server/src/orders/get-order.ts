@@ -1,9 +1,13 @@
 import type { Order } from '@warraq/domain/order';
+import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
+import { jsonRow } from '../database/json-row';
 import type { StatusEvent } from '../database/tables/orders';
+import type { Tables } from '../database/tables/tables';
 import { notFound } from '../http/errors';
 import type { OwnId } from '../http/input';
+import type { JsonRow } from '../http/send-json';
 
 /** An order as the customer follows it. */
 export interface TrackedOrder extends Order {
@@ -42,21 +46,31 @@ export const orderColumns = [
 
 export const trackedOrderColumns = [...orderColumns, 'statusEvents'] as const;
 
-export function getOrder(db: Database, { id, shopId }: OwnId): Promise<Order> {
-  return db
-    .selectFrom('orders')
+export const orderJson = jsonRow(orderColumns);
+
+function ownOrder(
+  db: Database,
+  { id, shopId }: OwnId,
+): SelectQueryBuilder<Tables, 'orders', object> {
+  return db.selectFrom('orders').where('id', '=', id).where('shopId', '=', shopId);
+}
+
+export function getOrder(db: Database, own: OwnId): Promise<Order> {
+  return ownOrder(db, own)
     .select(orderColumns)
-    .where('id', '=', id)
-    .where('shopId', '=', shopId)
+    .executeTakeFirstOrThrow(() => notFound('order'));
+}
+
+export function getOrderJson(db: Database, own: OwnId): Promise<JsonRow> {
+  return ownOrder(db, own)
+    .select(orderJson)
     .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
 /** Until the transaction ends, no move, booking or other change can overtake it. */
 export function lockOrder(trx: Database, own: OwnId): Promise<Order> {
-  return trx
-    .selectFrom('orders')
+  return ownOrder(trx, own)
     .select(orderColumns)
-    .where((eb) => eb.and(own))
     .forNoKeyUpdate()
     .executeTakeFirstOrThrow(() => notFound('order'));
 }

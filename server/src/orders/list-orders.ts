@@ -1,16 +1,17 @@
 import type { Page } from '@warraq/domain/api';
 import { choiceField, recordOf, textField } from '@warraq/domain/fields';
 import { orderSegments } from '@warraq/domain/order';
-import type { Order, OrderSegment } from '@warraq/domain/order';
+import type { OrderSegment } from '@warraq/domain/order';
 import { sql } from 'kysely';
 import type { Expression } from 'kysely';
 import type { InferType } from 'yup';
 
 import type { Database } from '../database/connect';
 import { pagingFields, toPage } from '../http/paging';
+import type { JsonRow } from '../http/send-json';
 import { customerSearch } from './customer-search';
 import type { CustomerSearch } from './customer-search';
-import { orderColumns } from './get-order';
+import { orderJson } from './get-order';
 
 export const ordersQuery = recordOf({
   ...pagingFields,
@@ -34,10 +35,10 @@ export async function listOrders(
   db: Database,
   shopId: string,
   { segment, q, cursor, limit }: InferType<typeof ordersQuery>,
-): Promise<Page<Order>> {
+): Promise<Page<JsonRow>> {
   const search = q ? customerSearch(q, number) : undefined;
   const { keys, direction } = sortOf(segment, search);
-  let query = db.selectFrom('orders').select(orderColumns).where('shopId', '=', shopId);
+  let query = db.selectFrom('orders').select(['number', orderJson]).where('shopId', '=', shopId);
   if (segment) query = query.where('segment', '=', segment);
   if (search) query = query.where(search.matches);
   if (cursor) {

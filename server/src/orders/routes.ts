@@ -7,10 +7,11 @@ import type { Context } from '../context';
 import { forBackOffice, forCustomers } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
 import { pagingSchema } from '../http/paging';
+import { sendJson, sendJsonPage } from '../http/send-json';
 import { cancelOrder } from './cancel-order';
 import { listCancelRequests, setCancelRequest } from './cancel-requests';
 import { changeLines } from './change-lines';
-import { getOrder, getTrackedOrder } from './get-order';
+import { getOrderJson, getTrackedOrder } from './get-order';
 import { listOrders, ordersQuery } from './list-orders';
 import { orderRequestSchema } from './order-request';
 import { placeOrder } from './place-order';
@@ -18,14 +19,19 @@ import { transitionOrder } from './transition-order';
 
 const backOfficeCancelSchema = recordOf({ note: textField('note') });
 
+// Half the time of the default level, for a tenth more bytes.
+const quickGzip = { compress: { zlibOptions: { level: 3 } } };
+
 export function orderRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
 
-  app.get('/orders', (request) =>
-    listOrders(db, request.session.shopId, parse(ordersQuery, request.query)),
+  app.get('/orders', quickGzip, async ({ session, query }, reply) =>
+    sendJsonPage(reply, await listOrders(db, session.shopId, parse(ordersQuery, query))),
   );
 
-  app.get('/orders/:id', (request) => getOrder(db, ownId(request)));
+  app.get('/orders/:id', async (request, reply) =>
+    sendJson(reply, await getOrderJson(db, ownId(request))),
+  );
 
   app.post('/orders/:id/transition', (request) =>
     transitionOrder(context, ownId(request), parse(transitionSchema, request.body)),

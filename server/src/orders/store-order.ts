@@ -8,6 +8,8 @@ import type { TrackedOrder } from './get-order';
 import { printFileIds } from './order-request';
 import type { OrderRequest } from './order-request';
 
+const columns = sql.join(trackedOrderColumns.map((column) => sql.id(column)));
+
 interface NewOrder {
   request: OrderRequest;
   bill: Bill;
@@ -44,7 +46,7 @@ export async function storeOrder(
         ${request.customerNote ?? null},
         ${customerName}, ${foldText(customerName)}, ${customerPhone}, ${addressText}, ${lat}, ${lng}
       from shop
-      returning ${sql.join(trackedOrderColumns.map((column) => sql.id(column)))}
+      returning ${columns}
     ), notification as (
       insert into notifications ("shopId", "refId", "createdAt", facts)
       select "shopId", id, "createdAt",
@@ -54,7 +56,7 @@ export async function storeOrder(
       insert into order_print_files ("orderId", "fileId")
       select id, unnest(${printFileIds(request)}::uuid[]) from placed
     )
-    select * from placed
+    select ${columns} from placed
   `.execute(db);
   return rows[0];
 }

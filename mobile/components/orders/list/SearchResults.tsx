@@ -5,7 +5,7 @@ import { useOrderSearch } from '../../../hooks/useOrders';
 import { useLocale } from '../../../i18n/useLocale';
 import { PagedList } from '../../ui/PagedList';
 import { OrderCard } from '../OrderCard';
-import { SearchHint } from './SearchHint';
+import { SearchHint } from '../SearchHint';
 
 export function SearchResults({ search }: { search: string }): ReactNode {
   const { t } = useLocale();

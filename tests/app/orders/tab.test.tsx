@@ -6,16 +6,16 @@ import OrderSearchScreen from '@warraq/mobile/app/(app)/order/search';
 import { addMinutes } from 'date-fns/addMinutes';
 import { RefreshControl } from 'react-native';
 
-import { ok } from '../support/caller';
-import { fillIn, openApp, tap, world } from '../support/open-app';
-import { startPhoneClock } from '../support/phone-clock';
-import type { Seller } from '../support/seller';
-import { destination, showScreen } from '../support/show-screen';
+import { ok } from '../../support/caller';
+import { fillIn, openApp, tap, world } from '../../support/open-app';
+import { startPhoneClock } from '../../support/phone-clock';
+import type { Seller } from '../../support/seller';
+import { destination, showScreen } from '../../support/show-screen';
 
 const findCard = (name: string | RegExp) => screen.findByRole('button', { name });
 
 describe('the lists', () => {
-  test('a card has the number, the item count, the products, the address and the total', async () => {
+  test('a card has the number, the customer, the time, the item count, the total and the status', async () => {
     const seller = await world.openShop();
     const { id } = await seller.addProduct();
     const { number } = await seller.placeOrder({ items: [{ productId: id, qty: 3 }] });
@@ -23,21 +23,21 @@ describe('the lists', () => {
     await showScreen(<OrdersScreen />, { as: seller });
 
     expect(await findCard('Review order')).toHaveTextContent(
-      new RegExp(`#${number}.*New.*3 items.*A4 notebook.*Karrada.*7,500 IQD`),
+      new RegExp(`#${number}.*Zainab Ali.*[AP]M · 3 items · 7,500 IQD.*New`),
     );
   });
 
   test('new orders start with the longest wait, which the card names', async () => {
     const seller = await world.openShop();
     await world.setClock(addMinutes(new Date(), -130));
-    await seller.placeOrder({ addressText: 'Mansour' });
+    await seller.placeOrder({ customerName: 'Omar Saad' });
     await world.setClock(null);
     await seller.placeOrder();
 
     await showScreen(<OrdersScreen />, { as: seller });
 
     const [first] = await screen.findAllByRole('button', { name: 'Review order' });
-    expect(first).toHaveTextContent(/New · 2 hr.*Mansour/);
+    expect(first).toHaveTextContent(/Omar Saad.*New · 2 hr/);
   });
 
   test('New and Active count their orders', async () => {
@@ -135,6 +135,18 @@ describe('the lists', () => {
       expect(await findCard('Review order')).toBeOnTheScreen();
     },
   );
+
+  test('a shop that is rejected after trading keeps Done and search', async () => {
+    const seller = await world.openShop();
+    await seller.orderIn('delivered');
+    const shop = await seller.review('rejected', 'Unpaid fees');
+    await showScreen(<OrdersScreen />, { as: { token: seller.token, shop } });
+
+    await tap('Done', 'tab');
+
+    expect(await findCard('Delivered')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Search orders' })).toBeOnTheScreen();
+  });
 });
 
 describe('search', () => {

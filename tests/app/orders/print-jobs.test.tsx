@@ -2,11 +2,11 @@ import { expect, test } from '@jest/globals';
 import { screen, waitFor } from '@testing-library/react-native';
 import OrderScreen from '@warraq/mobile/app/(app)/order/[id]';
 
-import { openApp, tap, world } from '../support/open-app';
-import { tinyJpeg } from '../support/phone/tiny-jpeg';
-import { aPdf, orderPrintJob } from '../support/sample-files';
-import type { PrintOrder } from '../support/sample-files';
-import { showScreen } from '../support/show-screen';
+import { openApp, tap, world } from '../../support/open-app';
+import { tinyJpeg } from '../../support/phone/tiny-jpeg';
+import { aPdf, orderPrintJob } from '../../support/sample-files';
+import type { PrintOrder } from '../../support/sample-files';
+import { showScreen } from '../../support/show-screen';
 
 const DOWNLOAD = 'GET /print-files';
 
@@ -68,11 +68,38 @@ test('a file is downloaded once, however often it is asked for', async () => {
   expect(phone.network.requests.filter((line) => line.startsWith(DOWNLOAD))).toHaveLength(1);
 });
 
-test('a picture has no Print, since the print dialog takes only PDFs', async () => {
-  await showPrintOrder({ file: tinyJpeg, name: 'scan.jpg' });
+test('a picture can be printed too', async () => {
+  const phone = await showPrintOrder({ file: tinyJpeg, name: 'scan.jpg' });
 
-  expect(screen.getByRole('button', { name: 'Download scan.jpg' })).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Print scan.jpg' })).not.toBeOnTheScreen();
+  await tap('Print scan.jpg');
+
+  await waitFor(() =>
+    expect(phone.documents.printed).toEqual([{ uri: 'file:///downloads/scan.jpg' }]),
+  );
+});
+
+test('a downloaded file still says so after a restart, and prints offline', async () => {
+  const phone = await showPrintOrder();
+  await tap(/^Download/);
+  await screen.findByText(/^Downloaded/);
+  phone.setAirplaneMode(true);
+  await phone.restart();
+  await screen.findByText(/^Downloaded/);
+
+  await tap('Print Chapter 3.pdf');
+
+  await waitFor(() => expect(phone.documents.printed).toHaveLength(1));
+});
+
+test('a cancelled download offers Download again, and reports no failure', async () => {
+  const phone = await showPrintOrder();
+  phone.network.holdReply(DOWNLOAD);
+  await tap(/^Download/);
+
+  await tap('Cancel the download');
+
+  await screen.findByRole('button', { name: 'Download Chapter 3.pdf' });
+  expect(screen.queryByText(/^(No connection|This phone could not)/)).not.toBeOnTheScreen();
 });
 
 test('a download with no connection says so', async () => {

@@ -1,0 +1,144 @@
+import { describe, expect, test } from '@jest/globals';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { ok } from '../../support/caller';
+import { tap } from '../../support/open-app';
+import type { Seller } from '../../support/seller';
+import { storedProducts } from '../../support/stored';
+import { showSchoolList } from './show-order';
+
+const line = (name: RegExp) => screen.getByRole('checkbox', { name });
+
+async function soldOutNames(seller: Seller) {
+  return (await storedProducts(seller)).filter(({ soldOut }) => soldOut).map(({ name }) => name);
+}
+
+describe('what the lines show', () => {
+  test('they follow the menu’s sections, with each product’s description', async () => {
+    await showSchoolList();
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/6×.*Notebook.*Ruled, 100 sheets/);
+  });
+
+  test('a line names its subject and its teacher', async () => {
+    await showSchoolList();
+
+    expect(line(/Golden notes/)).toHaveTextContent(/Physics.*Ali Hassan/);
+  });
+
+  test('the customer’s note is shown with them', async () => {
+    await showSchoolList();
+
+    expect(screen.getByText('Blue covers')).toBeOnTheScreen();
+  });
+});
+
+describe('picking', () => {
+  test('a new order has nothing to tick', async () => {
+    await showSchoolList('new');
+
+    expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+  });
+
+  test('a tick made offline survives a restart', async () => {
+    const { phone } = await showSchoolList();
+    phone.setAirplaneMode(true);
+    await tap(/Notebook/, 'checkbox');
+
+    await phone.restart();
+
+    await screen.findByText('Picked 1 of 2');
+    expect(line(/Notebook/)).toBeChecked();
+  });
+
+  test('a ticked line that is raised again needs picking again', async () => {
+    const { seller, order } = await showSchoolList();
+    const setNotebooks = (qty: number) =>
+      ok(seller.api.patch(`/orders/${order.id}/items`, { lines: [{ index: 1, qty }] }));
+    await setNotebooks(4);
+    await tap(/^4 × Notebook/, 'checkbox');
+    await screen.findByText('Picked 1 of 2');
+
+    await setNotebooks(6);
+
+    expect(await screen.findByText('Picked 0 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('something missing', () => {
+  async function removeNotes() {
+    await tap('Something missing?');
+    await tap('One fewer of Golden notes');
+  }
+
+  test('the old and the new total show before anything is sent', async () => {
+    const { seller, order } = await showSchoolList();
+
+    await removeNotes();
+
+    expect(await screen.findByText('12,000 IQD')).toBeOnTheScreen();
+    expect(screen.getByText('20,000')).toBeOnTheScreen();
+    expect((await seller.getOrder(order.id)).total).toBe(20_000);
+  });
+
+  test('a removed line stays, and is no longer to be picked', async () => {
+    await showSchoolList();
+    await removeNotes();
+
+    await tap('Change the order');
+
+    await screen.findByText('Picked 0 of 1');
+    expect(line(/Golden notes/)).toHaveTextContent(/0×.*1 ordered/);
+  });
+
+  test('its product can be marked sold out in the same step', async () => {
+    const { seller } = await showSchoolList();
+    await removeNotes();
+
+    await tap('Mark this product sold out', 'checkbox');
+    await tap('Change the order');
+
+    await waitFor(async () => expect(await soldOutNames(seller)).toEqual(['Golden notes']));
+  });
+
+  test('an order cannot be emptied', async () => {
+    await showSchoolList();
+    await removeNotes();
+
+    await tap('Remove Notebook');
+
+    await screen.findByText(/^Keep at least one item/);
+    expect(screen.getByRole('button', { name: 'Change the order' })).toBeDisabled();
+  });
+
+  test('offline, the sheet stays open with a retry message', async () => {
+    const { phone } = await showSchoolList();
+    await removeNotes();
+    phone.setAirplaneMode(true);
+
+    await tap('Change the order');
+
+    await screen.findByText(/^No connection/);
+    expect(screen.getByText('What can you supply?')).toBeOnTheScreen();
+  });
+
+  test('a delivery that starts meanwhile locks the sheet', async () => {
+    const { seller, order } = await showSchoolList();
+    await removeNotes();
+
+    await seller.takeTo(order, 'out_for_delivery');
+
+    expect(await screen.findByText('This order can no longer be changed.')).toBeOnTheScreen();
+  });
+
+  test('rejecting as out of stock marks the ticked product sold out', async () => {
+    const { seller } = await showSchoolList('new');
+    await tap('Reject');
+    await tap('Out of stock', 'radio');
+
+    await tap('Notebook', 'checkbox');
+    await tap('Reject order');
+
+    await waitFor(async () => expect(await soldOutNames(seller)).toEqual(['Notebook']));
+  });
+});
