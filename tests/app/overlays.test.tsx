@@ -31,7 +31,7 @@ describe('an open sheet', () => {
     await tap('You have a new order');
 
     await screen.findByRole('button', { name: 'Accept' });
-    expect(headingsInReach()).toEqual([expect.stringContaining(`#${number}`)]);
+    expect(headingsInReach()).toEqual([expect.stringContaining(`#${number}`), 'Items']);
   });
 
   test('still holds what was typed when the seller returns from a new order', async () => {

@@ -41,7 +41,7 @@ function printed(html: string) {
 test.each([
   ['the shop', 'Tigris Bookshop Mutanabbi Street 0770 000 0001'],
   ['the number, with the time in Baghdad', 'Order #1042 10 Jan 2027 · 1:00 AM'],
-  ['each line with its stage', '2 Physics notes 6th preparatory, scientific · 8,000 IQD 16,000'],
+  ['each line with its stage', '2 Physics notes 6th scientific · 8,000 IQD 16,000'],
   ['the customer’s note', 'Customer’s note Blue covers, please'],
   ['the totals', 'Subtotal 16,000 IQD Delivery fee 3,000 IQD Cash total 19,000 IQD'],
   ['the customer and the address', 'Zainab Ali 0770 000 0142 Karrada'],
@@ -64,9 +64,7 @@ const slipWith = (line: Partial<OrderItem>) =>
 test('a line names its subject and its teacher', () => {
   const html = slipWith({ name: 'Golden notes', subject: 'physics', author: 'Ali Hassan' });
 
-  expect(printed(html)).toContain(
-    'Golden notes 6th preparatory, scientific · Physics · Ali Hassan',
-  );
+  expect(printed(html)).toContain('Golden notes 6th scientific · Physics · Ali Hassan');
 });
 
 test('a lowered line says how many were ordered', () => {
