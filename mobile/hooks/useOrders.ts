@@ -16,8 +16,7 @@ import {
   withdrawCancelRequest,
 } from '../services/api/orders';
 import { isRequestError } from '../services/api/request-error';
-import { byId } from '../services/by-id';
-import { byCursor, itemsIn, useHeld, useRecord, useUnfinished, withEndedSince } from './records';
+import { byCursor, useHeld, useRecord, useSearch, useUnfinished, withEndedSince } from './records';
 import type { ServerList, ServerRecord } from './records';
 
 /** Longest waiting first. */
@@ -54,14 +53,7 @@ export function useDoneOrders({ enabled = true } = {}): ServerList<Order> {
 
 export function useOrderSearch(q: string): ServerList<Order> {
   const { http, orders } = useServices();
-  const query = useInfiniteQuery({
-    queryKey: ['orders', 'pages', { q }],
-    queryFn: ({ pageParam: cursor }) => fetchOrders(http, { q, cursor }),
-    ...byCursor,
-    gcTime: 0,
-  });
-  const held = byId(useHeld(orders));
-  return { query, items: itemsIn(query.data)?.map((found) => held.get(found.id) ?? found) };
+  return useSearch(orders, q, (cursor) => fetchOrders(http, { q, cursor }));
 }
 
 export function useOrder(id: string): ServerRecord<Order> {
