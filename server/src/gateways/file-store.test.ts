@@ -1,8 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
 import { afterAll, describe, expect, test } from 'vitest';
@@ -45,11 +44,13 @@ describe.each(stores)('the $name file store', { timeout: 30_000 }, ({ store }) =
     expect(await read(store, key)).toEqual({ size: 100_000, bytes });
   });
 
-  test('takes a file as a stream', async () => {
+  test('takes a file from the disk', async () => {
     const key = newKey();
     const bytes = randomBytes(100_000);
+    const upload = path.join(folder, randomUUID());
+    writeFileSync(upload, bytes);
 
-    await store.put(key, { stream: Readable.from(bytes), size: bytes.length });
+    await store.put(key, { path: upload });
 
     expect(await read(store, key)).toEqual({ size: 100_000, bytes });
   });

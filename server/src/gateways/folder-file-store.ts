@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { createReadStream, createWriteStream } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
 
 import type { FileStore } from './file-store';
 
@@ -24,7 +26,8 @@ export function createFolderFileStore(folder: string): FileStore {
       const draft = `${file}.${randomUUID()}.part`;
       await mkdir(path.dirname(file), { recursive: true });
       try {
-        await writeFile(draft, 'stream' in content ? content.stream : content, { flush: true });
+        const source = 'path' in content ? createReadStream(content.path) : [content];
+        await pipeline(source, createWriteStream(draft, { flush: true }));
         await rename(draft, file);
       } finally {
         await rm(draft, { force: true });

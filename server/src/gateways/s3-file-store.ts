@@ -1,4 +1,7 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   DeleteObjectCommand,
@@ -18,9 +21,23 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
-export function createS3FileStore(settings: S3Settings): FileStore {
-  const { endpoint, region, bucket, accessKeyId, secretAccessKey } = settings;
-  const client = new S3Client({
+interface Timeouts {
+  socketTimeout: number;
+  requestTimeout?: number;
+  throwOnRequestTimeout?: boolean;
+}
+
+// A download holds one for as long as the phone takes.
+const MOST_SOCKETS = 1_000;
+const STORE_SILENCE_MS = 5_000;
+const PHONE_SILENCE_MS = 60_000;
+const ATTEMPTS = 3;
+const RETRY_DELAY_MS = 300;
+
+function createClient(settings: S3Settings, timeouts: Timeouts): S3Client {
+  const { endpoint, region, accessKeyId, secretAccessKey } = settings;
+  const agent = { maxSockets: MOST_SOCKETS };
+  return new S3Client({
     endpoint,
     region,
     credentials: { accessKeyId, secretAccessKey },
@@ -28,21 +45,51 @@ export function createS3FileStore(settings: S3Settings): FileStore {
     forcePathStyle: true,
     // Not every compatible store reads the checksum that would trail a stream.
     requestChecksumCalculation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: 5_000, socketTimeout: 60_000 },
+    maxAttempts: ATTEMPTS,
+    requestHandler: {
+      httpAgent: agent,
+      httpsAgent: agent,
+      connectionTimeout: STORE_SILENCE_MS,
+      ...timeouts,
+    },
   });
+}
+
+export function createS3FileStore(settings: S3Settings): FileStore {
+  const { bucket } = settings;
+  const writer = createClient(settings, { socketTimeout: STORE_SILENCE_MS });
+  // Once a download has begun, it goes at the phone's pace.
+  const reader = createClient(settings, {
+    requestTimeout: STORE_SILENCE_MS,
+    throwOnRequestTimeout: true,
+    socketTimeout: PHONE_SILENCE_MS,
+  });
+
+  /** The SDK repeats every failed request but one with a stream, which it cannot read twice. */
+  async function putFromDisk(key: string, path: string, attempt = 1): Promise<void> {
+    const { size } = await stat(path);
+    const stream = createReadStream(path);
+    try {
+      await writer.send(
+        new PutObjectCommand({ Bucket: bucket, Key: key, Body: stream, ContentLength: size }),
+      );
+    } catch (error) {
+      stream.destroy();
+      if (attempt === ATTEMPTS) throw error;
+      await sleep(attempt * RETRY_DELAY_MS);
+      await putFromDisk(key, path, attempt + 1);
+    }
+  }
 
   return {
     async put(key, content) {
-      const body =
-        'stream' in content
-          ? { Body: content.stream, ContentLength: content.size }
-          : { Body: content };
-      await client.send(new PutObjectCommand({ Bucket: bucket, Key: key, ...body }));
+      if ('path' in content) await putFromDisk(key, content.path);
+      else await writer.send(new PutObjectCommand({ Bucket: bucket, Key: key, Body: content }));
     },
 
     async get(key) {
       try {
-        const object = await client.send(new GetObjectCommand({ Bucket: bucket, Key: key }));
+        const object = await reader.send(new GetObjectCommand({ Bucket: bucket, Key: key }));
         const { Body: stream, ContentLength: size } = object;
         if (stream instanceof Readable && size !== undefined) return { stream, size };
         throw new Error('The file store answered without a body or its length');
@@ -53,7 +100,7 @@ export function createS3FileStore(settings: S3Settings): FileStore {
     },
 
     async remove(key) {
-      await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
+      await writer.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }));
     },
   };
 }

@@ -1,7 +1,9 @@
+import { buffer } from 'node:stream/consumers';
+
 import type { FastifyReply } from 'fastify';
 
 import type { Context } from '../context';
-import type { FileStream } from '../gateways/file-store';
+import type { FileContent, FileStream } from '../gateways/file-store';
 import { notFound, Refusal } from '../http/errors';
 
 function refuseWhileAway({ log }: Context, error: unknown): never {
@@ -12,11 +14,12 @@ function refuseWhileAway({ log }: Context, error: unknown): never {
   });
 }
 
-export function storeFile(
+export async function storeFile(
   context: Context,
   key: string,
-  content: Uint8Array | FileStream,
+  given: FileContent | FileStream,
 ): Promise<void> {
+  const content = 'stream' in given ? await buffer(given.stream) : given;
   return context.files.put(key, content).catch((error: unknown) => refuseWhileAway(context, error));
 }
 
