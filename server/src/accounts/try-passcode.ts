@@ -5,6 +5,7 @@ import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { tooOften } from '../http/errors';
+import { inHashingTurn } from './hashing-turn';
 import { lockPhone } from './lock-phone';
 import { isRightPasscode } from './secrets';
 
@@ -52,17 +53,19 @@ export async function forgetTries(db: Database, phone: string): Promise<void> {
 }
 
 /** The account, if the phone has one and the passcode is right. */
-export async function tryPasscode(
+export function tryPasscode(
   context: Context,
   { phone, passcode }: SignIn,
 ): Promise<{ shopId: string; passcodeHash: string } | undefined> {
-  await countTry(context, phone);
-  const account = await context.db
-    .selectFrom('accounts')
-    .select(['shopId', 'passcodeHash'])
-    .where('phone', '=', phone)
-    .executeTakeFirst();
-  if (!(await isRightPasscode(passcode, account?.passcodeHash))) return undefined;
-  await forgetTries(context.db, phone);
-  return account;
+  return inHashingTurn(async () => {
+    await countTry(context, phone);
+    const account = await context.db
+      .selectFrom('accounts')
+      .select(['shopId', 'passcodeHash'])
+      .where('phone', '=', phone)
+      .executeTakeFirst();
+    if (!(await isRightPasscode(passcode, account?.passcodeHash))) return undefined;
+    await forgetTries(context.db, phone);
+    return account;
+  });
 }

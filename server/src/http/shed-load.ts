@@ -1,0 +1,42 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import type { ConnectionQueue } from '../database/connection-queue';
+import { Refusal } from './errors';
+
+type Backlog = Pick<ConnectionQueue, 'length' | 'longestWaitMs'>;
+
+/** A request is refused once the backlog passes either of its limits. */
+const backlogLimits = {
+  customerRead: { length: 300, longestWaitMs: 1_000 },
+  customerWrite: { length: 1_000, longestWaitMs: 2_000 },
+  other: { length: 1_500, longestWaitMs: 3_000 },
+} satisfies Record<string, Backlog>;
+
+// A long wait in a queue this short is a hiccup, which refusing requests would not cure.
+const SHORT_QUEUE = 100;
+
+export function overloaded(): Refusal {
+  const message = 'The server is too busy. Try again shortly.';
+  return new Refusal(503, { code: 'overloaded', message }, { 'retry-after': '5' });
+}
+
+function limitFor({ method, routeOptions }: FastifyRequest): Backlog {
+  if (routeOptions.config.access !== 'customer') return backlogLimits.other;
+  return method === 'GET' ? backlogLimits.customerRead : backlogLimits.customerWrite;
+}
+
+function isTooBusyFor(request: FastifyRequest, backlog: Backlog): boolean {
+  if (backlog.length <= SHORT_QUEUE || request.routeOptions.url === '/health') return false;
+  const limit = limitFor(request);
+  return backlog.length > limit.length || backlog.longestWaitMs > limit.longestWaitMs;
+}
+
+/** Refuses at once what would otherwise be done after its sender had given up. */
+export function shedLoad(app: FastifyInstance, backlog: Backlog): void {
+  // Made once and not thrown, since a stack trace for each would add to the load.
+  const { status, headers, body } = overloaded();
+  app.addHook('onRequest', (request, reply, done) => {
+    if (isTooBusyFor(request, backlog)) void reply.status(status).headers(headers).send(body);
+    else done();
+  });
+}
