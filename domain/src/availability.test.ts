@@ -1,7 +1,8 @@
 import { array, assert, boolean, integer, property, record } from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { availabilityOf } from './availability';
+import { availabilityOf, openMinutesOfWeek } from './availability';
+import { minuteOfWeek } from './baghdad-time';
 import { weekdays } from './shop';
 
 const nineToNine = weekdays.map((weekday) => ({
@@ -117,6 +118,10 @@ test('any week of hours agrees with counting minutes from Sunday midnight', () =
         const now = new Date(sunday('00:00').getTime() + minute * 60_000);
 
         expect(availabilityOf({ ...shop, hours }, now).state).toBe(isOpen ? 'open' : 'closed');
+        expect(minuteOfWeek(now)).toBe(minute);
+        expect(openMinutesOfWeek(hours).some(({ from, to }) => from <= minute && minute < to)).toBe(
+          isOpen,
+        );
       },
     ),
     { seed: 1, numRuns: 500 },

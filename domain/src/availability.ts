@@ -1,5 +1,6 @@
-import { baghdadDay, baghdadInstant, shiftDay, weekdayOf } from './baghdad-time';
+import { baghdadDay, baghdadInstant, minuteOfWeek, shiftDay, weekdayOf } from './baghdad-time';
 import type { BaghdadDay } from './baghdad-time';
+import { weekdays } from './shop';
 import type { OpeningHours, Shop } from './shop';
 
 export interface OpenSpan {
@@ -14,6 +15,9 @@ export type Availability =
   | { state: 'unapproved' };
 
 type OpenSwitch = Pick<Shop, 'isOpen' | 'pausedUntil'>;
+
+const ANY_SUNDAY = '2027-01-03';
+const MINUTES_IN_WEEK = 7 * 24 * 60;
 
 export function closesNextDay({
   opensAt,
@@ -32,6 +36,21 @@ export function spanOn(hours: readonly OpeningHours[], day: BaghdadDay): OpenSpa
     opensAt: baghdadInstant(day, dayHours.opensAt),
     closesAt: baghdadInstant(closingDay, dayHours.closesAt),
   };
+}
+
+/** The week's spans in `minuteOfWeek`'s terms. `to` is the first closed minute. */
+export function openMinutesOfWeek(hours: readonly OpeningHours[]): { from: number; to: number }[] {
+  return weekdays.flatMap((weekday) => {
+    const span = spanOn(hours, shiftDay(ANY_SUNDAY, weekday));
+    if (!span) return [];
+    const [from, to] = [minuteOfWeek(span.opensAt), minuteOfWeek(span.closesAt)];
+    if (from < to) return [{ from, to }];
+    // Saturday night runs into the start of the week.
+    return [
+      { from, to: MINUTES_IN_WEEK },
+      { from: 0, to },
+    ];
+  });
 }
 
 function currentOrNextSpan(hours: readonly OpeningHours[], instant: Date): OpenSpan | null {

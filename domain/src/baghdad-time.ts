@@ -31,3 +31,9 @@ export function shiftDay(day: BaghdadDay, days: number): BaghdadDay {
 export function weekdayOf(day: BaghdadDay): number {
   return new UTCDate(day).getDay();
 }
+
+/** 0 is Sunday's first minute in Baghdad. */
+export function minuteOfWeek(instant: Date): number {
+  const clock = baghdadClock(instant);
+  return (clock.getDay() * 24 + clock.getHours()) * 60 + clock.getMinutes();
+}

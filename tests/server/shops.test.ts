@@ -104,6 +104,32 @@ describe('what customers see', () => {
     expect(await listedShopIds()).not.toContain(seller.shop.id);
   });
 
+  test('a shop outside its hours is not listed', async () => {
+    const { shop } = await approvedShop();
+
+    await setClock('2027-01-09T21:00+03:00');
+
+    expect(await listedShopIds()).not.toContain(shop.id);
+  });
+
+  test('a shop whose Saturday runs past midnight is listed early on Sunday', async () => {
+    const seller = await approvedShop();
+    await seller.updateShop({ hours: [{ weekday: 6, opensAt: '18:00', closesAt: '02:00' }] });
+
+    await setClock('2027-01-10T01:59+03:00');
+
+    expect(await listedShopIds()).toContain(seller.shop.id);
+  });
+
+  test('a closed shop that lengthens its hours is listed at once', async () => {
+    const seller = await approvedShop();
+    await setClock('2027-01-09T22:00+03:00');
+
+    await seller.updateShop({ hours: [{ weekday: 6, opensAt: '09:00', closesAt: '23:00' }] });
+
+    expect(await listedShopIds()).toContain(seller.shop.id);
+  });
+
   test('small pages list the same shops as one large page', async () => {
     await Promise.all([approvedShop(), approvedShop(), approvedShop()]);
 
@@ -159,6 +185,15 @@ describe('a timed pause', () => {
     await setClock(halfPastTwelve);
 
     expect(await seller.placeOrder()).toMatchObject({ status: 'new' });
+  });
+
+  test('the shop is listed again at its end', async () => {
+    const seller = await approvedShop();
+    await seller.updateShop({ pausedUntil: '2027-01-09T12:30+03:00' });
+
+    await setClock('2027-01-09T12:30+03:00');
+
+    expect(await listedShopIds()).toContain(seller.shop.id);
   });
 
   test('the switch reads as on after its end', async () => {

@@ -1,32 +1,33 @@
 import type { Page } from '@warraq/domain/api';
 import { availabilityOf } from '@warraq/domain/availability';
+import { minuteOfWeek } from '@warraq/domain/baghdad-time';
 import type { Shop, ShopStatus } from '@warraq/domain/shop';
+import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 
 import type { Context } from '../context';
 import { toPage } from '../http/paging';
 import type { Paging } from '../http/paging';
 import { asOf, selectShops } from './get-shop';
 
-interface ShopsQuery extends Paging {
-  status?: ShopStatus | null;
-}
-
 interface ListedShop {
   seq: number;
   shop: Shop;
 }
 
-const SCAN_BATCH = 200;
-
+/** Reads one shop more than `limit`, as `toPage` expects. */
 async function readShops(
   { db, now }: Context,
-  { status, cursor, limit }: ShopsQuery,
+  condition: RawBuilder<boolean>,
+  { cursor, limit }: Paging,
 ): Promise<ListedShop[]> {
-  let query = selectShops(db)
+  const rows = await selectShops(db)
     .select('seq')
-    .where('seq', '>', cursor ?? 0);
-  if (status) query = query.where('status', '=', status);
-  const rows = await query.orderBy('seq').limit(limit).execute();
+    .where('seq', '>', cursor ?? 0)
+    .where(condition)
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
   return rows.map(({ seq, ...shop }) => ({ seq, shop: asOf(shop, now()) }));
 }
 
@@ -35,24 +36,35 @@ function toShopPage(rows: ListedShop[], limit: number): Page<Shop> {
   return { items: items.map(({ shop }) => shop), nextCursor };
 }
 
-export async function listShops(context: Context, query: ShopsQuery): Promise<Page<Shop>> {
-  return toShopPage(await readShops(context, { ...query, limit: query.limit + 1 }), query.limit);
+export async function listShops(
+  context: Context,
+  { status, ...paging }: Paging & { status?: ShopStatus | null },
+): Promise<Page<Shop>> {
+  const hasStatus = status ? sql<boolean>`status = ${status}` : sql<boolean>`true`;
+  return toShopPage(await readShops(context, hasStatus, paging), paging.limit);
 }
 
-/** Hours are judged by the domain's rule and not in SQL, so this reads on until the page is full. */
+/** Leaves out only the shops that are known to be closed. */
+function mayBeOpen(now: Date): RawBuilder<boolean> {
+  return sql`status = 'approved'
+    and ("isOpen" or "pausedUntil" <= ${now})
+    and ("openMinutes" is null or "openMinutes" @> ${minuteOfWeek(now)}::integer)`;
+}
+
+/** The domain's rule judges each shop that may be open, so this reads on until the page is full. */
 export async function listOpenShops(
   context: Context,
   { cursor, limit }: Paging,
 ): Promise<Page<Shop>> {
+  const now = context.now();
   const open: ListedShop[] = [];
   let batch: ListedShop[] = [];
   do {
-    batch = await readShops(context, {
-      status: 'approved',
+    batch = await readShops(context, mayBeOpen(now), {
       cursor: batch.at(-1)?.seq ?? cursor,
-      limit: SCAN_BATCH,
+      limit,
     });
-    open.push(...batch.filter(({ shop }) => availabilityOf(shop, context.now()).state === 'open'));
-  } while (batch.length === SCAN_BATCH && open.length <= limit);
+    open.push(...batch.filter(({ shop }) => availabilityOf(shop, now).state === 'open'));
+  } while (batch.length > limit && open.length <= limit);
   return toShopPage(open, limit);
 }

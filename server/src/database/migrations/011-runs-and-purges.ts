@@ -12,6 +12,23 @@ export const runsAndPurges: Migration = {
         unique (copy, "startedAt")
       );
 
+      alter table shops add column "openMinutes" int4multirange;
+      create index on shops (id) where "openMinutes" is null;
+
+      create function forget_open_minutes() returns trigger language plpgsql as $$
+      begin
+        new."openMinutes" := null;
+        return new;
+      end $$;
+      create trigger forget_open_minutes before update of hours on shops
+        for each row when (old.hours <> new.hours) execute function forget_open_minutes();
+      -- Neither numbering an order nor filling in the open minutes is a change to the shop.
+      create or replace trigger stamp_update before update on shops
+        for each row when (
+          old."lastOrderNumber" = new."lastOrderNumber"
+          and not (old."openMinutes" is null and new."openMinutes" is not null)
+        ) execute function stamp_change();
+
       create index on notifications ("createdAt") where read and "refId" is not null;
 
       alter table print_files add column "keptUntil" timestamptz not null default 'epoch';

@@ -24,6 +24,8 @@ interface ShopsTable extends Pin, Pick<Synced, 'changedIn'> {
   bindingPrice: number | null;
   language: Language;
   hours: Json<OpeningHours[]>;
+  /** Null until `indexHours` has seen the present hours. */
+  openMinutes: string | null;
   lastOrderNumber: Generated<number>;
   createdAt: Time;
   /** A deleted shop stays, emptied, for as long as its anonymised orders do. */
