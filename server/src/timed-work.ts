@@ -5,9 +5,12 @@ import { purgeSignInRecords } from './accounts/purge-sign-in-records';
 import type { Context } from './context';
 import { checkDueDeliveries } from './deliveries/check-due-deliveries';
 import { purgeQuotes } from './deliveries/purge-quotes';
+import { purgeTakenEdits } from './edits/purge-taken-edits';
 import { purgeImages } from './images/purge-images';
+import { purgeNotifications } from './notifications/purge-notifications';
 import { remindOwners } from './orders/remind-owners';
 import { purgePrintFiles } from './printing/purge-print-files';
+import { indexHours } from './shops/index-hours';
 
 /** The due rows are a task's only state, so any number of servers can run it at once. */
 interface Task {
@@ -18,8 +21,11 @@ interface Task {
 export const timedTasks: Task[] = [
   { run: checkDueDeliveries, everySeconds: 5 },
   { run: remindOwners, everySeconds: 10 },
+  { run: indexHours, everySeconds: 30 },
   { run: purgeSignInRecords, everySeconds: 600 },
   { run: purgeQuotes, everySeconds: 600 },
+  { run: purgeNotifications, everySeconds: 600 },
+  { run: purgeTakenEdits, everySeconds: 600 },
   { run: purgeImages, everySeconds: 600 },
   { run: purgePrintFiles, everySeconds: 600 },
   { run: purgeDeletedShops, everySeconds: 600 },

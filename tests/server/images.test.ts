@@ -141,6 +141,33 @@ describe('the purge', () => {
     expect(await statusesOf(url)).toEqual([404, 404]);
   });
 
+  test.each([
+    ['loses it', (api, id) => api.patch(`/products/${id}`, { imageUrl: null })],
+    ['is deleted', (api, id) => api.delete(`/products/${id}`)],
+  ])('removes a photo that it once kept, when its product %s', async (_, letGo) => {
+    const seller = await pendingShop();
+    const url = await addImage(seller);
+    const product = await seller.addProduct({ imageUrl: url });
+    await hoursPass(25);
+    await ok(letGo(seller.api, product.id));
+
+    await hoursPass(26);
+
+    expect(await statusesOf(url)).toEqual([404, 404]);
+  });
+
+  test('removes a logo that it once kept, when the shop drops it', async () => {
+    const seller = await pendingShop();
+    const url = await addImage(seller);
+    await seller.updateShop({ logoUrl: url });
+    await hoursPass(25);
+    await seller.updateShop({ logoUrl: null });
+
+    await hoursPass(26);
+
+    expect(await statusesOf(url)).toEqual([404, 404]);
+  });
+
   test("keeps a product's photo", async () => {
     const seller = await pendingShop();
     const url = await addImage(seller);

@@ -5,7 +5,7 @@ import { conflict, invalid, unauthorized } from '../http/errors';
 import { purgeImages } from '../images/purge-images';
 import { orderColumns } from '../orders/get-order';
 import { moveOrders } from '../orders/move-orders';
-import { purgePrintFiles } from '../printing/purge-print-files';
+import { purgePrintFiles, releasePrintFiles } from '../printing/purge-print-files';
 import { lockShop } from '../shops/get-shop';
 import { anonymiseShop } from './anonymise-shop';
 import { lockPhone } from './lock-phone';
@@ -63,6 +63,7 @@ export async function deleteAccount(
       { by: 'platform', to: 'cancelled', at, details: { cancelledBy: 'platform' } },
     );
     await anonymiseShop(trx, shopId, at);
+    await releasePrintFiles(trx, shopId, at);
 
     const sessions = await trx
       .selectFrom('sessions')
