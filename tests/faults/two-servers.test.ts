@@ -1,6 +1,8 @@
 import { subMinutes } from 'date-fns';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { caller, ok } from '../support/caller';
+import { listenLive } from '../support/live-listener';
 import { startPlatform } from '../support/platform';
 import { runServices } from '../support/run-services';
 import { newPhone, PASSCODE, shopDetails } from '../support/world';
@@ -26,6 +28,28 @@ test('an order placed on one server rings a phone connected to the other', async
 
   // Well before the phone's next poll, so it is the live link that rings.
   await expect.poll(() => phone.sound.ringing, { timeout: 15_000 }).toBe(true);
+});
+
+test('a note to every shop reaches the phones on both servers', async () => {
+  const { token } = await first.pendingShop();
+  const phones = await Promise.all([first, second].map(({ url }) => listenLive(url, token)));
+  for (const phone of phones) onTestFinished(phone.close);
+
+  await ok(first.backOffice.post('/admin/notes', { title: 'Eid', body: 'No drivers on Friday.' }));
+
+  await expect
+    .poll(() => phones.map(({ changes }) => changes))
+    .toEqual([[{ kind: 'notifications' }], [{ kind: 'notifications' }]]);
+});
+
+test('signing out on one server ends the session on the other at once', async () => {
+  const { token, api } = await first.pendingShop();
+  const onSecond = caller(second.url, token);
+  await ok(onSecond.get('/shop'));
+
+  await ok(api.post('/auth/logout'));
+
+  expect((await onSecond.get('/shop')).status).toBe(401);
 });
 
 test('the two together compare only five of many passcode guesses', async () => {

@@ -16,8 +16,14 @@ export interface LiveLink {
 }
 
 const LAST_MESSAGES_MS = 1_000;
+// Each phone answers a message with requests, so telling them all at once would stall the server.
+const BETWEEN_PHONES_MS = 15;
 
 type NoEvents = Record<string, never>;
+
+interface EventsBetweenServers {
+  tellEveryShop: LiveLink['tellEveryShop'];
+}
 
 export function openLiveLink(
   app: FastifyInstance,
@@ -25,7 +31,7 @@ export function openLiveLink(
   findSession: SessionFinder,
 ): LiveLink {
   const pool = createAdapterPool(databaseUrl);
-  const io = new Server<NoEvents, LiveEvents, NoEvents, Session>(app.server, {
+  const io = new Server<NoEvents, LiveEvents, EventsBetweenServers, Session>(app.server, {
     transports: ['websocket'],
     serveClient: false,
     // Phones send nothing but their token.
@@ -48,6 +54,13 @@ export function openLiveLink(
   });
   io.on('connection', (socket) => socket.join([socket.data.shopId, socket.data.tokenHash]));
 
+  function tellOwnPhonesInTurn(changes: Change[]): void {
+    [...io.sockets.sockets.values()].forEach((socket, turn) =>
+      setTimeout(() => socket.emit('changes', changes), turn * BETWEEN_PHONES_MS).unref(),
+    );
+  }
+  io.on('tellEveryShop', tellOwnPhonesInTurn);
+
   // Dropping the transports, unlike disconnecting, makes phones reconnect to another server.
   app.addHook('preClose', (done) => {
     io.engine.close();
@@ -61,7 +74,10 @@ export function openLiveLink(
 
   return {
     tell: (shopId, changes) => void io.to(shopId).emit('changes', changes),
-    tellEveryShop: (changes) => void io.emit('changes', changes),
+    tellEveryShop(changes) {
+      tellOwnPhonesInTurn(changes);
+      io.serverSideEmit('tellEveryShop', changes);
+    },
     disconnect(sessions) {
       for (const { tokenHash } of sessions) io.in(tokenHash).disconnectSockets(true);
     },
