@@ -5,15 +5,17 @@ import { createSessionFinder } from './accounts/sessions';
 import { cashRoutes } from './cash/routes';
 import type { Context } from './context';
 import { connectDatabase } from './database/connect';
+import { ConnectionQueue } from './database/connection-queue';
 import { migrate } from './database/migrate';
 import { deliveryRoutes } from './deliveries/routes';
+import { guardQueuedEdits } from './edits/guard-queued-edits';
 import type { SmsGateway } from './gateways/sms';
 import { withHourlyCeiling } from './gateways/sms-ceiling';
 import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
 import { guardRoutes } from './http/guard';
 import type { ApiKeys } from './http/guard';
-import { refuseOvertakenEdits } from './http/overtaken-edits';
+import { shedLoad } from './http/shed-load';
 import { imageRoutes } from './images/routes';
 import { openLiveLink } from './live/live-link';
 import { syncRoutes } from './live/routes';
@@ -58,7 +60,8 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   const { databaseUrl, keys, smsPerHour, log, trustedProxies, now, ...gateways } = parts;
   await migrate(databaseUrl);
 
-  const db = connectDatabase(databaseUrl);
+  const queue = new ConnectionQueue();
+  const db = connectDatabase(databaseUrl, { queue });
   const app = await createApp({ log, trustedProxies });
   app.addHook('onClose', () => db.destroy());
   const findSession = createSessionFinder(db, now);
@@ -71,8 +74,9 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
     log: app.log,
   };
 
+  shedLoad(app, queue);
   guardRoutes(app, findSession, keys);
-  refuseOvertakenEdits(app, db);
+  guardQueuedEdits(app, context);
   for (const addRoutes of subjects) addRoutes(app, context);
   return { app, context };
 }

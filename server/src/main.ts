@@ -7,6 +7,7 @@ import { createFolderFileStore } from './gateways/folder-file-store';
 import { createHttpCourier } from './gateways/http-courier';
 import { createKannelSms } from './gateways/kannel-sms';
 import { createS3FileStore } from './gateways/s3-file-store';
+import { drainConnections } from './http/drain-connections';
 import { readSettings } from './settings';
 import type { Settings } from './settings';
 import { scheduleTimedWork } from './timed-work';
@@ -40,6 +41,7 @@ const { app, context } = await buildServer({
     username: settings.KANNEL_USERNAME,
     password: settings.KANNEL_PASSWORD,
     sender: settings.KANNEL_SENDER,
+    onQueued: (): void => app.log.warn('SMS queued: Kannel has no link to an operator'),
   }),
   smsPerHour: settings.SMS_PER_HOUR,
   courier: createHttpCourier({
@@ -57,6 +59,7 @@ const { app, context } = await buildServer({
 app.addHook('onClose', scheduleTimedWork(context));
 closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
   if (err) app.log.error({ err }, 'stopping after an unexpected error');
+  await drainConnections(app.server);
   await app.close();
 });
 await app.listen({ host: settings.HOST, port: settings.PORT });

@@ -5,7 +5,8 @@ import { waitForBlockedQueries } from '../support/blocked-queries';
 import { listenLive } from '../support/live-listener';
 import { startPlatform } from '../support/platform';
 
-const { db, startServer, setDatabaseAway, cutDatabaseConnections, close } = await startPlatform();
+const { db, startServer, setDatabaseAway, setStandby, cutDatabaseConnections, close } =
+  await startPlatform();
 afterAll(close);
 
 async function newServer() {
@@ -62,6 +63,33 @@ test('live messages still cross between servers after the connections are cut ag
   const { id } = await seller.placeOrder();
 
   await expect.poll(() => listener.changes).toContainEqual({ kind: 'order', id });
+});
+
+test('on a standby, the health check gets 503', async () => {
+  const { anyone } = await newServer();
+  onTestFinished(() => setStandby(false));
+
+  await setStandby(true);
+
+  // The first may only have met a connection that was cut.
+  await anyone.get('/health');
+  expect((await anyone.get('/health')).status).toBe(503);
+});
+
+test('once a standby is promoted, live messages cross between servers again', async () => {
+  const [first, second] = await Promise.all([newServer(), newServer()]);
+  const seller = await first.openShop();
+  const listener = await listenLive(second.url, seller.token);
+  onTestFinished(listener.close);
+  await setStandby(true);
+  await first.anyone.get('/health');
+
+  await setStandby(false);
+
+  const changeShop = () => seller.api.put('/shop', { prepNote: 'An hour' });
+  await expect
+    .poll(() => changeShop().then(() => listener.changes))
+    .toContainEqual({ kind: 'shop' });
 });
 
 test('SIGTERM finishes the request in hand, then exits cleanly', async () => {

@@ -8,6 +8,7 @@ import { devKeys } from '@warraq/dev-server/keys';
 import { SmsOutbox } from '@warraq/dev-server/sms-outbox';
 import { connectDatabase } from '@warraq/server/database/connect';
 import { fastify } from 'fastify';
+import { sql } from 'kysely';
 
 import { createTestDatabase } from './database';
 import { startProductionServer } from './production-server';
@@ -75,6 +76,18 @@ export async function startPlatform(options: ProcessOptions = {}) {
     if (away) await cutDatabaseConnections();
   }
 
+  /** New connections find a `pg_is_in_recovery` that says yes before they find PostgreSQL's own. */
+  async function setStandby(isStandby: boolean) {
+    if (isStandby) {
+      await sql`create or replace function public.pg_is_in_recovery() returns boolean return true`.execute(
+        db,
+      );
+    }
+    const path = isStandby ? 'public, pg_catalog' : 'default';
+    await runOnServer(database.url, `alter database ${database.name} set search_path = ${path}`);
+    if (isStandby) await cutDatabaseConnections();
+  }
+
   async function close() {
     await Promise.all([
       ...servers.map((server) => server.stop()),
@@ -94,6 +107,7 @@ export async function startPlatform(options: ProcessOptions = {}) {
     startServer,
     cutDatabaseConnections,
     setDatabaseAway,
+    setStandby,
     close,
   };
 }

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 
+import { ConnectionQueue } from './connection-queue';
 import { createPool } from './pool';
 import type { PoolOptions } from './pool';
 import { withPreparedStatements } from './prepared-statements';
@@ -8,11 +9,17 @@ import type { Tables } from './tables/tables';
 /** The database, or a transaction on it. */
 export type Database = Kysely<Tables>;
 
-export function connectDatabase(databaseUrl: string, options?: PoolOptions): Database {
+export function connectDatabase(
+  databaseUrl: string,
+  { queue = new ConnectionQueue(), ...options }: PoolOptions & { queue?: ConnectionQueue } = {},
+): Database {
   const pool = createPool(databaseUrl, options);
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: { connect: () => pool.connect().then(withPreparedStatements), end: () => pool.end() },
+      pool: {
+        connect: () => queue.watch(pool.connect()).then(withPreparedStatements),
+        end: () => pool.end(),
+      },
     }),
   });
 }

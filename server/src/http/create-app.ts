@@ -46,8 +46,13 @@ function addCommonHeaders(app: FastifyInstance): void {
 
 /** Fastify closes only the connections that are idle when it starts to close, and waits for the rest. */
 function closeConnectionsAsTheyFinish(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', (done) => {
+    isClosing = true;
+    done();
+  });
   app.addHook('onResponse', (_request, _reply, done) => {
-    if (!app.server.listening) app.server.closeIdleConnections();
+    if (isClosing) app.server.closeIdleConnections();
     done();
   });
 }
