@@ -1,4 +1,7 @@
-import { takingsOf } from '../support/takings';
+import { subHours } from 'date-fns/subHours';
+
+import { pay, takingsOf } from '../support/takings';
+import { showPrintedPage } from './printed-page';
 import { scene } from './scene';
 import { enormousShop, tradingShop } from './trading-shop';
 
@@ -44,4 +47,33 @@ scene('cash-offline', async (stage) => {
   await app.press('cash.title');
   await app.button('common.retry').waitFor();
   await app.scrollToEnd();
+});
+
+scene('balance', async (stage) => {
+  const { app, server, language, snap } = stage;
+  const seller = await tradingShop(stage, [6, 4, 5]);
+  const now = server.clock.now();
+  await server.setClock(subHours(now, 33));
+  await pay(seller, { amount: 62_000, note: language === 'ar' ? 'وصل 418' : 'Receipt 418' });
+  await server.setClock(now);
+  await app.open('/balance', { as: seller });
+  await snap('list');
+
+  await app.row('cash.balance.received').click();
+  await snap('removal');
+  await app.press('cash.removal.keep');
+
+  await app.press('cash.payment.title');
+  await snap('payment');
+  await app.press('cash.payment.submit');
+
+  await app.press('cash.statement.share');
+  await app.radio('cash.statement.periods.week').click();
+  await snap('periods');
+  await app.press('cash.statement.submit');
+  await showPrintedPage(app);
+});
+
+scene('balance-empty', async (stage) => {
+  await stage.app.open('/balance', { as: await tradingShop(stage) });
 });

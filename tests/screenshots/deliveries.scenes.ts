@@ -1,70 +1,30 @@
-import type { ReportedStatus } from '@warraq/domain/delivery-progress';
+import { addMinutes } from 'date-fns/addMinutes';
 
-import { bookDriver, companyOf, outsideOrder } from '../support/deliveries';
-import { afternoonShop, setAfternoon } from './afternoon-shop';
+import { showPrintedPage } from './printed-page';
 import { scene } from './scene';
-import type { Stage } from './scene';
-
-const wording = {
-  ar: {
-    shop: { name: 'مكتبة دجلة', addressText: 'شارع المتنبي' },
-    product: 'ملزمة الفيزياء 2027',
-    customer: { customerName: 'زينب علي', addressText: 'الكرادة، قرب ساحة كهرمانة' },
-    caller: {
-      customerName: 'نور حسن',
-      addressText: 'المنصور، شارع 14 رمضان',
-      note: 'اتصل قبل الوصول',
-    },
-    driverName: 'حيدر كريم',
-  },
-  en: {
-    shop: { name: 'Tigris Bookshop', addressText: 'Mutanabbi Street' },
-    product: 'Physics notes 2027',
-    customer: { customerName: 'Zainab Ali', addressText: 'Karrada, near Kahramana Square' },
-    caller: {
-      customerName: 'Noor Hassan',
-      addressText: 'Mansour, 14 Ramadan Street',
-      note: 'Call before arriving',
-    },
-    driverName: 'Haider Kareem',
-  },
-};
-
-async function setUp(stage: Stage) {
-  const { server, language } = stage;
-  const { shop, product, customer, caller, driverName } = wording[language];
-  await setAfternoon(stage);
-  const company = companyOf(server.anyone);
-  await company.behave({ mode: 'manual', fee: 3_000 });
-  const seller = await server.openShop({ ...shop, language });
-  const notes = await seller.addProduct({ name: product, price: 14_750 });
-  const readyOrder = () =>
-    seller.orderIn('ready', { ...customer, items: [{ productId: notes.id, qty: 1 }] });
-
-  async function deliveryAfter(...steps: ReportedStatus[]) {
-    const delivery = await bookDriver(seller, { orderId: (await readyOrder()).id });
-    for (const step of steps)
-      await company.report(delivery, step, step === 'assigned' ? { driverName } : {});
-    return delivery;
-  }
-
-  return { seller, company, caller, deliveryAfter };
-}
+import { sendingShop } from './sending-shop';
 
 scene('deliveries', async (stage) => {
   const { app, snap } = stage;
-  const { seller, caller, deliveryAfter } = await setUp(stage);
+  const { seller, deliveryAfter, sendParcel } = await sendingShop(stage);
   await app.open('/deliveries', { as: seller });
   await app.heading('deliveries.list.none.title').waitFor();
   await snap('empty');
 
   await deliveryAfter('assigned', 'delivered');
   await deliveryAfter('failed');
-  await bookDriver(seller, { ...outsideOrder, ...caller });
+  await sendParcel();
   await deliveryAfter('assigned');
   await app.text('deliveries.state.assigned').waitFor();
   await snap('active');
 
+  await app.press('deliveries.search.title');
+  await app.fill('orders.search.label', '0177');
+  await app.text('deliveries.search.prompt').waitFor({ state: 'hidden' });
+  await snap('search');
+
+  await app.press('common.back');
+  await app.settle();
   await app.goOffline();
   await app.scrollToEnd();
 });
@@ -87,7 +47,7 @@ scene('deliveries-unavailable', async ({ app, server, language, snap }) => {
 
 scene('delivery', async (stage) => {
   const { app, snap } = stage;
-  const { seller, company, deliveryAfter } = await setUp(stage);
+  const { seller, company, deliveryAfter } = await sendingShop(stage);
   const delivery = await deliveryAfter('assigned');
   await app.fail('/deliveries');
   await app.open(`/delivery/${delivery.id}`, { as: seller });
@@ -109,8 +69,8 @@ scene('delivery', async (stage) => {
 });
 
 scene('delivery-trouble', async (stage) => {
-  const { app, snap } = stage;
-  const { seller, company, caller, deliveryAfter } = await setUp(stage);
+  const { app, server, snap } = stage;
+  const { seller, company, deliveryAfter, sendParcel } = await sendingShop(stage);
   const failed = await deliveryAfter('assigned', 'picked_up', 'failed');
   await app.open(`/delivery/${failed.id}`, { as: seller });
   await snap('failed');
@@ -118,66 +78,29 @@ scene('delivery-trouble', async (stage) => {
   await app.text('deliveries.readyAgain').waitFor();
   await snap('order');
 
+  const lost = await deliveryAfter('assigned', 'picked_up');
+  await company.loseBooking(lost);
+  for (let lookUps = 0; lookUps < 3; lookUps += 1)
+    await server.setClock(addMinutes(server.clock.now(), 3));
+  await app.open(`/delivery/${lost.id}`, { as: seller });
+  await snap('untraced');
+  await app.open('/notifications', { as: seller });
+  await snap('notifications');
+
   await company.behave({ mode: 'book_then_timeout' });
-  await app.open(`/delivery/${(await bookDriver(seller, { ...outsideOrder, ...caller })).id}`, {
-    as: seller,
-  });
+  await app.open(`/delivery/${(await sendParcel()).id}`, { as: seller });
   await snap('confirming');
   await app.press('deliveries.cancel.action');
   await app.press('deliveries.cancel.confirm');
   await app.heading('deliveries.headline.cancelled').waitFor();
 });
 
-scene('delivery-quote', async (stage) => {
-  const { app, server, snap } = stage;
-  const { order, open, setClock } = await afternoonShop(stage);
-  const company = companyOf(server.anyone);
-  await company.behave({ mode: 'manual', fee: 3_000 });
-  await open(`/order/${(await order('ready')).id}`);
-  await app.hold('/deliveries/quote');
-  await app.press('deliveries.quote.title');
-  await snap('loading');
-  await app.press('common.notNow');
-
-  await app.fail('/deliveries/quote', 502, { code: 'courier_refused', message: '' });
-  await app.press('deliveries.quote.title');
-  await app.button('common.retry').waitFor();
-  await snap('refused');
-
-  await app.mendNetwork();
-  await app.press('common.retry');
-  await app.button('common.confirm').waitFor();
-  await snap('fee');
-
-  await company.behave({ fee: 3_500 });
-  await setClock('16:40');
-  await app.press('common.confirm');
-  await app.words(app.format.money(3_500)).waitFor();
-  await snap('changed');
-
-  await app.goOffline();
-  await app.press('deliveries.quote.confirmNewFee');
-  await app.text('deliveries.quote.unanswered.title').waitFor();
-});
-
-scene('delivery-form', async (stage) => {
+scene('delivery-slip', async (stage) => {
   const { app, snap } = stage;
-  const { seller, caller } = await setUp(stage);
-  await app.open('/delivery/new', { as: seller });
-  await snap('blank');
-
-  await app.fill('deliveries.send.paste', 'https://maps.app.goo.gl/4xKq9');
-  await app.press('deliveries.send.submit');
+  const { seller, sendParcel } = await sendingShop(stage);
+  await app.open(`/delivery/${(await sendParcel()).id}`, { as: seller });
   await app.scrollToEnd();
-  await snap('errors');
-
-  await app.fill('deliveries.send.name', `${caller.customerName} `.repeat(10));
-  await app.fill('deliveries.send.phone', '0770 000 0177');
-  await app.fill('deliveries.send.address', `${caller.addressText} `.repeat(8));
-  await app.fill('deliveries.money.cash', '10,000,000');
-  await app.fill('deliveries.send.paste', 'https://maps.google.com/?q=33.3128,44.3361');
-  await snap('filled');
-
-  await app.press('deliveries.send.submit');
-  await app.button('common.confirm').waitFor();
+  await snap('rows');
+  await app.press('orders.slip.print');
+  await showPrintedPage(app);
 });

@@ -14,6 +14,7 @@ import type { TestLogin } from '../test-logins';
 import { sampleHours } from './sample-hours';
 import { addSampleMenu } from './sample-menu';
 import { addSampleOrders } from './sample-orders';
+import { addSampleOutsideOrders, addSamplePayment } from './sample-outside-orders';
 
 const wording: Record<Language, Record<'addressText' | 'prepNote' | 'title' | 'body', string>> = {
   ar: {
@@ -61,6 +62,8 @@ export async function addSampleShop(
   const lastWeek = subDays(context.now(), 8);
   const approved = await reviewShop({ ...context, now: () => lastWeek }, shop.id, { status });
   await addSampleOrders(server, approved, menu);
+  await addSampleOutsideOrders(server, approved);
+  await addSamplePayment(context, approved);
   await sendNote(context, { ...note, shopId: shop.id });
   return { token, shop: approved };
 }
