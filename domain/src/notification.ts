@@ -12,8 +12,8 @@ export interface ShopNotification {
   body: string;
   /** The order or delivery that it is about. */
   refId: string | null;
-  /** Only on a `delivery_update`: the step that it tells of. */
-  deliveryStatus?: DeliveryStatus;
+  /** Only on a `delivery_update`: the step that it tells of, or that support is needed. */
+  deliveryStatus?: DeliveryStatus | 'untraced';
   read: boolean;
   createdAt: string;
 }

@@ -11,8 +11,7 @@ import {
   fetchDelivery,
 } from '../services/api/deliveries';
 import { isRequestError } from '../services/api/request-error';
-import { byId } from '../services/by-id';
-import { byCursor, itemsIn, useHeld, useRecord, useUnfinished, withEndedSince } from './records';
+import { byCursor, useHeld, useRecord, useSearch, useUnfinished, withEndedSince } from './records';
 import type { ServerList, ServerRecord } from './records';
 
 /** The server suggests nobody for fewer. */
@@ -45,14 +44,7 @@ export function useDeliveries(): ServerList<Delivery> {
 
 export function useDeliverySearch(q: string): ServerList<Delivery> {
   const { http, deliveries } = useServices();
-  const query = useInfiniteQuery({
-    queryKey: ['deliveries', 'pages', { q }],
-    queryFn: ({ pageParam: cursor }) => fetchDeliveries(http, { q, cursor }),
-    ...byCursor,
-    gcTime: 0,
-  });
-  const held = byId(useHeld(deliveries));
-  return { query, items: itemsIn(query.data)?.map((found) => held.get(found.id) ?? found) };
+  return useSearch(deliveries, q, (cursor) => fetchDeliveries(http, { q, cursor }));
 }
 
 /** The shop's earlier outside customers whose phone holds these digits. */

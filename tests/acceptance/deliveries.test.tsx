@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { companyOf, deliveriesOf, KUWAIT_CITY, orderWithDriver } from '../support/deliveries';
 import { fillIn, openApp, tap, world } from '../support/open-app';
-import { fillInOutsideOrder } from '../support/outside-order-form';
+import { CONFIRM, fillInOutsideOrder } from '../support/outside-order-form';
 
 const company = () => companyOf(world.anyone);
 
@@ -26,9 +26,8 @@ test('check 7: a ready order gets a quote, and Confirm puts a requested delivery
 
   await tap('Request driver');
   expect(await screen.findByText(/^2,750.IQD$/)).toBeOnTheScreen();
-  await tap('Confirm');
-  await screen.findByRole('button', { name: 'Cancel delivery' });
-  await tap('Back');
+  await tap(CONFIRM);
+  await screen.findByText('Looking for a driver');
   await tap('Back');
   await tap(/My deliveries/, 'tab');
 
@@ -72,7 +71,7 @@ describe('check 9: an outside order with its pin outside Iraq is blocked with a 
     await tap('See the fee');
 
     expect(await screen.findByText('The pin must be inside Iraq')).toBeOnTheScreen();
-    expect(screen.queryByText('Request driver')).toBeNull();
+    expect(screen.queryByText('Getting the fee')).toBeNull();
     expect(phone.network.requests).not.toContain('POST /deliveries/quote');
   });
 });

@@ -21,7 +21,7 @@ describe('Cash summary', () => {
     await world.setClock(baghdadInstant(day, '12:00'));
     await takingsOf(world, seller).deliverMyself({ customerName: 'Omar Saad' });
     await world.setClock(null);
-    return { seller, bar: new RegExp(` ${locales.en.format.date(day)}$`) };
+    return { seller, day, bar: new RegExp(` ${locales.en.format.date(day)}$`) };
   }
 
   test('the day’s figures add up own, driver and outside deliveries', async () => {
@@ -35,10 +35,11 @@ describe('Cash summary', () => {
 
     await screen.findByText('2 orders delivered');
     await expectTogether('3,000', 'IQD', 'Sales in the app');
+    await expectTogether('All cash collected', '22,000 IQD');
     await expectTogether('Cash you took', '2,500 IQD');
     await expectTogether('Collected by drivers', '19,500 IQD');
     await expectTogether('Less drivers’ fees', '4,000 IQD');
-    await expectTogether('Owed to you', '15,500 IQD');
+    await expectTogether('Yours from this day', '15,500 IQD');
   });
 
   test('a fee with no cash behind it is owed by the shop', async () => {
@@ -47,7 +48,7 @@ describe('Cash summary', () => {
 
     await showScreen(<CashScreen />, { as: seller });
 
-    await expectTogether('You owe', '2,000 IQD');
+    await expectTogether('You owe for this day', '2,000 IQD');
   });
 
   test('a bar picks its day', async () => {
@@ -56,6 +57,14 @@ describe('Cash summary', () => {
     await screen.findByText('Nothing delivered on this day');
 
     await tap(bar, 'radio');
+
+    expect(await screen.findByText(/Omar Saad/)).toBeOnTheScreen();
+  });
+
+  test('a link opens its day', async () => {
+    const { seller, day } = await shopThatDelivered(10);
+
+    await showScreen(<CashScreen />, { as: seller, params: { day } });
 
     expect(await screen.findByText(/Omar Saad/)).toBeOnTheScreen();
   });

@@ -1,11 +1,12 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import DeliveryScreen from '@warraq/mobile/app/(app)/delivery/[id]';
+import DeliverySearchScreen from '@warraq/mobile/app/(app)/delivery/search';
 import OrderScreen from '@warraq/mobile/app/(app)/order/[id]';
 import { Linking } from 'react-native';
 
-import { bookDriver, companyOf, orderWithDriver } from '../support/deliveries';
-import { openApp, tap, world } from '../support/open-app';
+import { bookDriver, companyOf, orderWithDriver, outsideOrder } from '../support/deliveries';
+import { fillIn, openApp, tap, world } from '../support/open-app';
 import { destination, showScreen } from '../support/show-screen';
 
 const company = () => companyOf(world.anyone);
@@ -64,12 +65,13 @@ describe('a delivery', () => {
     expect(await destination()).toBe(`/order/${order.id}`);
   });
 
-  test('says that its cash is collected once it is delivered', async () => {
+  test('shows the cash that the driver collected once it is delivered', async () => {
     const { delivery } = await showDelivery();
 
-    await company().report(delivery, 'delivered');
+    await company().report(delivery, 'delivered', { cashCollected: 4_000 });
 
-    expect(await screen.findByText('Cash collected')).toBeOnTheScreen();
+    await screen.findByText('Cash collected');
+    expect(screen.root).toHaveTextContent(/Cash collected4,000.*asked to collect 4,500/);
   });
 
   test('calls its driver', async () => {
@@ -80,9 +82,39 @@ describe('a delivery', () => {
       driverPhone: '07800000311',
     });
 
-    await tap('Call Haider');
+    await tap('Call the driver');
 
     expect(openURL).toHaveBeenCalledWith('tel:+9647800000311');
+  });
+
+  test('shares its driver and cash with the customer', async () => {
+    const { delivery, phone } = await showDelivery();
+    await company().report(delivery, 'assigned', { driverName: 'Haider' });
+
+    await tap('Tell customer');
+
+    expect(phone.documents.shared).toEqual([
+      { text: expect.stringMatching(/Haider.*0780 000 0311.*4,500/s) },
+    ]);
+  });
+
+  test('that failed after pickup says why, and that the driver has the goods', async () => {
+    const { delivery } = await showDelivery();
+
+    await company().report(delivery, 'picked_up');
+    await company().report(delivery, 'failed', { reason: 'No answer at the door' });
+
+    expect(await screen.findByText('No answer at the door')).toBeOnTheScreen();
+    expect(screen.getByText(/^The driver still has the goods/)).toBeOnTheScreen();
+  });
+
+  test('that failed shows no fee or cash', async () => {
+    const { delivery } = await showDelivery();
+
+    await company().report(delivery, 'failed');
+
+    await screen.findByText('The delivery failed');
+    expect(screen.queryByText(/IQD/)).toBeNull();
   });
 
   test('is cancelled after a confirmation', async () => {
@@ -109,11 +141,34 @@ describe('a delivery', () => {
     const seller = await world.openShop();
     await bookDriver(seller);
     const phone = await openApp({ as: seller, at: '/deliveries' });
-    await screen.findByText('Noor Hassan');
+    await screen.findByText(/Noor Hassan/);
     act(() => phone.setAirplaneMode(true));
 
     await tap(/Noor Hassan/);
 
     expect(await screen.findByText('Looking for a driver')).toBeOnTheScreen();
   });
+});
+
+test('a search of the deliveries leads to the one that it finds', async () => {
+  const seller = await world.openShop();
+  const { id } = await bookDriver(seller);
+  await showScreen(<DeliverySearchScreen />, { as: seller });
+
+  await fillIn('Number, name or phone', 'noor');
+  await tap(/Outside 1 · Noor Hassan/);
+
+  expect(await destination()).toBe(`/delivery/${id}`);
+});
+
+test('an outside order’s slip has its number, its cash and its customer, as text', async () => {
+  const seller = await world.openShop();
+  const { id } = await bookDriver(seller, { ...outsideOrder, customerName: '<b>Noor' });
+  const phone = await showScreen(<DeliveryScreen />, { as: seller, params: { id } });
+
+  await tap('Share the slip');
+
+  expect(phone.documents.shared).toMatchObject([
+    { html: expect.stringMatching(/Outside order 1.*15,000.*&lt;b&gt;Noor/s) },
+  ]);
 });

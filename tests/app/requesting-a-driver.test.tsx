@@ -1,52 +1,29 @@
 import { beforeEach, describe, expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
-import SendToDriverScreen from '@warraq/mobile/app/(app)/delivery/new';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import OrderScreen from '@warraq/mobile/app/(app)/order/[id]';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { bookDriver, companyOf, deliveriesOf, outsideOrder } from '../support/deliveries';
-import { fillIn, openApp, tap, world } from '../support/open-app';
-import { fillInOutsideOrder } from '../support/outside-order-form';
+import { bookDriver, companyOf, deliveriesOf } from '../support/deliveries';
+import { tap, world } from '../support/open-app';
+import { CONFIRM, showFilledForm, untilDeliveryOpens } from '../support/outside-order-form';
 import { startPhoneClock } from '../support/phone-clock';
-import type { FakePhone } from '../support/phone/fake-phone';
-import { destination, showScreen } from '../support/show-screen';
+import { showScreen } from '../support/show-screen';
 
-const CONFIRM_REQUEST = /^POST \/deliveries$/;
 const company = () => companyOf(world.anyone);
-const button = (name: string) => screen.queryByRole('button', { name });
-const untilDeliveryOpens = async () =>
-  expect(await destination()).toMatch(/^\/delivery\/[\da-f-]{36}$/);
 
 beforeEach(() => company().behave({ mode: 'manual', fee: 2_750 }));
 
-async function showReadyOrder() {
+async function showReadyOrder({ qty = 1 } = {}) {
   const seller = await world.openShop();
-  const order = await seller.orderIn('ready');
+  const order = await seller.orderIn('ready', {
+    items: [{ productId: (await seller.addProduct()).id, qty }],
+  });
   return {
     seller,
     order,
     phone: await showScreen(<OrderScreen />, { as: seller, params: { id: order.id } }),
   };
-}
-
-async function fillInForm(details?: { cash: string }) {
-  await fillInOutsideOrder(details);
-  await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3361&z=17');
-}
-
-async function showFilledForm(details?: { cash: string }) {
-  const seller = await world.openShop();
-  const phone = await showScreen(<SendToDriverScreen />, { as: seller });
-  await fillInForm(details);
-  return { seller, phone };
-}
-
-async function loseAnswerToConfirm(phone: FakePhone) {
-  phone.network.loseReply(CONFIRM_REQUEST);
-  await tap('See the fee');
-  await tap('Confirm');
-  await screen.findByText('Your request may have gone through');
 }
 
 describe('the quote sheet', () => {
@@ -102,7 +79,7 @@ describe('the quote sheet', () => {
     await screen.findByText(/^Valid for/);
     await world.setClock(addMinutes(new Date(), 11));
 
-    await tap('Confirm');
+    await tap(CONFIRM);
 
     await untilDeliveryOpens();
     expect(await deliveriesOf(seller)).toMatchObject([{ fee: 2_750 }]);
@@ -115,10 +92,52 @@ describe('the quote sheet', () => {
     await company().behave({ fee: 4_000 });
     await world.setClock(addMinutes(new Date(), 11));
 
-    await tap('Confirm');
+    await tap(CONFIRM);
 
     expect(await screen.findByText(/^The fee has changed from 2,750/)).toBeOnTheScreen();
     expect(await deliveriesOf(seller)).toEqual([]);
+  });
+
+  test('takes no tap on a new fee until there has been time to read it', async () => {
+    const clock = startPhoneClock();
+    const { seller } = await showFilledForm();
+    await tap('See the fee');
+    await screen.findByText(/^Valid for/);
+    await company().behave({ fee: 9_000 });
+    await world.setClock(addMinutes(new Date(), 11));
+    await tap(CONFIRM);
+
+    const confirm = await screen.findByRole('button', { name: /^Confirm for 9,000/ });
+    expect(confirm).toBeDisabled();
+    await clock.skip(2);
+    fireEvent.press(confirm);
+
+    await untilDeliveryOpens();
+    expect(await deliveriesOf(seller)).toMatchObject([{ fee: 9_000 }]);
+  });
+
+  test('needs a new Confirm when the order’s total has changed', async () => {
+    const { seller, order } = await showReadyOrder({ qty: 2 });
+    await tap('Request driver');
+    await screen.findByText(/^Valid for/);
+    await seller.api.patch(`/orders/${order.id}/items`, { lines: [{ index: 0, qty: 1 }] });
+
+    await tap(CONFIRM);
+
+    expect(await screen.findByText(/total has changed from 6,000/)).toBeOnTheScreen();
+    expect(await deliveriesOf(seller)).toEqual([]);
+  });
+
+  test('warns, and books nothing, when another phone has sent the same outside order', async () => {
+    const { seller } = await showFilledForm();
+    await tap('See the fee');
+    await screen.findByText(/^Valid for/);
+    await bookDriver(seller);
+
+    await tap(CONFIRM);
+
+    expect(await screen.findByText(/to this phone is already in progress/)).toBeOnTheScreen();
+    expect(await deliveriesOf(seller)).toHaveLength(1);
   });
 
   test('books after Retry when the company had refused the booking', async () => {
@@ -126,14 +145,14 @@ describe('the quote sheet', () => {
     await tap('Request driver');
     await screen.findByText(/^Valid for/);
     await company().behave({ mode: 'refuse' });
-    await tap('Confirm');
+    await tap(CONFIRM);
     await screen.findByText(/cannot take this trip/);
     await company().behave({ mode: 'manual' });
 
     await tap('Retry');
-    await tap('Confirm');
+    await tap(CONFIRM);
 
-    await untilDeliveryOpens();
+    await screen.findByText(/^Driver requested for order/);
     expect(await company().driversBookedBy(seller)).toHaveLength(1);
   });
 
@@ -171,137 +190,8 @@ describe('the quote sheet', () => {
     await screen.findByText(/^Valid for/);
     await seller.takeTo(order, 'out_for_delivery');
 
-    await tap('Confirm');
+    await tap(CONFIRM);
 
     expect(await screen.findByText('This order has changed')).toBeOnTheScreen();
-  });
-
-  test('books one driver when the answer to Confirm is lost and the seller starts again', async () => {
-    const { seller, phone } = await showFilledForm();
-    await loseAnswerToConfirm(phone);
-    await tap('Not now');
-
-    await tap('See the fee');
-    await tap('Try again');
-
-    await untilDeliveryOpens();
-    expect(await company().driversBookedBy(seller)).toHaveLength(1);
-  });
-});
-
-describe('an outside order typed again after a lost answer and a restart', () => {
-  async function typeItAgain() {
-    const { seller, phone } = await showFilledForm();
-    await loseAnswerToConfirm(phone);
-    await phone.restart();
-    await fillInForm();
-    await tap('See the fee');
-    return seller;
-  }
-
-  test('warns of the delivery in progress in place of a plain Confirm', async () => {
-    await typeItAgain();
-
-    expect(await screen.findByText(/to this phone is already in progress/)).toBeOnTheScreen();
-    expect(button('Confirm')).toBeNull();
-  });
-
-  test('leads to that delivery without booking another', async () => {
-    const seller = await typeItAgain();
-
-    await tap('View the delivery');
-
-    await untilDeliveryOpens();
-    expect(await company().driversBookedBy(seller)).toHaveLength(1);
-  });
-
-  test('books a second driver when the seller asks for one', async () => {
-    const seller = await typeItAgain();
-
-    await tap('Book another driver');
-
-    await untilDeliveryOpens();
-    expect(await company().driversBookedBy(seller)).toHaveLength(2);
-  });
-});
-
-describe('Send order to driver', () => {
-  test('sends what was typed, with the pin of a pasted link', async () => {
-    const { seller } = await showFilledForm();
-    await fillIn('Note for the driver', 'Second floor');
-
-    await tap('See the fee');
-    await tap('Confirm');
-
-    await untilDeliveryOpens();
-    expect(await deliveriesOf(seller)).toMatchObject([{ ...outsideOrder, note: 'Second floor' }]);
-  });
-
-  test('has no pin until one is placed', async () => {
-    await showScreen(<SendToDriverScreen />, { as: await world.openShop() });
-    await fillInOutsideOrder();
-
-    await tap('See the fee');
-
-    expect(await screen.findByText('Place the pin on the map')).toBeOnTheScreen();
-  });
-
-  test('drops a pasted pin when a link without coordinates is pasted over it', async () => {
-    await showFilledForm();
-
-    await fillIn('Map link or coordinates', 'https://maps.app.goo.gl/4xKq9');
-
-    expect(await screen.findByText('Place the pin on the map')).toBeOnTheScreen();
-    expect(screen.getByText(/^This link holds no coordinates/)).toBeOnTheScreen();
-  });
-
-  test('says on leaving after a lost answer that a driver may be booked', async () => {
-    const phone = await openApp({ as: await world.openShop(), at: '/deliveries' });
-    await tap('Send order to driver');
-    await fillInForm();
-    await loseAnswerToConfirm(phone);
-    await tap('Not now');
-
-    await tap('Back');
-
-    expect(await screen.findByText(/^Look in My deliveries/)).toBeOnTheScreen();
-  });
-
-  test('stays open when a lost answer turns out to have been a refusal', async () => {
-    const { phone } = await showFilledForm();
-    await tap('See the fee');
-    await screen.findByText(/^Valid for/);
-    await company().behave({ mode: 'refuse' });
-    phone.network.loseReply(CONFIRM_REQUEST);
-    await tap('Confirm');
-
-    await tap('Try again');
-
-    expect(await screen.findByText(/cannot take this trip/)).toBeOnTheScreen();
-  });
-
-  test('sends a failed outside order again with no typing', async () => {
-    const seller = await world.openShop();
-    const failed = await bookDriver(seller);
-    await company().report(failed, 'failed');
-    await openApp({ as: seller, at: `/delivery/${failed.id}` });
-
-    await tap('Send it again');
-    await tap('See the fee');
-    await tap('Confirm');
-
-    await screen.findByRole('button', { name: 'Cancel delivery' });
-    expect((await deliveriesOf(seller))[0]).toMatchObject({ ...outsideOrder, status: 'requested' });
-  });
-
-  test('keeps what was typed after a refusal', async () => {
-    await showFilledForm();
-    await company().behave({ mode: 'refuse' });
-    await tap('See the fee');
-    await screen.findByText(/cannot take this trip/);
-
-    await tap('Not now');
-
-    expect(screen.getByLabelText('Address')).toHaveDisplayValue(outsideOrder.addressText);
   });
 });

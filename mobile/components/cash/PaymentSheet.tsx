@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 
 import { useToast } from '../../contexts/toast';
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
+import { useJustAppeared } from '../../hooks/ui/useJustAppeared';
 import { useRecordPaymentOnline } from '../../hooks/useCash';
 import { useLocale } from '../../i18n/useLocale';
 import { AmountField } from '../ui/AmountField';
@@ -34,6 +35,7 @@ export function PaymentSheet({
 }: PaymentSheetProps): ReactNode {
   const { t, format } = useLocale();
   const toast = useToast();
+  const justAppeared = useJustAppeared();
   const recording = useRecordPaymentOnline(paymentId);
   const [direction, setDirection] = useState<Direction>(balance < 0 ? 'paid' : 'received');
   const form = useCheckedForm(paymentSchema, {
@@ -61,7 +63,7 @@ export function PaymentSheet({
       footer={
         <Button
           label={t('cash.payment.submit')}
-          busy={form.isSubmitting}
+          busy={justAppeared || form.isSubmitting}
           onPress={() => form.submit(record)}
         />
       }

@@ -1,12 +1,11 @@
-import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 
+import { useJustAppeared } from '../../hooks/ui/useJustAppeared';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import type { ShownQuote } from './useQuote';
 
 const READING_MS = 2_000;
-const DOUBLE_TAP_MS = 300;
 
 interface ConfirmQuoteButtonProps {
   quote: ShownQuote;
@@ -14,22 +13,14 @@ interface ConfirmQuoteButtonProps {
   onPress: () => void;
 }
 
-/**
- * It appears where the seller has just tapped, so it waits before it takes a tap: briefly, or
- * long enough to read a quote that has changed. Key it by its quote.
- */
+/** It takes no tap until a changed quote has had time to be read. Key it by its quote. */
 export function ConfirmQuoteButton({ quote, busy, onPress }: ConfirmQuoteButtonProps): ReactNode {
   const { t, format } = useLocale();
   const { isChanged, activeDeliveryId } = quote;
-  const [isWaiting, setIsWaiting] = useState(true);
+  const isWaiting = useJustAppeared(isChanged ? READING_MS : undefined);
   const label = activeDeliveryId
     ? 'deliveries.quote.samePhone.confirm'
     : 'deliveries.quote.confirm';
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsWaiting(false), isChanged ? READING_MS : DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [isChanged]);
 
   return (
     <Button

@@ -1,6 +1,7 @@
 import { canCancelDelivery } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 
+import { useJustAppeared } from '../../hooks/ui/useJustAppeared';
 import { useNow } from '../../hooks/ui/useNow';
 import { useCancelDeliveryOnline, useKnownDelivery } from '../../hooks/useDeliveries';
 import { useLocale } from '../../i18n/useLocale';
@@ -28,6 +29,7 @@ export function EarlierBookingSheet({
   const now = useNow(60);
   const delivery = useKnownDelivery(deliveryId);
   const cancelling = useCancelDeliveryOnline(deliveryId);
+  const isBusy = useJustAppeared() || cancelling.isPending;
 
   return (
     <Sheet
@@ -41,7 +43,7 @@ export function EarlierBookingSheet({
           {delivery && canCancelDelivery(delivery) && (
             <Button
               label={t('deliveries.earlier.replace')}
-              busy={cancelling.isPending}
+              busy={isBusy}
               onPress={() => cancelling.mutate(undefined, { onSuccess: onContinue })}
             />
           )}
@@ -49,7 +51,7 @@ export function EarlierBookingSheet({
             small
             variant="secondary"
             label={t('deliveries.earlier.keep')}
-            disabled={cancelling.isPending}
+            disabled={isBusy}
             onPress={onContinue}
           />
         </>

@@ -40,7 +40,11 @@ export function TileRow({
           <Text variant="strong" numberOfLines={1} className="shrink">
             {title}
           </Text>
-          {titleEnd !== undefined && <Text variant="strong">{titleEnd}</Text>}
+          {titleEnd !== undefined && (
+            <Text variant="strong" className="shrink-0">
+              {titleEnd}
+            </Text>
+          )}
         </View>
         <Text variant="caption" color="quiet" numberOfLines={detailLines}>
           {detail}

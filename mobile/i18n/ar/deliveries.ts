@@ -134,7 +134,7 @@ export const deliveries: Translation<typeof english> = {
   },
 
   earlier: {
-    title: 'وصل طلبك السابق',
+    title: 'تم الحجز في محاولتك السابقة',
     message: 'حُجز مندوب بالبيانات التي كانت قبل تعديلك.',
     replace: 'ألغِ السابق وأرسل هذا',
     keep: 'أبقِ السابق وأرسل هذا أيضاً',

@@ -59,7 +59,7 @@ export const deliveries = {
     notCounted: 'No cash or fee counts for this delivery.',
   },
   tell: {
-    action: 'Tell the customer',
+    action: 'Tell customer',
     intro: 'Your order from %{shop} is coming with a driver.',
     driver: 'Driver: %{name}',
     phone: 'Driver’s phone: %{phone}',

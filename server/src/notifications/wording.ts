@@ -25,9 +25,9 @@ const english = {
     delivered: 'Delivered',
     cancelled: 'Delivery cancelled',
     failed: 'Delivery failed',
+    untraced: 'Call support about this delivery',
   },
-  needsSupport: 'Call support about this delivery',
-  untraced: 'The company has no record of the booking',
+  noRecord: 'The company has no record of the booking',
   review: {
     approved: 'Your shop is approved',
     rejected: 'Your shop needs changes',
@@ -54,9 +54,9 @@ const arabic: typeof english = {
     delivered: 'تم التسليم',
     cancelled: 'أُلغي التوصيل',
     failed: 'تعذّر التوصيل',
+    untraced: 'اتصل بالدعم بشأن هذا التوصيل',
   },
-  needsSupport: 'اتصل بالدعم بشأن هذا التوصيل',
-  untraced: 'لا تجد الشركة هذا الحجز في سجلاتها',
+  noRecord: 'لا تجد الشركة هذا الحجز في سجلاتها',
   review: {
     approved: 'تم اعتماد مكتبتك',
     rejected: 'مكتبتك تحتاج إلى تعديلات',
@@ -80,11 +80,12 @@ function wordDeliveryUpdate(facts: DeliveryFacts, language: Language): Wording {
       ? [words.outsideOrder, facts.outsideNumber].filter(Boolean).join(' ')
       : words.order(orderNumber(facts.orderNumber, language));
   const driver = status === 'assigned' && driverName && words.driver(driverName);
-  const reason = bookingProblem === 'untraced' ? words.untraced : facts.endReason;
+  const reason = bookingProblem === 'untraced' ? words.noRecord : facts.endReason;
+  const deliveryStatus = needsSupport({ status, bookingProblem }) ? 'untraced' : status;
   return {
-    title: needsSupport({ status, bookingProblem }) ? words.needsSupport : words.delivery[status],
+    title: words.delivery[deliveryStatus],
     body: [order, customerName, driver, reason].filter(Boolean).join(' · '),
-    deliveryStatus: status,
+    deliveryStatus,
   };
 }
 
