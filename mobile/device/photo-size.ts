@@ -5,7 +5,7 @@ import { limits } from '@warraq/domain/limits';
 const WANTED_BYTES = 250 * 1024;
 
 const SIDES = [limits.photoSide, 1_200, 900];
-const JPEG_QUALITIES = [0.75, 0.55];
+const JPEG_QUALITIES = [0.75, 0.5];
 
 export interface Encoding {
   format: 'jpeg' | 'png';

@@ -1,4 +1,7 @@
 import type { Page, Request } from '@playwright/test';
+import { ANSWER_HEADER } from '@warraq/domain/api';
+
+const serversHeaders = { [ANSWER_HEADER]: '1', 'access-control-expose-headers': ANSWER_HEADER };
 
 /** Plays a bad network between the app and its server. A path stands for all that start with it. */
 export function networkOf(page: Page, serverUrl: string) {
@@ -14,7 +17,9 @@ export function networkOf(page: Page, serverUrl: string) {
     hold: (path: string) => page.route(under(path), (route) => awaited.delete(route.request())),
 
     fail: (path: string, status = 503, body: object = { code: 'unavailable', message: '' }) =>
-      page.route(under(path), (route) => route.fulfill({ status, json: body })),
+      page.route(under(path), (route) =>
+        route.fulfill({ status, headers: serversHeaders, json: body }),
+      ),
 
     goOffline: () => page.context().setOffline(true),
 

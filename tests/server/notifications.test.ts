@@ -36,6 +36,16 @@ test('marking those about one order leaves the others unread', async () => {
   ]);
 });
 
+test('marking up to one notification leaves the later ones unread', async () => {
+  const seller = await openShop();
+  const [approval] = await seller.notifications();
+  await seller.placeOrder();
+
+  await ok(seller.api.put('/notifications', { read: true, upTo: approval.id }));
+
+  expect(await seller.notifications()).toMatchObject([{ read: false }, { read: true }]);
+});
+
 test('old notifications follow a change of language', async () => {
   const seller = await openShop({ language: 'en' });
 
