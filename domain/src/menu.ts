@@ -40,6 +40,9 @@ export interface ProductDelta {
   syncCursor: string;
 }
 
-export function sectionName(section: Section, language: Language): string {
+export function sectionName(
+  section: Pick<Section, 'nameAr' | 'nameEn'>,
+  language: Language,
+): string {
   return language === 'en' && section.nameEn ? section.nameEn : section.nameAr;
 }

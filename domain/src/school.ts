@@ -49,3 +49,10 @@ export function fitSchoolDetails(kind: ProductKind, details: Course): Course {
     subject: needsStage(kind) ? details.subject : null,
   };
 }
+
+/** Sorts by stage, grade and branch, with whatever is for no stage last. */
+export function schoolRank({ stage, grade, branch }: SchoolDetails): number {
+  return (
+    stages.indexOf(stage) * 100 + (grade ?? 0) * 10 + (branch ? branches.indexOf(branch) + 1 : 0)
+  );
+}

@@ -1,4 +1,5 @@
 import type { ProductKind } from '@warraq/domain/school';
+import type { StationeryGroup } from '@warraq/domain/stationery';
 import type { Subject } from '@warraq/domain/subjects';
 
 import type { Tone } from '../../theme/tokens';
@@ -14,6 +15,13 @@ export const kindLooks: Record<ProductKind, Look> = {
   notes: { icon: 'document-text-outline', tone: 'violet' },
   stationery: { icon: 'pencil', tone: 'amber' },
   other: { icon: 'cube-outline', tone: 'green' },
+};
+
+export const stationeryLooks: Record<StationeryGroup, Look> = {
+  paper: { icon: 'journal', tone: 'blue' },
+  writing: { icon: 'pencil', tone: 'amber' },
+  tools: { icon: 'cut', tone: 'green' },
+  art: { icon: 'color-palette', tone: 'violet' },
 };
 
 export const subjectLooks: Record<Subject, Look> = {

@@ -1,1 +1,53 @@
-export const catalogue = {};
+export const catalogue = {
+  title: {
+    book: 'Add a grade’s books',
+    notes: 'Add a grade’s notes',
+    stationery: 'Add stationery',
+  },
+  detail: 'Or study notes and stationery, from a ready list',
+  subtitle: 'Tick what you sell',
+  kinds: { book: 'Books', notes: 'Notes', stationery: 'Stationery' },
+  chooseGrade: 'Choose a grade',
+  teacher: 'Teacher',
+  year: 'Year',
+  all: 'All',
+  none: 'None',
+  priceForAll: 'One price for all',
+  priceOf: 'Price of %{name}',
+  inMenu: 'In your menu',
+  another: 'Add something else',
+  mistakes: 'Check what is marked in red.',
+  add: {
+    book: { one: 'Add 1 book', other: 'Add %{formattedCount} books' },
+    notes: { one: 'Add 1 set of notes', other: 'Add %{formattedCount} sets of notes' },
+    stationery: { one: 'Add 1 product', other: 'Add %{formattedCount} products' },
+  },
+  added: { one: '1 product added', other: '%{formattedCount} products added' },
+  next: 'Next: %{grade}',
+
+  prices: {
+    title: { one: 'Change 1 price', other: 'Change %{formattedCount} prices' },
+    rounding: 'Rounded to the nearest %{step}',
+    moves: { raise: 'Raise', lower: 'Lower', set: 'Set to' },
+    amount: { raise: 'Raise by', lower: 'Lower by', set: 'New price' },
+    fromTo: '%{name}: from %{before} to %{after}',
+    changing: { zero: 'No price changes', one: '1 changes', other: '%{formattedCount} change' },
+    staying: {
+      zero: '%{changing}',
+      one: '%{changing}; 1 stays the same',
+      other: '%{changing}; %{formattedCount} stay the same',
+    },
+    apply: 'Change prices',
+    changed: { one: '1 price changed', other: '%{formattedCount} prices changed' },
+    undo: 'Undo',
+    undone: 'The old prices are back',
+  },
+
+  photos: {
+    start: { one: 'Photograph 1 product', other: 'Photograph %{formattedCount} products' },
+    title: 'Add photos',
+    progress: '%{place} of %{total}',
+    previous: 'Previous',
+    skip: 'Skip',
+  },
+};

@@ -1,0 +1,31 @@
+import { schoolLabel } from '@warraq/domain/school-words';
+import type { ReactNode } from 'react';
+
+import { goBack } from '../../hooks/ui/go-back';
+import { useLocale } from '../../i18n/useLocale';
+import { Button } from '../ui/Button';
+import type { Catalogue } from './useCatalogue';
+
+interface CatalogueActionProps {
+  catalogue: Catalogue;
+  onAdd: () => void;
+}
+
+/** Adds what is ticked. With nothing left to add, it leads on to the next grade. */
+export function CatalogueAction({ catalogue, onAdd }: CatalogueActionProps): ReactNode {
+  const { t, language } = useLocale();
+  const { kind, chosen, nextGrade, hasRoom } = catalogue;
+
+  if (chosen.length > 0) {
+    const label = t(`catalogue.add.${kind}`, { count: chosen.length });
+    return <Button label={label} disabled={!hasRoom} onPress={onAdd} />;
+  }
+  if (!nextGrade) return <Button variant="tinted" label={t('common.done')} onPress={goBack} />;
+  return (
+    <Button
+      variant="tinted"
+      label={t('catalogue.next', { grade: schoolLabel(nextGrade, language) ?? '' })}
+      onPress={() => catalogue.show({ grade: nextGrade })}
+    />
+  );
+}
