@@ -45,6 +45,17 @@ export const curriculum = [
   taught('preparatory', 6, 'literary', [...humanities, 'economics'], ['french']),
 ] as const;
 
+/** The usual subjects of a grade, or of a whole stage where no grade is given. */
+export function subjectsTaught({ stage, grade, branch }: SchoolDetails): Subject[] {
+  const grades = curriculum.filter(
+    (candidate) =>
+      candidate.stage === stage &&
+      (grade === null || candidate.grade === grade) &&
+      (branch === null || candidate.branch === branch),
+  );
+  return [...new Set(grades.flatMap(({ subjects }) => subjects))];
+}
+
 /** "كتاب الفيزياء" or "Physics notes". The grade is no part of it, since it is shown beside it. */
 export function courseTitle(kind: 'book' | 'notes', subject: Subject, language: Language): string {
   const name = subjectNames[language][subject];

@@ -6,7 +6,7 @@ import { limits } from './limits';
 import { roundPrice } from './round-price';
 
 export const priceMoves = ['raise', 'lower', 'set'] as const;
-export const priceUnits = ['percent', 'dinars'] as const;
+const priceUnits = ['percent', 'dinars'] as const;
 
 function amountField([move, unit]: unknown[]): Field<number> {
   if (move === 'set') return wholeNumberField(limits.price, 'price_out_of_range');

@@ -5,7 +5,7 @@ import type { SchoolDetails } from '@warraq/domain/school';
 import { commonest } from '../../services/menu/commonest';
 import { hasRoomForSection } from '../../services/menu/menu';
 import type { Menu } from '../../services/menu/menu';
-import { findTwinSection } from '../../services/menu/twins';
+import { sectionNamed } from '../../services/menu/twins';
 import type { CatalogueKind } from './catalogue-entries';
 
 export const usualSections = {
@@ -28,7 +28,8 @@ export function offeredSection(
 
   return (
     sections.find(({ id }) => id === sectionId) ??
-    findTwinSection(sections, usualSections[kind]) ??
+    sectionNamed(sections, usualSections[kind].nameAr) ??
+    sectionNamed(sections, usualSections[kind].nameEn) ??
     (hasRoomForSection(sections) ? undefined : sections[0])
   );
 }

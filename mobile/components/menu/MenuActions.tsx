@@ -44,6 +44,13 @@ export function MenuActions({ sectionId, onSelect }: MenuActionsProps): ReactNod
       {toolsOpen && (
         <Sheet title={t('menu.tools.title')} onClose={() => setToolsOpen(false)}>
           <RowGroup>
+            <SettingsRow
+              icon="school"
+              tone="blue"
+              title={t('catalogue.title.book')}
+              subtitle={t('catalogue.detail')}
+              onPress={() => choose(() => router.navigate('/catalogue'))}
+            />
             {onSelect && (
               <SettingsRow
                 icon="checkmark-done"

@@ -2,10 +2,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
-import { isFiltering } from '../../services/menu/menu-filter';
 import type { MenuFilter } from '../../services/menu/menu-filter';
-import { isHeading, menuRows } from '../../services/menu/menu-rows';
+import { isProduct } from '../../services/menu/menu-rows';
 import type { MenuRow } from '../../services/menu/menu-rows';
 import { List } from '../ui/List';
 import { ProductRow } from './ProductRow';
@@ -15,28 +13,28 @@ import { SectionHeading } from './SectionHeading';
 const FIRST_ROWS = 100;
 
 interface MenuListProps {
-  sections: OptimisticSection[];
-  /** Those that pass the filter. */
-  products: OptimisticProduct[];
+  rows: MenuRow[];
+  /** A new one starts the list at its top. */
   filter: MenuFilter;
   selectedIds: ReadonlySet<string> | null;
   onToggle: (productId: string) => void;
   onSectionOptions: (sectionId: string) => void;
   onRefresh: () => Promise<unknown>;
+  /** Shown after the rows. */
+  children: ReactNode;
 }
 
 export function MenuList({
-  sections,
-  products,
+  rows,
   filter,
   selectedIds,
   onToggle,
   onSectionOptions,
   onRefresh,
+  children,
 }: MenuListProps): ReactNode {
   const list = useRef<FlashListRef<MenuRow>>(null);
   const [rowsGiven, setRowsGiven] = useState(FIRST_ROWS);
-  const rows = menuRows(sections, products, { withEmptySections: !isFiltering(filter) });
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -46,11 +44,17 @@ export function MenuList({
     if (rowsGiven < rows.length) setRowsGiven(rowsGiven * 2);
   }
 
-  function renderRow({ item: row }: { item: MenuRow }): ReactElement {
-    return isHeading(row) ? (
-      <SectionHeading section={row.section} count={row.count} onOptions={onSectionOptions} />
+  function renderRow({ item: row, index }: { item: MenuRow; index: number }): ReactElement {
+    return isProduct(row) ? (
+      <ProductRow
+        product={row}
+        isFirst={!isProduct(rows[index - 1])}
+        isLast={!isProduct(rows[index + 1])}
+        selected={selectedIds?.has(row.id)}
+        onToggle={onToggle}
+      />
     ) : (
-      <ProductRow product={row} selected={selectedIds?.has(row.id)} onToggle={onToggle} />
+      <SectionHeading section={row.section} count={row.count} onOptions={onSectionOptions} />
     );
   }
 
@@ -59,8 +63,9 @@ export function MenuList({
       ref={list}
       data={rows.slice(0, rowsGiven)}
       keyExtractor={({ id }) => id}
-      getItemType={(row) => (isHeading(row) ? 'heading' : 'product')}
+      getItemType={(row) => (isProduct(row) ? 'product' : 'heading')}
       renderItem={renderRow}
+      ListFooterComponent={<>{children}</>}
       onEndReached={giveMoreRows}
       onEndReachedThreshold={4}
       onRefresh={onRefresh}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { usePreferences } from '../../hooks/usePreferences';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
@@ -11,9 +12,10 @@ import { newProductLink } from './new-product-link';
 interface MenuSectionOptionsProps {
   menu: Menu;
   section: OptimisticSection;
-  /** Only what the search and the filters leave is selected. */
+  /** Only what the search and the filters leave is selected or repriced. */
   matches: OptimisticProduct[];
   onSelect: (products: OptimisticProduct[]) => void;
+  onReprice: (products: OptimisticProduct[]) => void;
   onClose: () => void;
 }
 
@@ -21,9 +23,11 @@ interface MenuSectionOptionsProps {
 export function MenuSectionOptions({
   matches,
   onSelect,
+  onReprice,
   ...sheet
 }: MenuSectionOptionsProps): ReactNode {
   const { t } = useLocale();
+  const { menuByGrade, setMenuByGrade } = usePreferences();
   const listed = matches.filter(({ sectionId }) => sectionId === sheet.section.id);
 
   const options: SectionOption[] = [
@@ -40,6 +44,20 @@ export function MenuSectionOptions({
       title: t('menu.sections.select'),
       offered: listed.length > 0,
       act: () => onSelect(listed),
+    },
+    {
+      icon: 'pricetags-outline',
+      tone: 'green',
+      title: t('menu.sections.reprice'),
+      offered: listed.length > 0,
+      act: () => onReprice(listed),
+    },
+    {
+      icon: menuByGrade ? 'text' : 'school-outline',
+      tone: 'violet',
+      title: t(menuByGrade ? 'menu.sections.sortByName' : 'menu.sections.sortByGrade'),
+      offered: listed.some(({ stage }) => stage !== 'none'),
+      act: () => setMenuByGrade(!menuByGrade),
     },
     {
       icon: 'swap-vertical',

@@ -3,7 +3,9 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
+import { Chip } from '../ui/Chip';
 import { lightTap } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import { ProductSummary } from './ProductSummary';
@@ -11,6 +13,9 @@ import { ProductSwitch } from './ProductSwitch';
 
 interface ProductRowProps {
   product: OptimisticProduct;
+  /** A section's rows make one card, which its first and last round off. */
+  isFirst: boolean;
+  isLast: boolean;
   /** Undefined while the seller is not selecting. */
   selected: boolean | undefined;
   onToggle: (productId: string) => void;
@@ -18,10 +23,14 @@ interface ProductRowProps {
 
 export const ProductRow = memo(function ProductRow({
   product,
+  isFirst,
+  isLast,
   selected,
   onToggle,
 }: ProductRowProps): ReactNode {
+  const { t } = useLocale();
   const selecting = selected !== undefined;
+  const ends = `${isFirst ? 'rounded-t-row border-t' : ''} ${isLast ? 'rounded-b-row' : ''}`;
 
   function toggle(): void {
     lightTap();
@@ -29,32 +38,38 @@ export const ProductRow = memo(function ProductRow({
   }
 
   return (
-    <View className="px-4 pb-2">
-      <View className={`rounded-row border bg-card ${selected ? 'border-action' : 'border-line'}`}>
-        <Pressable
-          role={selecting ? 'checkbox' : 'button'}
-          aria-checked={selected}
-          onPress={selecting ? toggle : () => router.navigate(`/product/${product.id}`)}
-          onLongPress={toggle}
-          className="flex-row items-center gap-2 p-2.5 active:opacity-70"
-        >
-          <ProductSummary product={product} roomForSwitches={!selecting} />
-          {selecting && (
+    <View
+      className={`mx-4 flex-row items-center border-x border-b border-line bg-card pe-1 ${ends}`}
+    >
+      <Pressable
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        onPress={selecting ? toggle : () => router.navigate(`/product/${product.id}`)}
+        onLongPress={toggle}
+        className="min-h-16 flex-1 flex-row items-center py-1 ps-2.5 active:opacity-70"
+      >
+        <ProductSummary product={product} />
+        {/* As wide as the switches that it replaces, so that no row changes height. */}
+        {selecting && (
+          <View className="w-[100px] flex-row items-center justify-end gap-0.5">
+            <View className="shrink gap-0.5">
+              {product.soldOut && <Chip tone="red" label={t('menu.soldOut')} />}
+              {product.hidden && <Chip tone="grey" label={t('menu.hidden')} />}
+            </View>
             <Icon
               name={selected ? 'checkmark-circle' : 'ellipse-outline'}
               size={26}
               color={selected ? 'action' : 'outline'}
             />
-          )}
-        </Pressable>
-        {/* Laid over the row, because screen readers cannot reach a control inside another. */}
-        {!selecting && (
-          <View className="absolute bottom-2 end-2 flex-row gap-0.5">
-            <ProductSwitch product={product} flag="soldOut" />
-            <ProductSwitch product={product} flag="hidden" />
           </View>
         )}
-      </View>
+      </Pressable>
+      {!selecting && (
+        <View className="w-[100px] flex-row">
+          <ProductSwitch product={product} flag="soldOut" />
+          <ProductSwitch product={product} flag="hidden" />
+        </View>
+      )}
     </View>
   );
 });

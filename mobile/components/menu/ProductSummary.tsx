@@ -1,70 +1,67 @@
-import type { ProductKind } from '@warraq/domain/school';
+import { formatAmount } from '@warraq/domain/amount';
 import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
-import type { Tone } from '../../theme/tokens';
-import { Chip } from '../ui/Chip';
-import type { IconName } from '../ui/Icon';
-import { Photo } from '../ui/Photo';
 import { Text } from '../ui/Text';
+import { nameLines } from './name-lines';
+import { ProductTile } from './ProductTile';
 import { WaitingMark } from './WaitingMark';
 
-const tiles: Record<ProductKind, { icon: IconName; tone: Tone }> = {
-  book: { icon: 'book-outline', tone: 'blue' },
-  notes: { icon: 'document-text-outline', tone: 'violet' },
-  stationery: { icon: 'pencil', tone: 'amber' },
-  other: { icon: 'cube-outline', tone: 'green' },
-};
-
-interface ProductSummaryProps {
-  product: OptimisticProduct;
-  /** Keeps the end of the price's line free. */
-  roomForSwitches: boolean;
-}
-
-/** The name runs the row's whole width: study notes often differ only in their last words. */
-export function ProductSummary({ product, roomForSwitches }: ProductSummaryProps): ReactNode {
-  const { t, format, language } = useLocale();
+export function ProductSummary({ product }: { product: OptimisticProduct }): ReactNode {
+  const { format, language } = useLocale();
   const school = schoolLabel(product, language);
 
   return (
-    <View className="flex-1 flex-row items-start gap-2.5">
+    <View className="flex-1 flex-row items-center gap-2.5">
       <View>
-        <Photo
-          thumbnail
-          url={product.imageUrl}
-          waitingPhoto={product.waitingPhoto}
-          size={68}
-          {...tiles[product.kind]}
-        />
+        <ProductTile product={product} size={46} />
         {product.waiting && (
-          <View className="absolute -inset-x-2 -bottom-1.5 items-center">
+          <View className="absolute -inset-x-3 -bottom-1.5 items-center">
             <WaitingMark />
           </View>
         )}
       </View>
-      <View className="flex-1 items-start gap-1">
-        <Text variant="strong" numberOfLines={2}>
-          {product.name}
-        </Text>
-        {school !== null && <Chip tone="violet" icon="school" label={school} />}
-        <View
-          className={`justify-center self-stretch ${roomForSwitches ? 'min-h-11 pe-[110px]' : ''}`}
-        >
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
-            <Text variant="strong" weight="bold" color="action">
-              {format.money(product.price)}
+      <View className="flex-1">
+        <ProductName name={product.name} />
+        {product.author !== null && (
+          <Text variant="caption" color="soft" numberOfLines={1} ellipsizeMode="middle">
+            {product.author}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text
+            variant="label"
+            weight="bold"
+            color="action"
+            aria-label={format.money(product.price)}
+          >
+            {formatAmount(product.price)}
+          </Text>
+          {school !== null && (
+            <Text variant="caption" weight="semibold" color="violet" className="shrink">
+              {school}
             </Text>
-            <View className="shrink flex-row flex-wrap gap-1">
-              {product.soldOut && <Chip tone="red" label={t('menu.soldOut')} />}
-              {product.hidden && <Chip tone="grey" label={t('menu.hidden')} />}
-            </View>
-          </View>
+          )}
         </View>
       </View>
+    </View>
+  );
+}
+
+// Android can shorten only the end of text that has several lines.
+function ProductName({ name }: { name: string }): ReactNode {
+  const lines = nameLines(name);
+  if (!lines) return <Text variant="strong">{name}</Text>;
+  const [start, ending] = lines;
+  return (
+    <View aria-label={name}>
+      <Text variant="strong" numberOfLines={1}>
+        {start}
+      </Text>
+      <Text variant="strong">{ending}</Text>
     </View>
   );
 }

@@ -1,5 +1,7 @@
+import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 
 import { useEdits } from '../../hooks/useEdits';
 import type { MessageKey } from '../../i18n/translate';
@@ -11,6 +13,8 @@ import { lightTap } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+
+const DOUBLE_TAP_MS = 350;
 
 type Flag = 'soldOut' | 'hidden';
 
@@ -43,7 +47,15 @@ export function ProductSwitch({
   const isOn = product[flag];
   const { icon, word, tone } = isOn ? looks[flag].on : looks[flag].off;
 
+  const lastTouch = useRef({ at: -Infinity, isRepeat: false });
+
+  function noteTouch({ timeStamp: at }: GestureResponderEvent): void {
+    lastTouch.current = { at, isRepeat: at - lastTouch.current.at < DOUBLE_TAP_MS };
+  }
+
   function flip(): void {
+    // The second half of a double tap would undo the first.
+    if (lastTouch.current.isRepeat) return;
     lightTap();
     queueProductChanges(product.id, { [flag]: !isOn });
   }
@@ -53,11 +65,12 @@ export function ProductSwitch({
       role="switch"
       aria-label={t(`menu.${flag}Switch`, { name: product.name })}
       aria-checked={isOn}
+      onPressIn={noteTouch}
       onPress={flip}
-      className={`min-h-11 w-[54px] items-center justify-center rounded-tile active:opacity-60 ${tone ? tintClasses[tone] : 'bg-transparent'}`}
+      className={`min-h-11 flex-1 items-center justify-center rounded-tile active:opacity-60 ${tone ? tintClasses[tone] : 'bg-transparent'}`}
     >
       <Icon name={icon} size={19} color={tone ?? 'quiet'} />
-      <Text variant="tiny" color={tone ?? 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+      <Text variant="tiny" color={tone ?? 'quiet'} numberOfLines={1} maxFontSizeMultiplier={1}>
         {t(word)}
       </Text>
     </Pressable>

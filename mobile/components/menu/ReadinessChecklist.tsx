@@ -49,6 +49,13 @@ export function ReadinessChecklist(): ReactNode {
           onPress={() => router.navigate(lines[step].screen)}
         />
       ))}
+      <SettingsRow
+        icon="school"
+        tone="blue"
+        title={t('catalogue.title.book')}
+        subtitle={t('catalogue.detail')}
+        onPress={() => router.navigate('/catalogue')}
+      />
     </RowGroup>
   );
 }

@@ -24,7 +24,7 @@ export function SectionFilterSheet({
   onClose,
 }: SectionFilterSheetProps): ReactNode {
   const { t, language } = useLocale();
-  const ofAnySection = filterProducts(menu.products, { ...filter, sectionId: null });
+  const ofAnySection = filterProducts(menu, { ...filter, sectionId: null });
   const groups = groupBySection(ofAnySection);
 
   function choose(sectionId: string | null): void {

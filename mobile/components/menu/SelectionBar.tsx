@@ -7,8 +7,8 @@ import { useToast } from '../../contexts/toast';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
-import { shadows } from '../../theme/tokens';
 import { SectionPicker } from '../sections/SectionPicker';
+import { Dialog } from '../ui/Dialog';
 import { lightTap } from '../ui/haptics';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/Icon';
@@ -27,14 +27,20 @@ const oneTapActions: { action: BulkAction; icon: IconName; changes: Changes }[] 
 interface SelectionBarProps {
   sections: OptimisticSection[];
   selected: OptimisticProduct[];
+  onReprice: () => void;
   onDone: () => void;
 }
 
-export function SelectionBar({ sections, selected, onDone }: SelectionBarProps): ReactNode {
+export function SelectionBar({
+  sections,
+  selected,
+  onReprice,
+  onDone,
+}: SelectionBarProps): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
-  const { queueBulkProductChanges } = useEdits();
-  const [moving, setMoving] = useState(false);
+  const { queueBulkProductChanges, queueBulkProductDeletion } = useEdits();
+  const [asking, setAsking] = useState<'move' | 'delete' | null>(null);
   const products = t('menu.products', { count: selected.length });
 
   function apply(action: BulkAction, changes: Changes): void {
@@ -44,9 +50,14 @@ export function SelectionBar({ sections, selected, onDone }: SelectionBarProps):
     onDone();
   }
 
-  if (selected.length === 0) return null;
+  function remove(): void {
+    queueBulkProductDeletion(selected.map(({ id }) => id));
+    toast(t('menu.selection.done.delete', { products }));
+    onDone();
+  }
+
   return (
-    <View role="toolbar" className="flex-row rounded-card bg-hero px-1" style={shadows.floating}>
+    <View role="toolbar" className="flex-row flex-wrap rounded-card bg-hero px-0.5">
       {oneTapActions.map(({ action, icon, changes }) => (
         <BarButton
           key={action}
@@ -55,15 +66,27 @@ export function SelectionBar({ sections, selected, onDone }: SelectionBarProps):
           onPress={() => apply(action, changes)}
         />
       ))}
-      <BarButton action="move" icon="albums-outline" onPress={() => setMoving(true)} />
-      {moving && (
+      <BarButton action="move" icon="albums-outline" onPress={() => setAsking('move')} />
+      <BarButton action="price" icon="pricetags-outline" onPress={onReprice} />
+      <BarButton action="delete" icon="trash-outline" onPress={() => setAsking('delete')} />
+      <Dialog
+        visible={asking === 'delete'}
+        icon="trash-outline"
+        tone="red"
+        title={t('menu.selection.deleteTitle', { count: selected.length })}
+        message={t('menu.selection.deleteMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={remove}
+        onCancel={() => setAsking(null)}
+      />
+      {asking === 'move' && (
         <SectionPicker
           title={t('menu.selection.moveTitle')}
           subtitle={products}
           sections={sections}
           chosenId={null}
           onChoose={(sectionId) => apply('move', { sectionId })}
-          onClose={() => setMoving(false)}
+          onClose={() => setAsking(null)}
         />
       )}
     </View>
@@ -71,7 +94,7 @@ export function SelectionBar({ sections, selected, onDone }: SelectionBarProps):
 }
 
 interface BarButtonProps {
-  action: BulkAction;
+  action: BulkAction | 'price' | 'delete';
   icon: IconName;
   onPress: () => void;
 }
@@ -83,7 +106,7 @@ function BarButton({ action, icon, onPress }: BarButtonProps): ReactNode {
       role="button"
       aria-label={t(`menu.selection.spoken.${action}`)}
       onPress={onPress}
-      className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1.5 active:opacity-60"
+      className="min-h-14 min-w-11 grow items-center justify-center gap-0.5 px-0.5 py-1.5 active:opacity-60"
     >
       <Icon name={icon} color="on-hero" />
       <Text variant="tiny" color="on-hero" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticProduct } from '../../services/edits/optimistic';
+import type { Menu } from '../../services/menu/menu';
 import { filterProducts, noFilter } from '../../services/menu/menu-filter';
 import type { MenuFilter } from '../../services/menu/menu-filter';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
 
 interface StageFilterSheetProps {
-  products: OptimisticProduct[];
+  menu: Menu;
   filter: MenuFilter;
   onChange: (changes: Partial<MenuFilter>) => void;
   onClose: () => void;
@@ -23,13 +23,16 @@ interface StageFilterSheetProps {
 
 /** Each count is what that choice would list, given the search and the other filters. */
 export function StageFilterSheet({
-  products,
+  menu,
   filter,
   onChange,
   onClose,
 }: StageFilterSheetProps): ReactNode {
   const { t, language } = useLocale();
-  const ofAnyStage = filterProducts(products, { ...filter, stage: null, grade: null });
+  const ofAnyStage = {
+    ...menu,
+    products: filterProducts(menu, { ...filter, stage: null, grade: null }),
+  };
 
   function countOf(stage: SchoolStage | null, grade: number | null = null): number {
     return filterProducts(ofAnyStage, { ...noFilter, stage, grade }).length;

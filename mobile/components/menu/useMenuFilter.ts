@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
+import type { Menu } from '../../services/menu/menu';
 import { noFilter } from '../../services/menu/menu-filter';
 import type { MenuFilter } from '../../services/menu/menu-filter';
 
@@ -15,7 +16,7 @@ export interface MenuFiltering {
   clear: () => void;
 }
 
-export function useMenuFilter(): MenuFiltering {
+export function useMenuFilter({ sections, products }: Menu): MenuFiltering {
   const [filter, setFilter] = useState(noFilter);
   const [typed, setTyped] = useState('');
 
@@ -35,6 +36,15 @@ export function useMenuFilter(): MenuFiltering {
 
   function clear(): void {
     searchAfterPause.cancel();
+    setTyped('');
+    setFilter(noFilter);
+  }
+
+  if (filter.sectionId !== null && !sections.some(({ id }) => id === filter.sectionId)) {
+    change({ sectionId: null });
+  }
+  // An empty menu has no chips or search well to clear a filter with.
+  if (products.length === 0 && filter !== noFilter) {
     setTyped('');
     setFilter(noFilter);
   }

@@ -5,6 +5,7 @@ import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import type { ProductDraft } from '../../services/menu/product-draft';
 import { Button } from '../ui/Button';
+import { KeptDetails } from './KeptDetails';
 import { ProductForm } from './ProductForm';
 import { useProductEditor } from './useProductEditor';
 
@@ -24,7 +25,7 @@ export function AddProduct({ menu, draft, subtitle, onAddAnother }: AddProductPr
       title={t('menu.editor.newTitle')}
       subtitle={subtitle}
       editor={editor}
-      sections={menu.sections}
+      menu={menu}
       footer={
         <View className="flex-row gap-3">
           <Button
@@ -40,6 +41,8 @@ export function AddProduct({ menu, draft, subtitle, onAddAnother }: AddProductPr
           />
         </View>
       }
-    />
+    >
+      {draft.stage !== 'none' && <KeptDetails form={editor.form} />}
+    </ProductForm>
   );
 }

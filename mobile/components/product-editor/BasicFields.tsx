@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -12,8 +11,7 @@ import { PhotoField } from '../ui/PhotoField';
 import { SectionField } from './SectionField';
 import type { ProductFields } from './useProductEditor';
 
-// The most that these fields show on a small phone before they need more room.
-const SHORT_NAME_LENGTH = 22;
+/** On a small phone, a longer price takes a line of its own. */
 const SHORT_PRICE_LENGTH = 6;
 
 interface BasicFieldsProps {
@@ -28,8 +26,6 @@ export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
     control,
     name: ['imageUrl', 'photo', 'price'],
   });
-  // An input that turns multiline while it is typed in loses the focus.
-  const [nameAtOpening] = useState(form.getValues('name'));
 
   function removePhoto(): void {
     setValue('photo', null, { shouldDirty: true });
@@ -50,8 +46,8 @@ export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {
           control={control}
           name="name"
           label={t('menu.editor.name')}
-          autoFocus={nameAtOpening === ''}
-          multiline={nameAtOpening.length > SHORT_NAME_LENGTH}
+          autoFocus={form.getValues('name') === ''}
+          multiline
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('price')}

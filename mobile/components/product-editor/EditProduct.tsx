@@ -45,7 +45,7 @@ function OpenedProduct({ menu, opened }: { menu: Menu; opened: OptimisticProduct
     <ProductForm
       title={t('menu.editor.editTitle')}
       editor={editor}
-      sections={menu.sections}
+      menu={menu}
       trailing={
         isInMenu && (
           <>

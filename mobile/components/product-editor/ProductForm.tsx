@@ -1,46 +1,46 @@
-import { limits } from '@warraq/domain/limits';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
-import { Card } from '../ui/Card';
+import type { Menu } from '../../services/menu/menu';
+import { Dialog } from '../ui/Dialog';
 import { DiscardDialog } from '../ui/DiscardDialog';
-import { FormTextField } from '../ui/FormTextField';
 import { Screen } from '../ui/Screen';
 import type { ScreenHeaderProps } from '../ui/ScreenHeader';
 import { BasicFields } from './BasicFields';
+import { ExtraFields } from './ExtraFields';
+import { HiddenField } from './HiddenField';
 import { SchoolFields } from './SchoolFields';
 import type { ProductEditor } from './useProductEditor';
 
 interface ProductFormProps extends ScreenHeaderProps {
   editor: ProductEditor;
-  sections: OptimisticSection[];
+  menu: Menu;
   footer: ReactNode;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
 /** The screen that adding and editing a product share. */
-export function ProductForm({ editor, sections, children, ...frame }: ProductFormProps): ReactNode {
+export function ProductForm({ editor, menu, children, ...frame }: ProductFormProps): ReactNode {
   const { t } = useLocale();
   const { form } = editor;
 
   return (
     <Screen {...frame} failure={form.failure}>
       {children}
-      <BasicFields form={form} sections={sections} />
+      <HiddenField form={form} />
+      <BasicFields form={form} sections={menu.sections} />
       <SchoolFields form={form} />
-      <Card>
-        <FormTextField
-          optional
-          multiline
-          control={form.control}
-          name="description"
-          label={t('menu.editor.description')}
-          placeholder={t('menu.editor.descriptionPlaceholder')}
-          limit={limits.descriptionLength}
-        />
-      </Card>
+      <ExtraFields form={form} products={menu.products} />
+      <Dialog
+        icon="copy-outline"
+        tone="amber"
+        title={t('menu.editor.twinTitle')}
+        message={t('menu.editor.twinMessage')}
+        confirmLabel={t('menu.editor.twinConfirm')}
+        cancelLabel={t('common.discard.cancel')}
+        {...editor.twinDialog}
+      />
       <DiscardDialog {...editor.discardDialog} />
     </Screen>
   );

@@ -16,15 +16,16 @@ import { useLocale } from '../../i18n/useLocale';
 import type { ProductDraft } from '../../services/menu/product-draft';
 import { Card } from '../ui/Card';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
+import { SubjectField } from './SubjectField';
 import type { ProductFields } from './useProductEditor';
 
-const fieldNames = ['kind', 'stage', 'grade', 'branch'] as const;
+const fieldNames = ['kind', 'stage', 'grade', 'branch', 'subject'] as const;
 
-/** The type, and as much of stage, grade and branch as it has. A second tap clears an optional one. */
+/** The type, and as much of stage, grade, branch and subject as it has. A second tap clears an optional one. */
 export function SchoolFields({ form }: { form: ProductFields }): ReactNode {
   const { t, language } = useLocale();
   const { control, getValues, setValue } = form;
-  const [kind, stage, grade, branch] = useWatch({ control, name: fieldNames });
+  const [kind, stage, grade, branch, subject] = useWatch({ control, name: fieldNames });
   const {
     field: { ref: stageRef },
     fieldState,
@@ -79,6 +80,12 @@ export function SchoolFields({ form }: { form: ProductFields }): ReactNode {
           options={branches.map((value) => ({ value, label: branchNames[language][value] }))}
           value={branch}
           onChange={(value) => choose({ branch: value === branch ? null : value })}
+        />
+      )}
+      {needsStage(kind) && (
+        <SubjectField
+          course={{ stage, grade, branch, subject }}
+          onChange={(value) => choose({ subject: value })}
         />
       )}
     </Card>

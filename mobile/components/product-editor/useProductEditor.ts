@@ -1,6 +1,6 @@
 import { newProductSchema } from '@warraq/domain/menu-changes';
 import type { NewProduct } from '@warraq/domain/menu-changes';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { useToast } from '../../contexts/toast';
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
@@ -14,12 +14,15 @@ import { productRefusal } from '../../services/menu/menu';
 import type { Menu } from '../../services/menu/menu';
 import { changesSince } from '../../services/menu/product-draft';
 import type { ProductDraft } from '../../services/menu/product-draft';
+import { hasTwin } from '../../services/menu/twins';
 
 export type ProductFields = CheckedForm<ProductDraft, NewProduct>;
 
 export interface ProductEditor {
   form: ProductFields;
   discardDialog: DiscardGuard['dialog'];
+  /** Asks before saving a product that the menu has already. */
+  twinDialog: DiscardGuard['dialog'];
   /** Queues the product and calls `onSaved`, or shows on its fields why it cannot. */
   save: (onSaved: () => void) => void;
   /** Goes back with no question about unsaved changes. */
@@ -39,6 +42,7 @@ export function useProductEditor(
   const guard = useDiscardGuard(form.isDirty);
   // The screen can still be tapped while it slides away, which would add the product twice.
   const saved = useRef(false);
+  const [heldSave, setHeldSave] = useState<{ finish: () => void } | null>(null);
 
   function queue(product: NewProduct): void {
     const photo = form.getValues('photo');
@@ -51,6 +55,21 @@ export function useProductEditor(
     }
   }
 
+  /** One that was a twin before this edit is not asked about again. */
+  function becomesTwin(product: NewProduct): boolean {
+    if (opened && hasTwin([opened], product)) return false;
+    return hasTwin(menu.products, product);
+  }
+
+  function finish(product: NewProduct, onSaved: () => void): void {
+    if (saved.current) return;
+    saved.current = true;
+    setHeldSave(null);
+    queue(product);
+    toast(t(opened ? 'common.saved' : 'menu.editor.added'));
+    onSaved();
+  }
+
   function save(onSaved: () => void): void {
     if (saved.current) return;
     form.submit((product) => {
@@ -59,12 +78,20 @@ export function useProductEditor(
         form.setError(refusal.field, { message: refusal.code }, { shouldFocus: true });
         return;
       }
-      saved.current = true;
-      queue(product);
-      toast(t(opened ? 'common.saved' : 'menu.editor.added'));
-      onSaved();
+      if (becomesTwin(product)) setHeldSave({ finish: () => finish(product, onSaved) });
+      else finish(product, onSaved);
     });
   }
 
-  return { form, discardDialog: guard.dialog, save, leave: () => guard.leave() };
+  return {
+    form,
+    discardDialog: guard.dialog,
+    twinDialog: {
+      visible: heldSave !== null,
+      onConfirm: () => heldSave?.finish(),
+      onCancel: () => setHeldSave(null),
+    },
+    save,
+    leave: () => guard.leave(),
+  };
 }

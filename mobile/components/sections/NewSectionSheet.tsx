@@ -31,6 +31,7 @@ export function NewSectionSheet({ sections, onAdded, onCancel }: NewSectionSheet
       title={t('menu.sections.new')}
       saveLabel={t('menu.sections.create')}
       form={form}
+      others={sections}
       onSave={add}
       onClose={onCancel}
     />

@@ -11,11 +11,16 @@ import type { OptimisticSection } from '../../services/edits/optimistic';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface RenameSectionSheetProps {
+  sections: OptimisticSection[];
   section: OptimisticSection;
   onClose: () => void;
 }
 
-export function RenameSectionSheet({ section, onClose }: RenameSectionSheetProps): ReactNode {
+export function RenameSectionSheet({
+  sections,
+  section,
+  onClose,
+}: RenameSectionSheetProps): ReactNode {
   const { t } = useLocale();
   const { queueSectionChanges } = useEdits();
   const [opened] = useState(section);
@@ -34,6 +39,7 @@ export function RenameSectionSheet({ section, onClose }: RenameSectionSheetProps
       title={t('menu.sections.renameTitle')}
       saveLabel={t('common.save')}
       form={form}
+      others={sections.filter(({ id }) => id !== opened.id)}
       onSave={rename}
       onClose={onClose}
     />

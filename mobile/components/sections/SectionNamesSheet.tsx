@@ -1,18 +1,25 @@
+import type { FieldErrorCode } from '@warraq/domain/field-errors';
+import type { Section } from '@warraq/domain/menu';
 import type { NewSection } from '@warraq/domain/menu-changes';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
+import { sectionNamed } from '../../services/menu/twins';
 import { Button } from '../ui/Button';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 
+const nameFields = ['nameAr', 'nameEn'] as const;
+
 interface SectionNamesSheetProps {
   title: string;
   saveLabel: string;
   form: CheckedForm<{ nameAr: string; nameEn: string }, NewSection>;
+  /** The sections whose names are taken. */
+  others: Section[];
   onSave: (names: NewSection) => void;
   onClose: () => void;
 }
@@ -21,12 +28,20 @@ export function SectionNamesSheet({
   title,
   saveLabel,
   form,
+  others,
   onSave,
   onClose,
 }: SectionNamesSheetProps): ReactNode {
   const { t } = useLocale();
   const [askingToDiscard, setAskingToDiscard] = useState(false);
-  const save = (): void => form.submit(onSave);
+
+  function save(): void {
+    form.submit((names) => {
+      const taken = nameFields.find((field) => sectionNamed(others, names[field] ?? ''));
+      if (taken) form.setError(taken, { message: 'section_exists' satisfies FieldErrorCode });
+      else onSave(names);
+    });
+  }
 
   return (
     <Sheet

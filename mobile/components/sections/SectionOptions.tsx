@@ -56,7 +56,9 @@ export function SectionOptions({
     toast(t('menu.sections.deleted'));
   }
 
-  if (step === 'rename') return <RenameSectionSheet section={section} onClose={onClose} />;
+  if (step === 'rename') {
+    return <RenameSectionSheet sections={menu.sections} section={section} onClose={onClose} />;
+  }
   if (step === 'delete') {
     return (
       <Dialog

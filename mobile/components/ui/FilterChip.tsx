@@ -1,20 +1,15 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { Icon } from './Icon';
-import type { IconName } from './Icon';
 import { Text } from './Text';
 
 interface FilterChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  /** Follows the label, such as the chevron of a chip that opens a sheet. */
-  icon?: IconName;
 }
 
-export function FilterChip({ label, selected, onPress, icon }: FilterChipProps): ReactNode {
-  const color = selected ? 'on-action' : 'soft';
+export function FilterChip({ label, selected, onPress }: FilterChipProps): ReactNode {
   return (
     <Pressable
       role="button"
@@ -24,12 +19,11 @@ export function FilterChip({ label, selected, onPress, icon }: FilterChipProps):
       className="min-h-11 justify-center active:opacity-70"
     >
       <View
-        className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1 rounded-full px-3.5 ${selected ? 'bg-action' : 'bg-well'}`}
+        className={`min-h-8 min-w-11 items-center justify-center rounded-full px-2.5 ${selected ? 'bg-action' : 'bg-well'}`}
       >
-        <Text variant="label" weight="bold" color={color}>
+        <Text variant="label" color={selected ? 'on-action' : 'soft'}>
           {label}
         </Text>
-        {icon && <Icon name={icon} size={15} color={color} />}
       </View>
     </Pressable>
   );

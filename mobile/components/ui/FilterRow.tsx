@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-/** A header's filter chips, scrolling from edge to edge. */
+/** A row of chips, scrolling from edge to edge. */
 export function FilterRow({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
@@ -9,7 +9,7 @@ export function FilterRow({ children }: { children: ReactNode }): ReactNode {
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 -my-1 grow-0"
-      contentContainerClassName="grow gap-2 px-4"
+      contentContainerClassName="grow gap-1 px-4"
     >
       {children}
     </ScrollView>

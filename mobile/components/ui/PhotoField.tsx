@@ -5,7 +5,8 @@ import { Pressable, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Photo } from './Photo';
-import { PhotoSheet } from './PhotoSheet';
+import { PhotoSources } from './PhotoSources';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 const SIDE = 76;
@@ -30,6 +31,16 @@ export function PhotoField({
 }: PhotoFieldProps): ReactNode {
   const [choosing, setChoosing] = useState(false);
   const hasPhoto = url !== null || waitingPhoto !== undefined;
+
+  function pick(photo: string): void {
+    setChoosing(false);
+    onPick(photo);
+  }
+
+  function remove(): void {
+    setChoosing(false);
+    onRemove();
+  }
 
   return (
     <View>
@@ -63,13 +74,9 @@ export function PhotoField({
         )}
       </Pressable>
       {choosing && (
-        <PhotoSheet
-          title={label}
-          shape={shape}
-          onPick={onPick}
-          onRemove={hasPhoto ? onRemove : undefined}
-          onClose={() => setChoosing(false)}
-        />
+        <Sheet title={label} onClose={() => setChoosing(false)}>
+          <PhotoSources shape={shape} onPick={pick} onRemove={hasPhoto ? remove : undefined} />
+        </Sheet>
       )}
     </View>
   );

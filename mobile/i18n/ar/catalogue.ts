@@ -82,6 +82,14 @@ export const catalogue: Translation<typeof english> = {
       other: '%{changing}، ويبقى %{formattedCount} سعر كما هو',
     },
     apply: 'تغيير الأسعار',
+    waiting: {
+      zero: 'لا أسعار بانتظار الإرسال',
+      one: 'سعر واحد بانتظار الإرسال',
+      two: 'سعران بانتظار الإرسال',
+      few: '%{formattedCount} أسعار بانتظار الإرسال',
+      many: '%{formattedCount} سعراً بانتظار الإرسال',
+      other: '%{formattedCount} سعر بانتظار الإرسال',
+    },
     changed: {
       zero: 'لم يتغير أي سعر',
       one: 'تغيّر سعر واحد',
@@ -96,7 +104,7 @@ export const catalogue: Translation<typeof english> = {
 
   photos: {
     start: {
-      zero: 'تصوير المنتجات',
+      zero: 'اكتمل التصوير',
       one: 'تصوير منتج واحد',
       two: 'تصوير منتجين',
       few: 'تصوير %{formattedCount} منتجات',

@@ -32,7 +32,7 @@ export const menu: Translation<typeof english> = {
 
   empty: {
     title: 'أضف أول منتج',
-    message: 'كتب وملازم وقرطاسية: ما تضيفه هنا هو ما يطلبه الزبائن.',
+    message: 'ابدأ بصف كامل: اختر كتبه واكتب السعر.',
     import: 'استيراد من جدول',
   },
   noMatches: {
@@ -42,7 +42,8 @@ export const menu: Translation<typeof english> = {
   },
 
   filter: {
-    status: { all: 'الكل', soldOut: 'نفد', hidden: 'مخفي' },
+    all: 'الكل',
+    status: { soldOut: 'نفد', hidden: 'مخفي', noPhoto: 'بلا صورة' },
     stage: 'المرحلة',
     stageTitle: 'المرحلة والصف',
     allStages: 'كل المراحل',
@@ -60,7 +61,7 @@ export const menu: Translation<typeof english> = {
   tools: {
     title: 'إدارة المنتجات',
     select: 'تحديد عدة منتجات',
-    selectDetail: 'إخفاء أو نقل أو تغيير التوفر دفعة واحدة',
+    selectDetail: 'تسعير أو إخفاء أو نقل أو حذف',
     sectionsDetail: 'إضافة وتسمية وترتيب',
     spreadsheet: 'جدول المنتجات',
     spreadsheetDetail: 'استيراد كل المنتجات أو تصديرها',
@@ -85,6 +86,8 @@ export const menu: Translation<typeof english> = {
       hide: 'إخفاء',
       show: 'إظهار',
       move: 'نقل',
+      price: 'السعر',
+      delete: 'حذف',
     },
     spoken: {
       soldOut: 'نفدت كمية المنتجات المحددة',
@@ -92,6 +95,8 @@ export const menu: Translation<typeof english> = {
       hide: 'إخفاء المنتجات المحددة',
       show: 'إظهار المنتجات المحددة',
       move: 'نقل المنتجات المحددة',
+      price: 'تغيير أسعار المنتجات المحددة',
+      delete: 'حذف المنتجات المحددة',
     },
     done: {
       soldOut: 'نفدت الكمية: %{products}',
@@ -99,8 +104,18 @@ export const menu: Translation<typeof english> = {
       hide: 'أُخفي عن الزبائن %{products}',
       show: 'ظهر للزبائن %{products}',
       move: 'نُقل %{products}',
+      delete: 'حُذف %{products}',
     },
     moveTitle: 'نقل إلى قسم',
+    deleteTitle: {
+      zero: 'لا توجد منتجات محددة',
+      one: 'هل تريد حذف منتج واحد؟',
+      two: 'هل تريد حذف منتجين؟',
+      few: 'هل تريد حذف %{formattedCount} منتجات؟',
+      many: 'هل تريد حذف %{formattedCount} منتجاً؟',
+      other: 'هل تريد حذف %{formattedCount} منتج؟',
+    },
+    deleteMessage: 'لا يمكن التراجع عن الحذف. تبقى الطلبات السابقة كما هي.',
   },
 
   sections: {
@@ -118,6 +133,9 @@ export const menu: Translation<typeof english> = {
     addProduct: 'إضافة منتج هنا',
     addProductTo: 'إضافة منتج إلى %{name}',
     select: 'تحديد منتجاته',
+    reprice: 'تغيير أسعاره',
+    sortByGrade: 'ترتيب المنتجات حسب الصف',
+    sortByName: 'ترتيب المنتجات حسب الاسم',
     rename: 'تغيير الاسم',
     renameTitle: 'تغيير اسم القسم',
     reorder: 'ترتيب الأقسام',
@@ -157,8 +175,19 @@ export const menu: Translation<typeof english> = {
     grade: 'الصف',
     year: 'السنة الدراسية',
     branch: 'الفرع',
+    kept: 'النوع والصف',
+    subject: 'المادة الدراسية',
+    chooseSubject: 'اختر المادة الدراسية',
+    usualSubjects: 'مواد المنهج',
+    otherSubjects: 'مواد أخرى',
+    noSubject: 'بلا مادة',
+    author: 'الأستاذ أو المؤلف',
+    hidden: 'مخفي عن الزبائن',
+    twinTitle: 'هذا المنتج موجود عندك',
+    twinMessage: 'لن يميّز الزبائن بين الاثنين. غيّر الاسم أو الصف أو الأستاذ.',
+    twinConfirm: 'حفظ على أي حال',
     description: 'الوصف',
-    descriptionPlaceholder: 'الأستاذ، الطبعة، الحجم، أو ما يسأل عنه الزبون',
+    descriptionPlaceholder: 'الطبعة، الحجم، أو ما يسأل عنه الزبون',
     saveAndAdd: 'حفظ وإضافة آخر',
     added: 'أُضيف المنتج',
     duplicate: 'نسخ المنتج',

@@ -38,13 +38,18 @@ export const catalogue = {
       other: '%{changing}; %{formattedCount} stay the same',
     },
     apply: 'Change prices',
+    waiting: { one: '1 price is waiting', other: '%{formattedCount} prices are waiting' },
     changed: { one: '1 price changed', other: '%{formattedCount} prices changed' },
     undo: 'Undo',
     undone: 'The old prices are back',
   },
 
   photos: {
-    start: { one: 'Photograph 1 product', other: 'Photograph %{formattedCount} products' },
+    start: {
+      zero: 'All photographed',
+      one: 'Photograph 1 product',
+      other: 'Photograph %{formattedCount} products',
+    },
     title: 'Add photos',
     progress: '%{place} of %{total}',
     previous: 'Previous',

@@ -18,7 +18,7 @@ export const menu = {
 
   empty: {
     title: 'Add your first product',
-    message: 'Books, study notes and stationery: what you add here is what customers order.',
+    message: 'Start with a whole grade: tick its books and give a price.',
     import: 'Import a spreadsheet',
   },
   noMatches: {
@@ -28,7 +28,8 @@ export const menu = {
   },
 
   filter: {
-    status: { all: 'All', soldOut: 'Sold out', hidden: 'Hidden' },
+    all: 'All',
+    status: { soldOut: 'Sold out', hidden: 'Hidden', noPhoto: 'No photo' },
     stage: 'Stage',
     stageTitle: 'Stage and grade',
     allStages: 'All stages',
@@ -39,7 +40,7 @@ export const menu = {
   tools: {
     title: 'Manage the menu',
     select: 'Select several',
-    selectDetail: 'Hide, move or mark sold out',
+    selectDetail: 'Reprice, hide, move or delete',
     sectionsDetail: 'Add, rename and reorder',
     spreadsheet: 'Spreadsheet',
     spreadsheetDetail: 'Import or export the whole menu',
@@ -57,6 +58,8 @@ export const menu = {
       hide: 'Hide',
       show: 'Show',
       move: 'Move',
+      price: 'Price',
+      delete: 'Delete',
     },
     spoken: {
       soldOut: 'Mark the selected as sold out',
@@ -64,6 +67,8 @@ export const menu = {
       hide: 'Hide the selected',
       show: 'Show the selected',
       move: 'Move the selected',
+      price: 'Change the prices of the selected',
+      delete: 'Delete the selected',
     },
     done: {
       soldOut: '%{products} marked sold out',
@@ -71,8 +76,11 @@ export const menu = {
       hide: '%{products} hidden from customers',
       show: '%{products} shown to customers',
       move: '%{products} moved',
+      delete: '%{products} deleted',
     },
     moveTitle: 'Move to a section',
+    deleteTitle: { one: 'Delete 1 product?', other: 'Delete %{formattedCount} products?' },
+    deleteMessage: 'This cannot be undone. Past orders stay as they are.',
   },
 
   sections: {
@@ -90,6 +98,9 @@ export const menu = {
     addProduct: 'Add a product here',
     addProductTo: 'Add a product to %{name}',
     select: 'Select its products',
+    reprice: 'Change its prices',
+    sortByGrade: 'Sort products by grade',
+    sortByName: 'Sort products by name',
     rename: 'Rename',
     renameTitle: 'Rename the section',
     reorder: 'Reorder sections',
@@ -122,8 +133,19 @@ export const menu = {
     grade: 'Grade',
     year: 'Year',
     branch: 'Branch',
+    kept: 'Type and grade',
+    subject: 'Subject',
+    chooseSubject: 'Choose a subject',
+    usualSubjects: 'In the curriculum',
+    otherSubjects: 'Other subjects',
+    noSubject: 'No subject',
+    author: 'Teacher or author',
+    hidden: 'Hidden from customers',
+    twinTitle: 'You already have this product',
+    twinMessage: 'Customers could not tell the two apart. Change its name, grade or teacher.',
+    twinConfirm: 'Save anyway',
     description: 'Description',
-    descriptionPlaceholder: 'Teacher, edition, size or anything a customer would ask',
+    descriptionPlaceholder: 'Edition, size or anything a customer would ask',
     saveAndAdd: 'Save and add another',
     added: 'Product added',
     duplicate: 'Duplicate',

@@ -1,14 +1,14 @@
+import type { Section } from '@warraq/domain/menu';
 import type { SchoolStage } from '@warraq/domain/school';
 import { matchesSearch, searchWords } from '@warraq/domain/text';
 
 import type { OptimisticProduct } from '../edits/optimistic';
-import { searchTextOf } from './search-text';
-
-export const statusFilters = ['all', 'soldOut', 'hidden'] as const;
+import type { Menu } from './menu';
+import { searchTextOf, sectionSearchTextOf } from './search-text';
 
 export interface MenuFilter {
   search: string;
-  status: (typeof statusFilters)[number];
+  status: 'soldOut' | 'hidden' | 'noPhoto' | null;
   sectionId: string | null;
   stage: SchoolStage | null;
   grade: number | null;
@@ -16,7 +16,7 @@ export interface MenuFilter {
 
 export const noFilter: MenuFilter = {
   search: '',
-  status: 'all',
+  status: null,
   sectionId: null,
   stage: null,
   grade: null,
@@ -24,24 +24,38 @@ export const noFilter: MenuFilter = {
 
 type Condition = (product: OptimisticProduct) => boolean;
 
-function conditionsOf({ search, status, sectionId, stage, grade }: MenuFilter): Condition[] {
-  const words = searchWords(search);
-  const conditions: Condition[] = [];
-  if (status !== 'all') conditions.push((product) => product[status]);
-  if (sectionId !== null) conditions.push((product) => product.sectionId === sectionId);
-  if (stage !== null) conditions.push((product) => product.stage === stage);
-  if (grade !== null) conditions.push((product) => product.grade === grade);
-  if (words.length > 0) conditions.push((product) => matchesSearch(searchTextOf(product), words));
-  return conditions;
+export function lacksPhoto({ imageUrl, waitingPhoto }: OptimisticProduct): boolean {
+  return imageUrl === null && waitingPhoto === undefined;
+}
+
+/** A product needs only the words that its section's name lacks. */
+function hasWords(words: string[], sections: Section[]): Condition {
+  const neededIn = new Map(
+    sections.map((section) => [
+      section.id,
+      words.filter((word) => !matchesSearch(sectionSearchTextOf(section), [word])),
+    ]),
+  );
+  return (product) =>
+    matchesSearch(searchTextOf(product), neededIn.get(product.sectionId) ?? words);
 }
 
 export function filterProducts(
-  products: OptimisticProduct[],
-  filter: MenuFilter,
+  { sections, products }: Menu,
+  { search, status, sectionId, stage, grade }: MenuFilter,
 ): OptimisticProduct[] {
-  return conditionsOf(filter).reduce((left, condition) => left.filter(condition), products);
+  const words = searchWords(search);
+  const conditions: Condition[] = [];
+  if (status === 'noPhoto') conditions.push(lacksPhoto);
+  else if (status !== null) conditions.push((product) => product[status]);
+  if (sectionId !== null) conditions.push((product) => product.sectionId === sectionId);
+  if (stage !== null) conditions.push((product) => product.stage === stage);
+  if (grade !== null) conditions.push((product) => product.grade === grade);
+  if (words.length > 0) conditions.push(hasWords(words, sections));
+  return conditions.reduce((left, condition) => left.filter(condition), products);
 }
 
-export function isFiltering(filter: MenuFilter): boolean {
-  return conditionsOf(filter).length > 0;
+/** Whether the filter leaves every product of the sections that it lists. */
+export function listsWholeSections({ search, status, stage }: MenuFilter): boolean {
+  return status === null && stage === null && searchWords(search).length === 0;
 }

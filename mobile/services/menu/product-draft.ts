@@ -9,10 +9,12 @@ import type { Menu } from './menu';
 /** What the product editor's fields hold. */
 export interface ProductDraft extends Course {
   name: string;
+  author: string;
   price: string;
   sectionId: string | null;
   kind: ProductKind;
   description: string;
+  hidden: boolean;
   imageUrl: string | null;
   /** A photo that is still only on this phone. It takes the place of `imageUrl`. */
   photo: string | null;
@@ -21,6 +23,7 @@ export interface ProductDraft extends Course {
 function blankDraft(sectionId: string | null): ProductDraft {
   return {
     name: '',
+    author: '',
     price: '',
     sectionId,
     kind: 'book',
@@ -29,6 +32,7 @@ function blankDraft(sectionId: string | null): ProductDraft {
     branch: null,
     subject: null,
     description: '',
+    hidden: false,
     imageUrl: null,
     photo: null,
   };
@@ -42,6 +46,7 @@ export function nextDraft({ sectionId, kind, stage, grade, branch }: ProductDraf
 export function draftOf(product: OptimisticProduct): ProductDraft {
   return {
     name: product.name,
+    author: product.author ?? '',
     price: formatAmount(product.price),
     sectionId: product.sectionId,
     kind: product.kind,
@@ -50,6 +55,7 @@ export function draftOf(product: OptimisticProduct): ProductDraft {
     branch: product.branch,
     subject: product.subject,
     description: product.description ?? '',
+    hidden: product.hidden,
     imageUrl: product.imageUrl,
     photo: product.waitingPhoto ?? null,
   };

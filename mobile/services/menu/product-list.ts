@@ -1,8 +1,11 @@
 // Products are held in name order, which the phone works out itself so that every phone agrees.
 import type { Product, ProductDelta } from '@warraq/domain/menu';
+import { schoolRank } from '@warraq/domain/school';
 
-function sortKey({ name, id }: Product): string {
-  return `${name.toLowerCase()}\n${id}`;
+/** Each grade has a book of the same name, and those go in school order. */
+function sortKey(product: Product): string {
+  const rank = String(schoolRank(product)).padStart(3, '0');
+  return `${product.name.toLowerCase()}\n${rank}${product.id}`;
 }
 
 /** Not by localeCompare, which differs between phones and is slow on Hermes. */
@@ -13,19 +16,28 @@ export function sortByName<Item extends Product>(products: Item[]): Item[] {
     .map(({ product }) => product);
 }
 
-/** In one pass, so that adding a product does not sort thousands again. */
-function insertByName<Item extends Product>(sorted: Item[], added: Item[]): Item[] {
-  const lastFirst = sortByName(added).reverse();
-  const merged: Item[] = [];
-  let next = lastFirst.pop();
-  for (const product of sorted) {
-    while (next && sortKey(next) < sortKey(product)) {
-      merged.push(next);
-      next = lastFirst.pop();
-    }
-    merged.push(product);
+function placeOf(product: Product, sorted: Product[]): number {
+  const key = sortKey(product);
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    const other = sorted[middle];
+    if (other && sortKey(other) < key) low = middle + 1;
+    else high = middle;
   }
-  return next ? [...merged, next, ...lastFirst.reverse()] : merged;
+  return low;
+}
+
+/** Finds each one's place, so that adding a product does not sort thousands again. */
+function insertByName<Item extends Product>(sorted: Item[], added: Item[]): Item[] {
+  const pieces: Item[][] = [];
+  let start = 0;
+  for (const product of sortByName(added)) {
+    const place = placeOf(product, sorted);
+    pieces.push(sorted.slice(start, place), [product]);
+    start = place;
+  }
+  return [...pieces, sorted.slice(start)].flat();
 }
 
 /** `changed` has null for a deleted product. */
@@ -39,7 +51,7 @@ export function replaceProducts<Item extends Product>(
     const latest = changed.get(product.id);
     if (latest === undefined) {
       inPlace.push(product);
-    } else if (latest?.name === product.name) {
+    } else if (latest?.name === product.name && schoolRank(latest) === schoolRank(product)) {
       inPlace.push(latest);
       unplaced.delete(product.id);
     }

@@ -1,35 +1,55 @@
 import { languages } from '@warraq/domain/language';
-import type { Product } from '@warraq/domain/menu';
+import type { Product, Section } from '@warraq/domain/menu';
+import type { ProductKind } from '@warraq/domain/school';
 import { gradeName, kindNames, schoolLabel, stageNames } from '@warraq/domain/school-words';
+import { subjectNames } from '@warraq/domain/subjects';
+import type { Subject } from '@warraq/domain/subjects';
 import { foldText } from '@warraq/domain/text';
 
 import { memoize } from '../memoize';
 
 const spelledGrades = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 
-/** The badge in both languages, and the other ways that people say it: "sixth grade", "الصف السادس". */
-function schoolWords({ kind, stage, grade, branch }: Product): (string | null | undefined)[] {
-  if (stage === 'none') return [];
-  const badgeWords = languages.flatMap((language) => [
+const alsoCalled: Partial<Record<ProductKind | Subject, string>> = {
+  book: 'كتب دراسية textbooks',
+  notes: 'ملازم',
+  english: 'انجليزية',
+  mathematics: 'maths',
+  geography: 'جغرافيا',
+  computing: 'computers',
+};
+
+/** What a product is, in both languages and the other ways that people say it: "sixth grade". */
+function courseWords(product: Product): (string | null | undefined)[] {
+  const { kind, stage, grade, subject } = product;
+  const names = languages.flatMap((language) => [
     kindNames[language][kind],
-    stageNames[language][stage],
-    schoolLabel({ stage, grade, branch }, language),
+    subject && subjectNames[language][subject],
+    stage === 'none' ? null : stageNames[language][stage],
+    schoolLabel(product, language),
   ]);
-  if (grade === null) return badgeWords;
-  return [...badgeWords, 'الصف', 'grade', gradeName(stage, grade, 'en'), spelledGrades[grade - 1]];
+  const words = [...names, alsoCalled[kind], subject && alsoCalled[subject]];
+  if (grade === null) return words;
+  return [...words, 'الصف', 'grade', gradeName(stage, grade, 'en'), spelledGrades[grade - 1]];
 }
 
-// Thousands of products share a few dozen pairings of type, stage, grade and branch.
+// Thousands of products share a few hundred pairings of type, grade and subject.
 const foldedByPairing = new Map<string, string>();
 
-function foldedSchoolWords(product: Product): string {
-  const pairing = [product.kind, product.stage, product.grade, product.branch].join();
-  const folded = foldedByPairing.get(pairing) ?? foldText(schoolWords(product).join(' '));
+function foldedCourseWords(product: Product): string {
+  const { kind, stage, grade, branch, subject } = product;
+  const pairing = [kind, stage, grade, branch, subject].join();
+  const folded = foldedByPairing.get(pairing) ?? foldText(courseWords(product).join(' '));
   foldedByPairing.set(pairing, folded);
   return folded;
 }
 
 /** What a search looks through. It is folded at the first search, and again only if the product changes. */
 export const searchTextOf = memoize(
-  (product: Product) => `${foldText(product.name)} ${foldedSchoolWords(product)}`,
+  (product: Product) =>
+    `${foldText(`${product.name} ${product.author ?? ''}`)} ${foldedCourseWords(product)}`,
+);
+
+export const sectionSearchTextOf = memoize(({ nameAr, nameEn }: Section) =>
+  foldText(`${nameAr} ${nameEn ?? ''}`),
 );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { EmptyMenu } from '../../../components/menu/EmptyMenu';
-import { FilledMenu } from '../../../components/menu/FilledMenu';
+import { LoadedMenu } from '../../../components/menu/LoadedMenu';
 import { MenuSkeleton } from '../../../components/menu/MenuSkeleton';
 import { LoadFailure } from '../../../components/ui/LoadFailure';
 import { ScrollBody } from '../../../components/ui/ScrollBody';
@@ -22,6 +21,5 @@ export default function MenuTab(): ReactNode {
       </TabScreen>
     );
   }
-  if (menu.products.length === 0) return <EmptyMenu menu={menu} onRefresh={refresh} />;
-  return <FilledMenu menu={menu} onRefresh={refresh} />;
+  return <LoadedMenu menu={menu} onRefresh={refresh} />;
 }

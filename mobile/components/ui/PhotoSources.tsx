@@ -8,8 +8,8 @@ import type { PhotoSource } from '../../device/device';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from './Banner';
 import { Button } from './Button';
+import { FailureBanner } from './FailureBanner';
 import type { IconName } from './Icon';
-import { Sheet } from './Sheet';
 
 const sources: { source: PhotoSource; icon: IconName }[] = [
   { source: 'camera', icon: 'camera-outline' },
@@ -21,22 +21,14 @@ interface Attempt {
   outcome: 'picking' | 'cancelled' | 'denied' | 'failed';
 }
 
-interface PhotoSheetProps {
-  title: string;
+interface PhotoSourcesProps {
   shape: PhotoShape;
   onPick: (photo: string) => void;
-  onRemove: (() => void) | undefined;
-  onClose: () => void;
+  onRemove?: () => void;
 }
 
-/** Stays open under the system's picker, so that it can say why no photo came. */
-export function PhotoSheet({
-  title,
-  shape,
-  onPick,
-  onRemove,
-  onClose,
-}: PhotoSheetProps): ReactNode {
+/** A sheet's ways to get a photo. It stays under the system's picker, so that it can say why none came. */
+export function PhotoSources({ shape, onPick, onRemove }: PhotoSourcesProps): ReactNode {
   const { t } = useLocale();
   const { device } = useServices();
   const [attempt, setAttempt] = useState<Attempt | null>(null);
@@ -49,21 +41,13 @@ export function PhotoSheet({
       setAttempt({ source, outcome: picked });
       return;
     }
+    setAttempt(null);
     onPick(picked.name);
-    onClose();
-  }
-
-  function remove(): void {
-    onRemove?.();
-    onClose();
   }
 
   return (
-    <Sheet
-      title={title}
-      onClose={onClose}
-      failure={attempt?.outcome === 'failed' ? t('common.photo.failed') : null}
-    >
+    <>
+      <FailureBanner message={attempt?.outcome === 'failed' ? t('common.photo.failed') : null} />
       {attempt?.outcome === 'denied' && (
         <Banner
           tone="amber"
@@ -89,9 +73,9 @@ export function PhotoSheet({
           icon="trash-outline"
           label={t('common.photo.remove')}
           disabled={picking}
-          onPress={remove}
+          onPress={onRemove}
         />
       )}
-    </Sheet>
+    </>
   );
 }
