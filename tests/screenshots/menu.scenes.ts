@@ -59,6 +59,12 @@ scene('menu-empty', async ({ app, server, language, snap }) => {
   await app.open('/menu', { as: seller });
 });
 
+scene('menu-first-section', async ({ app, server, language }) => {
+  const seller = await server.pendingShop({ language });
+  await seller.addSection({ nameAr: wording[language].emptySection });
+  await app.open('/menu', { as: seller });
+});
+
 scene('menu-loading', async ({ app, server, language }) => {
   await app.hold('/products');
   await app.open('/menu', { as: await server.openShop({ language }) });
@@ -121,6 +127,28 @@ scene('menu-selection', async (stage) => {
   await app.press('menu.selection.spoken.move');
   await snap('move');
   await closeSheet(app);
+  await app.press('menu.selection.spoken.delete');
+  await snap('delete');
+  await app.press('common.notNow');
+});
+
+scene('menu-prices', async (stage) => {
+  const { app, snap } = stage;
+  await app.open('/menu', { as: await stockedShop(stage) });
+  await sectionOptions(app).first().click();
+  await app.press('menu.sections.reprice');
+  await app.fill('catalogue.prices.amount.raise', '2');
+  await snap('preview');
+  await app.press('catalogue.prices.apply');
+  await app.text('catalogue.prices.changed', { count: 3 }).waitFor();
+});
+
+scene('menu-photos', async (stage) => {
+  const { app, snap } = stage;
+  await app.open('/menu', { as: await stockedShop(stage) });
+  await app.press('menu.filter.status.noPhoto');
+  await snap('list');
+  await app.press('catalogue.photos.start', { count: 2 });
 });
 
 scene('menu-longest', async ({ app, server, language, snap }) => {
@@ -179,6 +207,8 @@ scene('product-new', async (stage) => {
   await app.open(`/product/new?copyOf=${seller.physicsNotes.id}`, { as: seller });
   await snap('copy');
   await app.press('menu.editor.saveAndAdd');
+  await snap('twin');
+  await app.press('menu.editor.twinConfirm');
   await app.text('menu.editor.addedSoFar', { count: 1 }).waitFor();
 });
 
@@ -201,6 +231,9 @@ scene('product-edit', async (stage) => {
   await snap('top');
   await app.press('menu.editor.photo');
   await snap('photo');
+  await closeSheet(app);
+  await app.press('menu.editor.subject');
+  await snap('subject');
   await closeSheet(app);
   await app.scrollToEnd();
 });

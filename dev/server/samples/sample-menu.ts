@@ -58,11 +58,12 @@ export async function addSampleMenu(
       { id: randomUUID(), shopId },
       { nameAr: names.ar, nameEn: names.en },
     );
-    for (const { ar, en, cover, ...details } of products) {
+    for (const { ar, en, author, cover, ...details } of products) {
       const imageUrl = cover && (await addCover(context, shopId, cover));
       const product = {
         ...details,
         name: { ar, en }[language],
+        author: author?.[language],
         kind,
         imageUrl,
         sectionId: section.id,

@@ -14,7 +14,7 @@ import type { Repricing } from './useRepricing';
 export function UndoBar({ repricing }: { repricing: Repricing }): ReactNode {
   const { t } = useLocale();
   const toast = useToast();
-  const isWaiting = useWaitingEdits('products').some(({ action }) => action === 'reprice');
+  const isWaiting = useWaitingEdits('products').some(({ action }) => action === 'setPrices');
   const message = t(isWaiting ? 'catalogue.prices.waiting' : 'catalogue.prices.changed', {
     count: repricing.made.length,
   });

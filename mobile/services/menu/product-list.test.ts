@@ -17,6 +17,13 @@ test('names are ordered without regard to case', () => {
   expect(sorted.map(({ name }) => name)).toEqual(['pen', 'Ruler']);
 });
 
+test('products of one name are in school order', () => {
+  const sixth: Product = { ...product('a', 'Arabic book'), stage: 'primary', grade: 6 };
+  const first: Product = { ...product('b', 'Arabic book'), stage: 'primary', grade: 1 };
+
+  expect(sortByName([sixth, first])).toEqual([first, sixth]);
+});
+
 test('a delta leaves the other products the same objects', () => {
   const [pen, ruler] = [product('pen'), product('ruler')];
 

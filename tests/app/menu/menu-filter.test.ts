@@ -1,13 +1,18 @@
-import { filterProducts, isFiltering, noFilter } from '@warraq/mobile/services/menu/menu-filter';
+import { filterProducts, noFilter } from '@warraq/mobile/services/menu/menu-filter';
 import type { MenuFilter } from '@warraq/mobile/services/menu/menu-filter';
 import { describe, expect, test, vi } from 'vitest';
 
-import { product } from './records';
+import { product, section } from './records';
 
 type Product = ReturnType<typeof product>;
 
+const sections = [
+  section('notebooks'),
+  { ...section('pens'), nameAr: 'الأقلام', nameEn: 'Writing' },
+];
+
 const filtered = (products: Product[], filter: Partial<MenuFilter>) =>
-  filterProducts(products, { ...noFilter, ...filter });
+  filterProducts({ sections, products }, { ...noFilter, ...filter });
 
 describe('search', () => {
   test.each([
@@ -58,6 +63,23 @@ describe('search', () => {
     expect(filtered([book, notes], { search: 'ملزمه فيزياء' })).toEqual([notes]);
   });
 
+  test.each<[string, Partial<Product>]>([
+    ['عبدالله', { author: 'هادي عبد الله' }],
+    ['فيزياء', { stage: 'preparatory', subject: 'physics' }],
+    ['انكليزي', { stage: 'primary', subject: 'english' }],
+    ['maths', { stage: 'primary', subject: 'mathematics' }],
+    ['ملازم', { kind: 'notes', stage: 'primary' }],
+    ['الكتب', { kind: 'book', stage: 'primary' }],
+    ['قرطاسية', { kind: 'stationery' }],
+    ['اقلام', { sectionId: 'pens' }],
+    ['writing blue', { name: 'Blue ink', sectionId: 'pens' }],
+  ])('finds by "%s" a product with %j', (search, details) => {
+    const wanted = product(details);
+    expect(filtered([product({ name: 'Blue bag', kind: 'other' }), wanted], { search })).toEqual([
+      wanted,
+    ]);
+  });
+
   test('finds a renamed product by its new name', () => {
     const before = product({ name: 'Sketch pad' });
     filtered([before], { search: 'sketch' });
@@ -73,8 +95,18 @@ describe('search', () => {
   });
 
   test('is no filter while it holds only spaces', () => {
-    expect(isFiltering({ ...noFilter, search: '  ' })).toBe(false);
+    expect(filtered([product()], { search: '  ' })).toHaveLength(1);
   });
+});
+
+test('No photo leaves out a product whose photo is sent or waiting', () => {
+  const bare = product();
+  const products = [
+    bare,
+    product({ imageUrl: '/images/1.jpg' }),
+    product({ waitingPhoto: '2.jpg' }),
+  ];
+  expect(filtered(products, { status: 'noPhoto' })).toEqual([bare]);
 });
 
 describe('filters', () => {

@@ -30,11 +30,22 @@ describe('a first draft', () => {
 
 test('it keeps only the section, type and school details for the next product', () => {
   const school = { kind: 'notes', stage: 'preparatory', grade: 6, branch: 'literary' } as const;
-  const saved = draftOf(product({ ...school, description: 'Part 1', waitingPhoto: 'cover.jpg' }));
+  const saved = draftOf(
+    product({
+      ...school,
+      subject: 'history',
+      author: 'Hadi',
+      description: 'Part 1',
+      waitingPhoto: 'cover.jpg',
+    }),
+  );
   expect(nextDraft(saved)).toEqual({
     ...school,
     sectionId: 'notebooks',
     name: '',
+    author: '',
+    subject: null,
+    hidden: false,
     price: '',
     description: '',
     imageUrl: null,
