@@ -9,7 +9,7 @@ import { applyProductEdits, applySectionEdits } from '../services/edits/optimist
 import type { OptimisticProduct, OptimisticSection } from '../services/edits/optimistic';
 import { memoize } from '../services/memoize';
 import type { Menu } from '../services/menu/menu';
-import { useWaitingEdits } from './useEdits';
+import { useShownEdits } from './useEdits';
 
 interface MenuQuery {
   /** Undefined until both the sections and the products are known. */
@@ -20,7 +20,7 @@ interface MenuQuery {
 
 function useSections(): UseQueryResult<OptimisticSection[]> {
   const services = useServices();
-  const edits = useWaitingEdits('sections');
+  const edits = useShownEdits('sections');
   return useQuery({
     ...sectionsQuery(services),
     select: (sections) => applySectionEdits(sections, edits),
@@ -30,7 +30,7 @@ function useSections(): UseQueryResult<OptimisticSection[]> {
 /** The array, and each product in it, stays the same object until it changes. */
 export function useProducts(): UseQueryResult<OptimisticProduct[]> {
   const services = useServices();
-  const edits = useWaitingEdits('products');
+  const edits = useShownEdits('products');
   const withEdits = useMemo(
     () => memoize((products: Product[]) => applyProductEdits(products, edits)),
     [edits],

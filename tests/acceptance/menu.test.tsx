@@ -1,5 +1,5 @@
 import { expect, test } from '@jest/globals';
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { untilStored } from '../support/menu';
 import { fillIn, openApp, tap, world } from '../support/open-app';
@@ -21,6 +21,7 @@ async function signUp() {
 }
 
 const notebookRow = () => screen.findByRole('button', { name: /^A4 notebook/ });
+const stockBadge = () => screen.getByRole('switch', { name: 'Sold out: A4 notebook' });
 
 test('check 1: a new shop adds a section and a product while it is under review', async () => {
   await openApp();
@@ -53,14 +54,14 @@ test('check 3: a product marked sold out cannot be ordered until a second tap re
 
   await tap('Sold out: A4 notebook', 'switch');
 
-  expect(await within(await notebookRow()).findByText('Sold out')).toBeOnTheScreen();
+  await waitFor(() => expect(stockBadge()).toHaveTextContent(/Sold out/));
   await untilStored(seller, [{ soldOut: true }]);
   expect((await order()).data.code).toBe('product_unavailable');
 
   await tap('Sold out: A4 notebook', 'switch');
 
   await untilStored(seller, [{ soldOut: false }]);
-  expect(await notebookRow()).not.toHaveTextContent(/Sold out/);
+  expect(stockBadge()).toHaveTextContent(/In stock/);
   expect((await order()).data.status).toBe('new');
 });
 

@@ -7,7 +7,7 @@ import type { Product } from '@warraq/domain/menu';
 import type { Shop } from '@warraq/domain/shop';
 import type { Context } from '@warraq/server/context';
 import { addImage } from '@warraq/server/images/add-image';
-import { createProduct } from '@warraq/server/menu/create-product';
+import { createProduct } from '@warraq/server/menu/create-products';
 import { createSection } from '@warraq/server/menu/create-section';
 import { addPrintFile } from '@warraq/server/printing/add-print-file';
 import type { Upload } from '@warraq/server/uploads/receive-upload';

@@ -7,17 +7,17 @@ import { SectionList } from '../../components/sections/SectionList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { useToast } from '../../contexts/toast';
+import { useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 
 export default function SectionsScreen(): ReactNode {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const [adding, setAdding] = useState(false);
 
-  function confirmAdded(): void {
+  function confirmAdded(sectionId: string): void {
     setAdding(false);
-    toast(t('menu.sections.added'));
+    toastWhenSaved(t('menu.sections.added'), [sectionId]);
   }
 
   return (

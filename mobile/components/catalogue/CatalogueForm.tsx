@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { useToast } from '../../contexts/toast';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
+import { useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import { newProductLink } from '../menu/new-product-link';
@@ -24,7 +24,7 @@ import { useCatalogue } from './useCatalogue';
 
 export function CatalogueForm({ menu }: { menu: Menu }): ReactNode {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const catalogue = useCatalogue(menu);
   const { kind, entries, chosen, draft, errors } = catalogue;
   const guard = useDiscardGuard(hasTypedPrices(draft));
@@ -32,9 +32,10 @@ export function CatalogueForm({ menu }: { menu: Menu }): ReactNode {
   const mistakes = Object.keys(errors).length > 0 ? t('catalogue.mistakes') : null;
 
   function add(): void {
-    if (!catalogue.add()) return;
+    const ids = catalogue.add();
+    if (ids.length === 0) return;
     Keyboard.dismiss();
-    toast(t('catalogue.added', { count: chosen.length }));
+    toastWhenSaved(t('catalogue.added', { count: ids.length }), ids);
   }
 
   return (

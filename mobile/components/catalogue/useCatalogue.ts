@@ -35,8 +35,8 @@ export interface Catalogue extends Shelf {
   /** Empty until adding has been refused. */
   errors: FieldErrors;
   hasRoom: boolean;
-  /** Queues the chosen entries, and says whether it did. */
-  add: () => boolean;
+  /** Queues the chosen entries, and gives their ids. None if what is typed is refused. */
+  add: () => string[];
 }
 
 export function useCatalogue(menu: Menu): Catalogue {
@@ -62,14 +62,13 @@ export function useCatalogue(menu: Menu): Catalogue {
   const chosen = entries.filter((entry) => !entry.inMenu && rowOf(draft, entry).ticked);
   const checked = checkCatalogue(chosen, draft, language);
 
-  function add(): boolean {
+  function add(): string[] {
     setRefused(!checked.ok);
-    if (!checked.ok || addedDraft.current === draft) return false;
+    if (!checked.ok || addedDraft.current === draft) return [];
     addedDraft.current = draft;
     const sectionId = section?.id ?? queueNewSection(usualSections[kind]);
-    queueNewProducts(checked.value.map((product) => ({ ...product, sectionId })));
     setDraft({ ...withRows(draft, chosen, { ticked: false, price: '' }), priceForAll: '' });
-    return true;
+    return queueNewProducts(checked.value.map((product) => ({ ...product, sectionId })));
   }
 
   return {

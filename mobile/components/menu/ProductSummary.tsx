@@ -1,4 +1,3 @@
-import { formatAmount } from '@warraq/domain/amount';
 import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -32,13 +31,8 @@ export function ProductSummary({ product }: { product: OptimisticProduct }): Rea
           </Text>
         )}
         <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text
-            variant="label"
-            weight="bold"
-            color="action"
-            aria-label={format.money(product.price)}
-          >
-            {formatAmount(product.price)}
+          <Text variant="label" weight="bold" color="action">
+            {format.money(product.price)}
           </Text>
           {school !== null && (
             <Text variant="caption" weight="semibold" color="violet" className="shrink">

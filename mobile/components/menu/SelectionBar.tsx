@@ -3,8 +3,7 @@ import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useToast } from '../../contexts/toast';
-import { useEdits } from '../../hooks/useEdits';
+import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import { SectionPicker } from '../sections/SectionPicker';
@@ -38,21 +37,22 @@ export function SelectionBar({
   onDone,
 }: SelectionBarProps): ReactNode {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const { queueBulkProductChanges, queueBulkProductDeletion } = useEdits();
   const [asking, setAsking] = useState<'move' | 'delete' | null>(null);
+  const ids = selected.map(({ id }) => id);
   const products = t('menu.products', { count: selected.length });
 
   function apply(action: BulkAction, changes: Changes): void {
     lightTap();
-    queueBulkProductChanges({ ids: selected.map(({ id }) => id), ...changes });
-    toast(t(`menu.selection.done.${action}`, { products }));
+    queueBulkProductChanges({ ids, ...changes });
+    toastWhenSaved(t(`menu.selection.done.${action}`, { products }), ids);
     onDone();
   }
 
   function remove(): void {
-    queueBulkProductDeletion(selected.map(({ id }) => id));
-    toast(t('menu.selection.done.delete', { products }));
+    queueBulkProductDeletion(ids);
+    toastWhenSaved(t('menu.selection.done.delete', { products }), ids);
     onDone();
   }
 

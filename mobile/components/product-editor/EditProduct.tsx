@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useToast } from '../../contexts/toast';
-import { useEdits } from '../../hooks/useEdits';
+import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
@@ -24,7 +23,7 @@ export function EditProduct({ menu, productId }: { menu: Menu; productId: string
 
 function OpenedProduct({ menu, opened }: { menu: Menu; opened: OptimisticProduct }): ReactNode {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const { queueProductDeletion } = useEdits();
   const [deletion, setDeletion] = useState<'asked' | 'confirmed' | null>(null);
   const isInMenu = menu.products.some(({ id }) => id === opened.id);
@@ -37,7 +36,7 @@ function OpenedProduct({ menu, opened }: { menu: Menu; opened: OptimisticProduct
   function remove(): void {
     setDeletion('confirmed');
     queueProductDeletion(opened.id);
-    toast(t('menu.editor.deleted'));
+    toastWhenSaved(t('menu.editor.deleted'), [opened.id]);
     editor.leave();
   }
 

@@ -2,12 +2,11 @@ import { newProductSchema } from '@warraq/domain/menu-changes';
 import type { NewProduct } from '@warraq/domain/menu-changes';
 import { useRef, useState } from 'react';
 
-import { useToast } from '../../contexts/toast';
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import type { DiscardGuard } from '../../hooks/ui/useDiscardGuard';
-import { useEdits } from '../../hooks/useEdits';
+import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { productRefusal } from '../../services/menu/menu';
@@ -36,7 +35,7 @@ export function useProductEditor(
   opened?: OptimisticProduct,
 ): ProductEditor {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const { queueNewProduct, queueProductChanges, queueProductPhoto } = useEdits();
   const form: ProductFields = useCheckedForm(newProductSchema, draft);
   const guard = useDiscardGuard(form.isDirty);
@@ -49,9 +48,11 @@ export function useProductEditor(
     if (opened) {
       queueProductChanges(opened.id, changesSince(opened, product, photo));
       if (photo !== null && photo !== opened.waitingPhoto) queueProductPhoto(opened.id, photo);
+      toastWhenSaved(t('common.saved'), [opened.id]);
     } else {
       const id = queueNewProduct(product);
       if (photo !== null) queueProductPhoto(id, photo);
+      toastWhenSaved(t('menu.editor.added'), [id]);
     }
   }
 
@@ -66,7 +67,6 @@ export function useProductEditor(
     saved.current = true;
     setHeldSave(null);
     queue(product);
-    toast(t(opened ? 'common.saved' : 'menu.editor.added'));
     onSaved();
   }
 

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useToast } from '../../contexts/toast';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useWaitingEdits } from '../../hooks/useEdits';
+import { useToastWhenSaved, useWaitingEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -13,7 +12,7 @@ import type { Repricing } from './useRepricing';
 
 export function UndoBar({ repricing }: { repricing: Repricing }): ReactNode {
   const { t } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const isWaiting = useWaitingEdits('products').some(({ action }) => action === 'setPrices');
   const message = t(isWaiting ? 'catalogue.prices.waiting' : 'catalogue.prices.changed', {
     count: repricing.made.length,
@@ -22,7 +21,10 @@ export function UndoBar({ repricing }: { repricing: Repricing }): ReactNode {
 
   function undo(): void {
     repricing.undo();
-    toast(t('catalogue.prices.undone'));
+    toastWhenSaved(
+      t('catalogue.prices.undone'),
+      repricing.made.map(({ id }) => id),
+    );
   }
 
   return (

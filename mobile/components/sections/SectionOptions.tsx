@@ -2,8 +2,7 @@ import { sectionName } from '@warraq/domain/menu';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
-import { useToast } from '../../contexts/toast';
-import { useEdits } from '../../hooks/useEdits';
+import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
@@ -39,7 +38,7 @@ export function SectionOptions({
   onClose,
 }: SectionOptionsProps): ReactNode {
   const { t, language } = useLocale();
-  const toast = useToast();
+  const toastWhenSaved = useToastWhenSaved();
   const { queueSectionDeletion } = useEdits();
   const [step, setStep] = useState<'options' | 'rename' | 'delete'>('options');
   const name = sectionName(section, language);
@@ -53,7 +52,7 @@ export function SectionOptions({
   function remove(): void {
     onClose();
     queueSectionDeletion(section.id);
-    toast(t('menu.sections.deleted'));
+    toastWhenSaved(t('menu.sections.deleted'), [section.id]);
   }
 
   if (step === 'rename') {

@@ -82,7 +82,7 @@ describe('repricing', () => {
     await tap('Change prices');
     await screen.findByText('2 prices changed');
     await ok(seller.api.patch(`/products/${bag.id}`, { price: 9_500 }));
-    await screen.findByText('9,500');
+    await screen.findByText('9,500 IQD');
 
     await tap('Undo');
 

@@ -42,7 +42,7 @@ describe('the list', () => {
     await showStockedMenu();
 
     expect(screen.getByRole('button', { name: 'Physics' })).toHaveTextContent(
-      /6th preparatory.*1,500\sIQD/,
+      /1,500\sIQD.*6th preparatory/,
     );
   });
 

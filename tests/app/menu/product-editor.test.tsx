@@ -230,7 +230,7 @@ describe('editing a product', () => {
     await tap('Discard');
 
     expect(await screen.findByRole('button', { name: 'Physics' })).toHaveTextContent(
-      /6th preparatory/,
+      /6th scientific/,
     );
   });
 
