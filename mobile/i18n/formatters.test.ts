@@ -69,8 +69,12 @@ describe('waits', () => {
     expect(arabic.wait(minutes * 60)).toBe(wait);
   });
 
-  test('counts down in minutes and seconds, and stops at zero', () => {
-    expect([581, 60, 0.2, -3].map(english.countdown)).toEqual(['9:41', '1:00', '0:01', '0:00']);
+  test('counts down in minutes and seconds', () => {
+    expect([581, 60, 0.2].map(english.countdown)).toEqual(['9:41', '1:00', '0:01']);
+  });
+
+  test('stops a countdown at zero', () => {
+    expect(english.countdown(-3)).toBe('0:00');
   });
 });
 

@@ -117,6 +117,12 @@ describe('the Notifications tab', () => {
     expect(await screen.findByText(/^طلب \u2066#1\u2069 ·/)).toBeOnTheScreen();
   });
 
+  test('words an Arabic shop’s entries in English on an English phone', async () => {
+    await showNotifications(await world.openShop({ language: 'ar' }));
+
+    expect(screen.getByText('Your shop is approved')).toBeOnTheScreen();
+  });
+
   test('rewords old entries when the seller changes the language', async () => {
     await openApp({ as: await world.openShop(), at: '/notifications' });
     await screen.findByText('Your shop is approved');
@@ -127,6 +133,32 @@ describe('the Notifications tab', () => {
     goTo('/notifications');
 
     expect(await screen.findByText('تم اعتماد مكتبتك')).toBeOnTheScreen();
+  });
+});
+
+describe('a note', () => {
+  async function showLatestNote(seller: Seller) {
+    const [{ id }] = await seller.notifications();
+    await showScreen(<NoteScreen />, { as: seller, params: { id } });
+  }
+
+  test('leads from a rejection to the shop’s settings', async () => {
+    const seller = await world.pendingShop();
+    await seller.review('rejected', 'The pin is in the river.');
+    await showLatestNote(seller);
+
+    await tap('Edit and resubmit');
+
+    expect(await destination()).toBe('/settings/shop');
+  });
+
+  test('keeps the groups of a phone number in order inside Arabic', async () => {
+    const seller = await world.pendingShop();
+    await sendNote(seller, 'اتصل على 0770 123 4567');
+
+    await showLatestNote(seller);
+
+    expect(await screen.findByText('اتصل على \u20660770 123 4567\u2069')).toBeOnTheScreen();
   });
 });
 

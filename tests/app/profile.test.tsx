@@ -1,15 +1,18 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import ProfileScreen from '@warraq/mobile/app/(app)/(tabs)/profile';
+import PrivacyScreen from '@warraq/mobile/app/(app)/settings/privacy';
 import { Linking } from 'react-native';
 
 import { openApp, tap, world } from '../support/open-app';
+import { destination, showScreen } from '../support/show-screen';
 import { storedShop } from '../support/stored';
 
 describe('My profile', () => {
   test('today’s figures follow an order as it is delivered', async () => {
     const seller = await world.openShop();
     const order = await seller.orderIn('out_for_delivery');
-    await openApp({ as: seller, at: '/profile' });
+    await showScreen(<ProfileScreen />, { as: seller });
     const figures = await screen.findByHintText('Cash summary');
     await waitFor(() =>
       expect(figures).toHaveTextContent('0Delivered today0Sales, IQD1In progress'),
@@ -22,23 +25,37 @@ describe('My profile', () => {
     );
   });
 
-  test('choosing Arabic changes the screen and the shop’s language', async () => {
-    const seller = await world.openShop();
-    await openApp({ as: seller, at: '/profile' });
+  test('choosing Arabic changes the screen', async () => {
+    await showScreen(<ProfileScreen />, { as: await world.openShop() });
 
     await tap('Language');
     await tap('العربية', 'radio');
 
     expect(await screen.findByText('إعدادات المكتبة')).toBeOnTheScreen();
-    await waitFor(async () => expect((await storedShop(seller)).language).toBe('ar'));
   });
 
+  test.each([
+    ['en', 'Language'],
+    ['ar', 'اللغة'],
+  ] as const)(
+    'choosing Arabic on a phone set to %s makes it the shop’s language',
+    async (language, row) => {
+      const seller = await world.openShop({ language: 'en' });
+      await showScreen(<ProfileScreen />, { as: seller, language });
+
+      await tap(row);
+      await tap('العربية', 'radio');
+
+      await waitFor(async () => expect((await storedShop(seller)).language).toBe('ar'));
+    },
+  );
+
   test('the chosen appearance outlives a restart', async () => {
-    const phone = await openApp({ as: await world.openShop(), at: '/profile' });
+    const phone = await showScreen(<ProfileScreen />, { as: await world.openShop() });
 
     await tap('Appearance');
     await tap('Dark', 'radio');
-    await phone.restart('/profile');
+    await phone.restart();
 
     expect(await screen.findByLabelText('Appearance')).toHaveAccessibilityValue({ text: 'Dark' });
   });
@@ -53,7 +70,7 @@ describe('My profile', () => {
   });
 
   test('Test sound sounds once', async () => {
-    const phone = await openApp({ as: await world.openShop(), at: '/profile' });
+    const phone = await showScreen(<ProfileScreen />, { as: await world.openShop() });
 
     await tap('Test sound');
 
@@ -62,17 +79,28 @@ describe('My profile', () => {
 
   test('Call support dials the support number', async () => {
     const dial = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
-    const phone = await openApp({ as: await world.openShop(), at: '/profile' });
+    const phone = await showScreen(<ProfileScreen />, { as: await world.openShop() });
 
     await tap('Call support');
 
     expect(dial).toHaveBeenCalledWith(`tel:${phone.settings.supportPhone}`);
   });
 
-  test('the page on data says that none is sold', async () => {
-    await openApp({ as: await world.openShop(), at: '/profile' });
+  test.each([
+    ['Shop settings', '/settings/shop'],
+    ['Hours', '/settings/hours'],
+    ['Printing', '/settings/printing'],
+    ['Your data', '/settings/privacy'],
+  ])('%s leads to %s', async (row, path) => {
+    await showScreen(<ProfileScreen />, { as: await world.openShop() });
 
-    await tap('Your data');
+    await tap(row);
+
+    expect(await destination()).toBe(path);
+  });
+
+  test('the page on data says that none is sold', async () => {
+    await showScreen(<PrivacyScreen />, { as: await world.openShop() });
 
     expect(await screen.findByText('No sale of data')).toBeOnTheScreen();
   });

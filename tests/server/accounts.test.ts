@@ -182,7 +182,7 @@ describe('sessions', () => {
     const seller = await pendingShop();
     const otherPhone = caller(url, (await signIn(seller.phone)).data.token);
 
-    await seller.api.post('/auth/logout');
+    await ok(seller.api.post('/auth/logout'));
 
     expect((await otherPhone.get('/shop')).status).toBe(200);
   });

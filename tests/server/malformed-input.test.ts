@@ -95,6 +95,8 @@ async function expectNoServerError(route: string, changes: SampleRequest) {
   const request = { ...requests[route], ...changes };
   const answer = await send(await insiderFor(route, request.body), route, request);
   expect(answer.status).toBeLessThan(500);
+  // A request that is turned away at the door would show nothing about its route.
+  expect(answer.status).not.toBe(401);
 }
 
 /** A repeated create is answered without storing its body, which would test little. */

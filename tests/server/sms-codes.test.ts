@@ -1,6 +1,7 @@
 import { addMinutes, addSeconds } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { ok } from '../support/caller';
 import { serverForThisFile } from '../support/server-per-file';
 import { newPhone, PASSCODE, shopDetails } from '../support/world';
 
@@ -35,7 +36,6 @@ describe('sending', () => {
     'known and unknown phones get the same answer for %s',
     async (purpose) => {
       const { phone } = await pendingShop();
-      await setClock(addMinutes(start, 1));
 
       const answers = [
         await askForCode(phone, { purpose }),
@@ -144,7 +144,7 @@ describe('using', () => {
   test('a code works once', async () => {
     const phone = newPhone();
     const code = await requestCode(phone);
-    await verify(phone, code);
+    await ok(verify(phone, code));
 
     expect(await verify(phone, code)).toMatchObject(wrongCode);
   });

@@ -2,11 +2,15 @@ import { describe, expect, test } from '@jest/globals';
 import { act, screen } from '@testing-library/react-native';
 import { BAGHDAD_CENTRE } from '@warraq/domain/pin';
 import type { Pin } from '@warraq/domain/pin';
+import SignUpScreen from '@warraq/mobile/app/(auth)/sign-up';
+import { addHours } from 'date-fns/addHours';
 import { router } from 'expo-router';
 
 import { ok } from '../../support/caller';
 import { KUWAIT_CITY } from '../../support/deliveries';
 import { fillIn, openApp, tap, world } from '../../support/open-app';
+import { startPhoneClock } from '../../support/phone-clock';
+import { showScreen } from '../../support/show-screen';
 import { newPhone, PASSCODE } from '../../support/world';
 import { codeSentTo, enterCode, enterWrongCode, findHeading } from './steps';
 
@@ -44,22 +48,33 @@ describe('the steps', () => {
   });
 
   test('two passcodes that differ are refused', async () => {
-    await openApp({ at: '/sign-up' });
+    await showScreen(<SignUpScreen />);
 
     await enterAccount(newPhone(), 'another1');
 
     expect(await screen.findByText('The two passcodes differ')).toBeOnTheScreen();
   });
 
-  test('going back through the steps keeps what was typed', async () => {
+  test('going back from the code keeps the shop that was typed', async () => {
     await openApp();
     await tap('Create account');
-    const number = await askForCode();
+    await askForCode();
     await findHeading('Enter the code');
 
     goBack();
+
     expect(await screen.findByLabelText('Shop name')).toHaveDisplayValue('Euphrates Books');
+  });
+
+  test('going back from the shop keeps the phone that was typed', async () => {
+    const number = newPhone();
+    await openApp();
+    await tap('Create account');
+    await enterAccount(number);
+    await findHeading('Your shop');
+
     goBack();
+
     expect(await screen.findByLabelText('Phone number')).toHaveDisplayValue(number);
   });
 
@@ -100,7 +115,7 @@ describe('the pin', () => {
   });
 
   test('with location denied, the pin starts on Baghdad', async () => {
-    const phone = await openApp({ at: '/sign-up' });
+    const phone = await showScreen(<SignUpScreen />);
 
     await enterAccount();
 
@@ -109,7 +124,7 @@ describe('the pin', () => {
   });
 
   test('a late location fix leaves a placed pin where it is', async () => {
-    const phone = await openApp({ at: '/sign-up' });
+    const phone = await showScreen(<SignUpScreen />);
     let giveFix = (_pin: Pin) => {};
     phone.map.location = new Promise((resolve) => (giveFix = resolve));
     await enterAccount();
@@ -123,7 +138,7 @@ describe('the pin', () => {
   });
 
   test('moving the map by hand outweighs a location that is still being looked for', async () => {
-    const phone = await openApp({ at: '/sign-up' });
+    const phone = await showScreen(<SignUpScreen />);
     await enterAccount();
     await tap('Move the pin');
     let giveFix = (_pin: Pin) => {};
@@ -138,7 +153,7 @@ describe('the pin', () => {
   });
 
   test('a pin outside Iraq cannot be confirmed', async () => {
-    const phone = await openApp({ at: '/sign-up' });
+    const phone = await showScreen(<SignUpScreen />);
     await enterAccount();
     await tap('Move the pin');
 
@@ -151,7 +166,7 @@ describe('the pin', () => {
 
 describe('the code', () => {
   test('a wrong code is refused under its boxes', async () => {
-    await openApp({ at: '/sign-up' });
+    await showScreen(<SignUpScreen />);
 
     await enterWrongCode(await askForCode());
 
@@ -170,20 +185,30 @@ describe('the code', () => {
     expect(await screen.findByText('Add your first product')).toBeOnTheScreen();
   });
 
-  test('when the SMS gateway is down, the seller is told and can retry at once', async () => {
-    await openApp({ at: '/sign-up' });
+  async function askWhileSmsIsDown() {
+    await showScreen(<SignUpScreen />);
     await ok(world.anyone.put('/dev/sms', { outcome: 'unavailable' }));
     await askForCode();
-    await screen.findByText('We could not send the SMS just now. Try again.');
+    return screen.findByText(/^We could not send the SMS/);
+  }
 
+  test('the seller is told when the SMS gateway is down', async () => {
+    expect(await askWhileSmsIsDown()).toHaveTextContent(
+      'We could not send the SMS just now. Try again.',
+    );
+  });
+
+  test('a code that could not be sent can be asked for again at once', async () => {
+    await askWhileSmsIsDown();
     await ok(world.anyone.put('/dev/sms', { outcome: 'sent' }));
+
     await tap('Send the code');
 
     expect(await findHeading('Enter the code')).toBeOnTheScreen();
   });
 
   test('a code whose request lost its reply can be entered with no wait', async () => {
-    const phone = await openApp({ at: '/sign-up' });
+    const phone = await showScreen(<SignUpScreen />);
     phone.network.loseReply('POST /auth/sms-code');
     await askForCode();
     await screen.findByText(/^No connection/);
@@ -194,14 +219,17 @@ describe('the code', () => {
   });
 
   test('another code can be asked for once the countdown ends', async () => {
-    const phone = await openApp({ at: '/sign-up' });
-    phone.network.answer('POST /auth/sms-code', 200, { resendAfterSeconds: 2 });
+    const clock = startPhoneClock();
+    await showScreen(<SignUpScreen />);
     const number = await askForCode();
+    await screen.findByText(/^You can ask for another code in/);
+    await clock.skip(61);
+    await world.setClock(addHours(new Date(), 1));
 
     await tap('Send another code');
 
-    await screen.findByText(/^You can ask for another code in/);
-    expect(await world.smsTo(number)).toHaveLength(1);
+    await screen.findByText('A new code is on its way');
+    expect(await world.smsTo(number)).toHaveLength(2);
   });
 });
 
