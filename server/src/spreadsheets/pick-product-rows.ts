@@ -72,9 +72,10 @@ function headingIn(table: MatchedTable, row: Row): string | undefined {
   const nameAt = columns.indexOf('name');
   const isBareName = (other?: Row): boolean =>
     other !== undefined && !other.isMergedAcross && other.cells[nameAt] === loneWords(other);
+  const opening = rows.find(({ cells }) => isWords(cells[nameAt]));
   const at = row.cells.indexOf(words);
   const isHeading = isBareName(row)
-    ? isBareName(rows[0])
+    ? isBareName(opening)
     : at <= nameAt || columns[at] === 'section';
   return isHeading ? cleanLine(words.replace(/:$/, '')) : undefined;
 }
@@ -98,7 +99,7 @@ function whyLeftOut(
   if (hasPrice || !table.columns.includes('price')) return undefined;
 
   const hasMistypedPrice = /^\P{L}*\p{N}/u.test(textOf(cellIn(table, row, 'price')));
-  const isNote = loneWords(row) !== undefined || isRemark(table, row);
+  const isNote = row.cells.filter((cell) => !isBlank(cell)).length === 1 || isRemark(table, row);
   return isNote || (isFooter && !hasMistypedPrice) ? 'no_price' : undefined;
 }
 

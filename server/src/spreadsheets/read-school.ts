@@ -29,8 +29,8 @@ function detailNamed(word: string): Partial<SchoolDetails> | undefined {
 /** What a cell such as 6, الصف السادس or السادس العلمي says. Undefined if a word of it is unknown. */
 function readLabel(text: string): Partial<SchoolDetails> | undefined {
   if (meansNone(text)) return {};
-  // A dash counts as a space between words, so a minus sign would go unseen.
-  if (text.startsWith('-')) return undefined;
+  // Splitting into words would break 6.0 in two, and drop the sign of -1.
+  if (!/\p{L}/u.test(text)) return detailNamed(text);
   const words = wordsOf(text);
   const details = words.filter((word) => !FILLER_WORDS.includes(word)).map(detailNamed);
   const label = details.reduce<Partial<SchoolDetails>>((all, one) => ({ ...all, ...one }), {});

@@ -28,6 +28,7 @@ describe('a cell', () => {
     ['Stage', 'اعدادي', { stage: 'preparatory' }],
     ['Stage', 'المرحلة الإبتدائية', { stage: 'primary' }],
     ['Stage', '-', { stage: 'none' }],
+    ['Grade', '6.0', { grade: 6 }],
     ['Grade', '٦', { grade: 6 }],
     ['Grade', 'السادس', { grade: 6 }],
     ['Grade', 'الأولى', { grade: 1 }],

@@ -24,6 +24,7 @@ describe('a section', () => {
   test.each([
     ['a heading row', 'Name,Price\nPens\nPen,500\nBags:,\nBag,9000'],
     ['a heading row beside serial numbers', 'No,Name,Price\nPens\n1,Pen,500\nBags\n2,Bag,9000'],
+    ['a heading row under a row of units', 'Name,Price\n,IQD\nPens\nPen,500\nBags\nBag,9000'],
     ["each table's title", 'Pens\nName,Price\nPen,500\n\nBags\nName,Price\nBag,9000'],
   ])('is given by %s', async (_how, file) => {
     expect(await addedBy(file)).toEqual(penAndBag);
@@ -101,6 +102,7 @@ describe('a row below the products', () => {
     ['#N/A,#N/A,#N/A', 'no_name'],
     [',,,FALSE', 'no_name'],
     ['الأسعار قابلة للتغيير', 'no_price'],
+    ['*****', 'no_price'],
     ['Prepared by:,Ali', 'no_price'],
     ['للاستفسار,,07701234567', 'no_price'],
     ['\nBaghdad,Mutanabbi Street,Page 1', 'no_price'],
