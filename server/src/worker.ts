@@ -6,8 +6,10 @@ import { MEGABYTE } from '@warraq/domain/limits';
 import { fileTasks } from './uploads/file-tasks';
 import type { Task, TaskName, TaskReply } from './uploads/file-tasks';
 
-const MAX_GROWTH_IN_A_TASK = 192 * MEGABYTE;
-const MAX_GROWTH_BETWEEN_TASKS = 88 * MEGABYTE;
+/** Reading the export of a full menu with the longest texts takes about 190 MB. */
+const MAX_GROWTH_IN_A_TASK = 208 * MEGABYTE;
+/** Room for PDFium with the largest PDF beside sharp, so that neither is loaded again for each file. */
+const MAX_GROWTH_BETWEEN_TASKS = 144 * MEGABYTE;
 
 // A heap limit does not count buffers, and a small PDF can unpack into gigabytes of them.
 // A task keeps its own thread busy, so another one watches the memory.

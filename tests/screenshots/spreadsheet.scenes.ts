@@ -113,7 +113,7 @@ scene('spreadsheet-checking', async ({ app, server, language, snap }) => {
   await app.open('/spreadsheet', { as: await server.pendingShop({ language }) });
 
   await app.chooseFile(app.button('spreadsheet.choose'), csv(faulty));
-  await app.button('spreadsheet.offStep.action').waitFor();
+  await app.text('spreadsheet.fixProblems').waitFor();
   await snap('problems');
 
   await app.chooseFile(app.button('spreadsheet.chooseAnother'), csv(`\uFEFF${faulty}`, 'utf16le'));

@@ -14,7 +14,7 @@ const figures = [
   { outcome: 'added', tone: 'green' },
   { outcome: 'updated', tone: 'blue' },
   { outcome: 'unchanged', tone: 'grey' },
-  { outcome: 'leftOutCount', tone: 'amber' },
+  { outcome: 'leftOutCount', tone: 'grey' },
 ] as const;
 
 interface FileCardProps {
@@ -55,7 +55,7 @@ export function FileCard({
               key={outcome}
               accessible
               aria-label={`${t(`spreadsheet.counts.${outcome}`)}: ${counts[outcome]}`}
-              className={`grow items-center rounded-tile px-1 py-1.5 ${tintClasses[tone]}`}
+              className={`min-w-14 grow items-center rounded-tile px-1 py-1.5 ${tintClasses[tone]}`}
             >
               <Text variant="heading" color={tone} maxFontSizeMultiplier={1.3}>
                 {formatAmount(counts[outcome])}

@@ -14,6 +14,10 @@ function canBeApplied({ problemCount, added, updated }: ImportReport): boolean {
   return problemCount === 0 && added + updated > 0;
 }
 
+function needsOnlyRounding({ problemCount, offStepPrices }: ImportReport): boolean {
+  return problemCount > 0 && problemCount === offStepPrices;
+}
+
 /** The one thing to do next, or the progress of what is being done. */
 export function ImportAction({ menuImport }: { menuImport: MenuImport }): ReactNode {
   const { t } = useLocale();
@@ -35,7 +39,7 @@ export function ImportAction({ menuImport }: { menuImport: MenuImport }): ReactN
   if (step.name === 'preview' && canBeApplied(step.report)) {
     return <Button label={t('spreadsheet.apply')} onPress={() => applyOnline(step)} />;
   }
-  if (step.name === 'preview' && step.report.offStepPrices > 0 && !step.choices.prices) {
+  if (step.name === 'preview' && !step.choices.prices && needsOnlyRounding(step.report)) {
     const round = (): void => checkOnline(step, { prices: 'rounded' });
     return <Button label={t('spreadsheet.offStep.action')} onPress={round} />;
   }

@@ -37,7 +37,7 @@ function ColumnRow({ heading, samples, column, onChange }: ColumnRowProps): Reac
         aria-valuetext={labels[chosen]}
         accessibilityHint={samples}
         onPress={() => setChoosing(true)}
-        className="flex-row items-center gap-3 px-3.5 py-2.5 active:bg-page"
+        className="flex-row items-center gap-3 px-3.5 py-1.5 active:bg-page"
       >
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>

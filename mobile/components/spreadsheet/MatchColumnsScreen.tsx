@@ -70,11 +70,8 @@ export function MatchColumnsScreen({ step, onChoose, onBack }: MatchColumnsScree
       title={t('spreadsheet.columns.title')}
       subtitle={file.name}
       failure={
-        hasTried && fault
-          ? t(`spreadsheet.columns.${fault.kind}`, {
-              column: columnHeadings[language][fault.column],
-            })
-          : null
+        fault &&
+        t(`spreadsheet.columns.${fault.kind}`, { column: columnHeadings[language][fault.column] })
       }
       footer={
         <Button

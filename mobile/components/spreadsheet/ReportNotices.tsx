@@ -17,22 +17,35 @@ interface ReportNoticesProps {
   onChoose: (choices: ImportChoices) => void;
 }
 
-function ProblemsNotice({ report, choices }: ReportStep): ReactNode {
+function ProblemsNotice({ step, onChoose }: ReportNoticesProps): ReactNode {
   const { t } = useLocale();
-  const title = t('spreadsheet.problemCount', { count: report.problemCount });
-  const toRound = choices.prices ? 0 : report.offStepPrices;
-  useAnnouncement(title);
+  const toRound = step.choices.prices ? 0 : step.report.offStepPrices;
+  const toFix = step.report.problemCount - toRound;
+  const round = {
+    label: t('spreadsheet.offStep.action'),
+    onPress: () => onChoose({ prices: 'rounded' }),
+  };
+  useAnnouncement(t('spreadsheet.problemCount', { count: step.report.problemCount }));
   return (
-    <Banner
-      tone="red"
-      icon="alert-circle-outline"
-      title={title}
-      message={
-        toRound > 0
-          ? t('spreadsheet.offStep.title', { count: toRound })
-          : t('spreadsheet.fixProblems')
-      }
-    />
+    <>
+      {toFix > 0 && (
+        <Banner
+          tone="red"
+          icon="alert-circle-outline"
+          title={t('spreadsheet.problemCount', { count: toFix })}
+          message={t('spreadsheet.fixProblems')}
+        />
+      )}
+      {toRound > 0 && (
+        <Banner
+          tone="amber"
+          icon="cash-outline"
+          title={t('spreadsheet.offStep.title', { count: toRound })}
+          // With nothing else to fix, rounding is the screen's main button.
+          action={toFix > 0 ? round : undefined}
+        />
+      )}
+    </>
   );
 }
 
@@ -43,7 +56,7 @@ export function ReportNotices({ step, onChoose }: ReportNoticesProps): ReactNode
   const { problemCount, offStepPrices, similar, newSections } = report;
   return (
     <>
-      {problemCount > 0 && <ProblemsNotice {...step} />}
+      {problemCount > 0 && <ProblemsNotice step={step} onChoose={onChoose} />}
       <EncodingNotice encoding={choices.encoding} onChoose={onChoose} />
       {readingsOfSimilarRows
         .filter(({ taken }) => similar[taken] > 0)

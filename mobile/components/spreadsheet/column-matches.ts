@@ -6,10 +6,13 @@ export function matchesIn({ layouts }: ImportReport): ColumnMatch[] {
   return layouts.map(({ columns }) => columns.map(({ column }) => column));
 }
 
-/** Whether a needed column is unknown or unclear. A table that the seller has skipped is not. */
+/**
+ * Whether a needed column is unknown or unclear. A table that the seller has skipped is not, and
+ * a missing stage has to be written into the file.
+ */
 export function needsMatching(report: ImportReport, choices: ImportChoices): boolean {
   return (
-    report.missingColumns.length > 0 ||
+    report.missingColumns.some((column) => column !== 'stage') ||
     report.problems.some(({ code }) => code === 'repeated_column') ||
     (choices.columns === undefined && !matchesIn(report).every(isImportable))
   );
@@ -35,8 +38,11 @@ export function faultIn(
   );
   if (repeated) return { kind: 'repeated', column: repeated };
 
-  const needed = matches.some(isImportable) ? missingColumns : (['name', 'price'] as const);
-  const missing = needed.find((column) => column !== 'section' && !matches.flat().includes(column));
+  const isNeeded = (column: SheetColumn): boolean =>
+    missingColumns.includes(column) || !matches.some(isImportable);
+  const missing = (['name', 'price'] as const).find(
+    (column) => isNeeded(column) && !matches.flat().includes(column),
+  );
   return missing && { kind: 'missing', column: missing };
 }
 

@@ -174,7 +174,7 @@ export const spreadsheet: Translation<typeof english> = {
       many: '%{formattedCount} سعراً ليست من مضاعفات 250',
       other: '%{formattedCount} سعر ليست من مضاعفات 250',
     },
-    action: 'قرّبها إلى أقرب 250',
+    action: 'قرّب الأسعار إلى أقرب 250',
     done: {
       zero: 'لا أسعار قُرّبت إلى أقرب 250',
       one: 'سعر واحد قُرّب إلى أقرب 250',
@@ -194,7 +194,7 @@ export const spreadsheet: Translation<typeof english> = {
         many: '%{formattedCount} سطراً تشبه منتجات لديك',
         other: '%{formattedCount} سطر تشبه منتجات لديك',
       },
-      action: 'عدّل تلك المنتجات بدل إضافتها',
+      action: 'عدّل الموجود بدل الإضافة',
     },
     same: {
       title: {
@@ -205,7 +205,7 @@ export const spreadsheet: Translation<typeof english> = {
         many: '%{formattedCount} سطراً طابقناها مع منتجات تشبهها لديك',
         other: '%{formattedCount} سطر طابقناها مع منتجات تشبهها لديك',
       },
-      action: 'أضفها منتجات جديدة',
+      action: 'أضف جديداً بدل التعديل',
     },
     product: 'يشبه «%{name}» في %{section}',
   },

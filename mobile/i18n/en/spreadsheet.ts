@@ -131,7 +131,7 @@ export const spreadsheet = {
       one: '1 price is not a multiple of 250',
       other: '%{formattedCount} prices are not multiples of 250',
     },
-    action: 'Round them to the nearest 250',
+    action: 'Round to the nearest 250',
     done: {
       one: '1 price is rounded to the nearest 250',
       other: '%{formattedCount} prices are rounded to the nearest 250',
@@ -140,17 +140,17 @@ export const spreadsheet = {
   similar: {
     new: {
       title: {
-        one: '1 new row looks like a product that you have',
-        other: '%{formattedCount} new rows look like products that you have',
+        one: '1 row looks like one of your products',
+        other: '%{formattedCount} rows look like your products',
       },
-      action: 'Change those products instead',
+      action: 'Change what I have instead',
     },
     same: {
       title: {
         one: '1 row is taken to mean a similar product that you have',
         other: '%{formattedCount} rows are taken to mean similar products that you have',
       },
-      action: 'Add them as new instead',
+      action: 'Add as new instead',
     },
     product: 'Like “%{name}” in %{section}',
   },

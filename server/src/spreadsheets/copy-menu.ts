@@ -5,11 +5,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connect';
 import { listSections } from '../menu/read-menu';
 import { withTemporaryFile } from '../uploads/temporary-file';
-import { storedFields } from './sheet-product';
+import { PAGE_SIZE, storedFields } from './sheet-product';
 import type { Menu, MenuProduct } from './sheet-product';
-
-/** Few enough that handling them keeps no other request waiting. */
-const PAGE_SIZE = 500;
 
 async function* partsOfMenu(db: Database, shopId: string): AsyncGenerator<Partial<Menu>> {
   const products = db

@@ -4,10 +4,12 @@ import type { ImportReport, SheetRefusal } from '@warraq/domain/spreadsheet';
 import type { Context } from '../context';
 import { conflict, Refusal } from '../http/errors';
 import { lockShop } from '../shops/get-shop';
+import { withTemporaryFile } from '../uploads/temporary-file';
 import { withMenuCopy } from './copy-menu';
-import type { ImportJob, ImportWrites, PreparedImport } from './prepare-import';
+import type { ImportJob, PreparedImport } from './prepare-import';
 import { settleImport } from './settle-import';
 import { lockProducts, menuOutline, storePlan } from './store-plan';
+import type { WrittenPlan } from './store-plan';
 
 interface ImportRequest extends Omit<ImportJob, 'menuPath'> {
   shopId: string;
@@ -28,10 +30,10 @@ function interrupted(cause: string): Refusal {
 
 async function prepare(
   { db, fileWorker }: Context,
-  { shopId, path, choices, language }: ImportRequest,
+  { shopId, importId, ...job }: ImportRequest,
 ): Promise<PreparedImport> {
   const prepared = await withMenuCopy(db, shopId, (menuPath) =>
-    fileWorker.run('prepareImport', { path, menuPath, choices, language }),
+    fileWorker.run('prepareImport', { ...job, menuPath }),
   );
   if (typeof prepared !== 'string') return prepared;
   throw refusal(prepared === 'too_heavy' ? 'sheet_too_heavy' : prepared);
@@ -41,17 +43,16 @@ async function prepare(
 function store(
   { db, now }: Context,
   { shopId, importId }: ImportRequest,
-  writes: ImportWrites,
-  outline: string | undefined,
+  plan: WrittenPlan,
 ): Promise<boolean> {
   return db.transaction().execute(async (trx) => {
     await lockShop(trx, shopId, now());
     await lockProducts(trx, shopId);
-    if ((await menuOutline(trx, shopId)) !== outline) return false;
+    if ((await menuOutline(trx, shopId)) !== plan.outline) return false;
     if (importId && !(await settleImport(trx, { id: importId, shopId }, { saved: true }))) {
       throw interrupted('The phone gave this import up.');
     }
-    await storePlan(trx, writes, shopId, now());
+    await storePlan(trx, plan, shopId, now());
     return true;
   });
 }
@@ -67,19 +68,20 @@ export async function previewImport(
  * All or nothing: with one problem in the file, nothing is added or updated. No lock is held while
  * the file waits for the worker, so the file is planned again if the menu changed meanwhile.
  */
-export async function applyImport(context: Context, request: ImportRequest): Promise<ImportReport> {
-  for (let plans = 0; plans < MAX_PLANS; plans += 1) {
-    const outline = await menuOutline(context.db, request.shopId);
-    const { report, writes } = await prepare(context, request);
-    if (report.problemCount > 0) {
-      return { ...report, added: 0, updated: 0, additions: [], updates: [], newSections: [] };
-    }
-    if (await store(context, request, writes, outline)) {
+export function applyImport(context: Context, request: ImportRequest): Promise<ImportReport> {
+  return withTemporaryFile(async (planPath) => {
+    for (let plans = 0; plans < MAX_PLANS; plans += 1) {
+      const outline = await menuOutline(context.db, request.shopId);
+      const { report, newSections } = await prepare(context, { ...request, planPath });
+      if (report.problemCount > 0) {
+        return { ...report, added: 0, updated: 0, additions: [], updates: [], newSections: [] };
+      }
+      if (!(await store(context, request, { outline, newSections, path: planPath }))) continue;
       if (report.added + report.updated > 0) {
         context.live.tell(request.shopId, [{ kind: 'sections' }, { kind: 'products' }]);
       }
       return report;
     }
-  }
-  throw interrupted('The menu kept changing.');
+    throw interrupted('The menu kept changing.');
+  });
 }

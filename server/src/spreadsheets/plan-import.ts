@@ -38,9 +38,16 @@ function addMissingColumn(plan: ImportPlan, table: MatchedTable, column: SheetCo
   });
 }
 
-function addProblem(plan: ImportPlan, { table }: MatchedRow, problem: ImportProblem): void {
+function addProblem(
+  plan: ImportPlan,
+  { table }: MatchedRow,
+  problem: ImportProblem,
+  hasStages: boolean,
+): void {
   const { code, column } = problem;
-  if (code === 'required' && column && !table.columns.includes(column)) {
+  // A grade's label can give the stage, so that column is missing only if no row has one.
+  const isNeeded = code === 'required' || (code === 'stage_required' && !hasStages);
+  if (isNeeded && column && !table.columns.includes(column)) {
     addMissingColumn(plan, table, column);
   } else {
     plan.problems.push(problem);
@@ -88,11 +95,12 @@ export function planImport(file: MenuFile, menu: Menu, choices: ImportChoices): 
   };
   requireOneTable(plan, file.tables);
 
+  const hasStages = file.rows.some((row) => row.fields.stage);
   const seen = new Set<string>();
   for (const row of plan.rows) {
     const product = planRow(row, sections);
     if ('code' in product) {
-      addProblem(plan, row, product);
+      addProblem(plan, row, product, hasStages);
       continue;
     }
     const [before] = row.matches;

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import type { Language } from '@warraq/domain/language';
 import type { Section } from '@warraq/domain/menu';
@@ -10,44 +10,41 @@ import type { ImportPlan } from './plan-import';
 import { readMenuCopy } from './read-menu-copy';
 import { readMenuFile } from './read-menu-file';
 import { reportImport } from './report-import';
-import { changedFields } from './sheet-product';
+import { changedFields, PAGE_SIZE } from './sheet-product';
 
 export interface ImportJob {
   path: string;
   menuPath: string;
+  /** Where to write the plan for `storePlan`. A preview has none. */
+  planPath?: string;
   choices: ImportChoices;
   /** Of the report's words. The file may be in either language. */
   language: Language;
 }
 
-/** The long lists are JSON, which the server hands to PostgreSQL without spending time on them. */
-export interface ImportWrites {
-  newSections: Section[];
-  additions: string;
-  /** Each product's id, with only the fields that change. */
-  updates: string;
-  importedRows: string;
-}
-
 export interface PreparedImport {
   report: ImportReport;
-  writes: ImportWrites;
+  newSections: Section[];
 }
 
-function writesOf({ newSections, additions, updates, rows }: ImportPlan): ImportWrites {
-  const changes = updates.map(({ before, product }) => ({
-    id: product.id,
-    ...Object.fromEntries(changedFields(before, product).map((name) => [name, product[name]])),
-  }));
+/** A page of the plan to a line, as JSON that the server hands to PostgreSQL unread. */
+function* linesOf({ additions, updates, rows }: ImportPlan): Generator<string> {
   const importedRows = rows.flatMap(({ id, newCode }) =>
     newCode ? { productId: id, exportCode: newCode } : [],
   );
-  return {
-    newSections,
-    additions: JSON.stringify(additions.map(({ product }) => product)),
-    updates: JSON.stringify(changes),
-    importedRows: JSON.stringify(importedRows),
-  };
+  const length = Math.max(additions.length, updates.length, importedRows.length);
+  for (let start = 0; start < length; start += PAGE_SIZE) {
+    const end = start + PAGE_SIZE;
+    const page = {
+      additions: additions.slice(start, end).map(({ product }) => product),
+      updates: updates.slice(start, end).map(({ before, product }) => ({
+        id: product.id,
+        ...Object.fromEntries(changedFields(before, product).map((name) => [name, product[name]])),
+      })),
+      importedRows: importedRows.slice(start, end),
+    };
+    yield `${JSON.stringify(page)}\n`;
+  }
 }
 
 /** All of an import but the storing. It runs in the file worker. */
@@ -56,5 +53,6 @@ export async function prepareImport(job: ImportJob): Promise<PreparedImport | Sh
   if (typeof file === 'string') return file;
   const menu = await readMenuCopy(job.menuPath);
   const plan = planImport(file, menu, job.choices);
-  return { report: reportImport(file, plan, menu, job.language), writes: writesOf(plan) };
+  if (job.planPath) await writeFile(job.planPath, linesOf(plan));
+  return { report: reportImport(file, plan, menu, job.language), newSections: plan.newSections };
 }

@@ -8,6 +8,9 @@ import { subjectNames } from '@warraq/domain/subjects';
 import type { ImportTables } from '../database/tables/imports';
 import { answerNames } from './words';
 
+/** The server handles this many products at a time, so that no other request waits long. */
+export const PAGE_SIZE = 250;
+
 /** What a spreadsheet's cells say of a product, beside its id and its section. */
 export const productFields = [
   'name',

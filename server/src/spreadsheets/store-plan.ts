@@ -1,8 +1,18 @@
+import { open } from 'node:fs/promises';
+
+import type { Section } from '@warraq/domain/menu';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/connect';
-import type { ImportWrites } from './prepare-import';
 import { storedFields } from './sheet-product';
+
+export interface WrittenPlan {
+  /** Of the menu that the plan was made for. */
+  outline: string | undefined;
+  newSections: Section[];
+  /** The file to which `prepareImport` wrote the products. */
+  path: string;
+}
 
 const fields = sql.join(storedFields.map((field) => sql.id(field)));
 
@@ -30,29 +40,39 @@ export async function lockProducts(trx: Database, shopId: string): Promise<void>
   `.execute(trx);
 }
 
-/** Each list is one JSON parameter, since a statement cannot have one for each of 100,000 cells. */
+async function storePage(trx: Database, page: string, shopId: string, now: Date): Promise<void> {
+  await sql`
+    with page as (
+      select * from json_to_record(${page}) as (additions json, updates json, "importedRows" json)
+    ), added as (
+      insert into products (id, "shopId", "updatedAt", ${fields})
+      select id, ${shopId}, ${now}, ${fields}
+      from page, json_populate_recordset(null::products, additions)
+    ), updated as (
+      update products
+      set "updatedAt" = ${now},
+        (${fields}) = (select ${fields} from json_populate_record(products, change))
+      from page, json_array_elements(updates) as change
+      where products.id = (change ->> 'id')::uuid
+    )
+    insert into imported_rows
+    select imported.*
+    from page, json_populate_recordset(null::imported_rows, "importedRows") as imported
+    on conflict ("productId") do update set "exportCode" = excluded."exportCode"
+  `.execute(trx);
+}
+
 export async function storePlan(
   trx: Database,
-  { newSections, additions, updates, importedRows }: ImportWrites,
+  { newSections, path }: WrittenPlan,
   shopId: string,
   now: Date,
 ): Promise<void> {
   if (newSections.length > 0) await trx.insertInto('sections').values(newSections).execute();
-  await sql`
-    update products
-    set "updatedAt" = ${now},
-      (${fields}) = (select ${fields} from json_populate_record(products, change))
-    from json_array_elements(${updates}) as change
-    where products.id = (change ->> 'id')::uuid
-  `.execute(trx);
-  await sql`
-    insert into products (id, "shopId", "updatedAt", ${fields})
-    select id, ${shopId}, ${now}, ${fields}
-    from json_populate_recordset(null::products, ${additions})
-  `.execute(trx);
-  await sql`
-    insert into imported_rows
-    select * from json_populate_recordset(null::imported_rows, ${importedRows})
-    on conflict ("productId") do update set "exportCode" = excluded."exportCode"
-  `.execute(trx);
+  const file = await open(path);
+  try {
+    for await (const page of file.readLines()) await storePage(trx, page, shopId, now);
+  } finally {
+    await file.close();
+  }
 }

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import type { PhotoShape } from '@warraq/domain/image-url';
 import type { Language } from '@warraq/domain/language';
 
@@ -18,7 +16,7 @@ const tasks = {
   },
   countPdfPages: async (path: string) => {
     const { countPdfPages } = await import('../printing/count-pdf-pages');
-    return countPdfPages(await readFile(path));
+    return countPdfPages(path);
   },
   prepareImport: async (job: ImportJob) => {
     const { prepareImport } = await import('../spreadsheets/prepare-import');

@@ -58,6 +58,7 @@ describe('headings', () => {
 test.each([
   ['section', 'Name,Price\nPen,500\nInk,750'],
   ['price', 'Name,Section,Prise\nPen,Pens,500\nInk,Pens,750'],
+  ['stage', 'Name,Section,Price,Grade\nMaths,Books,500,5\nScience,Books,750,6'],
   ['name', 'Thing,Section,Price\nPen,Pens,500\nInk,Pens,750'],
 ])('a missing %s column is one problem, on the headings', async (column, file) => {
   expect(await problemsOf(file)).toEqual([[1, column, 'required']]);

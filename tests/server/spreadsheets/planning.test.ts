@@ -160,8 +160,8 @@ describe('a new product', () => {
 
   test.each([
     ['Name,Section,Price\nRuler,,500', 'section', 'required'],
-    ['Name,Section,Price,Grade\nMaths,Books,500,6', 'stage', 'stage_required'],
-    ['Name,Section,Price,Type\nMaths,Books,500,Book', 'stage', 'stage_required'],
+    ['Name,Section,Price,Stage,Grade\nMaths,Books,500,,6', 'stage', 'stage_required'],
+    ['Name,Section,Price,Type,Stage\nMaths,Books,500,Book,', 'stage', 'stage_required'],
     ['Name,Section,Price,Type,Stage\nMaths,Books,500,Other,Primary', 'stage', 'stage_not_allowed'],
     [
       'Name,Section,Price,Type,Stage,Grade\nMaths,Books,500,Book,Intermediate,5',
