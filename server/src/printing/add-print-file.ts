@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { open } from 'node:fs/promises';
 
 import { printFileTypes } from '@warraq/domain/printing';
 import type { PrintFileType } from '@warraq/domain/printing';
@@ -39,7 +38,7 @@ async function countPages(
 
 export async function addPrintFile(context: Context, upload: Upload): Promise<AddedPrintFile> {
   const { db, fileWorker, now } = context;
-  const { path, name, size } = upload;
+  const { path, name } = upload;
   const type = printFileTypes.find((printable) => printable === upload.type);
   if (!type) throw invalid({ file: 'file_unsupported' });
   const pages = await countPages(fileWorker, path, type);
@@ -51,9 +50,6 @@ export async function addPrintFile(context: Context, upload: Upload): Promise<Ad
     .insertInto('print_files')
     .values({ id, fileName, mimeType: type, pages, createdAt: now() })
     .execute();
-  const file = await open(path);
-  await storeFile(context, printFileKey(id), { stream: file.createReadStream(), size }).finally(
-    () => file.close(),
-  );
+  await storeFile(context, printFileKey(id), { path });
   return { fileId: id, fileName, pages };
 }
