@@ -6,8 +6,8 @@ import { createElement } from 'react';
 import { App } from './App';
 import { builtInSettings } from './device/built-in-settings';
 import { createPhone } from './device/phone';
+import { startServices } from './services/start-services';
 
-const device = createPhone();
-const settings = builtInSettings();
+const starting = startServices(createPhone(), builtInSettings());
 
-registerRootComponent(() => createElement(App, { device, settings }));
+registerRootComponent(() => createElement(App, { starting }));

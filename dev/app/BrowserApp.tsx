@@ -1,6 +1,7 @@
 import './browser/preview.css';
 
 import { App } from '@warraq/mobile/App';
+import { startServices } from '@warraq/mobile/services/start-services';
 import { useState, type ReactNode } from 'react';
 
 import { createBrowserDevice } from './browser/browser-device';
@@ -8,10 +9,11 @@ import { previewKeys } from './browser/preview-keys';
 import { devServerUrl, devSettings } from './dev-settings';
 
 export function BrowserApp(): ReactNode {
-  const [device] = useState(createBrowserDevice);
-  const [settings] = useState(() =>
-    devSettings(localStorage.getItem(previewKeys.serverUrl) ?? devServerUrl(location.hostname)),
-  );
+  const [starting] = useState(() => {
+    const serverUrl =
+      localStorage.getItem(previewKeys.serverUrl) ?? devServerUrl(location.hostname);
+    return startServices(createBrowserDevice(), devSettings(serverUrl));
+  });
 
-  return <App device={device} settings={settings} />;
+  return <App starting={starting} />;
 }

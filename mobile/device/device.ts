@@ -19,6 +19,10 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   alarm: Alarm;
   push: PushGateway;
+  /** Null where an app cannot listen from behind others, as on iOS. */
+  listener: BackgroundListener | null;
+  /** Reports whether the app is in front with the screen on, then every change. */
+  watchFront: (listener: (isInFront: boolean) => void) => Unsubscribe;
   /** The phone's own language, which a first launch follows. */
   language: () => Language;
   newId: () => string;
@@ -75,6 +79,8 @@ export interface Photos {
     source: PhotoSource,
     shape: PhotoShape,
   ) => Promise<{ name: string } | 'cancelled' | 'denied'>;
+  /** The photo that was being picked when the system ended the app, if it was handed over since. */
+  recover: () => Promise<string | null>;
   uriOf: (name: string) => string;
   /** Null if the photo is gone. */
   uploadPart: (name: string) => Promise<UploadPart | null>;
@@ -142,12 +148,22 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+/** The shop's bell. Behind other apps, the alert shows as its notification. */
 export interface Alarm {
-  /** Sounds and vibrates until stopped. */
-  ring: () => void;
+  /** Sounds and vibrates until stopped. While it does, another call only changes the alert. */
+  ring: (alert: LocalAlert) => void;
   stop: () => void;
   /** Sounds and vibrates once. */
-  chime: () => void;
+  chime: (alert: LocalAlert) => void;
+}
+
+/** Keeps the app running behind others and with the screen off, under a quiet notification. */
+export interface BackgroundListener {
+  /** Starts afresh, since the system may have ended it unseen. It works only from the front. */
+  start: (notice: Pick<LocalAlert, 'title' | 'body'>) => Promise<'started' | 'refused'>;
+  stop: () => void;
+  /** Whether battery saving may end it. */
+  isBatteryLimited: () => Promise<boolean>;
 }
 
 export type PermissionState = 'granted' | 'askable' | 'denied';
@@ -167,16 +183,24 @@ export interface LocalAlert {
   title: string;
   body: string;
   /** The screen that a tap opens. */
-  path: AlertPath;
+  path?: AlertPath;
 }
+
+/** What the system calls each kind of alert in its settings, and the button on a ringing one. */
+export type AlertNames = Record<'ring' | 'ringInApp' | 'updates' | 'silence', string>;
 
 export interface PushGateway {
   register: (registration: PushRegistration) => Unsubscribe;
   /** The app takes a message only as a cue to sync, which also names what lost messages did. */
   onMessage: (handler: (changes: Change[]) => void) => Unsubscribe;
   permissionState: () => Promise<PermissionState>;
-  /** `channelName` is what Android's settings call these alerts. */
-  requestPermission: (channelName: string) => Promise<PermissionState>;
-  showAlert: (alert: LocalAlert, channelName: string) => Promise<void>;
+  requestPermission: () => Promise<PermissionState>;
+  /** Comes before any alert, and before permission is requested. */
+  nameAlerts: (names: AlertNames) => void;
+  /** Shows nothing while the app is in front, where its own screens tell. */
+  showAlert: (alert: LocalAlert, sound: 'usual' | 'none') => void;
+  clearAlerts: () => void;
+  /** Also gets the tap that opened the app. */
   onAlertOpened: (handler: (path: AlertPath) => void) => Unsubscribe;
+  onAlertSilenced: (handler: () => void) => Unsubscribe;
 }

@@ -2,9 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createAlarm } from './alarm';
+import { alertChannels, type AlertChannels } from './alert-channels';
 import type { Device } from './device';
 import { createFiles } from './files';
+import { watchFront } from './front';
 import { keepAwake } from './keep-awake';
+import { createListener } from './listener';
 import { createLiveLink } from './live-link';
 import { createLocalAlerts } from './local-alerts';
 import { locate } from './locate';
@@ -17,7 +20,8 @@ import { StillMap } from './StillMap';
 import { tokenStore } from './token-store';
 
 /** The real device. */
-export function createPhone(): Device {
+export function createPhone(channels: AlertChannels = alertChannels): Device {
+  const { bell, ...localAlerts } = createLocalAlerts(channels);
   return {
     storage: AsyncStorage,
     tokenStore,
@@ -27,8 +31,10 @@ export function createPhone(): Device {
     files: createFiles(),
     TimePicker,
     DatePicker,
-    alarm: createAlarm(),
-    push: { ...createLiveLink(), ...createLocalAlerts() },
+    alarm: createAlarm(bell),
+    push: { ...createLiveLink(), ...localAlerts },
+    listener: createListener(),
+    watchFront,
     language: phoneLanguage,
     newId: randomUUID,
     keepAwake,

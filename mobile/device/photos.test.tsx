@@ -20,6 +20,7 @@ jest.mock('expo-image-manipulator', () => ({
 const manipulator = jest.mocked<{ manipulate: (uri: string) => unknown }>(ImageManipulator);
 const launchLibrary = jest.mocked<() => Promise<unknown>>(ImagePicker.launchImageLibraryAsync);
 const launchCamera = jest.mocked<() => Promise<unknown>>(ImagePicker.launchCameraAsync);
+const pendingResult = jest.mocked<() => Promise<unknown>>(ImagePicker.getPendingResultAsync);
 const askForCamera = jest.mocked<() => Promise<unknown>>(ImagePicker.requestCameraPermissionsAsync);
 
 /** The native manipulator, played by sharp. Like both real ones, it applies EXIF as it loads. */
@@ -152,4 +153,17 @@ test('a refused camera is reported as denied', async () => {
 test('closing the picker is reported as cancelled', async () => {
   launchLibrary.mockResolvedValue({ canceled: true, assets: null });
   expect(await photos.pick('library', 'original')).toBe('cancelled');
+});
+
+test('a photo taken while the system ended the app waits with the others', async () => {
+  const taken = new File(Paths.cache, 'taken');
+  taken.write(await plain(40, 30).jpeg().toBuffer());
+  pendingResult.mockResolvedValue({ assets: [{ uri: taken.uri }] });
+
+  expect([await photos.recover()]).toEqual(photos.list());
+});
+
+test.each([null, { code: 'ERR_CAMERA' }])('a pending result of %j is no photo', async (result) => {
+  pendingResult.mockResolvedValue(result);
+  expect(await photos.recover()).toBeNull();
 });

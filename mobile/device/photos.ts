@@ -1,3 +1,4 @@
+import type { PhotoShape } from '@warraq/domain/image-url';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
@@ -8,6 +9,14 @@ import type { Photos } from './device';
 // The system purges the cache folder, so waiting photos live in the documents folder.
 const folder = (): Directory => new Directory(Paths.document, 'photos');
 const fileOf = (name: string): File => new File(folder(), name);
+
+async function keep(original: ImagePicker.ImagePickerAsset, shape: PhotoShape): Promise<string> {
+  const compressed = await compressPhoto(original, shape);
+  const name = randomUUID() + compressed.extension;
+  folder().create({ idempotent: true });
+  await compressed.move(fileOf(name));
+  return name;
+}
 
 export const photos: Photos = {
   async pick(source, shape) {
@@ -26,13 +35,13 @@ export const photos: Photos = {
       aspect: [1, 1],
     });
     const original = picked.assets?.[0];
-    if (!original) return 'cancelled';
+    return original ? { name: await keep(original, shape) } : 'cancelled';
+  },
 
-    const compressed = await compressPhoto(original, shape);
-    const name = randomUUID() + compressed.extension;
-    folder().create({ idempotent: true });
-    await compressed.move(fileOf(name));
-    return { name };
+  async recover() {
+    const pending = await ImagePicker.getPendingResultAsync();
+    const original = pending && 'assets' in pending ? pending.assets?.[0] : undefined;
+    return original ? keep(original, 'original') : null;
   },
 
   uriOf: (name) => fileOf(name).uri,

@@ -6,7 +6,6 @@ import { useShallow } from 'zustand/shallow';
 
 import { useServices } from '../contexts/services';
 import type { PermissionState } from '../device/device';
-import { useLocale } from '../i18n/useLocale';
 import { dismissCancellation, quietOrders, ringingOrderIds } from '../stores/alerts';
 
 /** The orders that are ringing, longest waiting first. */
@@ -36,7 +35,6 @@ export function useMarkOrderSeen(orderId: string): void {
 
 export function useAlertPermission(): { permission?: PermissionState; ask: () => void } {
   const { push } = useServices().device;
-  const { t } = useLocale();
   const { data: permission, refetch } = useQuery({
     queryKey: ['alertPermission'],
     queryFn: () => push.permissionState(),
@@ -45,6 +43,17 @@ export function useAlertPermission(): { permission?: PermissionState; ask: () =>
   });
   return {
     permission,
-    ask: () => void push.requestPermission(t('alerts.title')).then(() => refetch()),
+    ask: () => void push.requestPermission().then(() => refetch()),
   };
+}
+
+/** Undefined until the phone has said. */
+export function useBatteryLimited(): boolean | undefined {
+  const { listener } = useServices().device;
+  return useQuery({
+    queryKey: ['batteryLimited'],
+    queryFn: () => listener?.isBatteryLimited() ?? false,
+    refetchOnWindowFocus: 'always',
+    refetchOnMount: 'always',
+  }).data;
 }

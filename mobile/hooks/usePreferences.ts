@@ -8,6 +8,7 @@ interface PreferenceActions {
   setLanguage: (language: Language) => void;
   setAppearance: (appearance: Appearance) => void;
   setKeepAwake: (keepAwake: boolean) => void;
+  setRingsOutsideApp: (ringsOutsideApp: boolean) => void;
   setMenuByGrade: (menuByGrade: boolean) => void;
   markAlertsNoticeSeen: () => void;
 }
@@ -20,6 +21,7 @@ export function usePreferences(): Preferences & PreferenceActions {
     setLanguage: (language) => preferences.setState({ language }),
     setAppearance: (appearance) => preferences.setState({ appearance }),
     setKeepAwake: (keepAwake) => preferences.setState({ keepAwake }),
+    setRingsOutsideApp: (ringsOutsideApp) => preferences.setState({ ringsOutsideApp }),
     setMenuByGrade: (menuByGrade) => preferences.setState({ menuByGrade }),
     markAlertsNoticeSeen: () => preferences.setState({ alertsNoticeSeen: true }),
   };

@@ -13,6 +13,7 @@ import type { SessionStore } from '../stores/session';
 import type { TicksStore } from '../stores/ticks';
 import type { HeldRecords } from './cache/held-records';
 import type { Settings } from './settings';
+import type { UnfinishedProductStore } from './unfinished-product';
 
 /** The state and the clients that every service works with. */
 export interface Dependencies {
@@ -29,4 +30,5 @@ export interface Dependencies {
   queue: EditQueue;
   alerts: AlertsStore;
   ticks: TicksStore;
+  unfinishedProduct: UnfinishedProductStore;
 }

@@ -1,8 +1,11 @@
+import { focusManager } from '@tanstack/react-query';
 import type { SignedIn } from '@warraq/domain/shop';
 import { awaitsApproval } from '@warraq/domain/shop';
 
 import { noAlerts } from '../stores/alerts';
 import { startAlarm } from './alerts/alarm';
+import { keepListening } from './alerts/listening';
+import { manageSystemAlerts } from './alerts/system-alerts';
 import { endSession } from './api/auth';
 import type { SavedCache } from './cache/saved-cache';
 import { cached, followShopQueries, shopQuery } from './cache/shop-queries';
@@ -47,7 +50,9 @@ export function startSessionLifecycle(
       followShopQueries(deps),
       savedCache.keepSaving(),
       startSendingEdits(deps, shop.id),
+      manageSystemAlerts(deps),
       startAlarm(deps),
+      keepListening(deps),
     ]);
     work = { syncNow: sync.syncNow, stop };
   }
@@ -59,6 +64,7 @@ export function startSessionLifecycle(
     void savedCache.clear();
     alerts.setState(noAlerts);
     ticks.setState({}, true);
+    deps.unfinishedProduct.setState(null);
     device.files.clearDownloads();
   }
 
@@ -91,7 +97,10 @@ export function startSessionLifecycle(
     void savedAccount.save(null);
   });
 
-  removeUnqueuedPhotos(deps);
+  const stopWatchingFront = device.watchFront((isInFront) => focusManager.setFocused(isInFront));
+
+  // An unfinished product may hold a photo that is not queued yet.
+  if (!deps.unfinishedProduct.getState()) removeUnqueuedPhotos(deps);
   if (savedAccount.account) open(savedAccount.account);
 
   return {
@@ -99,6 +108,11 @@ export function startSessionLifecycle(
     signOut,
     forget,
     syncNow: () => work?.syncNow(),
-    stop: stopTogether([stopWatchingExpiry, () => work?.stop(), () => queryClient.clear()]),
+    stop: stopTogether([
+      stopWatchingExpiry,
+      stopWatchingFront,
+      () => work?.stop(),
+      () => queryClient.clear(),
+    ]),
   };
 }

@@ -24,6 +24,7 @@ import { loadSavedAccount } from './saved-account';
 import { startSessionLifecycle } from './session-lifecycle';
 import type { SessionLifecycle } from './session-lifecycle';
 import type { Settings } from './settings';
+import { loadUnfinishedProduct } from './unfinished-product';
 
 export interface Services extends Dependencies, SessionLifecycle {
   edits: EditActions;
@@ -36,12 +37,13 @@ export interface Services extends Dependencies, SessionLifecycle {
 /** Builds everything behind the screens. It waits for the disk, never for the network. */
 export async function startServices(device: Device, settings: Settings): Promise<Services> {
   const disk = createDisk(device.storage);
-  const [savedAccount, preferences, queue, alerts, ticks] = await Promise.all([
+  const [savedAccount, preferences, queue, alerts, ticks, unfinishedProduct] = await Promise.all([
     loadSavedAccount(disk, device.tokenStore),
     loadPreferences(disk, device.language()),
     loadEditQueue(disk),
     loadAlerts(disk),
     loadTicks(disk),
+    loadUnfinishedProduct(disk),
   ]);
   const queryClient = createQueryClient();
   const savedCache = await loadSavedCache(disk, queryClient, savedAccount.account?.shop.id);
@@ -69,6 +71,7 @@ export async function startServices(device: Device, settings: Settings): Promise
     queue,
     alerts,
     ticks,
+    unfinishedProduct,
   };
   forgetTicksOfEndedOrders(deps);
   return {

@@ -19,6 +19,8 @@ interface Heard {
 interface AlertsState extends Heard {
   /** As the server last said; null until it has. The cache may be old, so it never rings. */
   newOrderIds: string[] | null;
+  /** The system would not let the app listen from behind others. */
+  isListeningRefused: boolean;
 }
 
 export type AlertsStore = StoreApi<AlertsState>;
@@ -29,12 +31,15 @@ export const noAlerts: AlertsState = {
   knownCancelledIds: null,
   unseenCancelledIds: [],
   newOrderIds: null,
+  isListeningRefused: false,
 };
 
 export async function loadAlerts(disk: Disk): Promise<AlertsStore> {
   const table = await disk.openTable<Heard>('alerts', 1);
   const alerts = createStore<AlertsState>(() => ({ ...noAlerts, ...table.rows.get('heard') }));
-  alerts.subscribe(({ newOrderIds, ...heard }) => void table.save([['heard', heard]]));
+  alerts.subscribe(
+    ({ newOrderIds, isListeningRefused, ...heard }) => void table.save([['heard', heard]]),
+  );
   return alerts;
 }
 

@@ -11,9 +11,10 @@ export interface Preferences {
   language: Language;
   appearance: Appearance;
   keepAwake: boolean;
+  ringsOutsideApp: boolean;
   /** Whether a section lists its school products by grade, and not by name. */
   menuByGrade: boolean;
-  /** Whether the seller has been told that a closed app cannot ring. */
+  /** Whether the seller has been offered the Order alerts screen. */
   alertsNoticeSeen: boolean;
 }
 
@@ -25,6 +26,7 @@ export async function loadPreferences(disk: Disk, language: Language): Promise<P
     language,
     appearance: 'system',
     keepAwake: true,
+    ringsOutsideApp: true,
     menuByGrade: false,
     alertsNoticeSeen: false,
     ...table.rows.get('current'),

@@ -9,6 +9,7 @@ export interface PhoneState {
   as?: SignedIn;
   notifications?: PermissionState;
   cameraAndLocation?: 'granted' | 'denied';
+  listening?: 'limited' | 'none';
   /** False shows the notice that a seller sees once, at approval. */
   alertsNoticeSeen?: boolean;
 }
@@ -22,6 +23,7 @@ export function storedState(state: PhoneState, language: Language, serverUrl: st
     [previewKeys.serverUrl]: serverUrl,
     [previewKeys.notifications]: notifications ?? 'granted',
     [previewKeys.cameraAndLocation]: cameraAndLocation ?? 'granted',
+    [previewKeys.listening]: state.listening ?? 'unlimited',
     'preferences/current': saved({ language, alertsNoticeSeen }),
     ...(seller && { [previewKeys.token]: seller.token, 'session/shop': saved(seller.shop) }),
   };

@@ -1,5 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Device, Maps, Network, TokenStore } from '@warraq/mobile/device/device';
+import type {
+  BackgroundListener,
+  Device,
+  Maps,
+  Network,
+  TokenStore,
+} from '@warraq/mobile/device/device';
+import { watchFront } from '@warraq/mobile/device/front';
 import { keepAwake } from '@warraq/mobile/device/keep-awake';
 import { createLiveLink } from '@warraq/mobile/device/live-link';
 import { phoneLanguage } from '@warraq/mobile/device/phone-language';
@@ -38,6 +45,14 @@ const locate: Maps['locate'] = () => {
   return Promise.resolve(denied ? 'denied' : MUTANABBI_STREET);
 };
 
+/** A page goes on running behind other tabs, so there is nothing to start. */
+const listener: BackgroundListener = {
+  start: () => Promise.resolve('started'),
+  stop: () => undefined,
+  isBatteryLimited: () =>
+    Promise.resolve(localStorage.getItem(previewKeys.listening) === 'limited'),
+};
+
 /** Stand-ins for the parts of a phone that a browser lacks. */
 export function createBrowserDevice(): Device {
   return {
@@ -51,6 +66,8 @@ export function createBrowserDevice(): Device {
     DatePicker,
     alarm: createAlarm(),
     push: exposeFakePush({ ...createLiveLink(), ...localAlerts }),
+    listener: localStorage.getItem(previewKeys.listening) === 'none' ? null : listener,
+    watchFront,
     language: phoneLanguage,
     newId: () => crypto.randomUUID(),
     keepAwake,

@@ -17,10 +17,9 @@ export const localAlerts: LocalAlerts = {
     return Promise.resolve(storedState());
   },
 
-  showAlert(alert) {
-    console.info('A phone would show this notification:', alert);
-    return Promise.resolve();
-  },
-
+  showAlert: (alert) => console.info('A phone would show this notification:', alert),
+  nameAlerts: () => undefined,
+  clearAlerts: () => undefined,
   onAlertOpened: () => () => undefined,
+  onAlertSilenced: () => () => undefined,
 };

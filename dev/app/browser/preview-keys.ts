@@ -1,4 +1,4 @@
-/** What the browser's stand-ins keep in localStorage. Browser tests set the first three. */
+/** What the browser's stand-ins keep in localStorage. Browser tests set the first four. */
 export const previewKeys = {
   /** Another server than the dev command's. */
   serverUrl: 'preview.serverUrl',
@@ -6,6 +6,8 @@ export const previewKeys = {
   notifications: 'preview.notifications',
   /** `denied` refuses both. */
   cameraAndLocation: 'preview.cameraAndLocation',
+  /** `limited` plays battery saving, and `none` an iPhone. */
+  listening: 'preview.listening',
   token: 'preview.token',
   photoPrefix: 'preview.photo.',
 };

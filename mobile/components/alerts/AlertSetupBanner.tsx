@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
 
@@ -15,18 +16,20 @@ export function AlertSetupBanner(): ReactNode {
   const { permission, ask } = useAlertPermission();
   if (status !== 'approved' || !permission) return null;
 
+  function openOrderAlerts(): void {
+    markAlertsNoticeSeen();
+    router.navigate('/settings/alerts');
+  }
+
   if (!alertsNoticeSeen) {
     return (
       <Banner
         tone="blue"
-        icon="phone-portrait"
+        icon="volume-high"
         title={t('alerts.notice.title')}
         message={t('alerts.notice.message')}
-        action={{
-          label: t('alerts.notice.action'),
-          icon: 'checkmark',
-          onPress: markAlertsNoticeSeen,
-        }}
+        action={{ label: t('alerts.notice.action'), onPress: openOrderAlerts }}
+        onDismiss={markAlertsNoticeSeen}
       />
     );
   }

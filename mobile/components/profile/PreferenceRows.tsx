@@ -1,26 +1,21 @@
 import { languages } from '@warraq/domain/language';
 import type { Language } from '@warraq/domain/language';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useServices } from '../../contexts/services';
-import { useToast } from '../../contexts/toast';
 import { useEdits } from '../../hooks/useEdits';
 import { usePreferences } from '../../hooks/usePreferences';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
-import { Icon } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Toggle } from '../ui/Toggle';
 import { ChoiceSetting } from './ChoiceSetting';
 
 export function PreferenceRows(): ReactNode {
   const { t } = useLocale();
-  const { device } = useServices();
   const preferences = usePreferences();
   const shop = useShop();
   const { queueShopChanges } = useEdits();
-  const toast = useToast();
 
   /** Only this choice changes the shop's language, which its SMS follow. */
   function chooseLanguage(language: Language): void {
@@ -28,13 +23,14 @@ export function PreferenceRows(): ReactNode {
     if (language !== shop.language) queueShopChanges({ language });
   }
 
-  function testSound(): void {
-    device.alarm.chime();
-    toast(t('profile.sound.advice'), 'info');
-  }
-
   return (
     <RowGroup>
+      <SettingsRow
+        icon="notifications-outline"
+        title={t('alerts.title')}
+        subtitle={t('profile.alertDetails')}
+        onPress={() => router.navigate('/settings/alerts')}
+      />
       <ChoiceSetting
         icon="language-outline"
         title={t('common.language')}
@@ -58,25 +54,6 @@ export function PreferenceRows(): ReactNode {
         ]}
         value={preferences.appearance}
         onChange={preferences.setAppearance}
-      />
-      <SettingsRow
-        icon="phone-portrait-outline"
-        title={t('profile.keepAwake.title')}
-        subtitle={t('profile.keepAwake.detail')}
-        trailing={
-          <Toggle
-            label={t('profile.keepAwake.title')}
-            value={preferences.keepAwake}
-            onChange={preferences.setKeepAwake}
-          />
-        }
-      />
-      <SettingsRow
-        icon="volume-high-outline"
-        title={t('profile.sound.title')}
-        subtitle={t('profile.sound.detail')}
-        trailing={<Icon name="play-circle" size={30} color="action" />}
-        onPress={testSound}
       />
     </RowGroup>
   );

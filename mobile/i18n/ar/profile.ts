@@ -26,12 +26,7 @@ export const profile: Translation<typeof english> = {
     light: 'فاتح',
     dark: 'داكن',
   },
-  keepAwake: { title: 'إبقاء الشاشة مضاءة', detail: 'أثناء الدوام، كي ترنّ الطلبات' },
-  sound: {
-    title: 'تجربة الصوت',
-    detail: 'اسمع رنّة الطلب الجديد',
-    advice: 'لم تسمع شيئاً؟ ارفع صوت الوسائط في الهاتف.',
-  },
+  alertDetails: 'الرنين والشاشة وتجربة الصوت',
   version: 'ورّاق · الإصدار %{version}',
 
   signOut: {

@@ -23,12 +23,7 @@ export const profile = {
     light: 'Light',
     dark: 'Dark',
   },
-  keepAwake: { title: 'Keep the screen on', detail: 'While the shop is open' },
-  sound: {
-    title: 'Test sound',
-    detail: 'Hear how a new order rings',
-    advice: 'Heard nothing? Turn up the phone’s media volume.',
-  },
+  alertDetails: 'The ring, the screen and a test',
   version: 'Warraq · Version %{version}',
 
   signOut: {

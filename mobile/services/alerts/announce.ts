@@ -1,9 +1,11 @@
 import type { ShopNotification } from '@warraq/domain/notification';
 import type { SyncState } from '@warraq/domain/sync';
 
-import { locales } from '../../i18n/locales';
+import { keepNumbersInOrder } from '../../i18n/left-to-right';
+import { ringingOrderIds } from '../../stores/alerts';
 import type { Dependencies } from '../dependencies';
 import { notificationPath } from './notification-path';
+import { cancellationAlert } from './order-alerts';
 
 const REMEMBERED_NOTIFICATIONS = 100;
 
@@ -12,34 +14,48 @@ function isNews(id: string, knownIds: string[] | null): boolean {
   return knownIds !== null && !knownIds.includes(id);
 }
 
-function announceCancellations({ device, alerts }: Dependencies, orderIds: string[]): void {
+function takeNewCancellations({ alerts }: Dependencies, orderIds: string[]): string[] {
   const { knownCancelledIds, unseenCancelledIds } = alerts.getState();
   const news = orderIds.filter((id) => isNews(id, knownCancelledIds));
   alerts.setState({
     knownCancelledIds: orderIds,
     unseenCancelledIds: [...unseenCancelledIds, ...news],
   });
-  if (news.length > 0) device.alarm.chime();
+  return news;
 }
 
-function announceNotifications(deps: Dependencies, unread: ShopNotification[]): void {
-  const { device, preferences, alerts } = deps;
+/** Earliest first. New and cancelled orders are left out, since the bell tells of those. */
+function takeNewUpdates({ alerts }: Dependencies, unread: ShopNotification[]): ShopNotification[] {
   const known = alerts.getState().knownNotificationIds;
   const latestIds = new Set([...unread.map(({ id }) => id), ...(known ?? [])]);
   alerts.setState({ knownNotificationIds: [...latestIds].slice(0, REMEMBERED_NOTIFICATIONS) });
-
-  const channelName = locales[preferences.getState().language].t('alerts.title');
-  for (const notification of unread.filter(({ id }) => isNews(id, known)).reverse()) {
-    const { title, body } = notification;
-    const alert = { title, body, path: notificationPath(notification) };
-    // The Notifications tab still lists one that the system did not show.
-    device.push.showAlert(alert, channelName).catch(() => undefined);
-  }
+  return unread
+    .filter(
+      ({ id, kind }) => isNews(id, known) && kind !== 'new_order' && kind !== 'order_cancelled',
+    )
+    .reverse();
 }
 
-/** Tells the seller of whatever in a sync's reply is new to this phone. */
+/** Tells the seller of whatever in a sync's reply is new to this phone, with one sound at most. */
 export function announceNews(deps: Dependencies, reply: SyncState): void {
-  deps.alerts.setState({ newOrderIds: reply.newOrderIds });
-  announceCancellations(deps, reply.cancelledOrderIds);
-  announceNotifications(deps, reply.notifications);
+  const { device, alerts } = deps;
+  alerts.setState({ newOrderIds: reply.newOrderIds });
+  let isSounding = ringingOrderIds(alerts.getState()).length > 0;
+
+  for (const orderId of takeNewCancellations(deps, reply.cancelledOrderIds)) {
+    const alert = cancellationAlert(deps, orderId);
+    if (isSounding) device.push.showAlert(alert, 'none');
+    else device.alarm.chime(alert);
+    isSounding = true;
+  }
+
+  for (const update of takeNewUpdates(deps, reply.notifications)) {
+    const alert = {
+      title: keepNumbersInOrder(update.title),
+      body: keepNumbersInOrder(update.body),
+      path: notificationPath(update),
+    };
+    device.push.showAlert(alert, isSounding ? 'none' : 'usual');
+    isSounding = true;
+  }
 }

@@ -9,6 +9,8 @@ export function createFakePhotos() {
   const camera = {
     /** What the next pick gives: a JPEG's bytes, or the seller's refusal. */
     next: 'cancelled' as Uint8Array | 'cancelled' | 'denied',
+    /** A photo that was taken while the system had ended the app. */
+    pending: null as Uint8Array | null,
     kept: new Map<string, Uint8Array>(),
     /** Puts a photo on the phone as a pick does, and gives its name. */
     keep(jpeg: Uint8Array) {
@@ -20,6 +22,11 @@ export function createFakePhotos() {
   const photos: Photos = {
     pick: async () =>
       typeof camera.next === 'string' ? camera.next : { name: camera.keep(camera.next) },
+    async recover() {
+      const name = camera.pending && camera.keep(camera.pending);
+      camera.pending = null;
+      return name;
+    },
     uriOf: (name) => `file:///photos/${name}`,
     async uploadPart(name) {
       const jpeg = camera.kept.get(name);

@@ -17,7 +17,7 @@ import type { Preferences } from '@warraq/mobile/stores/preferences';
 import { useEffect } from 'react';
 
 import { createAndroidStorage } from './android-storage';
-import { createFakeAlarm, createFakePush } from './fake-alerts';
+import { createFakeAlarm, createFakeListener, createFakePush } from './fake-alerts';
 import { createFakeFiles, createFakePhotos } from './fake-files';
 import { startNetworkProxy } from './network-proxy';
 
@@ -60,6 +60,9 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
   const networkWatchers = new Set<(connected: boolean) => void>();
   let airplaneMode = false;
   let wakeLocks = 0;
+  const frontWatchers = new Set<(isInFront: boolean) => void>();
+  let isInFront = true;
+  const { listening, listener } = createFakeListener(() => isInFront);
 
   const map = {
     location: 'denied' as Awaited<ReturnType<Device['maps']['locate']>> | Promise<Pin>,
@@ -72,6 +75,12 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
     storage,
     alarm,
     push,
+    listener,
+    watchFront(watcher) {
+      frontWatchers.add(watcher);
+      watcher(isInFront);
+      return () => frontWatchers.delete(watcher);
+    },
     photos,
     files,
     tokenStore: {
@@ -112,12 +121,18 @@ export async function createFakePhone(serverUrl: string, language: Language = 'e
     keychain,
     sound,
     notifications,
+    listening,
     camera,
     documents,
     map,
     timePicker: timePicker.props,
     datePicker: datePicker.props,
     isKeptAwake: () => wakeLocks > 0,
+    /** False puts another app in front, or turns the screen off. */
+    setInFront(next: boolean) {
+      isInFront = next;
+      frontWatchers.forEach((watcher) => watcher(next));
+    },
     setAirplaneMode(on: boolean) {
       airplaneMode = on;
       network.setDown(on);
