@@ -1,11 +1,20 @@
 import { afterEach, beforeAll, expect, jest } from '@jest/globals';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import type { Language } from '@warraq/domain/language';
 import type { SignedIn } from '@warraq/domain/shop';
 import { App } from '@warraq/mobile/App';
+import { startServices } from '@warraq/mobile/services/start-services';
+import type { Services } from '@warraq/mobile/services/start-services';
 import { router } from 'expo-router';
-import { AppState, Linking } from 'react-native';
-import type { AppStateStatus } from 'react-native';
+import { Linking } from 'react-native';
 
 import { createFakePhone } from './phone/fake-phone';
 import type { FakePhone } from './phone/fake-phone';
@@ -28,8 +37,8 @@ export interface AppOptions {
 /** The real server's other users. Its fields are filled in before the first test. */
 export const world = {} as World;
 
-const appStateListeners = new Set<(state: AppStateStatus) => void>();
 let phoneInUse: FakePhone | undefined;
+let running: Promise<Services> | undefined;
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -37,29 +46,32 @@ beforeAll(async () => {
   Object.assign(world, connectTestWorld(await workerServerUrl()));
   // The server's replies arrive whenever they do, so they cannot be wrapped in act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  AppState.addEventListener = (_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => void appStateListeners.delete(listener) };
-  };
 });
 
 afterEach(async () => {
+  await endApp();
   await phoneInUse?.network.close();
   phoneInUse = undefined;
   await world.resetStandIns();
 });
 
-function setAppState(state: AppStateStatus) {
-  act(() => appStateListeners.forEach((listener) => listener(state)));
+/** Ends the app's process, as the system may. */
+export async function endApp() {
+  if (!running) return;
+  await act(async () => cleanup());
+  (await running).stop();
+  running = undefined;
 }
 
-async function launch({ device, settings }: FakePhone, path = '/') {
+/** Mounts the screens, and starts the services unless they are still running. */
+export async function launch({ device, settings }: FakePhone, path = '/') {
   const link = `warraq://${path}`;
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(link);
   jest
     .spyOn(jest.requireMock<typeof import('expo-linking')>('expo-linking'), 'getLinkingURL')
     .mockReturnValue(link);
-  render(<App device={device} settings={settings} />);
+  running ??= startServices(device, settings);
+  render(<App starting={running} />);
   await waitFor(() => expect(screen.toJSON()).not.toBeNull(), { interval: 5, timeout: 100_000 });
 }
 
@@ -75,12 +87,14 @@ export async function openApp({ as: seller, language = 'en', at, prepare }: AppO
   return {
     ...phone,
     async restart(path?: string) {
-      await act(async () => screen.unmount());
+      await endApp();
       await launch(phone, path);
     },
+    /** Android then unmounts the screens, and the services run on. */
+    swipeAway: () => act(async () => screen.unmount()),
     returnToApp() {
-      setAppState('background');
-      setAppState('active');
+      act(() => phone.setInFront(false));
+      act(() => phone.setInFront(true));
     },
   };
 }

@@ -42,6 +42,8 @@ export const photos: Photos = {
     return { name };
   },
 
+  recover: () => Promise.resolve(null),
+
   uriOf: (name) => localStorage.getItem(keyOf(name)) ?? '',
 
   async uploadPart(name) {

@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { ok } from '../../support/caller';
 import { runServices } from '../../support/run-services';
+import type { RunningApp } from '../../support/run-services';
+import type { Seller } from '../../support/seller';
 import { serverForThisFile } from '../../support/server-per-file';
 
 const { url, openShop, backOffice } = await serverForThisFile();
@@ -11,21 +13,102 @@ async function ringingShop() {
   const seller = await openShop();
   const app = await runServices(url, seller);
   const order = await seller.placeOrder();
-  await expect.poll(() => app.notifications.shown).toHaveLength(1);
+  await expect.poll(() => app.sound.ringing).toBe(true);
   return { seller, app, order, silence: () => quietOrders(app.services.alerts, [order.id]) };
+}
+
+function sendNote({ shop }: Seller, body = 'We close early') {
+  return ok(backOffice.post('/admin/notes', { shopId: shop.id, title: 'Holiday', body }));
 }
 
 function cancel(orderId: string) {
   return ok(backOffice.post(`/admin/orders/${orderId}/cancel`, { note: 'The customer called' }));
 }
 
-test('a new order rings, with a notification that opens it', async () => {
+test('a new order rings, with an alert that opens it', async () => {
   const { app, order } = await ringingShop();
 
-  await expect.poll(() => app.sound.ringing).toBe(true);
-  expect(app.notifications.shown).toMatchObject([
-    { title: `New order #${order.number}`, path: `/order/${order.id}` },
-  ]);
+  expect(app.sound.alert).toEqual({
+    title: 'You have a new order',
+    body: expect.stringContaining(`#${order.number}`),
+    path: `/order/${order.id}`,
+  });
+});
+
+test('two orders share one alert, which opens the one that has waited longer', async () => {
+  const { seller, app, order } = await ringingShop();
+
+  await seller.placeOrder();
+
+  await expect
+    .poll(() => app.sound.alert)
+    .toMatchObject({ title: 'You have 2 new orders', path: `/order/${order.id}` });
+  expect(app.notifications.shown).toEqual([]);
+});
+
+test('Silence on the notification stops the ringing', async () => {
+  const { app } = await ringingShop();
+
+  app.notifications.pressSilence();
+
+  expect(app.sound.ringing).toBe(false);
+});
+
+test('a note is shown with the usual sound', async () => {
+  const seller = await openShop();
+  const app = await runServices(url, seller);
+
+  await sendNote(seller);
+
+  await expect
+    .poll(() => app.notifications.shown)
+    .toMatchObject([{ title: 'Holiday', sound: 'usual' }]);
+});
+
+test('a phone number in a note keeps its order', async () => {
+  const seller = await openShop();
+  const app = await runServices(url, seller);
+
+  await sendNote(seller, 'اتصل على 0770 123 4567');
+
+  await expect
+    .poll(() => app.notifications.shown[0]?.body)
+    .toBe('اتصل على \u20660770 123 4567\u2069');
+});
+
+test('a note makes no sound over the ringing', async () => {
+  const { seller, app } = await ringingShop();
+
+  await sendNote(seller);
+
+  await expect.poll(() => app.notifications.shown).toMatchObject([{ sound: 'none' }]);
+});
+
+test('a cancellation makes no sound over another order’s ringing', async () => {
+  const { seller, app } = await ringingShop();
+  const other = await seller.orderIn('accepted');
+
+  await cancel(other.id);
+
+  await expect
+    .poll(() => app.notifications.shown)
+    .toMatchObject([{ path: `/order/${other.id}`, sound: 'none' }]);
+  expect(app.sound.chimes).toBe(0);
+});
+
+test.each([
+  ['returning to the app', (app: RunningApp) => app.setInFront(true)],
+  ['signing out', (app: RunningApp) => app.services.signOut()],
+])('%s clears the system’s alerts', async (_event, happen) => {
+  const seller = await openShop();
+  const app = await runServices(url, seller);
+  app.setInFront(false);
+  await sendNote(seller);
+  await expect.poll(() => app.notifications.shown).toHaveLength(1);
+
+  await happen(app);
+
+  expect(app.notifications.shown).toEqual([]);
 });
 
 test('the same order by message, message and poll alerts once', async () => {
@@ -35,7 +118,6 @@ test('the same order by message, message and poll alerts once', async () => {
   await app.syncAfter(app.services.syncNow);
 
   expect(app.sound).toMatchObject({ ringing: true, rings: 1 });
-  expect(app.notifications.shown).toHaveLength(1);
 });
 
 test('a second order rings after the first was silenced', async () => {
@@ -95,7 +177,7 @@ test('a cancellation sounds once, even across a restart', async () => {
   await cancel(order.id);
   await expect.poll(() => app.sound.chimes).toBe(1);
   await app.restart(() => seller.placeOrder());
-  await expect.poll(() => app.notifications.shown.at(-1)?.title).toMatch(/^New order/);
+  await expect.poll(() => app.sound.ringing).toBe(true);
 
   expect(app.sound.chimes).toBe(1);
 });
@@ -141,8 +223,7 @@ describe('an accepted order cancelled while this phone is offline', () => {
 
   test('sounds behind twenty newer notifications', async () => {
     const { seller, app } = await cancelledWhileOffline();
-    const note = { shopId: seller.shop.id, title: 'Holiday', body: 'We close early' };
-    for (let count = 0; count < 20; count += 1) await ok(backOffice.post('/admin/notes', note));
+    for (let count = 0; count < 20; count += 1) await sendNote(seller);
 
     app.setAirplaneMode(false);
 
