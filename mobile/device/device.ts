@@ -107,7 +107,7 @@ export interface Download extends RemoteFile {
   onProgress: (fraction: number) => void;
 }
 
-/** A reply that is not the file: a refusal, or a 200 of another type, such as a portal's page. */
+/** A reply that is not the file: a refusal, or a Wi-Fi portal's page. */
 export interface RefusedDownload {
   refusedWith: number;
   /** False for the answer of a proxy or a Wi-Fi portal. */

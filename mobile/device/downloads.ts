@@ -39,12 +39,11 @@ async function saveBody(
   if (saved < size) throw new Error('The download was cut short.');
 }
 
-// expo-file-system's own download shows neither the reply's type nor a refusal's body.
+// expo-file-system's own download shows neither the reply's headers nor a refusal's body.
 export const download: Files['download'] = async ({ token, signal, onProgress, ...file }) => {
   const reply = await fetch(file.url, { headers: { Authorization: `Bearer ${token}` }, signal });
   const isFromWarraq = reply.headers.has(ANSWER_HEADER);
-  const isTheFile = reply.ok && reply.headers.get('content-type')?.startsWith(file.mimeType);
-  if (!isTheFile) {
+  if (!reply.ok || !isFromWarraq) {
     return { refusedWith: reply.status, isFromWarraq, body: await reply.json().catch(() => null) };
   }
 

@@ -5,6 +5,10 @@ import { AppState, Platform } from 'react-native';
 import { alertChannels } from './alert-channels';
 import { createLocalAlerts } from './local-alerts';
 
+jest.mock('expo', () => ({
+  ...jest.requireActual<object>('expo'),
+  isRunningInExpoGo: () => false,
+}));
 jest.mock('expo-notifications');
 
 const native = jest.mocked(Notifications);

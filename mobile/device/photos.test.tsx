@@ -45,7 +45,9 @@ function manipulate(uri: string) {
         compress?: number;
       }) {
         const file = new File(Paths.cache, `rendered-${compress}.${format}`);
-        const encoded = sharp(data, { raw: info }).toFormat(format, { quality: compress * 100 });
+        const encoded = sharp(data, { raw: info }).toFormat(format, {
+          quality: Math.round(compress * 100),
+        });
         file.write(await encoded.toBuffer());
         return { uri: file.uri };
       }
@@ -58,6 +60,13 @@ function manipulate(uri: string) {
 
 function plain(width: number, height: number, background = 'white') {
   return sharp({ create: { width, height, channels: 3, background } });
+}
+
+function grainy(width: number, height: number, sigma: number) {
+  const noise = { type: 'gaussian', mean: 128, sigma } as const;
+  return sharp({ create: { width, height, channels: 3, background: 'grey', noise } }).jpeg({
+    quality: 100,
+  });
 }
 
 async function pick(image: Sharp, shape: PhotoShape = 'original', source: PhotoSource = 'library') {
@@ -94,14 +103,13 @@ test('a 4000×3000 photo with EXIF rotation 6 ends upright at 1200×1600', async
 });
 
 test('a photo full of detail loses quality until it fits the limit', async () => {
-  const noise = { type: 'gaussian', mean: 128, sigma: 90 } as const;
-  const grainy = sharp({
-    create: { width: 1600, height: 1600, channels: 3, background: 'grey', noise },
-  });
-
-  const { file } = await pick(grainy.jpeg({ quality: 100 }));
-
+  const { file } = await pick(grainy(1600, 1600, 90));
   expect(file.size).toBeLessThanOrEqual(limits.photoBytes);
+});
+
+test('a detailed photo is brought down to 250 KB', async () => {
+  const { file } = await pick(grainy(1600, 1200, 25));
+  expect(file.size).toBeLessThanOrEqual(250 * 1024);
 });
 
 test('a photo in another format is saved as JPEG', async () => {

@@ -49,7 +49,7 @@ export function startSessionLifecycle(
       sync.stop,
       followShopQueries(deps),
       savedCache.keepSaving(),
-      startSendingEdits(deps, shop.id),
+      startSendingEdits(deps, shop.id, sync.syncNow),
       manageSystemAlerts(deps),
       startAlarm(deps),
       keepListening(deps),

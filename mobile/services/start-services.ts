@@ -40,7 +40,7 @@ export async function startServices(device: Device, settings: Settings): Promise
   const [savedAccount, preferences, queue, alerts, ticks, unfinishedProduct] = await Promise.all([
     loadSavedAccount(disk, device.tokenStore),
     loadPreferences(disk, device.language()),
-    loadEditQueue(disk),
+    loadEditQueue(disk, device.newId),
     loadAlerts(disk),
     loadTicks(disk),
     loadUnfinishedProduct(disk),

@@ -33,9 +33,8 @@ describe('an order’s alert', () => {
 
   test('leads from the system’s notification to the order', async () => {
     const { phone, order } = await showRingingAlert();
-    await waitFor(() => expect(phone.notifications.shown).toHaveLength(1));
 
-    act(() => phone.notifications.tap(phone.notifications.shown[0]));
+    act(() => phone.notifications.tap(phone.sound.alert!.path!));
 
     expect(await destination()).toBe(`/order/${order.id}`);
   });
@@ -71,6 +70,30 @@ describe('an order’s alert', () => {
     phone.returnToApp();
 
     await waitFor(() => expect(phone.sound.ringing).toBe(true));
+  });
+});
+
+describe('with no screen open', () => {
+  test('a new order still rings', async () => {
+    const seller = await world.openShop();
+    const phone = await showScreen(<Alerts />, { as: seller });
+    await phone.swipeAway();
+
+    await seller.placeOrder();
+
+    await waitFor(() => expect(phone.sound.ringing).toBe(true));
+  });
+
+  test('a tap on an order’s alert starts the app on that order', async () => {
+    const seller = await world.openShop();
+    const order = await seller.placeOrder();
+
+    await openApp({
+      as: seller,
+      prepare: ({ notifications }) => notifications.tap(`/order/${order.id}`),
+    });
+
+    expect(await screen.findByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 });
 
@@ -167,8 +190,8 @@ describe('permission to notify', () => {
   });
 });
 
-describe('the notice that a closed app cannot ring', () => {
-  const NOTICE = 'Keep Warraq open to hear orders';
+describe('the offer to set up order alerts', () => {
+  const NOTICE = 'Make sure that you hear orders';
 
   async function approveShopOnNewPhone() {
     const seller = await world.pendingShop();
@@ -180,16 +203,18 @@ describe('the notice that a closed app cannot ring', () => {
     return phone;
   }
 
-  test('comes at approval', async () => {
+  test('comes at approval, and leads to their screen', async () => {
     await approveShopOnNewPhone();
 
-    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+    await tap('Set up order alerts');
+
+    expect(await destination()).toBe('/settings/alerts');
   });
 
-  test('stays away after Got it and a restart', async () => {
+  test('stays away once dismissed, after a restart too', async () => {
     const phone = await approveShopOnNewPhone();
 
-    await tap('Got it');
+    await tap('Dismiss');
     phone.notifications.permission = 'askable';
     await phone.restart();
 

@@ -61,7 +61,21 @@ scene('alert-setup', async ({ app, server, language, snap }) => {
   await app.text('alerts.notice.title').waitFor();
   await snap('notice');
   await app.press('alerts.notice.action');
-  await app.button('alerts.ask.action').waitFor();
+  await app.text('alerts.verdict.noPermission.title').waitFor();
+});
+
+scene('order-alerts', async ({ app, server, language, snap }) => {
+  const seller = await server.openShop({ language });
+  await app.open('/settings/alerts', { as: seller });
+  await app.press('alerts.test.action');
+  await snap('rings');
+
+  await app.open('/settings/alerts', { as: seller, listening: 'none' });
+  await snap('iphone');
+
+  await app.open('/settings/alerts', { as: seller, listening: 'limited' });
+  await snap('limited');
+  await app.press('alerts.battery.changeSpoken');
 });
 
 scene('alert-cancelled', async ({ app, server, language }) => {

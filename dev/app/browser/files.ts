@@ -26,7 +26,7 @@ export const files: Files = {
   async download({ url, token, fileName, mimeType, signal, onProgress }) {
     const reply = await fetch(url, { headers: { Authorization: `Bearer ${token}` }, signal });
     const isFromWarraq = reply.headers.has(ANSWER_HEADER);
-    if (!reply.ok || reply.headers.get('content-type') !== mimeType) {
+    if (!reply.ok || !isFromWarraq) {
       return {
         refusedWith: reply.status,
         isFromWarraq,

@@ -89,20 +89,6 @@ export const alerts: Translation<typeof english> = {
     updates: 'التوصيلات ورسائل الإدارة',
   },
   unfinishedProduct: { title: 'لديك منتج لم يُحفظ بعد', action: 'متابعة التعديل' },
-  refused: {
-    subject: 'أُلغي تعديل على «%{name}»',
-    shop: 'أُلغي تعديل على بيانات مكتبتك',
-    sections: 'أُلغي تعديل على الأقسام',
-    products: 'أُلغي تعديل على المنتجات',
-    more: {
-      zero: 'لم يُلغَ تعديل آخر',
-      one: 'أُلغي تعديل آخر أيضاً',
-      two: 'أُلغي تعديلان آخران أيضاً',
-      few: 'أُلغيت %{formattedCount} تعديلات أخرى أيضاً',
-      many: 'أُلغي %{formattedCount} تعديلاً آخر أيضاً',
-      other: 'أُلغي %{formattedCount} تعديل آخر أيضاً',
-    },
-  },
   disk: {
     write_failed: {
       title: 'تعذّر الحفظ على هذا الهاتف',

@@ -85,13 +85,6 @@ export const alerts = {
     title: 'You have a product that is not saved yet',
     action: 'Continue editing',
   },
-  refused: {
-    subject: 'A change to “%{name}” was undone',
-    shop: 'A change to your shop was undone',
-    sections: 'A change to your sections was undone',
-    products: 'A change to your products was undone',
-    more: { one: '1 more was undone too', other: '%{formattedCount} more were undone too' },
-  },
   disk: {
     write_failed: {
       title: 'This phone could not save',

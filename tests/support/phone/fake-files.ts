@@ -59,7 +59,7 @@ export function createFakeFiles() {
       });
       const type = String(headers['content-type']);
       const isFromWarraq = ANSWER_HEADER in headers;
-      if (status !== 200 || type !== mimeType) {
+      if (status !== 200 || !isFromWarraq) {
         return {
           refusedWith: status,
           isFromWarraq,
