@@ -9,6 +9,7 @@ import { CancellationAlert } from './CancellationAlert';
 import { DiskProblemAlert } from './DiskProblemAlert';
 import { NewOrderAlert } from './NewOrderAlert';
 import { RefusedEditAlert } from './RefusedEditAlert';
+import { UnfinishedProductAlert } from './UnfinishedProductAlert';
 import { useKeepAwakeWhileOpen } from './useKeepAwakeWhileOpen';
 
 /**
@@ -32,6 +33,7 @@ export function Alerts(): ReactNode {
       <CancellationAlert />
       <RefusedEditAlert />
       <DiskProblemAlert />
+      <UnfinishedProductAlert />
     </View>
   );
 }

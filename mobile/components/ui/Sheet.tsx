@@ -33,6 +33,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** Why the footer's action failed. */
   failure?: string | null;
+  /** False when the children scroll by themselves, as a FlatList does. */
+  scroll?: boolean;
   children: ReactNode;
 }
 
@@ -67,6 +69,7 @@ function Panel({
   trailing,
   footer,
   failure,
+  scroll = true,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -108,7 +111,7 @@ function Panel({
             )}
           </View>
         </GestureDetector>
-        <SheetBody>{children}</SheetBody>
+        {scroll ? <SheetBody>{children}</SheetBody> : children}
         {footer || failure ? (
           <View className="gap-3 px-5 pb-4 pt-1">
             <FailureBanner message={failure} />

@@ -4,7 +4,7 @@ import { canChangeLines, changedBill, lineChangesError } from '@warraq/domain/or
 import type { LineChange } from '@warraq/domain/order-lines';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useOneAtATime } from '../../../hooks/ui/useOneAtATime';
 import { useChangeLinesOnline } from '../../../hooks/useOrders';
@@ -80,15 +80,22 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
         </View>
       }
     >
-      {order.items.map((item, index) => (
-        <SupplyRow
-          key={index}
-          item={item}
-          index={index}
-          qty={bill.items[index]?.qty ?? item.qty}
-          onChange={change}
-        />
-      ))}
+      {/* Unlike a FlashList, it is only as tall as its rows, so a short order has a short sheet. */}
+      <FlatList
+        data={order.items}
+        extraData={changes}
+        windowSize={5}
+        alwaysBounceVertical={false}
+        contentContainerClassName="gap-2.5 px-5 pb-2"
+        renderItem={({ item, index }) => (
+          <SupplyRow
+            item={item}
+            index={index}
+            qty={bill.items[index]?.qty ?? item.qty}
+            onChange={change}
+          />
+        )}
+      />
     </Sheet>
   );
 }
