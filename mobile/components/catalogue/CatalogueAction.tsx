@@ -6,19 +6,14 @@ import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import type { Catalogue } from './useCatalogue';
 
-interface CatalogueActionProps {
-  catalogue: Catalogue;
-  onAdd: () => void;
-}
-
 /** Adds what is ticked. With nothing left to add, it leads on to the next grade. */
-export function CatalogueAction({ catalogue, onAdd }: CatalogueActionProps): ReactNode {
+export function CatalogueAction({ catalogue }: { catalogue: Catalogue }): ReactNode {
   const { t, language } = useLocale();
   const { kind, chosen, nextGrade, hasRoom } = catalogue;
 
   if (chosen.length > 0) {
     const label = t(`catalogue.add.${kind}`, { count: chosen.length });
-    return <Button label={label} disabled={!hasRoom} onPress={onAdd} />;
+    return <Button label={label} disabled={!hasRoom} onPress={catalogue.add} />;
   }
   if (!nextGrade) return <Button variant="tinted" label={t('common.done')} onPress={goBack} />;
   return (

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
-import { useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
 import { newProductLink } from '../menu/new-product-link';
@@ -24,19 +23,11 @@ import { useCatalogue } from './useCatalogue';
 
 export function CatalogueForm({ menu }: { menu: Menu }): ReactNode {
   const { t } = useLocale();
-  const toastWhenSaved = useToastWhenSaved();
   const catalogue = useCatalogue(menu);
   const { kind, entries, chosen, draft, errors } = catalogue;
   const guard = useDiscardGuard(hasTypedPrices(draft));
   const noneChosen = chosen.length === 0;
   const mistakes = Object.keys(errors).length > 0 ? t('catalogue.mistakes') : null;
-
-  function add(): void {
-    const ids = catalogue.add();
-    if (ids.length === 0) return;
-    Keyboard.dismiss();
-    toastWhenSaved(t('catalogue.added', { count: ids.length }), ids);
-  }
 
   return (
     <Screen
@@ -60,7 +51,7 @@ export function CatalogueForm({ menu }: { menu: Menu }): ReactNode {
           onChange={(value) => catalogue.show({ kind: value })}
         />
       }
-      footer={<CatalogueAction catalogue={catalogue} onAdd={add} />}
+      footer={<CatalogueAction catalogue={catalogue} />}
       failure={catalogue.hasRoom ? mistakes : t('errors.fields.too_many_products')}
     >
       <View className="-mt-2 gap-2">

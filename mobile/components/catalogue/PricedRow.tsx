@@ -8,7 +8,7 @@ import { BareInput } from '../ui/BareInput';
 import type { BareInputProps } from '../ui/BareInput';
 import { FieldError } from '../ui/FieldError';
 
-const BOX_WIDTH = 92;
+const BOX = { width: 92, height: 44 };
 
 interface PricedRowProps extends BareInputProps {
   /** What a screen reader calls the price. */
@@ -20,18 +20,18 @@ interface PricedRowProps extends BareInputProps {
 /** A row that ends in a box for its price. */
 export function PricedRow({ label, error, children, ...input }: PricedRowProps): ReactNode {
   const { t } = useLocale();
-  const { fontScale } = useWindowDimensions();
+  const scale = Math.max(1, Math.min(useWindowDimensions().fontScale, 1.5));
   const [focused, setFocused] = useState(false);
   const message = error && t(`errors.fields.${error}`);
   const usualBorder = focused ? 'border-accent' : 'border-line';
 
   return (
-    <View className="px-3 py-0.5">
+    <View className="px-3 py-1">
       <View className="flex-row items-center gap-2">
         {children}
         <View
-          className={`flex-row rounded-tile border bg-page px-2.5 ${error ? 'border-red' : usualBorder}`}
-          style={{ width: BOX_WIDTH * Math.min(fontScale, 1.5) }}
+          className={`flex-row items-center rounded-tile border bg-page px-2.5 ${error ? 'border-red' : usualBorder}`}
+          style={{ width: BOX.width * scale, height: BOX.height * scale }}
         >
           <BareInput
             aria-label={label}

@@ -4,10 +4,12 @@ import type { FieldErrors } from '@warraq/domain/field-errors';
 import { limits } from '@warraq/domain/limits';
 import type { Section } from '@warraq/domain/menu';
 import { useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useEdits } from '../../hooks/useEdits';
 import { useShop } from '../../hooks/useShop';
 import type { Menu } from '../../services/menu/menu';
+import { lightTap } from '../ui/haptics';
 import { blankCatalogueDraft, checkCatalogue, rowOf, withRows } from './catalogue-draft';
 import type { CatalogueDraft, RowDraft } from './catalogue-draft';
 import { gradeEntries, stationeryEntries } from './catalogue-entries';
@@ -35,8 +37,8 @@ export interface Catalogue extends Shelf {
   /** Empty until adding has been refused. */
   errors: FieldErrors;
   hasRoom: boolean;
-  /** Queues the chosen entries, and gives their ids. None if what is typed is refused. */
-  add: () => string[];
+  /** Queues the chosen entries, or shows why it cannot. */
+  add: () => void;
 }
 
 export function useCatalogue(menu: Menu): Catalogue {
@@ -62,13 +64,15 @@ export function useCatalogue(menu: Menu): Catalogue {
   const chosen = entries.filter((entry) => !entry.inMenu && rowOf(draft, entry).ticked);
   const checked = checkCatalogue(chosen, draft, language);
 
-  function add(): string[] {
+  function add(): void {
     setRefused(!checked.ok);
-    if (!checked.ok || addedDraft.current === draft) return [];
+    if (!checked.ok || addedDraft.current === draft) return;
     addedDraft.current = draft;
     const sectionId = section?.id ?? queueNewSection(usualSections[kind]);
     setDraft({ ...withRows(draft, chosen, { ticked: false, price: '' }), priceForAll: '' });
-    return queueNewProducts(checked.value.map((product) => ({ ...product, sectionId })));
+    queueNewProducts(checked.value.map((product) => ({ ...product, sectionId })));
+    lightTap();
+    Keyboard.dismiss();
   }
 
   return {

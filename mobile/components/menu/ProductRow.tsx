@@ -51,7 +51,7 @@ export const ProductRow = memo(function ProductRow({
         <ProductSummary product={product} />
         {/* As wide as the switches that it replaces, so that no row changes height. */}
         {selecting && (
-          <View className="w-[100px] flex-row items-center justify-end gap-0.5">
+          <View className="w-[100px] flex-row items-center justify-end gap-0.5 pe-0.5">
             <View className="shrink gap-0.5">
               {product.soldOut && <Chip tone="red" label={t('menu.soldOut')} />}
               {product.hidden && <Chip tone="grey" label={t('menu.hidden')} />}

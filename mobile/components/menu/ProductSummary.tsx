@@ -1,3 +1,4 @@
+import { formatAmount } from '@warraq/domain/amount';
 import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +13,8 @@ import { WaitingMark } from './WaitingMark';
 export function ProductSummary({ product }: { product: OptimisticProduct }): ReactNode {
   const { format, language } = useLocale();
   const school = schoolLabel(product, language);
+  // A small phone's row has no room for the currency beside a grade.
+  const price = school === null ? format.money(product.price) : formatAmount(product.price);
 
   return (
     <View className="flex-1 flex-row items-center gap-2.5">
@@ -32,7 +35,7 @@ export function ProductSummary({ product }: { product: OptimisticProduct }): Rea
         )}
         <View className="flex-row flex-wrap items-center gap-x-1.5">
           <Text variant="label" weight="bold" color="action">
-            {format.money(product.price)}
+            {price}
           </Text>
           {school !== null && (
             <Text variant="caption" weight="semibold" color="violet" className="shrink">

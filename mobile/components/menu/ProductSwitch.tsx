@@ -55,7 +55,9 @@ export function ProductSwitch({
 
   function flip(): void {
     // The second half of a double tap would undo the first.
-    if (lastTouch.current.isRepeat) return;
+    const { isRepeat } = lastTouch.current;
+    lastTouch.current.isRepeat = false;
+    if (isRepeat) return;
     lightTap();
     queueProductChanges(product.id, { [flag]: !isOn });
   }

@@ -20,5 +20,6 @@ export function nameLines(name: string): [start: string, ending: string] | null 
   const ending = lastWords(name, ONE_LINE) || name.slice(-ONE_LINE);
   if (!part || ending.includes(part)) return [name.slice(0, -ending.length).trim(), ending];
   const start = name.replace(part, '');
-  return [start.trim(), `${part} … ${lastWords(name, ONE_LINE - part.length)}`.trim()];
+  const lead = `${part} … `;
+  return [start.trim(), lead + lastWords(name, ONE_LINE - lead.length)];
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useEdits } from '../../hooks/useEdits';
+import { byId } from '../../services/by-id';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 
 export interface RepricedProduct {
@@ -22,24 +23,31 @@ export interface Repricing {
   keep: () => void;
 }
 
+/** A price that has changed again since, here or on another phone, is not Undo's to change. */
+function stillInForce(
+  applied: Map<string, RepricedProduct>,
+  products: OptimisticProduct[],
+): RepricedProduct[] {
+  return products
+    .filter(({ id, price }) => applied.get(id)?.after === price)
+    .flatMap(({ id }) => applied.get(id) ?? []);
+}
+
 export function useRepricing(allProducts: OptimisticProduct[]): Repricing {
   const { queuePrices } = useEdits();
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const [made, setMade] = useState<RepricedProduct[]>([]);
+  const [applied, setApplied] = useState<Map<string, RepricedProduct> | null>(null);
+  const made = applied ? stillInForce(applied, allProducts) : [];
 
   function apply(changes: RepricedProduct[]): void {
     queuePrices(changes.map(({ id, after }) => ({ id, price: after })));
     setIds(null);
-    setMade(changes);
+    setApplied(byId(changes));
   }
 
-  /** A price that has changed again since, here or on another phone, is left as it is. */
   function undo(): void {
-    const prices = new Map(allProducts.map(({ id, price }) => [id, price]));
-    const untouched = made.filter(({ id, after }) => prices.get(id) === after);
-    if (untouched.length > 0)
-      queuePrices(untouched.map(({ id, before }) => ({ id, price: before })));
-    setMade([]);
+    queuePrices(made.map(({ id, before }) => ({ id, price: before })));
+    setApplied(null);
   }
 
   return {
@@ -49,6 +57,6 @@ export function useRepricing(allProducts: OptimisticProduct[]): Repricing {
     apply,
     made,
     undo,
-    keep: () => setMade([]),
+    keep: () => setApplied(null),
   };
 }

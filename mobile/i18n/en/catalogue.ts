@@ -22,7 +22,6 @@ export const catalogue = {
     notes: { one: 'Add 1 set of notes', other: 'Add %{formattedCount} sets of notes' },
     stationery: { one: 'Add 1 product', other: 'Add %{formattedCount} products' },
   },
-  added: { one: '1 product added', other: '%{formattedCount} products added' },
   next: 'Next: %{grade}',
 
   prices: {

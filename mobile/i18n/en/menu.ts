@@ -18,7 +18,7 @@ export const menu = {
 
   empty: {
     title: 'Add your first product',
-    message: 'Start with a whole grade: tick its books and give a price.',
+    message: 'Tick a grade’s books and give them a price.',
     import: 'Import a spreadsheet',
   },
   noMatches: {
