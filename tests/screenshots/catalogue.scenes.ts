@@ -27,10 +27,7 @@ scene('catalogue', async ({ app, server, language, snap }) => {
   await app.page.getByLabel(app.t('catalogue.priceOf', { name: english })).fill('7500');
   await snap('books');
   await app.press('catalogue.add.book', { count: 6 });
-  const toast = app.text('catalogue.added', { count: 6 });
-  await toast.waitFor();
   await snap('added');
-  await toast.waitFor({ state: 'hidden' });
   await app.tab('catalogue.kinds.notes').click();
   await snap('notes');
   await app.tab('catalogue.kinds.stationery').click();

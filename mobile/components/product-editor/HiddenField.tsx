@@ -8,15 +8,16 @@ import { SettingsRow } from '../ui/SettingsRow';
 import { Toggle } from '../ui/Toggle';
 import type { ProductFields } from './useProductEditor';
 
-/** Only for a product that opens hidden. The list is where one is hidden in the first place. */
+/** Only for a product that comes hidden. The list is where one is hidden in the first place. */
 export function HiddenField({ form }: { form: ProductFields }): ReactNode {
   const { t } = useLocale();
   const {
     field: { value, onChange },
   } = useController({ control: form.control, name: 'hidden' });
-  const [openedHidden] = useState(value);
+  const [wasHidden, setWasHidden] = useState(false);
+  if (value && !wasHidden) setWasHidden(true);
 
-  if (!openedHidden) return null;
+  if (!wasHidden) return null;
   return (
     <RowGroup>
       <SettingsRow

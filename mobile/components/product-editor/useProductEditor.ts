@@ -7,6 +7,7 @@ import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import type { DiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
+import { useKeptProductDraft } from '../../hooks/useUnfinishedProduct';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { productRefusal } from '../../services/menu/menu';
@@ -38,6 +39,7 @@ export function useProductEditor(
   const toastWhenSaved = useToastWhenSaved();
   const { queueNewProduct, queueProductChanges, queueProductPhoto } = useEdits();
   const form: ProductFields = useCheckedForm(newProductSchema, draft);
+  useKeptProductDraft(form, opened?.id ?? null);
   const guard = useDiscardGuard(form.isDirty);
   // The screen can still be tapped while it slides away, which would add the product twice.
   const saved = useRef(false);
