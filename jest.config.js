@@ -8,7 +8,8 @@ function project(platform, testMatch) {
   const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   const appBabel = {
     configFile: require.resolve('./mobile/babel.config.js'),
-    caller: { ...caller, supportsReactCompiler: true },
+    // React Compiler is most of Babel's time, and its output is the same on both platforms.
+    caller: { ...caller, supportsReactCompiler: platform === 'android' },
   };
   const libraryBabel = {
     configFile: require.resolve('./tests/support/jest/libraries.babel.cjs'),
@@ -27,6 +28,8 @@ function project(platform, testMatch) {
     transformIgnorePatterns: [
       ...preset.transformIgnorePatterns,
       '/expo-router/build/.+\\.js$',
+      '/expo/virtual/streams\\.js$',
+      '/lib/commonjs/.+\\.js$',
       '/react-native/Libraries/Renderer/implementations/',
     ],
     transform: {

@@ -7,7 +7,7 @@ module.exports = {
         // Most of a library is never used, so each part is loaded only when it is first needed.
         lazyImports: () => true,
         // Reanimated is mocked, so nothing runs on a UI thread.
-        worklets: false,
+        reanimated: false,
       },
     ],
   ],
