@@ -123,6 +123,16 @@ describe('the pin', () => {
     expect(phone.map.previewCentre()).toEqual(BAGHDAD_CENTRE);
   });
 
+  test('a rough location is not called where you are', async () => {
+    const phone = await showScreen(<SignUpScreen />);
+    phone.map.location = { ...BASRA, isRough: true };
+
+    await enterAccount();
+
+    await screen.findByText('This is only roughly where you are. Move the pin to your shop.');
+    expect(phone.map.previewCentre()).toEqual(BASRA);
+  });
+
   test('a late location fix leaves a placed pin where it is', async () => {
     const phone = await showScreen(<SignUpScreen />);
     let giveFix = (_pin: Pin) => {};

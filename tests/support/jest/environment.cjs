@@ -28,10 +28,25 @@ function startServer() {
 }
 
 module.exports = class AppEnvironment extends ReactNativeEnvironment {
+  #timers = [];
+
   constructor(config, context) {
     super(config, context);
     // Babel writes this into the code that it compiles. Expo Router reads it as it runs.
     this.global.process.env.EXPO_OS = config.projectConfig.haste.defaultPlatform;
     this.global.workerServerUrl = () => (serverUrl ??= startServer());
+    this.global.setTimeout = (...timer) => this.#track(setTimeout(...timer));
+    this.global.setInterval = (...timer) => this.#track(setInterval(...timer));
+  }
+
+  #track(timer) {
+    this.#timers.push(timer);
+    return timer;
+  }
+
+  // A timer that outlived its file would throw in the middle of the next file's tests.
+  async teardown() {
+    this.#timers.forEach((timer) => clearTimeout(timer));
+    await super.teardown();
   }
 };
