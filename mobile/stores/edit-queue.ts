@@ -43,10 +43,7 @@ interface EditQueueState {
 
 export type EditQueue = StoreApi<EditQueueState>;
 
-export async function loadEditQueue(
-  disk: Disk,
-  newId: () => string = () => crypto.randomUUID(),
-): Promise<EditQueue> {
+export async function loadEditQueue(disk: Disk, newId: () => string): Promise<EditQueue> {
   const table = await disk.openTable<QueueEntry, Version1Entry>('queue', 2);
   const converted = table.olderRows.map((row) => ({
     ...row,

@@ -9,8 +9,9 @@ import { Dialog } from '../ui/Dialog';
 export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useLocale();
   const { signOut } = useSession();
-  const waitingEdits = useUnsavedEdits().waiting.length;
-  const losesEdits = waitingEdits > 0;
+  const { waiting, refused } = useUnsavedEdits();
+  const unsaved = waiting.length + refused.length;
+  const losesEdits = unsaved > 0;
 
   return (
     <Dialog
@@ -27,7 +28,7 @@ export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode
         <Banner
           tone="amber"
           icon="cloud-upload-outline"
-          title={t('profile.signOut.unsent', { count: waitingEdits })}
+          title={t('profile.signOut.unsent', { count: unsaved })}
           message={t('profile.signOut.unsentAdvice')}
         />
       )}

@@ -19,20 +19,16 @@ export function OfflineBar(): ReactNode {
 }
 
 function OnceOverdue({ queuedAt, children }: { queuedAt: number; children: ReactNode }): ReactNode {
-  return useNow(1).getTime() - queuedAt >= USUAL_SENDING_MS && children;
+  // The clock may have been set back since.
+  return Math.abs(useNow(1).getTime() - queuedAt) >= USUAL_SENDING_MS && children;
 }
 
 function Bar({ offline, count }: { offline: boolean; count: number }): ReactNode {
   const { t } = useLocale();
   const opensList = usePathname() !== '/edits' && count > 0;
 
-  const status = (
-    <View
-      accessible={!opensList}
-      role="status"
-      aria-live="polite"
-      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-soft px-4 py-1.5"
-    >
+  const words = (
+    <View className="flex-row flex-wrap items-center justify-center gap-x-2 px-4 py-1.5">
       <Icon name={offline ? 'cloud-offline' : 'cloud-upload'} size={15} color="page" />
       {offline && (
         <Text variant="label" weight="bold" color="page">
@@ -47,15 +43,20 @@ function Bar({ offline, count }: { offline: boolean; count: number }): ReactNode
       {opensList && <Icon name="chevron-forward" size={15} color="page" />}
     </View>
   );
-  if (!opensList) return status;
 
   return (
-    <Pressable
-      role="button"
-      onPress={() => router.navigate('/edits')}
-      className="min-h-11 justify-center bg-soft active:opacity-80"
-    >
-      {status}
-    </Pressable>
+    <View accessible={!opensList} role="status" aria-live="polite" className="bg-soft">
+      {opensList ? (
+        <Pressable
+          role="button"
+          onPress={() => router.navigate('/edits')}
+          className="min-h-11 justify-center active:opacity-70"
+        >
+          {words}
+        </Pressable>
+      ) : (
+        words
+      )}
+    </View>
   );
 }

@@ -9,7 +9,7 @@ import type { Lane } from './lanes';
 /** `failures` is by each edit's place in the queue. */
 function next(lane: Lane, edits: Edit[], failures = {}) {
   const waiting = edits.map((edit, place) => ({ id: String(place), edit }) as QueueEntry);
-  return nextInLane(lane, waiting, failures)?.edit;
+  return nextInLane(lane, waiting, { failures, busyIds: new Set() })?.edit;
 }
 
 function create(id: string, sectionId = 'pens'): Edit {
@@ -29,10 +29,34 @@ test('a product does not go back on sale before its new price has arrived', () =
   ).toBeUndefined();
 });
 
-test('an edit that a Sold out waits for goes ahead of older ones', () => {
+test('Sold out does not wait for a new price', () => {
+  const soldOut = change('pen', { soldOut: true });
+
+  expect(next('stock', [change('pen', { price: 750 }), soldOut])).toBe(soldOut);
+});
+
+test('Sold out never passes an earlier In stock', () => {
+  const edits = [{ price: 750 }, { soldOut: false }, { soldOut: true }];
+
+  expect(
+    next(
+      'stock',
+      edits.map((changes) => change('pen', changes)),
+    ),
+  ).toBeUndefined();
+});
+
+test('the open switch does not wait for other changes to the shop', () => {
+  const note: Edit = { resource: 'shop', action: 'change', changes: { prepNote: 'Soon' } };
+  const pause: Edit = { resource: 'shop', action: 'switch', changes: { isOpen: false } };
+
+  expect(next('switch', [note, pause])).toBe(pause);
+});
+
+test('an edit that In stock waits for goes ahead of older ones', () => {
   const price = change('pen', { price: 750 });
 
-  expect(next('rest', [create('ruler'), price, change('pen', { soldOut: true })])).toBe(price);
+  expect(next('rest', [create('ruler'), price, change('pen', { soldOut: false })])).toBe(price);
 });
 
 test('the logo goes ahead of older photos', () => {

@@ -6,7 +6,7 @@ import { stopTogether } from '../stop-together';
 /** The shop, or the ids of sections or products. */
 export type Edited = 'shop' | string[];
 
-/** `undone` is refused, discarded or replaced. */
+/** `undone` is refused, discarded, replaced, or cut off by the end of the session. */
 export type Outcome = 'saved' | 'waiting' | 'undone';
 
 /**
@@ -19,12 +19,14 @@ export function outcomeOfEdits(
   patienceMs?: number,
 ): Promise<Outcome> {
   const records = new Set([edited].flat());
+  const { account } = session.getState();
   const atStart = queue.getState();
-  let unsavedIds = waitingEntries(atStart, session.getState().account?.shop.id)
+  let unsavedIds = waitingEntries(atStart, account?.shop.id)
     .filter(({ edit }) => [edit.resource, ...idsOf(edit)].some((record) => records.has(record)))
     .map(({ id }) => id);
 
   function outcomeSoFar(): Outcome | null {
+    if (session.getState().account !== account) return 'undone';
     const { entries, failures } = queue.getState();
     const watched = entries.filter(({ id, refusal }) => unsavedIds.includes(id) && !refusal);
     if (watched.length < unsavedIds.length) return 'undone';
@@ -37,7 +39,9 @@ export function outcomeOfEdits(
   return new Promise((resolve) => {
     const timer =
       patienceMs === undefined ? undefined : setTimeout(() => finish('waiting'), patienceMs);
-    const stopWatching = stopTogether([queue.subscribe(check), connection.subscribe(check)]);
+    const stopWatching = stopTogether(
+      [queue, connection, session].map((store) => store.subscribe(check)),
+    );
 
     function finish(outcome: Outcome): void {
       clearTimeout(timer);

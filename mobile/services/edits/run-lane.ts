@@ -11,7 +11,8 @@ const LONGEST_RETRY_MS = 30_000;
 
 interface LaneWork {
   shopId: string;
-  lane: Lane;
+  /** The entries that any lane is sending now. */
+  busyIds: Set<string>;
   /** Rejects if the entry is still waiting afterwards. */
   settle: (entry: QueueEntry, signal: AbortSignal) => Promise<void>;
   /** Called when the lane has sent all that it can for now. */
@@ -21,7 +22,8 @@ interface LaneWork {
 /** Sends one lane's edits, one at a time, and rests for longer after each failure. */
 export function runLane(
   { queue, connection }: Dependencies,
-  { shopId, lane, settle, onRest }: LaneWork,
+  lane: Lane,
+  { shopId, busyIds, settle, onRest }: LaneWork,
 ): Unsubscribe {
   let stopped = false;
   let underWay: { entry: QueueEntry; request: AbortController } | undefined;
@@ -29,8 +31,9 @@ export function runLane(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function nextEntry(): QueueEntry | undefined {
+    if (stopped) return undefined;
     const state = queue.getState();
-    return stopped ? undefined : nextInLane(lane, waitingEntries(state, shopId), state.failures);
+    return nextInLane(lane, waitingEntries(state, shopId), { failures: state.failures, busyIds });
   }
 
   /** False if the entry has to be tried again. */
@@ -38,6 +41,7 @@ export function runLane(
     const request = new AbortController();
     const wasOnline = connection.getState() === 'online';
     underWay = { entry, request };
+    busyIds.add(entry.id);
     try {
       await settle(entry, request.signal);
       return true;
@@ -46,6 +50,8 @@ export function runLane(
       // A try made offline says nothing about the edit, which keeps its place.
       if (wasOnline) queue.getState().countFailure(entry.id);
       return false;
+    } finally {
+      busyIds.delete(entry.id);
     }
   }
 
@@ -74,11 +80,11 @@ export function runLane(
   }
 
   /** A rest that one edit has earned does not hold up an edit that has never failed. */
-  function mustRest(): boolean {
-    if (retryTimer === undefined) return false;
-    if (connection.getState() === 'offline') return true;
+  function mayStart(): boolean {
+    const isResting = retryTimer !== undefined;
+    if (underWay || (isResting && connection.getState() === 'offline')) return false;
     const next = nextEntry();
-    return !next || next.id in queue.getState().failures;
+    return next !== undefined && (!isResting || !(next.id in queue.getState().failures));
   }
 
   void sendWaiting();
@@ -86,7 +92,7 @@ export function runLane(
     queue.subscribe(({ entries }) => {
       // The edit under way has been discarded, or replaced by a later one.
       if (underWay && !entries.includes(underWay.entry)) underWay.request.abort();
-      if (!mustRest()) void sendWaiting();
+      if (mayStart()) void sendWaiting();
     }),
     connection.subscribe((state) => {
       if (state === 'online') void sendWaiting();

@@ -21,7 +21,7 @@ function dropReplacedEdits(queue: EditQueue, shopId: string): void {
 export function startSendingEdits(
   deps: Dependencies,
   shopId: string,
-  syncNow: () => void = () => undefined,
+  syncNow: () => void,
 ): Unsubscribe {
   const { queue } = deps;
   const send = createEditSender(deps);
@@ -44,9 +44,9 @@ export function startSendingEdits(
   }
 
   dropReplacedEdits(queue, shopId);
-  const onRest = (): void => fetchTakenEdits(deps);
+  const work = { shopId, settle, onRest: () => fetchTakenEdits(deps), busyIds: new Set<string>() };
   return stopTogether([
     dropTakenEditsOnceFetched(deps),
-    ...lanes.map((lane) => runLane(deps, { shopId, lane, settle, onRest })),
+    ...lanes.map((lane) => runLane(deps, lane, work)),
   ]);
 }

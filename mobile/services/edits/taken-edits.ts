@@ -1,5 +1,5 @@
 // An edit that the server took is never sent again, but stays on screen until the cache has it.
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryFilters } from '@tanstack/react-query';
 import type { NotificationPage } from '@warraq/domain/notification';
 import type { Change } from '@warraq/domain/sync';
 
@@ -44,18 +44,16 @@ export function dropTakenEditsOnceFetched({ queryClient, queue }: Dependencies):
 
 /** Notifications are fetched only while they are in view, so a taken read goes straight in the cache. */
 export function cacheTakenRead({ queryClient }: Dependencies, read: NotificationEdit): void {
-  const lists = queryClient.getQueryCache().findAll({
+  const lists: QueryFilters = {
     queryKey: ['notifications'],
-    predicate: ({ queryKey }) => queryKey.length === 2,
-  });
-  for (const { queryKey } of lists) {
-    queryClient.setQueryData<InfiniteData<NotificationPage>>(
-      queryKey,
-      (list) => list && applyReadsToPages(list, [read]),
-    );
-    // Writing made the list look fresh, though it may lack newer notifications.
-    void queryClient.invalidateQueries({ queryKey, exact: true, refetchType: 'none' });
-  }
+    predicate: ({ meta }) => meta?.saved === 'firstPages',
+  };
+  queryClient.setQueriesData<InfiniteData<NotificationPage>>(
+    lists,
+    (list) => list && applyReadsToPages(list, [read]),
+  );
+  // Writing made the lists look fresh, though they may lack newer notifications.
+  void queryClient.invalidateQueries({ ...lists, refetchType: 'none' });
   queryClient.setQueryData<Counts>(
     countsQuery.queryKey,
     (counts) =>

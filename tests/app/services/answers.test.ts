@@ -97,6 +97,15 @@ describe('the outcome of an edit', () => {
     expect(await outcomeOfEdits(app.services, 'shop', 1)).toBe('waiting');
   });
 
+  test('is not awaited past the end of the session', async () => {
+    const { app } = await shopOnPhone(server);
+    app.network.answer('PUT /shop', 401);
+
+    app.edits.queueSwitch({ isOpen: false });
+
+    expect(await outcomeOfEdits(app.services, 'shop')).toBe('undone');
+  });
+
   test('is undone when the server refuses it', async () => {
     const { product, app } = await shopOnPhone(server);
 

@@ -31,6 +31,17 @@ describe('Sold out', () => {
     await expect.poll(() => storedProducts(seller)).toMatchObject([{ soldOut: true }]);
   });
 
+  test("does not wait for another product's Sold out that hangs", async () => {
+    const { seller, product, app } = await shopOnPhone(server);
+    const other = await seller.addProduct(pen);
+    app.network.holdRequest(`PATCH /products/${other.id}`);
+    app.edits.queueProductChanges(other.id, { soldOut: true });
+
+    app.edits.queueProductChanges(product.id, { soldOut: true });
+
+    await expect.poll(() => storedProducts(seller)).toMatchObject([{ soldOut: true }, pen]);
+  });
+
   test('for a selection does not wait for the new products in it', async () => {
     const { seller, product, app } = await shopOnPhone(server);
     app.network.holdRequest('PUT /products');

@@ -230,3 +230,22 @@ describe('an edit that the server took', () => {
     expect(await storedShop(seller)).toMatchObject({ isOpen: false });
   });
 });
+
+test("version 1's saved edits are sent, except a photo that a later one removed", async () => {
+  const { seller, product, app } = await shopOnPhone(server);
+  const edits = [
+    { action: 'photo', photo: app.camera.keep(tinyJpeg) },
+    { action: 'change', changes: { imageUrl: null, price: 1_750 } },
+  ];
+
+  await app.restart(() =>
+    edits.forEach((details, position) => {
+      const edit = { resource: 'products', id: product.id, ...details };
+      const row = { position, shopId: seller.shop.id, edit, subject: product.name, refusal: null };
+      app.disk.rows.set(`queue/${position}`, JSON.stringify({ version: 1, row }));
+    }),
+  );
+  await app.settled();
+
+  expect(await storedProducts(seller)).toMatchObject([{ price: 1_750, imageUrl: null }]);
+});
