@@ -18,7 +18,7 @@ const POINT = `(?:${[
   `(${PLUS_CODE_DIGIT}{8}\\+${PLUS_CODE_DIGIT}{2,7})`,
 ].join('|')})`;
 
-const LINK = /\S*(?:[/=@]|geo:)\S*/gi;
+const LINK = /[/=@]|geo:/i;
 const SHORT_LINK = /goo\.gl\/|\bg\.co\/|share\.google\/|maps\.apple\/|bit\.ly\/|osm\.org\/go\//i;
 const ROUTE = /\/dir(?:ections)?[/?]|[?&](?:saddr|daddr|origin|destination|to)=/i;
 // Seven characters are a city block, and the library reads at most nine.
@@ -74,7 +74,7 @@ function wazePins(text: string): Pin[] {
 
 function whyUnread(text: string): PastedPinProblem {
   if (SHORT_LINK.test(text)) return 'link_short';
-  return text.match(LINK) ? 'link_without_place' : 'link_no_coordinates';
+  return LINK.test(text) ? 'link_without_place' : 'link_no_coordinates';
 }
 
 /**
@@ -84,10 +84,11 @@ function whyUnread(text: string): PastedPinProblem {
 export function readPastedPin(pasted: string): Pin | PastedPinProblem {
   const text = normalise(pasted);
   const roles = ROUTE.test(text) ? destinationRoles : placeRoles;
+  const wordsOutsideLinks = text.split(' ').filter((word) => !LINK.test(word));
   const readings = [
     ...roles.map((role) => pinsMatching(role, text)),
     wazePins(text),
-    pinsMatching(POINT, text.replace(LINK, ' ')),
+    pinsMatching(POINT, wordsOutsideLinks.join(' ')),
   ];
 
   const [pin, ...others] = readings.find((pins) => pins.length > 0) ?? [];
