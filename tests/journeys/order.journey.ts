@@ -40,3 +40,22 @@ journey(
     await devConsole.close();
   },
 );
+
+journey(
+  'the console cancels an order that the seller cannot finish',
+  async ({ app, server, browser }) => {
+    const seller = await server.openShop();
+    const { id } = await seller.orderIn('out_for_delivery');
+    await app.open(`/order/${id}`, { as: seller });
+    await app.press('orders.support.title');
+    await app.radio('orders.cancelRequest.reasons.customer_refused').click();
+    await app.press('orders.cancelRequest.action');
+
+    const devConsole = await browser.newPage();
+    await devConsole.goto(`${server.url}/dev`);
+    await devConsole.getByRole('button', { name: 'Cancel the order' }).click();
+
+    await expect(app.text('orders.outcome.platform')).toBeVisible();
+    await devConsole.close();
+  },
+);

@@ -57,7 +57,8 @@ scene('orders-no-products', async ({ app, server, language }) => {
 
 scene('orders-error', async (stage) => {
   const { app, snap } = stage;
-  const { open } = await afternoonShop(stage);
+  const { order, open } = await afternoonShop(stage);
+  await order('new');
   await app.hold('/orders');
   await open('/orders');
   await snap('loading');

@@ -12,6 +12,14 @@ async function openSampleRush(stage: Stage) {
   await app.open('/orders', { as: await addSampleShop(server, login) });
 }
 
+async function openActiveOrders(stage: Stage) {
+  const { app } = stage;
+  await openSampleRush(stage);
+  await app.press('alerts.silence');
+  await app.button('alerts.silence').waitFor({ state: 'hidden' });
+  await app.tab('orders.segments.active').click();
+}
+
 scene('rush', async (stage) => {
   const { app, snap } = stage;
   await openSampleRush(stage);
@@ -27,10 +35,7 @@ scene('rush', async (stage) => {
 
 scene('picking', async (stage) => {
   const { app, snap } = stage;
-  await openSampleRush(stage);
-  await app.press('alerts.silence');
-  await app.button('alerts.silence').waitFor({ state: 'hidden' });
-  await app.tab('orders.segments.active').click();
+  await openActiveOrders(stage);
   await app.page
     .getByRole('button', { name: app.t('orders.status.preparing') })
     .first()
@@ -50,11 +55,8 @@ scene('picking', async (stage) => {
 
 scene('cancel-request', async (stage) => {
   const { app, snap } = stage;
-  await openSampleRush(stage);
-  await app.press('alerts.silence');
-  await app.tab('orders.segments.active').click();
+  await openActiveOrders(stage);
   await app.row('orders.card.cancelRequested').click();
-  await app.button('alerts.silence').waitFor({ state: 'hidden' });
   await snap('sent');
   await app.press('orders.cancelRequest.withdraw');
   await app.text('orders.support.cancelOrCall').click();

@@ -10,9 +10,12 @@ export default function ShopLayout(): ReactNode {
   return (
     <View className="flex-1 bg-surface">
       <Alerts />
-      <OverlayHost>
-        <Stack screenOptions={useStackOptions()} />
-      </OverlayHost>
+      {/* Sheets fill this view, so they too start below the alerts. */}
+      <View className="flex-1">
+        <OverlayHost>
+          <Stack screenOptions={useStackOptions()} />
+        </OverlayHost>
+      </View>
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function OrderCard({ order, now, showsPhone = false, action }: OrderCardP
       <Pressable
         role="button"
         onPress={() => router.navigate(`/order/${order.id}`)}
-        className="flex-1 flex-row items-center gap-2 py-2 pe-1 ps-3 active:opacity-70"
+        className="flex-1 flex-row items-center gap-2 py-1.5 pe-1 ps-3 active:opacity-70"
       >
         <View className="flex-1 gap-0.5">
           <View className="flex-row items-center gap-1.5">

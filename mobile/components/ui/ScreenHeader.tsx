@@ -43,7 +43,7 @@ export function ScreenHeader({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="caption" color="quiet" maxFontSizeMultiplier={1.5}>
+            <Text variant="caption" color="quiet" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {subtitle}
             </Text>
           )}

@@ -27,31 +27,24 @@ export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
       ) : (
         <ProductTile product={{ ...product, subject: item.subject }} size={TILE_SIZE} />
       )}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <View className="grow basis-3/5">
-          <View className="flex-row items-start gap-1.5">
-            <Text
-              variant="strong"
-              weight="bold"
-              color={qty > 1 ? 'amber' : 'soft'}
-              className={qty > 1 ? 'overflow-hidden rounded-md bg-amber-tint px-1.5' : ''}
-            >
-              {leftToRight(`${qty}×`)}
-            </Text>
-            <Text
-              variant="strong"
-              color={qty === 0 ? 'quiet' : 'ink'}
-              className={`flex-1 ${qty === 0 ? 'line-through' : ''}`}
-            >
-              {item.name}
-            </Text>
-          </View>
-          <View className="flex-row flex-wrap gap-x-2">
-            {printJob && (
-              <Text variant="strong" weight="bold" color="blue" className="shrink">
-                {describePrintOptions(printJob, t)}
-              </Text>
-            )}
+      <View className="flex-1">
+        <View className="flex-row items-start gap-1.5">
+          {!printJob && <Quantity qty={qty} />}
+          <Text
+            variant="strong"
+            color={qty === 0 ? 'quiet' : 'ink'}
+            className={`flex-1 ${qty === 0 ? 'line-through' : ''}`}
+          >
+            {item.name}
+          </Text>
+        </View>
+        {printJob && (
+          <Text variant="strong" weight="bold" color="blue">
+            {describePrintOptions(printJob, t)}
+          </Text>
+        )}
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <View className="grow basis-1/2 flex-row flex-wrap gap-x-2">
             <Detail text={course} weight="semibold" color="violet" />
             <Detail text={item.author} weight="semibold" color="soft" />
             <Detail text={qty !== 1 && format.money(item.unitPrice)} />
@@ -62,10 +55,24 @@ export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
             />
             <Detail text={product?.description} numberOfLines={1} />
           </View>
+          <Text variant="strong">{formatAmount(lineTotal(item))}</Text>
         </View>
-        <Text variant="strong">{formatAmount(lineTotal(item))}</Text>
       </View>
     </>
+  );
+}
+
+function Quantity({ qty }: { qty: number }): ReactNode {
+  const standsOut = qty > 1;
+  return (
+    <Text
+      variant="strong"
+      weight="bold"
+      color={standsOut ? 'amber' : 'soft'}
+      className={standsOut ? 'overflow-hidden rounded-md bg-amber-tint px-1.5' : ''}
+    >
+      {leftToRight(`${qty}×`)}
+    </Text>
   );
 }
 

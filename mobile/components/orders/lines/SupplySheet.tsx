@@ -60,6 +60,7 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
         </View>
       }
       failure={obstacle ?? (error && explain(error))}
+      scroll={false}
       onClose={close}
       footer={
         <View className="gap-1 border-t border-line">
