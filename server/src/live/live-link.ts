@@ -21,7 +21,13 @@ const BETWEEN_PHONES_MS = 15;
 
 type NoEvents = Record<string, never>;
 
+interface Message {
+  shopId: string;
+  changes: Change[];
+}
+
 interface EventsBetweenServers {
+  tell: (messages: Message[]) => void;
   tellEveryShop: LiveLink['tellEveryShop'];
 }
 
@@ -54,6 +60,18 @@ export function openLiveLink(
   });
   io.on('connection', (socket) => socket.join([socket.data.shopId, socket.data.tokenHash]));
 
+  function tellOwnPhones({ shopId, changes }: Message): void {
+    io.local.to(shopId).emit('changes', changes);
+  }
+  io.on('tell', (messages) => messages.forEach(tellOwnPhones));
+
+  // Messages made together go to the other servers in one statement.
+  const unrelayed: Message[] = [];
+  function relay(message: Message): void {
+    if (unrelayed.length === 0) setImmediate(() => io.serverSideEmit('tell', unrelayed.splice(0)));
+    unrelayed.push(message);
+  }
+
   function tellOwnPhonesInTurn(changes: Change[]): void {
     [...io.sockets.sockets.values()].forEach((socket, turn) =>
       setTimeout(() => socket.emit('changes', changes), turn * BETWEEN_PHONES_MS).unref(),
@@ -73,7 +91,10 @@ export function openLiveLink(
   });
 
   return {
-    tell: (shopId, changes) => void io.to(shopId).emit('changes', changes),
+    tell(shopId, changes) {
+      tellOwnPhones({ shopId, changes });
+      relay({ shopId, changes });
+    },
     tellEveryShop(changes) {
       tellOwnPhonesInTurn(changes);
       io.serverSideEmit('tellEveryShop', changes);
