@@ -1,9 +1,7 @@
-import { buffer } from 'node:stream/consumers';
-
 import type { FastifyReply } from 'fastify';
 
 import type { Context } from '../context';
-import type { FileContent, FileStream } from '../gateways/file-store';
+import type { FileContent } from '../gateways/file-store';
 import { notFound, Refusal } from '../http/errors';
 
 function refuseWhileAway({ log }: Context, error: unknown): never {
@@ -14,12 +12,7 @@ function refuseWhileAway({ log }: Context, error: unknown): never {
   });
 }
 
-export async function storeFile(
-  context: Context,
-  key: string,
-  given: FileContent | FileStream,
-): Promise<void> {
-  const content = 'stream' in given ? await buffer(given.stream) : given;
+export function storeFile(context: Context, key: string, content: FileContent): Promise<void> {
   return context.files.put(key, content).catch((error: unknown) => refuseWhileAway(context, error));
 }
 
