@@ -2,15 +2,16 @@ import type { FastifyInstance } from 'fastify';
 
 import { accountRoutes } from './accounts/routes';
 import { createSessionFinder } from './accounts/sessions';
+import { Backlog } from './backlog';
 import { cashRoutes } from './cash/routes';
 import type { Context } from './context';
 import { connectDatabase } from './database/connect';
-import { ConnectionQueue } from './database/connection-queue';
 import { migrate } from './database/migrate';
 import { deliveryRoutes } from './deliveries/routes';
 import { guardQueuedEdits } from './edits/guard-queued-edits';
 import type { SmsGateway } from './gateways/sms';
 import { withHourlyCeiling } from './gateways/sms-ceiling';
+import { acceptConnectionsFirst } from './http/accept-connections-first';
 import { createApp } from './http/create-app';
 import type { HttpSettings } from './http/create-app';
 import { guardRoutes } from './http/guard';
@@ -60,8 +61,8 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   const { databaseUrl, keys, smsPerHour, log, trustedProxies, now, ...gateways } = parts;
   await migrate(databaseUrl);
 
-  const queue = new ConnectionQueue();
-  const db = connectDatabase(databaseUrl, { queue });
+  const backlog = new Backlog();
+  const db = connectDatabase(databaseUrl, { backlog });
   const app = await createApp({ log, trustedProxies });
   app.addHook('onClose', () => db.destroy());
   const findSession = createSessionFinder(db, now);
@@ -74,7 +75,8 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
     log: app.log,
   };
 
-  shedLoad(app, queue);
+  shedLoad(app, backlog);
+  acceptConnectionsFirst(app, backlog);
   guardRoutes(app, findSession, keys);
   guardQueuedEdits(app, context);
   for (const addRoutes of subjects) addRoutes(app, context);

@@ -14,6 +14,8 @@ import { scheduleTimedWork } from './timed-work';
 
 const COURIER_TIMEOUT_MS = 8_000;
 const SHUTDOWN_GRACE_MS = 25_000;
+// Past Node's default of 511, the kernel would leave a crowd's connections unanswered.
+const WAITING_CONNECTIONS = 4_096;
 
 function openFileStore(settings: Settings): FileStore {
   if (!settings.S3_BUCKET) return createFolderFileStore(settings.FILES_FOLDER);
@@ -62,4 +64,4 @@ closeWithGrace({ delay: SHUTDOWN_GRACE_MS }, async ({ err }) => {
   await drainConnections(app.server);
   await app.close();
 });
-await app.listen({ host: settings.HOST, port: settings.PORT });
+await app.listen({ host: settings.HOST, port: settings.PORT, backlog: WAITING_CONNECTIONS });

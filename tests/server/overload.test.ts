@@ -29,7 +29,7 @@ test('an overloaded server says at once when to try again', async () => {
 test('an order that an overloaded server refused is not stored later', async () => {
   const request = await (await openShop()).orderRequest();
 
-  const { data } = await behindQueries(1_100, () => customer.post('/customer/orders', request));
+  const { data } = await behindQueries(700, () => customer.post('/customer/orders', request));
 
   expect(data.code).toBe('overloaded');
   expect((await customer.get(`/customer/orders/${request.id}`)).status).toBe(404);

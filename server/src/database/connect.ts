@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 
-import { ConnectionQueue } from './connection-queue';
+import { Backlog } from '../backlog';
 import { createPool } from './pool';
 import type { PoolOptions } from './pool';
 import { withPreparedStatements } from './prepared-statements';
@@ -11,13 +11,13 @@ export type Database = Kysely<Tables>;
 
 export function connectDatabase(
   databaseUrl: string,
-  { queue = new ConnectionQueue(), ...options }: PoolOptions & { queue?: ConnectionQueue } = {},
+  { backlog = new Backlog(), ...options }: PoolOptions & { backlog?: Backlog } = {},
 ): Database {
   const pool = createPool(databaseUrl, options);
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: {
-        connect: () => queue.watch(pool.connect()).then(withPreparedStatements),
+        connect: () => backlog.waitFor(pool.connect()).then(withPreparedStatements),
         end: () => pool.end(),
       },
     }),

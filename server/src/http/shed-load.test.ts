@@ -35,11 +35,11 @@ test("customers' reads are refused first", async () => {
 });
 
 test('a queue that moves slowly is refused sooner', async () => {
-  expect(await refusedWith(200, 1_500)).toEqual(['/customer/shops']);
+  expect(await refusedWith(200, 800)).toEqual(['/customer/shops']);
 });
 
 test('sellers are still served when new orders are refused', async () => {
-  expect(await refusedWith(1_200, 500)).toEqual(['/customer/shops', '/customer/orders']);
+  expect(await refusedWith(800, 500)).toEqual(['/customer/shops', '/customer/orders']);
 });
 
 test('in the end everything but the health check is refused', async () => {

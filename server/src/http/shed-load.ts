@@ -1,16 +1,16 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
-import type { ConnectionQueue } from '../database/connection-queue';
+import type { Backlog } from '../backlog';
 import { Refusal } from './errors';
 
-type Backlog = Pick<ConnectionQueue, 'length' | 'longestWaitMs'>;
+type BacklogSize = Pick<Backlog, 'length' | 'longestWaitMs'>;
 
 /** A request is refused once the backlog passes either of its limits. */
 const backlogLimits = {
-  customerRead: { length: 300, longestWaitMs: 1_000 },
-  customerWrite: { length: 1_000, longestWaitMs: 2_000 },
-  other: { length: 1_500, longestWaitMs: 3_000 },
-} satisfies Record<string, Backlog>;
+  customerRead: { length: 300, longestWaitMs: 500 },
+  customerWrite: { length: 600, longestWaitMs: 1_000 },
+  other: { length: 1_200, longestWaitMs: 2_000 },
+} satisfies Record<string, BacklogSize>;
 
 // A long wait in a queue this short is a hiccup, which refusing requests would not cure.
 const SHORT_QUEUE = 100;
@@ -20,19 +20,19 @@ export function overloaded(): Refusal {
   return new Refusal(503, { code: 'overloaded', message }, { 'retry-after': '5' });
 }
 
-function limitFor({ method, routeOptions }: FastifyRequest): Backlog {
+function limitFor({ method, routeOptions }: FastifyRequest): BacklogSize {
   if (routeOptions.config.access !== 'customer') return backlogLimits.other;
   return method === 'GET' ? backlogLimits.customerRead : backlogLimits.customerWrite;
 }
 
-function isTooBusyFor(request: FastifyRequest, backlog: Backlog): boolean {
+function isTooBusyFor(request: FastifyRequest, backlog: BacklogSize): boolean {
   if (backlog.length <= SHORT_QUEUE || request.routeOptions.url === '/health') return false;
   const limit = limitFor(request);
   return backlog.length > limit.length || backlog.longestWaitMs > limit.longestWaitMs;
 }
 
 /** Refuses at once what would otherwise be done after its sender had given up. */
-export function shedLoad(app: FastifyInstance, backlog: Backlog): void {
+export function shedLoad(app: FastifyInstance, backlog: BacklogSize): void {
   // Made once and not thrown, since a stack trace for each would add to the load.
   const { status, headers, body } = overloaded();
   app.addHook('onRequest', (request, reply, done) => {
