@@ -1,9 +1,9 @@
-import DataLoader from 'dataloader';
 import { isAfter } from 'date-fns/isAfter';
 import { subHours } from 'date-fns/subHours';
 import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 
+import { batched } from '../database/batched';
 import type { Database } from '../database/connect';
 import { newSessionToken, sha256 } from './secrets';
 
@@ -72,9 +72,5 @@ async function findSessions(
 
 /** Requests that arrive together share one query. Nothing is kept, so a sign-out holds at once. */
 export function createSessionFinder(db: Database, now: () => Date): SessionFinder {
-  const loader = new DataLoader((tokens: readonly string[]) => findSessions(db, tokens, now()), {
-    cache: false,
-    batchScheduleFn: setImmediate,
-  });
-  return (token) => loader.load(token);
+  return batched((tokens) => findSessions(db, tokens, now()));
 }
