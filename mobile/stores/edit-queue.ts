@@ -35,6 +35,8 @@ interface EditQueueState {
   entries: readonly QueueEntry[];
   /** How many tries have failed since launch, by entry id. */
   failures: Readonly<Record<string, number>>;
+  /** True from sign-in until the session or the app ends. */
+  isRunning: boolean;
   add: (entry: Pick<QueueEntry, 'shopId' | 'edit' | 'subject'>) => void;
   update: (id: string, changes: Partial<Pick<QueueEntry, 'edit' | 'taken' | 'refusal'>>) => void;
   removeWhere: (matches: (entry: QueueEntry) => boolean) => void;
@@ -55,6 +57,7 @@ export async function loadEditQueue(disk: Disk, newId: () => string): Promise<Ed
   const queue = createStore<EditQueueState>((set, get) => ({
     entries: [...table.rows.values(), ...converted].sort((a, b) => a.position - b.position),
     failures: {},
+    isRunning: false,
     add(details) {
       const { entries } = get();
       const position = (entries.at(-1)?.position ?? 0) + 1;

@@ -8,14 +8,13 @@ import { idsOf } from '../../stores/edit';
 import type { ProductEdit, ShopEdit } from '../../stores/edit';
 import type { Refusal } from '../../stores/edit-queue';
 
-function listOf({ t }: Locale, parts: (string | false)[]): string {
-  return parts.filter(Boolean).join(t('edits.separator'));
+function linesOf(parts: (string | false)[]): string {
+  return parts.filter(Boolean).join('\n');
 }
 
-function describeShopChanges(locale: Locale, changes: ShopChanges): string {
-  const { t } = locale;
+function describeShopChanges({ t }: Locale, changes: ShopChanges): string {
   const has = (...names: (keyof ShopChanges)[]): boolean => names.some((name) => name in changes);
-  return listOf(locale, [
+  return linesOf([
     has('hours') && t('edits.shop.hours'),
     has('printingEnabled', 'printPriceBW', 'printPriceColor', 'bindingPrice') &&
       t('edits.shop.printing'),
@@ -32,10 +31,9 @@ function describeShopEdit(locale: Locale, edit: ShopEdit): string {
   return locale.t(edit.changes.isOpen ? 'edits.shop.open' : 'edits.shop.pause');
 }
 
-function describeProductChanges(locale: Locale, changes: ProductChanges): string {
-  const { t, format } = locale;
+function describeProductChanges({ t, format }: Locale, changes: ProductChanges): string {
   const { soldOut, hidden, price, sectionId, imageUrl, ...details } = changes;
-  return listOf(locale, [
+  return linesOf([
     soldOut !== undefined && t(soldOut ? 'edits.products.soldOut' : 'edits.products.inStock'),
     hidden !== undefined && t(hidden ? 'edits.products.hide' : 'edits.products.show'),
     price !== undefined && t('edits.products.price', { price: format.money(price) }),

@@ -34,7 +34,6 @@ export const edits: Translation<typeof english> = {
       other: '%{formattedCount} منتج',
     },
   },
-  separator: '، ',
   details: 'تعديل البيانات',
   shop: {
     open: 'استقبال الطلبات',

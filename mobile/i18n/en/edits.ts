@@ -24,7 +24,6 @@ export const edits = {
     sections: 'Your sections',
     products: { one: '1 product', other: '%{formattedCount} products' },
   },
-  separator: ', ',
   details: 'Change the details',
   shop: {
     open: 'Take orders',

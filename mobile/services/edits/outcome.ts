@@ -26,10 +26,9 @@ export function outcomeOfEdits(
     .map(({ id }) => id);
 
   function outcomeSoFar(): Outcome | null {
-    if (session.getState().account !== account) return 'undone';
-    const { entries, failures } = queue.getState();
+    const { entries, failures, isRunning } = queue.getState();
     const watched = entries.filter(({ id, refusal }) => unsavedIds.includes(id) && !refusal);
-    if (watched.length < unsavedIds.length) return 'undone';
+    if (!isRunning || watched.length < unsavedIds.length) return 'undone';
     unsavedIds = watched.filter(({ taken }) => !taken).map(({ id }) => id);
     if (unsavedIds.length === 0) return 'saved';
     const hasFailed = unsavedIds.some((id) => failures[id] !== atStart.failures[id]);
@@ -39,9 +38,7 @@ export function outcomeOfEdits(
   return new Promise((resolve) => {
     const timer =
       patienceMs === undefined ? undefined : setTimeout(() => finish('waiting'), patienceMs);
-    const stopWatching = stopTogether(
-      [queue, connection, session].map((store) => store.subscribe(check)),
-    );
+    const stopWatching = stopTogether([queue.subscribe(check), connection.subscribe(check)]);
 
     function finish(outcome: Outcome): void {
       clearTimeout(timer);

@@ -44,9 +44,11 @@ export function startSendingEdits(
   }
 
   dropReplacedEdits(queue, shopId);
+  queue.setState({ isRunning: true });
   const work = { shopId, settle, onRest: () => fetchTakenEdits(deps), busyIds: new Set<string>() };
   return stopTogether([
     dropTakenEditsOnceFetched(deps),
     ...lanes.map((lane) => runLane(deps, lane, work)),
+    () => queue.setState({ isRunning: false }),
   ]);
 }
