@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import { createAlarm } from './alarm';
-import { alertChannels, type AlertChannels } from './alert-channels';
+import { alertChannels } from './alert-channels';
 import type { Device } from './device';
 import { createFiles } from './files';
 import { watchFront } from './front';
@@ -20,7 +20,7 @@ import { StillMap } from './StillMap';
 import { tokenStore } from './token-store';
 
 /** The real device. */
-export function createPhone(channels: AlertChannels = alertChannels): Device {
+export function createPhone(channels = alertChannels): Device {
   const { bell, ...localAlerts } = createLocalAlerts(channels);
   return {
     storage: AsyncStorage,
