@@ -1,7 +1,6 @@
 import type { PhotoShape } from '@warraq/domain/image-url';
-import { limits } from '@warraq/domain/limits';
 import type { Photos } from '@warraq/mobile/device/device';
-import { JPEG_QUALITIES, planPhoto } from '@warraq/mobile/device/photo-size';
+import { encodingsFor, planPhoto } from '@warraq/mobile/device/photo-size';
 
 import { chooseFile } from './choose-file';
 import { previewKeys } from './preview-keys';
@@ -10,20 +9,19 @@ const keyOf = (name: string): string => previewKeys.photoPrefix + name;
 
 async function toJpegDataUrl(file: File, shape: PhotoShape): Promise<string> {
   const upright = await createImageBitmap(file);
-  const { crop, size } = planPhoto(upright, shape);
-  const kept = await createImageBitmap(
-    upright,
-    crop.originX,
-    crop.originY,
-    crop.width,
-    crop.height,
-  );
-  const canvas = Object.assign(document.createElement('canvas'), size);
-  canvas.getContext('2d')?.drawImage(kept, 0, 0, size.width, size.height);
-
-  for (const quality of JPEG_QUALITIES) {
+  for (const { side, quality, mostBytes } of encodingsFor()) {
+    const { crop, size } = planPhoto(upright, shape, side);
+    const kept = await createImageBitmap(
+      upright,
+      crop.originX,
+      crop.originY,
+      crop.width,
+      crop.height,
+    );
+    const canvas = Object.assign(document.createElement('canvas'), size);
+    canvas.getContext('2d')?.drawImage(kept, 0, 0, size.width, size.height);
     const dataUrl = canvas.toDataURL('image/jpeg', quality);
-    if (dataUrl.length <= limits.photoBytes) return dataUrl;
+    if (dataUrl.length <= mostBytes) return dataUrl;
   }
   throw new Error('The photo is too large even at the lowest quality.');
 }
