@@ -1,13 +1,14 @@
 import { EDIT_ID_HEADER, EDIT_NUMBER_HEADER } from '@warraq/domain/api';
 import { idField, recordOf } from '@warraq/domain/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { sql } from 'kysely';
 
-import type { Session } from '../accounts/sessions';
 import type { Context } from '../context';
-import type { Database } from '../database/connect';
+import { batched } from '../database/batched';
 import { Refusal, unauthorized } from '../http/errors';
 import { parse } from '../http/input';
+import type { OwnId } from '../http/input';
+import { recordArrivals, recordTaken } from './record-edits';
+import type { EditTry } from './record-edits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,35 +17,15 @@ declare module 'fastify' {
   }
 }
 
-interface EditTry {
-  id: string | null;
-  number: number | null;
-}
-
 const idSchema = recordOf({ [EDIT_ID_HEADER]: idField });
 
-function readEditTry({ headers }: FastifyRequest): EditTry {
+function readEditTry({ headers, session }: FastifyRequest): EditTry {
   const number = Number(headers[EDIT_NUMBER_HEADER]);
   return {
+    ...session,
     id: EDIT_ID_HEADER in headers ? parse(idSchema, headers)[EDIT_ID_HEADER] : null,
     number: Number.isSafeInteger(number) ? number : null,
   };
-}
-
-function recordArrival(
-  db: Database,
-  { tokenHash, shopId }: Session,
-  { id, number }: EditTry,
-): Promise<{ lastEditNumber: number; isTaken: boolean }> {
-  const isTaken = sql<boolean>`exists (
-    select from taken_edits where "shopId" = ${shopId} and id = ${id}
-  )`;
-  return db
-    .updateTable('sessions')
-    .set({ lastEditNumber: sql`greatest("lastEditNumber", ${number})` })
-    .where('tokenHash', '=', tokenHash)
-    .returning(['lastEditNumber', isTaken.as('isTaken')])
-    .executeTakeFirstOrThrow(() => unauthorized());
 }
 
 /**
@@ -53,13 +34,17 @@ function recordArrival(
  */
 export function guardQueuedEdits(app: FastifyInstance, { db, now }: Context): void {
   app.decorateRequest('newEditId', null);
+  const arrive = batched((tries: readonly EditTry[]) => recordArrivals(db, tries));
+  const markTaken = batched((edits: readonly OwnId[]) => recordTaken(db, edits, now()));
 
   app.addHook('preHandler', async (request, reply) => {
     if (request.is404 || request.routeOptions.config.access) return;
-    const { id, number } = readEditTry(request);
+    const editTry = readEditTry(request);
+    const { id, number } = editTry;
     if (id === null && number === null) return;
 
-    const { lastEditNumber, isTaken } = await recordArrival(db, request.session, { id, number });
+    const { lastEditNumber, isTaken } = await arrive(editTry);
+    if (lastEditNumber === null) throw unauthorized();
     if (isTaken) return reply.status(204).send();
     if (number !== null && number < lastEditNumber) {
       throw new Refusal(412, {
@@ -74,10 +59,6 @@ export function guardQueuedEdits(app: FastifyInstance, { db, now }: Context): vo
   // Only after the edit itself: a crash in between then repeats the edit, and never loses it.
   app.addHook('onSend', async ({ newEditId: id, session }, reply) => {
     if (id === null || reply.statusCode >= 300) return;
-    await db
-      .insertInto('taken_edits')
-      .values({ shopId: session.shopId, id, takenAt: now().toISOString() })
-      .onConflict((anotherTry) => anotherTry.doNothing())
-      .execute();
+    await markTaken({ id, shopId: session.shopId });
   });
 }
