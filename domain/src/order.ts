@@ -29,7 +29,7 @@ export const cancelReasons = [
   'cannot_supply',
   'other',
 ] as const;
-export type CancelReason = (typeof cancelReasons)[number];
+type CancelReason = (typeof cancelReasons)[number];
 
 /** The seller asks the back office to end an order that cannot be finished. */
 export interface CancelRequest {

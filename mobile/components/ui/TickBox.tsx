@@ -38,7 +38,11 @@ export function TickBox({
       >
         {ticked && <Icon name="checkmark" size={18} color="on-action" />}
       </View>
-      {children ?? <Text className="flex-1">{label}</Text>}
+      {children ?? (
+        <Text color={disabled ? 'quiet' : 'ink'} className="flex-1">
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }

@@ -64,13 +64,13 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
       onClose={close}
       footer={
         <View className="gap-1 border-t border-line">
-          {changes.length > 0 && onSale.length > 0 && (
-            <TickBox
-              label={t('orders.supply.markSoldOut', { count: onSale.length })}
-              ticked={marksSoldOut}
-              onChange={setMarksSoldOut}
-            />
-          )}
+          {/* Always there: if it appeared, the sheet would grow and move the rows under the finger. */}
+          <TickBox
+            label={t('orders.supply.markSoldOut', { count: Math.max(onSale.length, 1) })}
+            ticked={marksSoldOut}
+            disabled={onSale.length === 0}
+            onChange={setMarksSoldOut}
+          />
           <NewTotal before={order.total} after={bill.total} />
           <Button
             label={t('orders.supply.action')}
