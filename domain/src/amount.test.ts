@@ -34,6 +34,10 @@ test.each(['5 آلاف', '٥ الاف دينار', '5 ألف', '5الف', '5k'])
   expect(parseAmount(typed)).toBe(5_000);
 });
 
+test('one and two thousand need no digit in Arabic', () => {
+  expect(['ألف دينار', 'الفين'].map(parseAmount)).toEqual([1_000, 2_000]);
+});
+
 test('thousands are grouped with commas', () => {
   expect([0, 250, 12_500, -3_000, 10_000_000].map(formatAmount)).toEqual([
     '0',

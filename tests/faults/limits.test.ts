@@ -1,5 +1,7 @@
+import { sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 
+import { ok } from '../support/caller';
 import {
   pdfThatUnpacksToAGigabyte,
   pngClaiming,
@@ -60,4 +62,23 @@ test.each<[string, number, (seller: Seller) => Promise<{ status: number }>]>([
 
   expect((await answer).status).toBe(status);
   expect(peak).toBeLessThan(400);
+});
+
+test('the export of a full menu with the longest texts imports', async () => {
+  const seller = await openShop();
+  const { shopId, sectionId } = await seller.addProduct();
+  const letters = (count: number) => sql`
+    (select string_agg(translate(md5(random()::text), '0123456789abcdef', 'ابتثجحخدذرزسشصضط'), '')
+     from generate_series(0, ${count} / 32) where product > 0)::varchar(${sql.lit(count)})`;
+  await sql`
+    insert into products (id, "shopId", "sectionId", name, author, description, price, kind, "updatedAt")
+    select gen_random_uuid(), ${shopId}, ${sectionId},
+      ${letters(120)}, ${letters(120)}, ${letters(1_000)}, 500, 'other', now()
+    from generate_series(1, 9999) as product
+  `.execute(platform.db);
+  const workbook = await ok(seller.api.get('/products/export', { responseType: 'arraybuffer' }));
+
+  const report = await ok(upload(seller.api, '/products/import', workbook));
+
+  expect(report).toMatchObject({ unchanged: 10_000, problemCount: 0 });
 });

@@ -3,10 +3,12 @@ import { figureIn, isFilled, isWords, loneWords, looksLikePrice, textOf } from '
 import type { Row, Sheet, Table } from './table';
 import { keyOf } from './words';
 
+/** A heading row or two may lie between the headings and the first product. */
+const ROWS_TO_LOOK_AHEAD = 3;
 const PAGE_NUMBER = /^(page|(ال)?صفحة) /i;
 
 /** A row that could be a product, whatever its columns are. */
-export function hasWordsAndPrice({ cells }: Row): boolean {
+function hasWordsAndPrice({ cells }: Row): boolean {
   return cells.some(looksLikePrice) && cells.some(isWords);
 }
 
@@ -18,7 +20,7 @@ function isFilledInForm({ cells }: Row): boolean {
 
 /** Whether a row names two columns that we know, with a name, an id or a price among them. */
 export function isHeader(row: Row): boolean {
-  if (row.cells.some(looksLikePrice) || isFilledInForm(row)) return false;
+  if (isFilledInForm(row)) return false;
   const known = new Set(row.cells.map(columnNamed).filter((column) => column !== undefined));
   return known.size > 1 && (known.has('name') || known.has('id') || known.has('price'));
 }
@@ -31,10 +33,14 @@ function isUnknownHeader(row: Row, rowsBelow: Row[]): boolean {
   return next !== undefined && hasWordsAndPrice(next);
 }
 
-/** Inside a table, such a row could be a product with no price, so it needs more to count. */
-function standsApart(row: Row, { rows }: Table): boolean {
-  const isAfterGap = row.number > (rows.at(-1)?.number ?? Infinity) + 1;
-  return isAfterGap && row.cells.some(columnNamed);
+/** Inside a table, a row of words could be a product with no price, so it takes more to count. */
+function startsTable(row: Row, rowsBelow: Row[], tableAbove?: Table): boolean {
+  if (!tableAbove) return isHeader(row) || isUnknownHeader(row, rowsBelow);
+  if (row.cells.some(looksLikePrice)) return false;
+  const isAfterGap = row.number > (tableAbove.rows.at(-1)?.number ?? Infinity) + 1;
+  return (
+    isHeader(row) || (isAfterGap && row.cells.some(columnNamed) && isUnknownHeader(row, rowsBelow))
+  );
 }
 
 /** Such as جملة and مفرد under السعر. */
@@ -56,13 +62,9 @@ function splitAtHeaders(sheet: Sheet): Table[] {
   const tables: Table[] = [];
   for (const [at, row] of sheet.rows.entries()) {
     const table = tables.at(-1);
-    const mayBeUnknownHeader = !table || standsApart(row, table);
     if (table && isSecondLineOfHeader(row, table)) {
       table.header = joinLines(table.header, row);
-    } else if (
-      isHeader(row) ||
-      (mayBeUnknownHeader && isUnknownHeader(row, sheet.rows.slice(at + 1, at + 4)))
-    ) {
+    } else if (startsTable(row, sheet.rows.slice(at + 1, at + ROWS_TO_LOOK_AHEAD + 1), table)) {
       tables.push({ sheet, header: row, rows: [] });
     } else if (table) {
       table.rows.push(row);

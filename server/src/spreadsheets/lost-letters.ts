@@ -3,7 +3,7 @@ import { cellIn, textOf } from './table';
 import type { MatchedTable, Row } from './table';
 
 /** A whole word of question marks, which "Why??" is not. */
-const LOST_WORD = /(?<![\p{L}?])\?{3,}/u;
+const LOST_WORD = /(?<![\p{L}?])\?{2,}/u;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
 
 const textColumns = ['name', 'section', 'author', 'description'] as const;

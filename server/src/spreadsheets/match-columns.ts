@@ -17,7 +17,8 @@ interface TableGroup {
 }
 
 function sampleOf(cell: Cell = ''): string {
-  return typeof cell === 'number' && looksLikePrice(cell) ? formatAmount(cell) : textOf(cell);
+  const isAmount = typeof cell === 'number' && Number.isInteger(cell) && looksLikePrice(cell);
+  return isAmount ? formatAmount(cell) : textOf(cell);
 }
 
 /** The positions of the columns that hold something, from the first. */

@@ -22,12 +22,15 @@ export interface PickedTable extends MatchedTable {
 interface Sums {
   ofTable: number[];
   ofGroup: number[];
+  /** Of the last product, since a total may be labelled with it. */
+  section: string;
 }
 
 const UUID_LENGTH = 36;
 const TOTAL_WORDS = wordsOf('Total Totals Subtotal Sum المجموع الإجمالي');
-const WORDS_BESIDE_TOTAL = wordsOf(
-  'Grand Sub Price Amount الكلي العام النهائي الفرعي المبلغ السعر',
+const SUMMARY_WORDS = [...TOTAL_WORDS, ...wordsOf('Discount Count الخصم الصافي عدد')];
+const WORDS_BESIDE_THEM = wordsOf(
+  'Grand Sub Net Of Price Amount Items الكلي العام النهائي الفرعي المبلغ السعر الأسعار المواد القائمة',
 );
 
 function priceIn(table: MatchedTable, row: Row): number {
@@ -40,18 +43,19 @@ function addsUp(prices: number[], total: number): boolean {
   return prices.length > 1 && Math.abs(prices.reduce((sum, price) => sum + price) - total) < 1;
 }
 
-/** "Total English" and مجموع الفتاوى are books, so a longer label must also add up. */
-function isTotal(table: MatchedTable, row: Row, { ofTable, ofGroup }: Sums): boolean {
+/** "Total English" and مجموع الفتاوى are books, so a label with other words must also add up. */
+function isTotal(table: MatchedTable, row: Row, { ofTable, ofGroup, section }: Sums): boolean {
   const name = textOf(cellIn(table, row, 'name'));
   const words = wordsOf(name || textOf(row.cells.find(isWords)));
-  if (!words.some((word) => TOTAL_WORDS.includes(word))) return false;
+  if (!words.some((word) => SUMMARY_WORDS.includes(word))) return false;
+
+  const labelWords = [...SUMMARY_WORDS, ...WORDS_BESIDE_THEM, ...wordsOf(section)];
+  const isInSection = name !== '' && isWords(cellIn(table, row, 'section'));
+  if (!isInSection && words.every((word) => labelWords.includes(word))) return true;
 
   const price = priceIn(table, row);
-  const saysOnlyTotal = words.every((word) =>
-    [...TOTAL_WORDS, ...WORDS_BESIDE_TOTAL].includes(word),
-  );
-  const isInSection = name !== '' && isWords(cellIn(table, row, 'section'));
-  return (saysOnlyTotal && !isInSection) || addsUp(ofGroup, price) || addsUp(ofTable, price);
+  const saysTotal = words.some((word) => TOTAL_WORDS.includes(word));
+  return saysTotal && (addsUp(ofGroup, price) || addsUp(ofTable, price));
 }
 
 /** Such as "Prepared by:", "Ali", or a phone number under the prices. */
@@ -114,7 +118,7 @@ export function pickProductRows(table: MatchedTable): PickedTable {
 
   const products: ProductRow[] = [];
   const leftOut: LeftOut[] = [];
-  const sums: Sums = { ofTable: [], ofGroup: [] };
+  const sums: Sums = { ofTable: [], ofGroup: [], section: '' };
   const lastPriced = table.rows.findLast((row) => priceIn(table, row) > 0)?.number;
   let heading: string | undefined;
 
@@ -129,7 +133,10 @@ export function pickProductRows(table: MatchedTable): PickedTable {
       sums.ofGroup = [];
     } else {
       products.push({ ...row, heading });
-      for (const prices of [sums.ofTable, sums.ofGroup]) prices.push(priceIn(table, row));
+      const price = priceIn(table, row);
+      sums.ofTable.push(price);
+      sums.ofGroup.push(price);
+      sums.section = heading ?? (textOf(cellIn(table, row, 'section')) || sums.section);
     }
   }
   return { ...table, products, leftOut };

@@ -3,7 +3,8 @@ import type { SheetRefusal } from '@warraq/domain/spreadsheet';
 
 import { fileTypeOf } from '../uploads/file-type';
 import { readCsv } from './read-csv';
-import { readOldWorkbook, readWorkbook, readZippedWorkbook } from './read-workbook';
+import { readOldWorkbook, readWorkbook } from './read-workbook';
+import { readZippedWorkbook } from './read-zipped-workbook';
 import type { Sheet } from './table';
 
 /** Leaves room beside a full menu for titles, totals and formulas filled down. */

@@ -1,24 +1,22 @@
 import { read, set_cptable } from '@e965/xlsx';
 import type { CellObject, Range, WorkBook, WorkSheet } from '@e965/xlsx';
 import { parseFigure, withoutDinars } from '@warraq/domain/amount';
-import { MEGABYTE } from '@warraq/domain/limits';
 import type { SheetRefusal } from '@warraq/domain/spreadsheet';
-import { fromBufferPromise } from 'yauzl';
 
 import { isFilled, textCell } from './table';
 import type { Cell, Row, Sheet } from './table';
 
-/** A full menu with the longest Arabic names and descriptions unpacks to about 32 MB. */
-const MAX_UNPACKED_BYTES = 40 * MEGABYTE;
-
 /** A format may only dress a number, or say what it means: 250 may show as 250 ألف, or as $250. */
-function numberCell(value: number, { w: shown = '', z: format }: CellObject): Cell {
+function numberCell(value: number, { w = '', z }: CellObject): Cell {
+  const format = String(z);
+  // The library shows a dollar sign for a format that only asks for Arabic digits.
+  const shown = format.includes('[$-') ? w.replace('$', '') : w;
   // Excel keeps 15 digits, so a formula's 2750.0000000000005 is 2750 to the seller.
   const stored = Number(value.toPrecision(15));
   const figure = parseFigure(shown);
   if (figure !== null) return figure >= stored * 1000 && stored > 0 ? figure : stored;
   const hasUnit = /(?!E[+-])[\p{L}\p{Sc}%]/u.test(withoutDinars(shown));
-  return hasUnit || /"\.000/.test(String(format)) ? textCell(shown) : stored;
+  return hasUnit || /"\.000/.test(format) ? textCell(shown) : stored;
 }
 
 function toCell(cell: CellObject | undefined): Cell {
@@ -78,21 +76,6 @@ export function readWorkbook(content: Buffer | string): Sheet[] | SheetRefusal {
     const isLocked = error instanceof Error && /password|encrypt/i.test(error.message);
     return isLocked ? 'sheet_old_or_locked' : 'sheet_damaged';
   }
-}
-
-/** From the archive's own list of contents, without unpacking anything. */
-async function unpackedSize(bytes: Buffer): Promise<number> {
-  const archive = await fromBufferPromise(bytes);
-  let size = 0;
-  for await (const entry of archive.eachEntry()) size += entry.uncompressedSize;
-  return size;
-}
-
-/** An .xlsx or .ods file. */
-export async function readZippedWorkbook(bytes: Buffer): Promise<Sheet[] | SheetRefusal> {
-  const size = await unpackedSize(bytes).catch(() => null);
-  if (size === null) return 'sheet_damaged';
-  return size > MAX_UNPACKED_BYTES ? 'sheet_too_heavy' : readWorkbook(bytes);
 }
 
 /** An .xls file. The oldest ones hold their text in a code page that they name. */

@@ -35,8 +35,7 @@ export interface MatchedTable extends Table {
   columns: ColumnMatch;
 }
 
-/** Tells a price from a year, a serial number or a quantity, and is loose enough for wholesale. */
-const USUAL_PRICE_STEP = 50;
+const LOWEST_WHOLESALE_PRICE = 50;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
 
 export function textCell(text: string): string {
@@ -55,9 +54,11 @@ export function figureIn(cell: Cell = ''): number | null {
   return typeof cell === 'number' ? cell : parseFigure(textOf(cell));
 }
 
+/** Tells a price from a grade, a year or a phone number, without knowing the cell's column. */
 export function looksLikePrice(cell: Cell): boolean {
   const figure = figureIn(cell) ?? 0;
-  return figure > 0 && figure <= limits.price.max && figure % USUAL_PRICE_STEP === 0;
+  const isYear = figure > 2000 && figure < 2050;
+  return figure >= LOWEST_WHOLESALE_PRICE && figure <= limits.price.max && !isYear;
 }
 
 export function isWords(cell: Cell = ''): boolean {

@@ -114,6 +114,7 @@ describe('a number in a workbook', () => {
     [250, '0",000"', 250_000],
     [2_500, '0,"K"', 2_500],
     [1_500, '#,##0.000 "د.ع."', 1_500],
+    [1_500, '[$-2000000]0', 1_500],
     [12_500 * 1.1, 'General', 13_750],
   ])('that is %d with the format %s is a price of %d', async (v, z, price) => {
     expect(await fieldsIn(penPriced({ t: 'n', v, z }))).toMatchObject([{ price }]);

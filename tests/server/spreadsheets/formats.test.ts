@@ -1,3 +1,4 @@
+import { CFB } from '@e965/xlsx';
 import { describe, expect, test } from 'vitest';
 
 import { addedBy, aWorkbook, contentsOf, preview, refusalOf } from './builders';
@@ -23,6 +24,7 @@ describe('a CSV file as people save it', () => {
     ['a title above the header', 'Prices, autumn, 2027\n\nName;Section;Price\nBlue pen;Pens;1500'],
     ['headings in its title', 'Name:,Al-Noor,Type:,Shop\nName,Section,Price\nBlue pen,Pens,1500'],
     ["Excel's sep= line", 'sep=;\nName;Section;Price\nBlue pen;Pens;1500'],
+    ['a figure beside the headings', 'Name,Section,Price,,1310\nBlue pen,Pens,1500,,'],
     ['empty rows', 'Name,Section,Price\n\n,,\n , ,\nBlue pen,Pens,1500\n,,\n'],
     ['headings repeated', 'Name,Section,Price\nBlue pen,Pens,1500\nName,Section,Price'],
     ['any letter case and order', 'PRICE,name,SeCtIoN\n1500,Blue pen,Pens'],
@@ -145,6 +147,20 @@ describe('a workbook', () => {
       added: 1,
       leftOut: [{ sheet: 'Other', reason }],
     });
+  });
+
+  test('leaves out a hidden sheet of an .ods file', async () => {
+    const archive = CFB.read(aWorkbook([{ rows }, { rows: moreRows }], 'ods'), { type: 'buffer' });
+    const hiding =
+      '<style:style style:name="off"><style:table-properties table:display="false"/></style:style>';
+    const content = String(Buffer.from(CFB.find(archive, 'content.xml').content))
+      .replace('</office:automatic-styles>', `${hiding}$&`)
+      .replace(/("Sheet2" table:style-name=)"\w+"/, '$1"off"');
+    CFB.utils.cfb_add(archive, 'content.xml', Buffer.from(content));
+
+    const added = await addedBy(CFB.write(archive, { type: 'buffer', fileType: 'zip' }));
+
+    expect(added).toEqual(['قلم, أقلام, 500']);
   });
 
   test('is refused as damaged when cut short', async () => {

@@ -97,6 +97,8 @@ describe('a row below the products', () => {
     ['المجموع,,9500', 'total'],
     [',Grand total:,12000', 'total'],
     ['مجموع الأقلام والحقائب,,9500', 'total'],
+    ['Total bags,,9000', 'total'],
+    ['الخصم,,500', 'total'],
     [',,9500', 'no_name'],
     [',,0', 'no_name'],
     ['#N/A,#N/A,#N/A', 'no_name'],
