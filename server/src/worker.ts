@@ -6,8 +6,8 @@ import { MEGABYTE } from '@warraq/domain/limits';
 import { fileTasks } from './uploads/file-tasks';
 import type { Task, TaskName, TaskReply } from './uploads/file-tasks';
 
-/** Reading the export of a full menu with the longest texts takes about 190 MB. */
-const MAX_GROWTH_IN_A_TASK = 208 * MEGABYTE;
+/** Reading the export of a full menu with the longest texts takes up to 215 MB. */
+const MAX_GROWTH_IN_A_TASK = 232 * MEGABYTE;
 /** Room for PDFium with the largest PDF beside sharp, so that neither is loaded again for each file. */
 const MAX_GROWTH_BETWEEN_TASKS = 144 * MEGABYTE;
 

@@ -105,7 +105,7 @@ export function matchRows(
     const [free, otherFree] = (inSection.length > 0 ? inSection : alike).filter(
       (product) => !taken.has(product),
     );
-    if (!free || otherFree) return { ...row, similar: free ?? inSection[0] };
+    if (!free || otherFree) return { ...row, similar: free ?? inSection[0] ?? alike[0] };
 
     const isSame = choice ? choice === 'same' : isLikelySame(row, free, listedSections);
     if (isSame) taken.add(free);

@@ -53,6 +53,12 @@ describe('a new row', () => {
     });
   });
 
+  test('is pointed out when the product that it resembles has a row of its own', async () => {
+    const file = 'Name,Section,Price\nدفتر 60 ورقة,Pens,500\nدفتر 60 ورقة,Offers,250';
+
+    expect(await preview(file, menu)).toMatchObject({ unchanged: 1, similar: { new: 1 } });
+  });
+
   test('changes the product that it resembles when the seller says so', async () => {
     const updated = await updatedBy('Name,Section,Price\nدفتر 60 ورقة,Offers,750', menu, {
       similar: 'same',
