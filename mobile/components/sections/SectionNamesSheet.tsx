@@ -37,7 +37,7 @@ export function SectionNamesSheet({
 
   function save(): void {
     form.submit((names) => {
-      const taken = nameFields.find((field) => sectionNamed(others, names[field] ?? ''));
+      const taken = nameFields.find((field) => names[field] && sectionNamed(others, names[field]));
       if (taken) form.setError(taken, { message: 'section_exists' satisfies FieldErrorCode });
       else onSave(names);
     });
