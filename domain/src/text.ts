@@ -8,17 +8,24 @@ const UNSTORABLE = /(?![\n\t])\p{Cc}|\p{Cs}|[\uFDD0-\uFDEF\uFFFD-\uFFFF]/gu;
 // Once text is decomposed, accents and the hamza on a seat are marks, as Arabic's vowels are.
 const MARKS_AND_TATWEEL = /\p{M}|[\u0640\u200C]|\u200D/gu;
 
-/** Letters of Iraqi, Persian and Kurdish keyboards, and autocorrect's punctuation. */
+// Words that are written with more than one seat: رءوف and رئوف for رؤوف, and هيأة for هيئة.
+const HAMZA_BEFORE_WAW = /(?:ء|ي\u0654)(?=و)/g;
+const HAMZA_AFTER_YA = /يا\u0654(?=[ةه])/g;
+
+/**
+ * Letters of Iraqi, Persian and Kurdish keyboards, and autocorrect's punctuation. A hamza with no
+ * seat gets the one that people often give it, as in قرائة for قراءة.
+ */
 // prettier-ignore
 const PLAIN_FORMS: Record<string, string> = {
   'ٱ': 'ا', 'پ': 'ب', 'چ': 'ج', 'ڕ': 'ر', 'ژ': 'ز', 'ڤ': 'ف', 'ک': 'ك', 'گ': 'ك', 'ڵ': 'ل',
-  'ة': 'ه', 'ە': 'ه', 'ھ': 'ه', 'ۆ': 'و', 'ى': 'ي', 'ی': 'ي', 'ێ': 'ي',
+  'ة': 'ه', 'ە': 'ه', 'ھ': 'ه', 'ۆ': 'و', 'ء': 'ي', 'ى': 'ي', 'ی': 'ي', 'ێ': 'ي',
   '‘': "'", '’': "'", '“': "'", '”': "'", '"': "'", '–': '-', '—': '-',
 };
 const HAS_PLAIN_FORM = new RegExp(`[${Object.keys(PLAIN_FORMS).join('')}]`, 'g');
 
 // A shorter word would often be found by chance across the gap between two others.
-const SHORTEST_JOINED_NAME = 6;
+const SHORTEST_JOINED_NAME = 5;
 
 export function toLatinDigits(text: string): string {
   return text
@@ -42,7 +49,12 @@ export function countCharacters(text: string): number {
 
 /** One spelling for all the ways that people write the same words. */
 export function foldText(text: string): string {
-  const bare = text.normalize('NFKD').toLowerCase().replace(MARKS_AND_TATWEEL, '');
+  const bare = text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(HAMZA_BEFORE_WAW, 'و')
+    .replace(HAMZA_AFTER_YA, 'يي')
+    .replace(MARKS_AND_TATWEEL, '');
   return toLatinDigits(cleanLine(bare)).replace(
     HAS_PLAIN_FORM,
     (character) => PLAIN_FORMS[character] ?? character,
@@ -51,7 +63,7 @@ export function foldText(text: string): string {
 
 /** Equal for two spellings of one name, such as عبد الله and عبدالله. Numbers stay apart. */
 export function foldName(name: string): string {
-  return foldText(name).replace(/(\d )(?=\d)| /g, '$1');
+  return foldText(name).replace(/(\d[ -]+)(?=\d)|[ -]/g, '$1');
 }
 
 export function foldedWords(text: string): string[] {
@@ -70,11 +82,15 @@ export function mayBeJoined(word: string): boolean {
   return word.length >= SHORTEST_JOINED_NAME;
 }
 
+export function joinWords(foldedText: string): string {
+  return foldedText.replace(/[ -]/g, '');
+}
+
 export function matchesSearch(foldedText: string, words: readonly string[]): boolean {
   return words.every(
     (word) =>
       foldedText.includes(word) ||
-      (mayBeJoined(word) && foldedText.replaceAll(' ', '').includes(word)),
+      (mayBeJoined(word) && joinWords(foldedText).includes(joinWords(word))),
   );
 }
 

@@ -92,7 +92,15 @@ describe('search', async () => {
   });
   await seller.placeOrder({ customerName: 'Omar Khalid', customerPhone: '0780 555 0199' });
   await seller.placeOrder({ customerName: 'أحمد عبد الله', customerPhone: '0770 555 1234' });
-  for (const customerName of ['مؤيد أحمد', 'آلاء', 'علاء', 'ضياء'])
+  for (const customerName of [
+    'مؤيد أحمد',
+    'آلاء',
+    'علاء',
+    'ضياء',
+    'noor_99',
+    'Ali2000',
+    'مكتبة 14تموز',
+  ])
     await seller.placeOrder({ customerName });
 
   test.each([
@@ -112,6 +120,11 @@ describe('search', async () => {
     ['+964 780 555 0199', [2]],
     ['(0780) 555-0199 omar', [2]],
     ['٠١٩٩', [2]],
+    ['رقم الطلب: 1', [1]],
+    ['omar, 0199', [2]],
+    ['noor_99', [8]],
+    ['Ali2000', [9]],
+    ['مكتبة 14تموز', [10]],
     ['%', []],
     ["' or true --", []],
   ])('%s finds %j, in any segment', async (q, numbers) => {

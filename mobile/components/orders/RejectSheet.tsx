@@ -25,7 +25,6 @@ export function RejectSheet({ order, onReject, onClose }: RejectSheetProps): Rea
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
 
   function reject(rejection: Pick<Transition, 'reason' | 'note'>): Promise<unknown> {
-    // The shelf is empty whatever becomes of the rejection, so this does not wait for its answer.
     if (rejection.reason === 'out_of_stock') markSoldOut(onSale.filter(({ id }) => ticked[id]));
     return onReject({ to: 'rejected', ...rejection });
   }

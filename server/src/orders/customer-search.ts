@@ -1,5 +1,5 @@
 import { compactPhone } from '@warraq/domain/phone';
-import { foldedWords, foldText, mayBeJoined, searchWords } from '@warraq/domain/text';
+import { foldedWords, foldText, joinWords, mayBeJoined, searchWords } from '@warraq/domain/text';
 import { sql } from 'kysely';
 import type { Expression, RawBuilder } from 'kysely';
 
@@ -10,8 +10,8 @@ const RANK_OF_THE_NUMBER = 1000;
 
 const MARKED_NUMBER = /# ?(\d+)|(\d+) ?#/;
 const DIGITS_AS_TYPED = /[+(]*\d[\d\s().\-\u2010-\u2015]*/;
-const WORDS_BEFORE_A_NUMBER =
-  /(?:^| )(?:(?:ال)?(?:طلب|رقم|خارجي)|order|outside|number|no\.?)(?= |$)/g;
+const PUNCTUATION = /\p{P}/gu;
+const WORDS_BEFORE_A_NUMBER = /(?:^| )(?:(?:ال)?(?:طلب|رقم|خارجي)|order|outside|number|no)(?= |$)/g;
 
 export interface CustomerSearch {
   matches: RawBuilder<boolean>;
@@ -20,8 +20,9 @@ export interface CustomerSearch {
 }
 
 function nameHas(word: string): RawBuilder<boolean> {
-  const name = mayBeJoined(word) ? sql`replace("foldedName", ' ', '')` : sql`"foldedName"`;
-  return sql`strpos(${name}, ${word}) > 0`;
+  return mayBeJoined(word)
+    ? sql`strpos(replace(replace("foldedName", ' ', ''), '-', ''), ${joinWords(word)}) > 0`
+    : sql`strpos("foldedName", ${word}) > 0`;
 }
 
 function nameHasWhole(word: string): RawBuilder<boolean> {
@@ -55,10 +56,13 @@ export function customerSearch(typed: string, number: Expression<unknown>): Cust
   const digits = compactPhone(DIGITS_AS_TYPED.exec(query)?.[0] ?? '');
   if (digits === '') return searchByName(query);
 
-  const name = searchByName(query.replace(DIGITS_AS_TYPED, ' ').replace(WORDS_BEFORE_A_NUMBER, ''));
+  const words = query.replace(DIGITS_AS_TYPED, ' ').replace(PUNCTUATION, ' ');
+  const name = searchByName(words.replace(WORDS_BEFORE_A_NUMBER, ''));
   const isNumber = sql`${number}::text = ${digits}`;
+  // Beside words, the digits may also be part of a name, such as Ali2000.
+  const isName = words.trim() === '' ? sql`false` : searchByName(query).matches;
   return {
-    matches: sql`${name.matches} and (${isNumber} or ${phoneHas(digits)} or ${nameHasWhole(digits)})`,
+    matches: sql`((${name.matches} and (${isNumber} or ${phoneHas(digits)})) or (${isName}))`,
     rank: sql`${name.rank} + (${isNumber} is true)::int * ${sql.lit(RANK_OF_THE_NUMBER)}`,
   };
 }

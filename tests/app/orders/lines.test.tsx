@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { ok } from '../../support/caller';
 import { tap } from '../../support/open-app';
@@ -91,14 +91,27 @@ describe('something missing', () => {
     expect(line(/Golden notes/)).toHaveTextContent(/0×.*1 ordered/);
   });
 
-  test('its product can be marked sold out in the same step', async () => {
-    const { seller } = await showSchoolList();
+  test('its product can be marked sold out in the same step, even if the reply is lost', async () => {
+    const { seller, phone } = await showSchoolList();
+    phone.network.loseReply('PATCH /orders');
     await removeNotes();
 
     await tap('Mark this product sold out', 'checkbox');
     await tap('Change the order');
 
     await waitFor(async () => expect(await soldOutNames(seller)).toEqual(['Golden notes']));
+  });
+
+  test('the sheet cannot be closed while the change is on its way', async () => {
+    const { phone } = await showSchoolList();
+    await removeNotes();
+    phone.network.holdRequest('PATCH /orders');
+    await tap('Change the order');
+    const button = await screen.findByRole('button', { name: 'Change the order', busy: true });
+
+    fireEvent(screen.getByText('What can you supply?'), 'accessibilityEscape');
+
+    expect(button).toBeOnTheScreen();
   });
 
   test('an order cannot be emptied', async () => {

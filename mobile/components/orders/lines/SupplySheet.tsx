@@ -44,8 +44,8 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
   }
 
   async function send(): Promise<void> {
-    await mutateAsync(changes);
     if (marksSoldOut) markSoldOut(onSale);
+    await mutateAsync(changes);
     onClose();
   }
 

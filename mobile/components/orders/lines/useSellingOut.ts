@@ -7,6 +7,7 @@ import { useProducts } from '../../../hooks/useMenu';
 interface SellingOut {
   /** The lines' products that the menu still has in stock. */
   onSale: Product[];
+  /** Call it before the order's own request: the shelf is empty whatever becomes of that. */
   markSoldOut: (products: Product[]) => void;
 }
 
