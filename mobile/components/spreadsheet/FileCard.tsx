@@ -48,7 +48,7 @@ export function FileCard({
         </View>
         {onClose && <IconButton icon="close" label={t('spreadsheet.putAway')} onPress={onClose} />}
       </View>
-      {counts && (
+      {counts && figures.some(({ outcome }) => counts[outcome] > 0) && (
         <View className="flex-row flex-wrap gap-1.5">
           {figures.map(({ outcome, tone }) => (
             <View
