@@ -9,9 +9,9 @@ import { subjectNames } from '@warraq/domain/subjects';
 import type { Subject } from '@warraq/domain/subjects';
 import { foldName, foldText, matchesSearch, searchWords } from '@warraq/domain/text';
 
-import { foldedNameOf } from '../../services/menu/twins';
 import { stationeryLooks, subjectLooks } from '../menu/product-looks';
 import type { Look } from '../menu/product-looks';
+import { foldedNameOf } from '../menu/twins';
 
 export const catalogueKinds = ['book', 'notes', 'stationery'] as const;
 export type CatalogueKind = (typeof catalogueKinds)[number];

@@ -2,10 +2,10 @@ import type { Section } from '@warraq/domain/menu';
 import type { NewSection } from '@warraq/domain/menu-changes';
 import type { SchoolDetails } from '@warraq/domain/school';
 
-import { commonest } from '../../services/menu/commonest';
-import { hasRoomForSection } from '../../services/menu/menu';
 import type { Menu } from '../../services/menu/menu';
-import { sectionNamed } from '../../services/menu/twins';
+import { commonest } from '../menu/commonest';
+import { hasRoomForSection } from '../menu/menu-limits';
+import { sectionNamed } from '../menu/twins';
 import type { CatalogueKind } from './catalogue-entries';
 
 export const usualSections = {

@@ -3,9 +3,9 @@ import { foldText, matchesSearch, searchWords } from '@warraq/domain/text';
 import type { ReactNode } from 'react';
 
 import { memoize } from '../../services/memoize';
-import { commonest } from '../../services/menu/commonest';
 import { FilterChip } from '../ui/FilterChip';
 import { FilterRow } from '../ui/FilterRow';
+import { commonest } from './commonest';
 
 const MOST_SUGGESTIONS = 8;
 

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
-import { noFilter } from '../../services/menu/menu-filter';
-import type { MenuFilter } from '../../services/menu/menu-filter';
 import { FilterChip } from '../ui/FilterChip';
 import { FilterRow } from '../ui/FilterRow';
+import { noFilter } from './menu-filter';
+import type { MenuFilter } from './menu-filter';
 import { SectionFilterSheet } from './SectionFilterSheet';
 import { StageFilterSheet } from './StageFilterSheet';
 import type { MenuFiltering } from './useMenuFilter';

@@ -2,10 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 
-import type { MenuFilter } from '../../services/menu/menu-filter';
-import { isProduct } from '../../services/menu/menu-rows';
-import type { MenuRow } from '../../services/menu/menu-rows';
 import { List } from '../ui/List';
+import type { MenuFilter } from './menu-filter';
+import { isProduct } from './menu-rows';
+import type { MenuRow } from './menu-rows';
 import { ProductRow } from './ProductRow';
 import { SectionHeading } from './SectionHeading';
 

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
-import { lacksPhoto } from '../../services/menu/menu-filter';
 import { Button } from '../ui/Button';
 import { PhotoSources } from '../ui/PhotoSources';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { lacksPhoto } from './menu-filter';
 import { ProductTile } from './ProductTile';
 
 /** Leads through the listed products, one photo each. Those done stay listed, and can be retaken. */

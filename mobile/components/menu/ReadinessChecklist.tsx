@@ -6,8 +6,6 @@ import { View } from 'react-native';
 import { useProducts } from '../../hooks/useMenu';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
-import { countOpenDays, finishedSteps, readinessSteps } from '../../services/menu/readiness';
-import type { ReadinessStep } from '../../services/menu/readiness';
 import type { Tone } from '../../theme/tokens';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
@@ -15,6 +13,8 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { Text } from '../ui/Text';
+import { countOpenDays, finishedSteps, readinessSteps } from './readiness';
+import type { ReadinessStep } from './readiness';
 
 const lines: Record<ReadinessStep, { icon: IconName; tone: Tone; screen: Href }> = {
   products: { icon: 'library-outline', tone: 'violet', screen: '/menu' },

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
-import { filterProducts } from '../../services/menu/menu-filter';
-import type { MenuFilter } from '../../services/menu/menu-filter';
-import { groupBySection } from '../../services/menu/menu-rows';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
+import { filterProducts } from './menu-filter';
+import type { MenuFilter } from './menu-filter';
+import { groupBySection } from './menu-rows';
 
 interface SectionFilterSheetProps {
   menu: Menu;

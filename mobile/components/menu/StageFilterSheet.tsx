@@ -7,12 +7,12 @@ import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
-import { filterProducts, noFilter } from '../../services/menu/menu-filter';
-import type { MenuFilter } from '../../services/menu/menu-filter';
 import { Button } from '../ui/Button';
 import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
+import { filterProducts, noFilter } from './menu-filter';
+import type { MenuFilter } from './menu-filter';
 
 interface StageFilterSheetProps {
   menu: Menu;

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import type { Menu } from '../../services/menu/menu';
-import { noFilter } from '../../services/menu/menu-filter';
-import type { MenuFilter } from '../../services/menu/menu-filter';
+import { noFilter } from './menu-filter';
+import type { MenuFilter } from './menu-filter';
 
 const TYPING_PAUSE_MS = 200;
 

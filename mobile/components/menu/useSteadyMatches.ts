@@ -3,8 +3,8 @@ import { useCallback, useState } from 'react';
 
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
-import { filterProducts } from '../../services/menu/menu-filter';
-import type { MenuFilter } from '../../services/menu/menu-filter';
+import { filterProducts } from './menu-filter';
+import type { MenuFilter } from './menu-filter';
 
 interface Listing {
   menu: Menu;

@@ -10,11 +10,11 @@ import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useKeptProductDraft } from '../../hooks/useUnfinishedProduct';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
-import { productRefusal } from '../../services/menu/menu';
 import type { Menu } from '../../services/menu/menu';
-import { changesSince } from '../../services/menu/product-draft';
 import type { ProductDraft } from '../../services/menu/product-draft';
-import { hasTwin } from '../../services/menu/twins';
+import { productRefusal } from '../menu/menu-limits';
+import { hasTwin } from '../menu/twins';
+import { changesSince } from './drafts';
 
 export type ProductFields = CheckedForm<ProductDraft, NewProduct>;
 

@@ -7,7 +7,7 @@ import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticSection } from '../../services/edits/optimistic';
-import { hasRoomForSection } from '../../services/menu/menu';
+import { hasRoomForSection } from '../menu/menu-limits';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface NewSectionSheetProps {

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { Menu } from '../../services/menu/menu';
-import { groupBySection } from '../../services/menu/menu-rows';
-import { orderAfterMove } from '../../services/menu/section-order';
+import { groupBySection } from '../menu/menu-rows';
 import { lightTap } from '../ui/haptics';
 import { List } from '../ui/List';
+import { orderAfterMove } from './section-order';
 import { SectionOptions } from './SectionOptions';
 import { SectionRow } from './SectionRow';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 
 import type { CheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useLocale } from '../../i18n/useLocale';
-import { sectionNamed } from '../../services/menu/twins';
+import { sectionNamed } from '../menu/twins';
 import { Button } from '../ui/Button';
 import { DiscardDialog } from '../ui/DiscardDialog';
 import { FormTextField } from '../ui/FormTextField';

@@ -1,5 +1,5 @@
-import { filterProducts, noFilter } from '@warraq/mobile/services/menu/menu-filter';
-import type { MenuFilter } from '@warraq/mobile/services/menu/menu-filter';
+import { filterProducts, noFilter } from '@warraq/mobile/components/menu/menu-filter';
+import type { MenuFilter } from '@warraq/mobile/components/menu/menu-filter';
 import { describe, expect, test, vi } from 'vitest';
 
 import { product, section } from './records';

@@ -1,4 +1,4 @@
-import { hasRoomForSection, productRefusal } from '@warraq/mobile/services/menu/menu';
+import { hasRoomForSection, productRefusal } from '@warraq/mobile/components/menu/menu-limits';
 import { expect, test } from 'vitest';
 
 import { product, section } from './records';

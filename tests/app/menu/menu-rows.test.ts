@@ -1,6 +1,6 @@
-import { noFilter } from '@warraq/mobile/services/menu/menu-filter';
-import { isProduct, menuRows } from '@warraq/mobile/services/menu/menu-rows';
-import { orderAfterMove } from '@warraq/mobile/services/menu/section-order';
+import { noFilter } from '@warraq/mobile/components/menu/menu-filter';
+import { isProduct, menuRows } from '@warraq/mobile/components/menu/menu-rows';
+import { orderAfterMove } from '@warraq/mobile/components/sections/section-order';
 import { describe, expect, test } from 'vitest';
 
 import { product, section } from './records';

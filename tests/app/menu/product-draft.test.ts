@@ -6,7 +6,7 @@ import {
   draftOf,
   firstDraft,
   nextDraft,
-} from '@warraq/mobile/services/menu/product-draft';
+} from '@warraq/mobile/components/product-editor/drafts';
 import type { ProductDraft } from '@warraq/mobile/services/menu/product-draft';
 import { describe, expect, test } from 'vitest';
 

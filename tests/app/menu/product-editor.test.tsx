@@ -5,7 +5,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import ProductScreen from '@warraq/mobile/app/(app)/product/[id]';
 import NewProductScreen from '@warraq/mobile/app/(app)/product/new';
 import { AddProduct } from '@warraq/mobile/components/product-editor/AddProduct';
-import { firstDraft } from '@warraq/mobile/services/menu/product-draft';
+import { firstDraft } from '@warraq/mobile/components/product-editor/drafts';
 
 import { ok } from '../../support/caller';
 import { untilStored } from '../../support/menu';

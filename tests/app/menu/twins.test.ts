@@ -1,4 +1,4 @@
-import { hasTwin, sectionNamed } from '@warraq/mobile/services/menu/twins';
+import { hasTwin, sectionNamed } from '@warraq/mobile/components/menu/twins';
 import { expect, test } from 'vitest';
 
 import { product, section } from './records';

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 
 import { WithMenu } from '../../../components/menu/WithMenu';
 import { AddProduct } from '../../../components/product-editor/AddProduct';
+import { firstDraft, nextDraft } from '../../../components/product-editor/drafts';
 import { useLocale } from '../../../i18n/useLocale';
-import { firstDraft, nextDraft } from '../../../services/menu/product-draft';
 import type { ProductDraft } from '../../../services/menu/product-draft';
 
 export default function NewProductScreen(): ReactNode {

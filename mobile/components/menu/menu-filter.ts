@@ -2,8 +2,8 @@ import type { Section } from '@warraq/domain/menu';
 import type { SchoolStage } from '@warraq/domain/school';
 import { matchesSearch, searchWords } from '@warraq/domain/text';
 
-import type { OptimisticProduct } from '../edits/optimistic';
-import type { Menu } from './menu';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
+import type { Menu } from '../../services/menu/menu';
 import { searchTextOf, sectionSearchTextOf } from './search-text';
 
 export interface MenuFilter {

@@ -6,7 +6,7 @@ import { subjectNames } from '@warraq/domain/subjects';
 import type { Subject } from '@warraq/domain/subjects';
 import { foldText } from '@warraq/domain/text';
 
-import { memoize } from '../memoize';
+import { memoize } from '../../services/memoize';
 
 const spelledGrades = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth'];
 

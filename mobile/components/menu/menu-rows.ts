@@ -1,8 +1,8 @@
 import { schoolRank } from '@warraq/domain/school';
 import { foldedWords, searchRank } from '@warraq/domain/text';
 
-import type { OptimisticProduct, OptimisticSection } from '../edits/optimistic';
-import type { Menu } from './menu';
+import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
+import type { Menu } from '../../services/menu/menu';
 import { listsWholeSections } from './menu-filter';
 import type { MenuFilter } from './menu-filter';
 import { searchTextOf } from './search-text';

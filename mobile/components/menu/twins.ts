@@ -3,7 +3,7 @@ import type { Product, Section } from '@warraq/domain/menu';
 import type { NewProduct } from '@warraq/domain/menu-changes';
 import { foldName } from '@warraq/domain/text';
 
-import { memoize } from '../memoize';
+import { memoize } from '../../services/memoize';
 
 export const foldedNameOf = memoize(({ name }: Product) => foldName(name));
 

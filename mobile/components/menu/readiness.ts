@@ -1,4 +1,4 @@
-import type { OptimisticShop } from '../edits/optimistic';
+import type { OptimisticShop } from '../../services/edits/optimistic';
 
 export const readinessSteps = ['products', 'hours', 'logo', 'prepNote'] as const;
 export type ReadinessStep = (typeof readinessSteps)[number];
