@@ -43,5 +43,5 @@ test('a flood of codes leaves room for a reminder', async () => {
 
   await setClock('2027-01-12T09:12Z');
 
-  expect((await smsTo(seller.phone))[0].text).toContain('a new order is waiting');
+  expect((await smsTo(seller.phone))[0].text).toContain('1 new order is waiting');
 });
