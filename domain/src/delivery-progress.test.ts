@@ -57,6 +57,15 @@ test.each([{ driverName: 'Haider' }, { driverPhone: haider.driverPhone }])(
   },
 );
 
+test("a pickup that spells the driver's name another way keeps the phone", () => {
+  const progress = after(
+    { status: 'assigned', ...haider, driverName: 'عبد الله كريم' },
+    { status: 'picked_up', driverName: 'عبدالله كريم' },
+  );
+
+  expect(progress.driverPhone).toBe(haider.driverPhone);
+});
+
 test.each(['delivered', 'failed'] as const)(
   'a trip that ends as %s reads the same, in whatever order its reports arrive',
   (end) => {

@@ -2,7 +2,7 @@ import { clamp } from 'date-fns/clamp';
 
 import { deliveryStatuses, endedUndelivered, isActiveDelivery } from './delivery';
 import type { Delivery, DeliveryEvent, DeliveryStatus } from './delivery';
-import { foldText } from './text';
+import { foldName } from './text';
 
 export const reportedStatuses = [
   'assigned',
@@ -63,7 +63,7 @@ function withSteps(
 }
 
 function areDifferentDrivers(a: Driver, b: Driver): boolean {
-  if (a.driverName && b.driverName) return foldText(a.driverName) !== foldText(b.driverName);
+  if (a.driverName && b.driverName) return foldName(a.driverName) !== foldName(b.driverName);
   return a.driverPhone !== null && b.driverPhone !== null && a.driverPhone !== b.driverPhone;
 }
 

@@ -44,6 +44,8 @@ export interface Delivery extends Pin {
   /** What the driver took, if the company said. */
   cashCollected: number | null;
   fee: number;
+  /** The part of `cashToCollect` that the seller added to cover the fee. */
+  addedFee: number;
   driverName: string | null;
   driverPhone: string | null;
   note: string | null;

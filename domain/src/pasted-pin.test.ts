@@ -24,6 +24,9 @@ test.each([
   'https://waze.com/ul?ll=33.3152%2C44.3661&navigate=yes',
   'https://www.openstreetmap.org/?mlat=33.3152&mlon=44.3661#map=17/33.3/44.3',
   'geo:33.3152,44.3661',
+  'https://maps.google.com/?q=33.3152,44.3661+(Home)',
+  'https://l.example/?u=https%3A%2F%2Fmaps.google.com%2F%3Fq%3D33.3152%2C44.3661',
+  'https://maps.google.com/?q=33.3152,44.3661 https://waze.com/ul/hsvzt98f7j',
 ])('the link %s places the pin', (pasted) => {
   expect(readPastedPin(pasted)).toEqual({ lat: 33.3152, lng: 44.3661 });
 });
@@ -62,6 +65,11 @@ test.each([
   'https://www.openstreetmap.org/directions?route=33.25%2C44.42%3B',
   'https://yandex.com/maps/?ll=44.30%2C33.28&z=12',
   'geo:33.28,44.30?q=Cafe',
+  'geo:33.28,44.30?z=10',
+  'https://maps.apple.com/?ll=33.28,44.30&z=10',
+  'https://waze.com/ul?ll=33.28,44.30&z=6',
+  'https://maps.google.com/?q=33.25,44.42+to+Cafe',
+  'https://www.google.com/maps/search/33.25,44.42+to+33.3152,44.3661',
 ])('%s is refused, since none of its points is the place', (pasted) => {
   expect(readPastedPin(pasted)).toBe('link_without_place');
 });
@@ -95,8 +103,12 @@ test('coordinates beside a short link place the pin', () => {
   expect(readPastedPin(pasted)).toEqual({ lat: 33.3152, lng: 44.3661 });
 });
 
-test('two places are not guessed between', () => {
-  expect(readPastedPin('33.31,44.36 or 33.35,44.42')).toBe('link_several_places');
+test.each([
+  '33.31,44.36 or 33.35,44.42',
+  'https://maps.google.com/?q=33.31,44.36 https://waze.com/ul?ll=33.35,44.42',
+  'https://maps.google.com/?q=33.31,44.36https://maps.app.goo.gl/4xKq9',
+])('the two places in %s are not guessed between', (pasted) => {
+  expect(readPastedPin(pasted)).toBe('link_several_places');
 });
 
 test.each(['', 'الكرادة', '33.3152', '0770 123 4567', '33,3152 44,3661', '8988+3C Baghdad'])(

@@ -7,6 +7,8 @@ import { cleanLine, toLatinDigits } from './text';
 
 export type PastedPinProblem = Extract<FieldErrorCode, `link_${string}`>;
 
+const SAME_PLACE_DEGREES = 0.0003;
+
 const DECIMAL = /-?\d{1,3}\.\d+/.source;
 const DEGREES_MINUTES_SECONDS = /\d{1,3}° ?\d{1,2}['′’] ?\d{1,2}(?:\.\d+)?/.source;
 const PLUS_CODE_DIGIT = '[2-9CFGHJMPQRVWX]';
@@ -24,6 +26,12 @@ const ROUTE = /\/dir(?:ections)?[/?]|[?&](?:saddr|daddr|origin|destination|to)=/
 // Seven characters are a city block, and the library reads at most nine.
 const WAZE_GEOHASH = /waze\.com\/ul\/h([0-9b-hjkmnp-z]{7,9})/gi;
 
+// Only a label in brackets may follow a place. Other words make it a route's start, or a search's centre.
+const ENDS_THERE = /(?!\w|\+[^(])/.source;
+const NO_WIDE_VIEW = /(?!\S*[?&]z(?:oom)?=(?:\d|1[0-3])\b)/.source;
+// After `=`, a link is wrapped in another, as Instagram does.
+const BEFORE_A_LINK = /(?<!=)(?=https?:\/\/)/i;
+
 /** Where a route's link holds its end. Its other points are its start, its stops and the view. */
 const destinationRoles = [
   `[?&](?:daddr|destination|to)=(?:loc:|ll\\.)?${POINT}(?![^&\\s]*to:)`,
@@ -34,11 +42,11 @@ const destinationRoles = [
 const placeRoles = [
   `!3d(${DECIMAL})!4d(${DECIMAL})`,
   `[?&]mlat=(${DECIMAL})&mlon=(${DECIMAL})`,
-  `(?:[?&](?:q|query|coordinate)=(?:loc:)?|/place/|/search/|plus\\.codes/)\\+?${POINT}`,
+  `(?:[?&](?:q|query|coordinate)=(?:loc:)?|/place/|/search/|plus\\.codes/)\\+?${POINT}${ENDS_THERE}`,
   // Beside these, `q` is a label to Apple, but a search around the point to Waze and to `geo:`.
-  `maps\\.apple\\.com/\\S*[?&]ll=${POINT}`,
-  `waze\\.com/(?!\\S*[?&]q=)\\S*[?&]ll=${POINT}`,
-  `geo:(?!\\S*[?&]q=)${POINT}`,
+  `maps\\.apple\\.com/(?:(?=\\S*[?&]q=)|${NO_WIDE_VIEW})\\S*[?&]ll=${POINT}`,
+  `waze\\.com/${NO_WIDE_VIEW}(?!\\S*[?&]q=)\\S*[?&]ll=${POINT}`,
+  `geo:${NO_WIDE_VIEW}(?!\\S*[?&]q=)${POINT}`,
   // A view that names nothing and is zoomed in on one street.
   `/maps/@${POINT},(?:1[6-9]|2\\d)(?:\\.\\d+)?z`,
 ];
@@ -77,12 +85,12 @@ function whyUnread(text: string): PastedPinProblem {
   return LINK.test(text) ? 'link_without_place' : 'link_no_coordinates';
 }
 
-/**
- * Reads coordinates, a full plus code, or a map link that holds its place. A link's other points,
- * such as the centre of the sender's map, never count. Nothing is looked up.
- */
-export function readPastedPin(pasted: string): Pin | PastedPinProblem {
-  const text = normalise(pasted);
+/** Two apps put one place a few metres apart. */
+function isNear(a: Pin, b: Pin): boolean {
+  return Math.hypot(a.lat - b.lat, a.lng - b.lng) < SAME_PLACE_DEGREES;
+}
+
+function placesIn(text: string): Pin[] {
   const roles = ROUTE.test(text) ? destinationRoles : placeRoles;
   const wordsOutsideLinks = text.split(' ').filter((word) => !LINK.test(word));
   const readings = [
@@ -90,9 +98,21 @@ export function readPastedPin(pasted: string): Pin | PastedPinProblem {
     wazePins(text),
     pinsMatching(POINT, wordsOutsideLinks.join(' ')),
   ];
+  return readings.find((pins) => pins.length > 0) ?? [];
+}
 
-  const [pin, ...others] = readings.find((pins) => pins.length > 0) ?? [];
+/**
+ * Reads coordinates, a full plus code, or a map link that holds its place. A link's other points,
+ * such as the centre of the sender's map, never count. Nothing is looked up.
+ */
+export function readPastedPin(pasted: string): Pin | PastedPinProblem {
+  const text = normalise(pasted);
+  const links = text.split(BEFORE_A_LINK).filter((part) => LINK.test(part));
+  const readings = (links.length > 1 ? links : [text]).map(placesIn);
+  const [pin, ...others] = readings.flat();
   if (!pin) return whyUnread(text);
-  const allAgree = others.every(({ lat, lng }) => lat === pin.lat && lng === pin.lng);
+  // A second link that cannot be read may be to another place.
+  const allAgree =
+    readings.every(({ length }) => length > 0) && others.every((other) => isNear(pin, other));
   return allAgree ? pin : 'link_several_places';
 }

@@ -31,6 +31,7 @@ describe('recording a payment', () => {
   async function showPaymentForm(seller: Seller) {
     const phone = await showScreen(<BalanceScreen />, { as: seller });
     await tap('Record a payment');
+    await screen.findByText('Record it');
     return phone;
   }
 
@@ -78,6 +79,19 @@ describe('recording a payment', () => {
 
     expect(await screen.findByText(/^Your earlier try had recorded 13,000/)).toBeOnTheScreen();
     expect(await paymentsOf(seller)).toEqual([13_000]);
+  });
+
+  test('offers what is left after a payment on another phone', async () => {
+    const seller = await shopThatIsOwed();
+    await showScreen(<BalanceScreen />, { as: seller });
+    await screen.findByText('The company owes you');
+    await pay(seller, { amount: 5_000 });
+
+    await tap('Record a payment');
+    await tap('Record it');
+
+    await untilEven();
+    expect(await paymentsOf(seller)).toEqual([8_000, 5_000]);
   });
 
   test('and then another records both', async () => {

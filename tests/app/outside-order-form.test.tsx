@@ -47,13 +47,16 @@ describe('Send order to driver', () => {
     expect(screen.getByText(/^A short link/)).toBeOnTheScreen();
   });
 
-  test('keeps a pin corrected by hand while its link is erased', async () => {
+  test.each([
+    ['cut short', 'https://maps.google.com/maps?q=33.3128%2C44.3'],
+    ['retyped', '33.3128, 44.3361 '],
+  ])('keeps a pin corrected by hand while its link is %s and cleared', async (_change, link) => {
     const { seller, phone } = await showFilledForm();
     await tap('Move the pin');
     act(() => phone.map.moveTo({ lat: 33.35, lng: 44.42 }));
     await tap('Confirm location');
 
-    await fillIn('Map link or coordinates', 'https://maps.google.com/maps?q=33.3128%2C44.3');
+    await fillIn('Map link or coordinates', link);
     await tap('Clear the link');
     await tap('See the fee');
     await tap(CONFIRM);
@@ -96,9 +99,9 @@ describe('Send order to driver', () => {
 });
 
 describe('Send it again', () => {
-  async function sendAgainAfter(end: ReportedStatus) {
+  async function sendAgainAfter(end: ReportedStatus, request = outsideOrder) {
     const seller = await world.openShop();
-    const ended = await bookDriver(seller);
+    const ended = await bookDriver(seller, request);
     await company().report(ended, end);
     const phone = await openApp({ as: seller, at: `/delivery/${ended.id}` });
     await tap('Send it again');
@@ -113,6 +116,12 @@ describe('Send it again', () => {
 
     await screen.findByRole('button', { name: 'Cancel delivery' });
     expect((await deliveriesOf(seller))[0]).toMatchObject({ ...outsideOrder, status: 'requested' });
+  });
+
+  test('leaves out the fee that was added, so that it is not charged twice', async () => {
+    await sendAgainAfter('failed', { ...outsideOrder, addFee: true });
+
+    expect(await screen.findByLabelText('Cash to collect')).toHaveDisplayValue('15,000');
   });
 
   test('keeps the customer but not the cash of a delivered parcel', async () => {

@@ -78,6 +78,18 @@ describe('the form, after a Confirm whose answer was lost,', () => {
   });
 });
 
+test('Try again on a quote that has expired shows the new one, and books nothing yet', async () => {
+  const { seller, phone } = await showFilledForm();
+  phone.network.loseRequest(CONFIRM_REQUEST);
+  await confirmWithNoAnswer();
+  await world.setClock(new Date(Date.now() + 12 * 60_000));
+
+  await tap('Try again');
+
+  await screen.findByRole('button', { name: CONFIRM, disabled: false });
+  expect(await deliveriesOf(seller)).toEqual([]);
+});
+
 describe('a form that is corrected after an unanswered Confirm', () => {
   const corrected = { cashToCollect: 25_000, customerPhone: '+9647805554321', lat: 33.35 };
 

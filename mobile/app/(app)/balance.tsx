@@ -40,7 +40,15 @@ export default function BalanceScreen(): ReactNode {
           />
         )
       }
-      footer={items && <RecordPaymentButton balance={balance} entries={items} />}
+      footer={
+        items && (
+          <RecordPaymentButton
+            balance={balance}
+            entries={items}
+            refreshBalance={() => query.refetch({ throwOnError: true })}
+          />
+        )
+      }
     >
       <ListLeadContext value={lead}>
         <PagedList

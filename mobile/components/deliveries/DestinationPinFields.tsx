@@ -2,6 +2,7 @@ import { readPastedPin } from '@warraq/domain/pasted-pin';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { shallow } from 'zustand/shallow';
 
 import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useShop } from '../../hooks/useShop';
@@ -30,11 +31,12 @@ export function DestinationPinFields({ form }: { form: OutsideOrderForm }): Reac
 
   function changeLink(changed: string): void {
     setValue('mapLink', changed, { shouldDirty: true, shouldValidate: true });
-    const isErasing = link.startsWith(changed);
-    if (isPlacedByHand && isErasing) return;
+    const reading = readPastedPin(changed);
+    const isErasing = link.includes(changed);
+    const isNewPlace = typeof reading !== 'string' && !shallow(reading, readPastedPin(link));
+    if (isPlacedByHand && (isErasing || !isNewPlace)) return;
 
     setIsPlacedByHand(false);
-    const reading = readPastedPin(changed);
     if (typeof reading !== 'string') placePin(form, reading);
     // A pin must not outlive the link that it came from: that was some other place.
     else if (isPinFromLink) placePin(form, null);

@@ -47,7 +47,7 @@ export function draftFrom(delivery: Delivery): OutsideOrderDraft {
   if (delivery.status === 'delivered') return sameCustomer;
   return {
     ...sameCustomer,
-    cashToCollect: formatAmount(delivery.cashToCollect),
+    cashToCollect: formatAmount(delivery.cashToCollect - delivery.addedFee),
     note: delivery.note ?? '',
   };
 }

@@ -31,6 +31,11 @@ export interface DriverRequest {
   quoteAgain: () => void;
 }
 
+interface Confirmation {
+  quote: ShownQuote;
+  isRetry: boolean;
+}
+
 function mayHaveBooked(error: Error): boolean {
   if (!isRequestError(error)) return true;
   return isUnsettled(error) && !hasCode(error, 'courier_refused');
@@ -52,11 +57,12 @@ export function useDriverRequestOnline(
   const oneAtATime = useOneAtATime();
 
   /** Null when the quote no longer held, and the seller has yet to see the one that replaces it. */
-  async function book(quote: ShownQuote): Promise<Delivery | null> {
+  async function book({ quote, isRetry }: Confirmation): Promise<Delivery | null> {
     const delivery = await bookDelivery(http, quote.quoteId).catch(async (error: unknown) => {
       if (!needsNewQuote(error)) throw error;
       const renewed = await quoting.refetch();
-      const isAsSeen = renewed.isSuccess && !renewed.data.isChanged;
+      // By the time of a late retry, another phone may have sent the parcel.
+      const isAsSeen = renewed.isSuccess && !renewed.data.isChanged && !isRetry;
       return isAsSeen ? bookDelivery(http, renewed.data.quoteId) : null;
     });
     // An earlier Confirm was refused and its answer lost, so this repeat found the refused booking.
@@ -91,7 +97,7 @@ export function useDriverRequestOnline(
   return {
     stage: currentStage(),
     isConfirming: booking.isPending,
-    confirm: (quote) => oneAtATime(() => booking.mutateAsync(quote)),
+    confirm: (quote) => oneAtATime(() => booking.mutateAsync({ quote, isRetry: booking.isError })),
     quoteAgain() {
       if (booking.isPending) return;
       booking.reset();

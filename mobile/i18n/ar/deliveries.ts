@@ -117,7 +117,7 @@ export const deliveries: Translation<typeof english> = {
     deliverMyself: 'سأوصله بنفسي',
     unanswered: {
       title: 'ربما حُجز مندوب بالفعل',
-      message: 'انقطع الاتصال قبل وصول الرد. إعادة المحاولة لا تحجز مندوباً ثانياً.',
+      message: 'انقطع الاتصال قبل وصول الرد. إعادة المحاولة لا تكرّر هذا الحجز.',
       action: 'إعادة المحاولة',
       beforeLeaving: 'راجع «توصيلاتي» قبل أن ترسل هذا الطلب من جديد.',
       leave: 'مغادرة الصفحة',

@@ -111,7 +111,7 @@ export const deliveries = {
     unanswered: {
       title: 'Your request may have gone through',
       message:
-        'The connection dropped before the answer came. Trying again never books a second driver.',
+        'The connection dropped before the answer came. Trying again does not repeat this booking.',
       action: 'Try again',
       beforeLeaving: 'Look in My deliveries before you send this order again.',
       leave: 'Leave the form',

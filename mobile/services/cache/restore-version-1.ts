@@ -39,6 +39,7 @@ function upgradeDelivery(delivery: Delivery): Delivery {
   return {
     ...delivery,
     revision: 0,
+    addedFee: 0,
     outsideNumber: null,
     bookingProblem: null,
     cashCollected: null,

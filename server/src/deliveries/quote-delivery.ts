@@ -69,7 +69,8 @@ export async function quoteDelivery(
 
   const expiresAt = addSeconds(now(), QUOTE_LIFE_SECONDS).toISOString();
   const pickup = { pickupLat: shop.lat, pickupLng: shop.lng };
-  const quote = { shopId, orderId, ...pickup, ...destination, ...offer, expiresAt };
+  const addedFee = offer.cashToCollect - destination.cashToCollect;
+  const quote = { shopId, orderId, ...pickup, ...destination, ...offer, addedFee, expiresAt };
   return db.transaction().execute(async (trx) => {
     // An account deleted while the company was answering must not get a customer's details back.
     await lockShop(trx, shopId, now());

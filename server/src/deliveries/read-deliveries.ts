@@ -37,6 +37,7 @@ export const deliveryColumns = [
   'cashToCollect',
   'cashCollected',
   'fee',
+  'addedFee',
   'driverName',
   'driverPhone',
   'note',

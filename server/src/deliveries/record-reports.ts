@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { isActiveDelivery, needsSupport } from '@warraq/domain/delivery';
+import { canCancelDelivery, isActiveDelivery, needsSupport } from '@warraq/domain/delivery';
 import type { BookingProblem, Delivery } from '@warraq/domain/delivery';
 import { applyReport, isFurther, isNews } from '@warraq/domain/delivery-progress';
 import type {
@@ -96,6 +96,12 @@ function isAnonymised({ customerPhone }: Delivery): boolean {
   return customerPhone === '';
 }
 
+/** A failure that skips a number keeps its last check, which tells whether a driver has the goods. */
+function mayHideAPickup(before: Delivery, after: Delivery, reports: DeliveryReport[]): boolean {
+  const skipsANumber = reports.some(({ sequence }) => sequence >= after.events.length);
+  return canCancelDelivery(before) && after.status === 'failed' && skipsANumber;
+}
+
 interface Circumstances {
   /** A status that the seller learns from their own request's answer, and needs no notification of. */
   sellerKnows?: ReportedStatus;
@@ -127,7 +133,7 @@ export async function recordReports(
 
     const hasChanged = !isDeepStrictEqual(before, after);
     if (hasChanged) await saveWithOrder(trx, before, after);
-    await scheduleCheck(trx, after, now());
+    if (!mayHideAPickup(before, after, reports)) await scheduleCheck(trx, after, now());
     return { delivery: await getDelivery(trx, before), hasChanged };
   });
 

@@ -39,8 +39,13 @@ export const reportFields = {
 
 export const eventSchema = recordOf({ reference: idField, ...reportFields });
 
+// A look-up cannot be refused and sent again, so a reason that is too long is cut short.
+const lookedUpReasonField = reportFields.reason.transform((reason: unknown) =>
+  typeof reason === 'string' ? Array.from(reason).slice(0, limits.noteLength).join('') : null,
+);
+
 export const bookingSchema = recordOf({
-  events: listOf(recordOf(reportFields), MAX_EVENTS, 'invalid'),
+  events: listOf(recordOf({ ...reportFields, reason: lookedUpReasonField }), MAX_EVENTS, 'invalid'),
 });
 
 export const quoteSchema = recordOf({

@@ -1,3 +1,4 @@
+import { bookingSchema } from '@warraq/server/gateways/courier-messages';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { ok } from '../../support/caller';
@@ -34,6 +35,30 @@ test.each([9_000, 0])('%i collected counts in place of the cash to collect', asy
 
   expect((await ok(seller.api.get('/cash'))).driverCash).toBe(cash);
   expect((await ok(seller.api.get('/cash/balance'))).balance).toBe(cash - 3_000);
+});
+
+test('a failure that follows a lost pickup is looked up, so the seller learns who has the goods', async () => {
+  const seller = await openShop();
+  await setClock('2027-01-09T13:00:00Z');
+  const delivery = await bookDriver(seller);
+  await company.report(delivery, 'picked_up', { lost: true });
+  await company.report(delivery, 'failed');
+
+  await setClock('2027-01-09T13:03:00Z');
+
+  const { events } = await reload(seller, delivery);
+  expect(events.map(({ status }) => status)).toEqual(['requested', 'picked_up', 'failed']);
+});
+
+test('a look-up is read though its reason is too long', () => {
+  const event = {
+    sequence: 1,
+    status: 'failed',
+    at: '2027-01-09T13:00:00Z',
+    reason: 'م'.repeat(201),
+  };
+
+  expect(bookingSchema.validateSync({ events: [event] }).events[0].reason).toBe('م'.repeat(200));
 });
 
 describe('an event that arrives after the end', () => {

@@ -6,11 +6,14 @@ import { foldCustomerNames } from './fold-customer-names';
 export const outsideOrdersAndPayments: Migration = {
   async up(db: Kysely<unknown>) {
     await sql`
-      alter table quotes add column "activeDeliverySeq" bigint not null default 0;
+      alter table quotes
+        add column "activeDeliverySeq" bigint not null default 0,
+        add column "addedFee" integer not null default 0;
       alter table delivery_checks add column "timesNotFound" integer not null default 0;
 
       alter table deliveries
         add column "outsideNumber" integer,
+        add column "addedFee" integer not null default 0,
         add column "foldedName" text not null default '',
         add column "bookingProblem" text check ("bookingProblem" in ('refused', 'untraced')),
         add column "endReason" text,

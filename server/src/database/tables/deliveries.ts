@@ -15,6 +15,7 @@ interface Trip extends Pin {
   cashToCollect: number;
   note: string | null;
   fee: number;
+  addedFee: Generated<number>;
 }
 
 interface QuotesTable extends Trip {
