@@ -12,7 +12,6 @@ import { phoneLanguage } from './phone-language';
 import { tokenStore } from './token-store';
 
 jest.mock('expo-constants', () => ({ expoConfig: null }));
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-keep-awake');
 jest.mock('expo-localization');
 jest.mock('expo-network');
@@ -74,17 +73,38 @@ describe('the network', () => {
   });
 });
 
-test('the screen stays awake for as long as anyone still wants it', async () => {
-  const locks = new Set<string | undefined>();
-  jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => void locks.add(tag));
-  jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void locks.delete(tag));
+describe('keeping the screen awake', () => {
+  /** As on Android, the window is marked only when the first tag is added. */
+  function nativeScreen() {
+    const tags = new Set<string | undefined>();
+    const screen = { isAwake: false };
+    jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => {
+      if (tags.size === 0) screen.isAwake = true;
+      tags.add(tag);
+    });
+    jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => {
+      if (tags.delete(tag) && tags.size === 0) screen.isAwake = false;
+    });
+    return screen;
+  }
 
-  const release = keepAwake();
-  keepAwake();
-  release();
-  await nativeAnswers();
+  test('ends when it is released', () => {
+    const screen = nativeScreen();
 
-  expect(locks.size).toBe(1);
+    keepAwake()();
+
+    expect(screen.isAwake).toBe(false);
+  });
+
+  test('works in a new window, after the last was swiped away', () => {
+    const screen = nativeScreen();
+    keepAwake();
+    screen.isAwake = false;
+
+    keepAwake();
+
+    expect(screen.isAwake).toBe(true);
+  });
 });
 
 test.each([

@@ -22,7 +22,7 @@ export const alerts = {
   verdict: {
     rings: {
       title: 'This phone will ring',
-      message: 'In other apps too, and with the screen off.',
+      message: 'In other apps too, and with the screen off. Keep the ringer on.',
     },
     batteryLimited: {
       title: 'One step left',
