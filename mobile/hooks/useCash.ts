@@ -42,6 +42,8 @@ export interface CompanyAccount extends ServerList<BalanceEntry> {
   /** Undefined until it has loaded. */
   balance: number | undefined;
   lastPaymentAt: string | null;
+  /** Asks the server again, and rejects if it does not answer. */
+  fetchBalance: () => Promise<number>;
 }
 
 export function useCompanyAccount(): CompanyAccount {
@@ -61,6 +63,7 @@ export function useCompanyAccount(): CompanyAccount {
     items: itemsIn(query.data),
     balance: latest?.balance,
     lastPaymentAt: latest?.lastPaymentAt ?? null,
+    fetchBalance: async () => (await query.refetch({ throwOnError: true })).data?.pages[0]?.balance ?? 0,
   };
 }
 

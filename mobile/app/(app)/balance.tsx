@@ -20,7 +20,7 @@ import { useLocale } from '../../i18n/useLocale';
 export default function BalanceScreen(): ReactNode {
   const { t } = useLocale();
   const now = useNow(60);
-  const { query, items, balance = 0, lastPaymentAt } = useCompanyAccount();
+  const { query, items, balance = 0, lastPaymentAt, fetchBalance } = useCompanyAccount();
   const [isSharing, setIsSharing] = useState(false);
   const [toRemove, setToRemove] = useState<Payment | null>(null);
   const lead = items ? (
@@ -42,11 +42,7 @@ export default function BalanceScreen(): ReactNode {
       }
       footer={
         items && (
-          <RecordPaymentButton
-            balance={balance}
-            entries={items}
-            refreshBalance={() => query.refetch({ throwOnError: true })}
-          />
+          <RecordPaymentButton entries={items} fetchBalance={fetchBalance} />
         )
       }
     >

@@ -10,10 +10,8 @@ import { Button } from '../ui/Button';
 import { PaymentSheet } from './PaymentSheet';
 
 interface RecordPaymentButtonProps {
-  balance: number;
   entries: readonly BalanceEntry[];
-  /** Rejects if the server does not confirm the balance. */
-  refreshBalance: () => Promise<unknown>;
+  fetchBalance: () => Promise<number>;
 }
 
 /**
@@ -21,37 +19,34 @@ interface RecordPaymentButtonProps {
  * So starting again after a lost reply cannot record it twice.
  */
 export function RecordPaymentButton({
-  balance,
   entries,
-  refreshBalance,
+  fetchBalance,
 }: RecordPaymentButtonProps): ReactNode {
   const { t, explain } = useLocale();
   const toast = useToast();
   const { newId } = useServices().device;
   const [paymentId, setPaymentId] = useState(newId);
-  const [isOpen, setIsOpen] = useState(false);
   // A saved balance may not show a payment whose reply was lost, or another phone's.
   const opening = useMutation({
-    mutationFn: refreshBalance,
-    onSuccess: () => setIsOpen(true),
+    mutationFn: fetchBalance,
     onError: (error) => toast(explain(error), 'failure'),
   });
-  if (!isOpen && entries.some(({ id }) => id === paymentId)) setPaymentId(newId());
+  if (!opening.isSuccess && entries.some(({ id }) => id === paymentId)) setPaymentId(newId());
 
   function finish(): void {
-    setIsOpen(false);
+    opening.reset();
     setPaymentId(newId());
   }
 
   return (
     <>
       <Button label={t('cash.payment.title')} busy={opening.isPending} onPress={opening.mutate} />
-      {isOpen && (
+      {opening.isSuccess && (
         <PaymentSheet
           paymentId={paymentId}
-          balance={balance}
+          balance={opening.data}
           onRecorded={finish}
-          onClose={() => setIsOpen(false)}
+          onClose={opening.reset}
         />
       )}
     </>
