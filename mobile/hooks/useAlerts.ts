@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Order } from '@warraq/domain/order';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -23,14 +24,14 @@ export function useCancellation(): { orderId: string; dismiss: () => void } | nu
 }
 
 /** An order that is on screen no longer rings, and its cancellation has been seen. */
-export function useMarkOrderSeen(orderId: string): void {
+export function useMarkOrderSeen({ id: orderId, status }: Order): void {
   const { alerts } = useServices();
-  const isCancelled = useStore(alerts, (state) => state.unseenCancelledIds.includes(orderId));
+  const isUnseen = useStore(alerts, (state) => state.unseenCancelledIds.includes(orderId));
   const isFocused = useIsFocused();
   useEffect(() => quietOrders(alerts, [orderId]), [alerts, orderId]);
   useEffect(() => {
-    if (isCancelled && isFocused) dismissCancellation(alerts, orderId);
-  }, [alerts, orderId, isCancelled, isFocused]);
+    if (isUnseen && isFocused && status === 'cancelled') dismissCancellation(alerts, orderId);
+  }, [alerts, orderId, status, isUnseen, isFocused]);
 }
 
 export function useAlertPermission(): { permission?: PermissionState; ask: () => void } {

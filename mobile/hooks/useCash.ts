@@ -63,7 +63,8 @@ export function useCompanyAccount(): CompanyAccount {
     items: itemsIn(query.data),
     balance: latest?.balance,
     lastPaymentAt: latest?.lastPaymentAt ?? null,
-    fetchBalance: async () => (await query.refetch({ throwOnError: true })).data?.pages[0]?.balance ?? 0,
+    fetchBalance: async () =>
+      (await query.refetch({ throwOnError: true })).data?.pages[0]?.balance ?? 0,
   };
 }
 

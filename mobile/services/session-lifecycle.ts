@@ -6,6 +6,7 @@ import { noAlerts } from '../stores/alerts';
 import { startAlarm } from './alerts/alarm';
 import { keepListening } from './alerts/listening';
 import { manageSystemAlerts } from './alerts/system-alerts';
+import { isAccountDeleted } from './api/account';
 import { endSession } from './api/auth';
 import type { SavedCache } from './cache/saved-cache';
 import { cached, followShopQueries, shopQuery } from './cache/shop-queries';
@@ -77,11 +78,20 @@ export function startSessionLifecycle(
     if (awaitsApproval(account.shop)) preferences.setState({ alertsNoticeSeen: false });
   }
 
+  function dropEditsOf(shopId: string | undefined): void {
+    queue.getState().removeWhere((entry) => entry.shopId === shopId);
+    removeUnqueuedPhotos(deps);
+  }
+
+  /** The account may have been deleted on another phone, or by a request whose reply was lost. */
+  async function dropEditsIfDeleted(shopId: string | undefined): Promise<void> {
+    if (await isAccountDeleted(http, shopId).catch(() => false)) dropEditsOf(shopId);
+  }
+
   async function forget(): Promise<void> {
     session.setState({ account: null, expired: false });
     close();
-    queue.getState().removeWhere(({ shopId }) => shopId === lastShopId);
-    removeUnqueuedPhotos(deps);
+    dropEditsOf(lastShopId);
     await savedAccount.save(null);
   }
 
@@ -95,6 +105,7 @@ export function startSessionLifecycle(
     if (!expired) return;
     close();
     void savedAccount.save(null);
+    void dropEditsIfDeleted(lastShopId);
   });
 
   const stopWatchingFront = device.watchFront((isInFront) => focusManager.setFocused(isInFront));

@@ -1,4 +1,8 @@
+import { isActiveDelivery } from '@warraq/domain/delivery';
+import type { Delivery } from '@warraq/domain/delivery';
 import { limits } from '@warraq/domain/limits';
+import { segmentOf } from '@warraq/domain/order';
+import type { Order } from '@warraq/domain/order';
 
 import type { Device, LocalFile } from '../device/device';
 import { loadAlerts } from '../stores/alerts';
@@ -58,13 +62,19 @@ export async function startServices(device: Device, settings: Settings): Promise
     disk,
     http,
     queryClient,
-    orders: holdRecords(queryClient, 'orders', [
-      (cursor) => fetchOrders(http, { segment: 'new', cursor, limit }),
-      (cursor) => fetchOrders(http, { segment: 'active', cursor, limit }),
-    ]),
-    deliveries: holdRecords(queryClient, 'deliveries', [
-      (cursor) => fetchDeliveries(http, { segment: 'active', cursor, limit }),
-    ]),
+    orders: holdRecords<Order>(queryClient, {
+      name: 'orders',
+      isUnfinished: ({ status }) => segmentOf[status] !== 'done',
+      unfinishedLists: [
+        (cursor) => fetchOrders(http, { segment: 'new', cursor, limit }),
+        (cursor) => fetchOrders(http, { segment: 'active', cursor, limit }),
+      ],
+    }),
+    deliveries: holdRecords<Delivery>(queryClient, {
+      name: 'deliveries',
+      isUnfinished: isActiveDelivery,
+      unfinishedLists: [(cursor) => fetchDeliveries(http, { segment: 'active', cursor, limit })],
+    }),
     session,
     connection,
     preferences,

@@ -4,7 +4,7 @@ import type { SyncState } from '@warraq/domain/sync';
 import { announceNews } from './alerts/announce';
 import { fetchSyncState } from './api/sync';
 import { refreshChanged } from './cache/query-client';
-import { countsQuery } from './cache/shop-queries';
+import { countsQuery, cursorQuery } from './cache/shop-queries';
 import type { Dependencies } from './dependencies';
 import { isEchoOfBacklog } from './edits/taken-edits';
 import { jittered } from './jittered';
@@ -26,28 +26,43 @@ export interface Sync {
  */
 export function startSync(deps: Dependencies, token: string): Sync {
   const { device, settings, http, queryClient, connection, preferences, orders, deliveries } = deps;
-  let cursor: string | undefined;
+  let cursor = queryClient.getQueryData<string>(cursorQuery.queryKey);
+  let isFirstReply = true;
   let state: 'idle' | 'asking' | 'askAgain' | 'stopped' = 'idle';
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let reloadTimer: ReturnType<typeof setTimeout> | undefined;
 
+  function reloadEverything(): void {
+    orders.forgetEnded();
+    deliveries.forgetEnded();
+    void refreshChanged(queryClient, [{ kind: 'everything' }]);
+  }
+
+  function refreshAfter({ changes, newOrderIds }: SyncState): void {
+    const isEverything = changes[0]?.kind === 'everything';
+    // The last run may have ended before it had fetched all that it was told of.
+    if (isFirstReply || (isEverything && newOrderIds.length > 0)) {
+      reloadEverything();
+    } else if (isEverything) {
+      // After a failover every running phone is told this at once, so each waits its turn.
+      clearTimeout(reloadTimer);
+      reloadTimer = setTimeout(reloadEverything, Math.random() * RELOAD_SPREAD_MS);
+    } else {
+      void refreshChanged(queryClient, changes);
+    }
+  }
+
   function apply(reply: SyncState): void {
     const { counts, newOrderIds, changes } = reply;
+    refreshAfter(reply);
     orders.keep(reply.orders);
     deliveries.keep(reply.deliveries);
     queryClient.setQueryData(countsQuery.queryKey, { ...counts, newOrders: newOrderIds.length });
     announceNews(deps, reply);
 
-    const refresh = (): void => void refreshChanged(queryClient, changes);
-    // After a failover every running phone is told `everything` at once, so each waits its turn.
-    const isReload = cursor !== undefined && changes[0]?.kind === 'everything';
-    if (isReload && newOrderIds.length === 0) {
-      clearTimeout(reloadTimer);
-      reloadTimer = setTimeout(refresh, Math.random() * RELOAD_SPREAD_MS);
-    } else {
-      refresh();
-    }
     cursor = reply.cursor;
+    if (changes.length > 0) queryClient.setQueryData(cursorQuery.queryKey, cursor);
+    isFirstReply = false;
   }
 
   function syncIn(delayMs: number): void {

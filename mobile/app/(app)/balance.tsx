@@ -40,11 +40,7 @@ export default function BalanceScreen(): ReactNode {
           />
         )
       }
-      footer={
-        items && (
-          <RecordPaymentButton entries={items} fetchBalance={fetchBalance} />
-        )
-      }
+      footer={items && <RecordPaymentButton entries={items} fetchBalance={fetchBalance} />}
     >
       <ListLeadContext value={lead}>
         <PagedList

@@ -74,7 +74,10 @@ export function UnsavedEditList({ entries }: { entries: UnsavedEntry[] }): React
           icon="trash-outline"
           tone="red"
           title={t('edits.discard.title')}
-          message={t('edits.discard.message', describeEdit(locale, discarding))}
+          message={t(
+            `edits.discard.${discarding.refusal ? 'refused' : 'waiting'}`,
+            describeEdit(locale, discarding),
+          )}
           confirmLabel={t('edits.discard.action')}
           onConfirm={() => discardEdit(queue, discarding.id)}
           onCancel={() => setDiscardingId(null)}

@@ -44,7 +44,7 @@ export function OrderDetail({ order, justReplaced }: OrderDetailProps): ReactNod
   const nextOrderId = useNextNewOrder(order);
   const next = nextMove(order);
   const isSellerOnTheWay = next === 'delivered';
-  useMarkOrderSeen(order.id);
+  useMarkOrderSeen(order);
   useMarkReadAbout(order.id, order.cancelledBy);
 
   if (question && isSettled(question, order)) setQuestion(null);

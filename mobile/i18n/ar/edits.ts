@@ -19,7 +19,8 @@ export const edits: Translation<typeof english> = {
     action: 'تجاهل',
     spoken: 'تجاهل: %{about}، %{does}',
     title: 'هل تتجاهل هذا التعديل؟',
-    message: '%{about}\n%{does}',
+    refused: '%{about}\n%{does}',
+    waiting: '%{about}\n%{does}\n\nإن كان قد وصل إلى ورّاق فسيبقى. راجعه عند عودة الاتصال.',
   },
 
   about: {

@@ -16,7 +16,9 @@ export const edits = {
     action: 'Discard',
     spoken: 'Discard: %{about}, %{does}',
     title: 'Discard this edit?',
-    message: '%{about}\n%{does}',
+    refused: '%{about}\n%{does}',
+    waiting:
+      '%{about}\n%{does}\n\nIf it has reached Warraq already, it stays. Check once you are connected.',
   },
 
   about: {

@@ -3,6 +3,7 @@ import type { SyncState } from '@warraq/domain/sync';
 
 import { keepNumbersInOrder } from '../../i18n/left-to-right';
 import { ringingOrderIds } from '../../stores/alerts';
+import { cached } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
 import { notificationPath } from './notification-path';
 import { cancellationAlert } from './order-alerts';
@@ -14,9 +15,13 @@ function isNews(id: string, knownIds: string[] | null): boolean {
   return knownIds !== null && !knownIds.includes(id);
 }
 
-function takeNewCancellations({ alerts }: Dependencies, orderIds: string[]): string[] {
+function takeNewCancellations(deps: Dependencies, orderIds: string[]): string[] {
+  const { alerts } = deps;
   const { knownCancelledIds, unseenCancelledIds } = alerts.getState();
-  const news = orderIds.filter((id) => isNews(id, knownCancelledIds));
+  // Release 1.0 kept no such list, so after an upgrade the orders in hand tell what is news.
+  const heldIds = cached(deps, ({ orders }) => orders.query)?.items.map(({ id }) => id);
+  const known = knownCancelledIds ?? orderIds.filter((id) => !heldIds?.includes(id));
+  const news = orderIds.filter((id) => isNews(id, known));
   alerts.setState({
     knownCancelledIds: orderIds,
     unseenCancelledIds: [...unseenCancelledIds, ...news],

@@ -19,13 +19,20 @@ export interface HeldRecords<Item> {
   reloadQuery: UseQueryOptions<'loaded'>;
   /** Holds each of these, unless the phone already has a later revision of it. */
   keep: (records: Item[]) => void;
+  /** Only for when history is fetched again too, since its lists rely on the ended ones. */
+  forgetEnded: () => void;
 }
 
-/** `unfinishedLists` are in the order in which a record passes through them, so none slips by. */
+interface Resource<Item> {
+  name: string;
+  isUnfinished: (record: Item) => boolean;
+  /** In the order in which a record passes through them, so that none slips by. */
+  unfinishedLists: ((cursor: string | null) => Promise<Page<Item>>)[];
+}
+
 export function holdRecords<Item extends Revised>(
   queryClient: QueryClient,
-  name: string,
-  unfinishedLists: ((cursor: string | null) => Promise<Page<Item>>)[],
+  { name, isUnfinished, unfinishedLists }: Resource<Item>,
 ): HeldRecords<Item> {
   const query = queryOptions<{ items: Item[] }>({
     queryKey: [name, 'held'],
@@ -43,6 +50,10 @@ export function holdRecords<Item extends Revised>(
     queryClient.setQueryData(query.queryKey, { items: [...latest.values()] });
   }
 
+  function keepOnly(isKept: (record: Item) => boolean): void {
+    queryClient.setQueryData(query.queryKey, { items: held().filter(isKept) });
+  }
+
   async function reload(): Promise<'loaded'> {
     const heldBefore = new Set(held());
     const listed: Item[] = [];
@@ -56,11 +67,13 @@ export function holdRecords<Item extends Revised>(
       } while (cursor);
     }
 
-    // An earlier copy that the lists do not repeat has ended, or a restored database undid it.
+    // An earlier copy that the lists contradict has ended, or a restored database undid it.
     const confirmed = byId(listed);
-    const isCurrent = (record: Item): boolean =>
-      !heldBefore.has(record) || confirmed.get(record.id)?.revision === record.revision;
-    queryClient.setQueryData(query.queryKey, { items: held().filter(isCurrent) });
+    function agreesWithLists(record: Item): boolean {
+      const listedCopy = confirmed.get(record.id);
+      return listedCopy ? listedCopy.revision === record.revision : !isUnfinished(record);
+    }
+    keepOnly((record) => !heldBefore.has(record) || agreesWithLists(record));
     keep(listed);
     return 'loaded';
   }
@@ -71,5 +84,5 @@ export function holdRecords<Item extends Revised>(
     meta: { saved: 'whole' },
   });
 
-  return { name, query, reloadQuery, keep };
+  return { name, query, reloadQuery, keep, forgetEnded: () => keepOnly(isUnfinished) };
 }

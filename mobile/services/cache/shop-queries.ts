@@ -24,6 +24,13 @@ export const countsQuery: UseQueryOptions<Counts> = {
   meta: { saved: 'whole' },
 };
 
+/** Saved beside the records, so that a launch's first sync brings what changed meanwhile. */
+export const cursorQuery: UseQueryOptions<string> = {
+  queryKey: ['syncCursor'],
+  queryFn: skipToken,
+  meta: { saved: 'whole' },
+};
+
 export function shopQuery({ http }: Dependencies): UseQueryOptions<Shop> {
   return {
     queryKey: ['shop'],
@@ -82,6 +89,7 @@ export function followShopQueries(deps: Dependencies): Unsubscribe {
   }
 
   return stopTogether([
+    follow(cursorQuery),
     follow(countsQuery),
     follow(orders.query),
     follow(orders.reloadQuery),

@@ -88,8 +88,11 @@ export function createEditActions(deps: Dependencies): EditActions {
       add({ resource: 'products', action: 'create', id, product });
       return id;
     },
-    queueProductChanges: (id, changes) =>
-      add({ resource: 'products', action: 'change', id, changes }),
+    queueProductChanges(id, { sectionId, ...changes }) {
+      // A move goes apart, so that a deleted section refuses nothing else.
+      if (sectionId) add({ resource: 'products', action: 'change', id, changes: { sectionId } });
+      add({ resource: 'products', action: 'change', id, changes });
+    },
     queueProductPhoto: (id, photo) => add({ resource: 'products', action: 'photo', id, photo }),
     queueBulkProductChanges({ ids: all, ...changes }) {
       for (const ids of groupIds(all))

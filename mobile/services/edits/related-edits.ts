@@ -2,11 +2,33 @@ import { creates, deletes, idsOf } from '../../stores/edit';
 import type { Edit } from '../../stores/edit';
 import type { QueueEntry } from '../../stores/edit-queue';
 
+const FLIPS = ['soldOut', 'hidden', 'hours'];
+
+/** The fields that an edit sets, with each day's own for the hours. */
+function fieldsOf(edit: Edit): string[] {
+  if (!('changes' in edit)) return [];
+  const days = 'hours' in edit.changes ? (edit.changes.hours ?? []) : [];
+  return [
+    ...Object.keys(edit.changes),
+    ...days.flatMap((day) => Object.keys(day).map((field) => `hours.${day.weekday}.${field}`)),
+  ];
+}
+
+function isFlip(edit: Edit): boolean {
+  return 'changes' in edit && Object.keys(edit.changes).every((field) => FLIPS.includes(field));
+}
+
+function setsAllOf(later: Edit, earlier: Edit): boolean {
+  const setByLater = new Set([...fieldsOf(later), ...idsOf(later)]);
+  return [...fieldsOf(earlier), ...idsOf(earlier)].every((part) => setByLater.has(part));
+}
+
 /** Whether `earlier` must no longer be sent once `later` is queued. */
 export function replaces(later: Edit, earlier: Edit): boolean {
-  // Replaying earlier flips would open a paused shop for a moment.
+  // Replaying earlier flips would open a closed shop, or sell what is sold out, for a moment.
   if (earlier.action === 'switch') return later.action === 'switch';
 
+  if (isFlip(earlier)) return setsAllOf(later, earlier);
   // Nothing waits for a photo, so it would arrive after the edit that takes it away.
   if (earlier.action !== 'photo' || later.resource !== earlier.resource) return false;
   const changes = 'changes' in later ? later.changes : {};

@@ -2,12 +2,16 @@ import type { Unsubscribe } from '../../device/device';
 import { waitingEntries } from '../../stores/edit-queue';
 import type { QueueEntry } from '../../stores/edit-queue';
 import type { Dependencies } from '../dependencies';
+import { jittered } from '../jittered';
 import { stopTogether } from '../stop-together';
 import { nextInLane } from './lanes';
 import type { Lane } from './lanes';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
+// Each try at a photo costs the seller its whole size.
+const LONGEST_PHOTO_RETRY_MS = 5 * 60_000;
+const EAGER_PHOTO_TRIES = 3;
 
 interface LaneWork {
   shopId: string;
@@ -75,8 +79,8 @@ export function runLane(
     retryTimer = setTimeout(() => {
       retryTimer = undefined;
       void sendWaiting();
-    }, retryMs);
-    retryMs = Math.min(retryMs * 2, LONGEST_RETRY_MS);
+    }, jittered(retryMs));
+    retryMs = Math.min(retryMs * 2, lane === 'photos' ? LONGEST_PHOTO_RETRY_MS : LONGEST_RETRY_MS);
   }
 
   /** A rest that one edit has earned does not hold up an edit that has never failed. */
@@ -87,6 +91,12 @@ export function runLane(
     return next !== undefined && (!isResting || !(next.id in queue.getState().failures));
   }
 
+  /** A photo that keeps failing takes the app offline itself, so coming online says nothing for it. */
+  function isPhotoStuck(): boolean {
+    const failures = queue.getState().failures[nextEntry()?.id ?? ''] ?? 0;
+    return lane === 'photos' && failures >= EAGER_PHOTO_TRIES;
+  }
+
   void sendWaiting();
   return stopTogether([
     queue.subscribe(({ entries }) => {
@@ -95,7 +105,7 @@ export function runLane(
       if (mayStart()) void sendWaiting();
     }),
     connection.subscribe((state) => {
-      if (state === 'online') void sendWaiting();
+      if (state === 'online' && !isPhotoStuck()) void sendWaiting();
     }),
     () => {
       stopped = true;

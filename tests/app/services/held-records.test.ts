@@ -44,10 +44,45 @@ describe('an order', () => {
     expect(app.orders()).toMatchObject([{ status: 'preparing' }]);
   });
 
-  test('that ended while the app was closed is let go', async () => {
+  test('that has ended is still held after the lists are loaded again', async () => {
+    const { seller, order, app } = await shopWithNewOrder();
+    await seller.takeTo(order, 'delivered');
+    await expect.poll(app.orders).toMatchObject([{ status: 'delivered' }]);
+
+    await app.services.queryClient.refetchQueries({
+      queryKey: app.services.orders.reloadQuery.queryKey,
+    });
+
+    expect(app.orders()).toMatchObject([{ status: 'delivered' }]);
+  });
+
+  test('that changed while the app was closed arrives with the sync alone', async () => {
+    const { seller, order, app } = await shopWithNewOrder();
+    app.network.holdRequest('GET /orders');
+
+    await app.restart(() => seller.takeTo(order, 'accepted'));
+
+    await expect.poll(app.orders).toMatchObject([{ status: 'accepted' }]);
+  });
+
+  test('that ended in an earlier run is let go', async () => {
+    const { seller, order, app } = await shopWithNewOrder();
+    await seller.takeTo(order, 'delivered');
+    await app.syncAfter(app.services.syncNow);
+    await app.syncAfter(app.services.syncNow);
+
+    await app.restart();
+
+    await expect.poll(app.orders).toEqual([]);
+  });
+
+  test('that ended before an expired cursor is let go', async () => {
     const { seller, order, app } = await shopWithNewOrder();
 
-    await app.restart(() => seller.takeTo(order, 'delivered'));
+    await app.restart(async () => {
+      app.disk.rows.delete('cache/["syncCursor"]');
+      await seller.takeTo(order, 'delivered');
+    });
 
     await expect.poll(app.orders).toEqual([]);
   });

@@ -5,7 +5,7 @@ import { runServices } from '../../support/run-services';
 import { serverForThisFile } from '../../support/server-per-file';
 import savedDisk from './disk-version-1.json';
 
-const { url } = await serverForThisFile();
+const { url, openShop, customer } = await serverForThisFile();
 
 describe.each([1, 2])('at launch %i, offline, the disk of version 1 still has', (launches) => {
   async function upgradedApp() {
@@ -57,4 +57,17 @@ describe.each([1, 2])('at launch %i, offline, the disk of version 1 still has', 
   test('the orders in hand', async () => {
     expect((await upgradedApp()).orders()).toMatchObject([{ status: 'new', total: 4_500 }]);
   });
+});
+
+test('an order cancelled between the last run of version 1 and the next launch sounds', async () => {
+  const seller = await openShop();
+  const order = await seller.placeOrder();
+  const app = await runServices(url, seller);
+
+  await app.restart(async () => {
+    app.disk.rows.set('alerts/heard', JSON.stringify(savedDisk['alerts/heard']));
+    await customer.post(`/customer/orders/${order.id}/cancel`);
+  });
+
+  await expect.poll(() => app.sound.chimes).toBe(1);
 });
