@@ -30,7 +30,10 @@ export const alerts: Translation<typeof english> = {
   },
   subtitle: 'على هذا الهاتف',
   verdict: {
-    rings: { title: 'هذا الهاتف سيرنّ', message: 'حتى وأنت في تطبيق آخر أو الشاشة مطفأة.' },
+    rings: {
+      title: 'هذا الهاتف سيرنّ',
+      message: 'حتى وأنت في تطبيق آخر أو الشاشة مطفأة. لا تضع الهاتف على الصامت.',
+    },
     batteryLimited: {
       title: 'بقيت خطوة واحدة',
       message: 'توفير البطارية قد يوقف الرنين والشاشة مطفأة.',

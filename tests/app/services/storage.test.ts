@@ -158,9 +158,10 @@ describe('the saved cache', () => {
 describe('the saved queue', () => {
   test('holds more than Android can read in one row', async () => {
     const app = await runServices(url, await pendingShop());
-    const ids = Array.from({ length: 10_000 }, () => app.device.newId());
+    const newIds = () => Array.from({ length: 10_000 }, () => app.device.newId());
     app.setAirplaneMode(true);
-    for (let tap = 0; tap < 6; tap += 1) app.edits.queueBulkProductChanges({ ids, hidden: true });
+    for (let tap = 0; tap < 6; tap += 1)
+      app.edits.queueBulkProductChanges({ ids: newIds(), hidden: true });
 
     await app.restart();
 
