@@ -11,8 +11,12 @@ import type { Seller } from '../../support/seller';
 import { showScreen } from '../../support/show-screen';
 import { MOVE } from './show-order';
 
+/** Sync is held up: its first answer refreshes the list, at a moment that a test cannot foresee. */
 async function showActive(seller: Seller) {
-  const phone = await showScreen(<OrdersScreen />, { as: seller });
+  const phone = await showScreen(<OrdersScreen />, {
+    as: seller,
+    prepare: ({ network }) => void network.holdRequest('GET /sync'),
+  });
   await tap(/^Active · /, 'tab');
   return phone;
 }
@@ -105,9 +109,11 @@ describe('what a card points out', () => {
   });
 
   test('a request to cancel', async () => {
-    const { seller, order } = await showActiveWith('ready');
-
+    const seller = await world.openShop();
+    const order = await seller.orderIn('ready');
     await ok(seller.api.put(`/orders/${order.id}/cancel-request`, { reason: 'cannot_supply' }));
+
+    await showActive(seller);
 
     expect(await screen.findByText('Cancel requested')).toBeOnTheScreen();
   });
