@@ -1,3 +1,4 @@
+import { lineTotal } from '@warraq/domain/order';
 import { beforeAll, expect, test } from 'vitest';
 
 import { startPlatform } from '../support/platform';
@@ -19,6 +20,7 @@ const idsOf = (records: { id: string }[]) => records.map(({ id }) => id).sort();
 const storedOrder = (orderId: string) => outcome.orders.find(({ id }) => id === orderId);
 const historyOf = (orderId: string) =>
   storedOrder(orderId)?.statusEvents.map(({ status }) => status) ?? [];
+const sum = (amounts: number[]) => amounts.reduce((total, amount) => total + amount, 0);
 const repeatsIn = (values: unknown[]) => values.length - new Set(values).size;
 
 test('no server ends by itself', () => {
@@ -103,6 +105,48 @@ test('every order agrees with its delivery', () => {
 
   expect(outcome.deliveries.map(({ orderId }) => storedOrder(orderId))).toMatchObject(
     outcome.deliveries.map(({ id, status }) => ({ ...orderAfter[status], deliveryId: id })),
+  );
+});
+
+test('every total, reduced or not, is the one that the seller was told', () => {
+  expect(outcome.orders.filter(({ itemsChangedAt }) => itemsChangedAt)).not.toHaveLength(0);
+  expect(
+    outcome.acknowledged.filter(({ orderId, total }) => storedOrder(orderId)?.total !== total),
+  ).toEqual([]);
+});
+
+test('every total is the sum of its lines and its delivery fee', () => {
+  expect(
+    outcome.orders.filter(
+      ({ items, deliveryFee, total }) => sum(items.map(lineTotal)) + deliveryFee !== total,
+    ),
+  ).toEqual([]);
+});
+
+test("every driver collects the order's total", () => {
+  expect(
+    outcome.deliveries.filter(
+      ({ orderId, cashToCollect }) => storedOrder(orderId)?.total !== cashToCollect,
+    ),
+  ).toEqual([]);
+});
+
+test("every balance is the drivers' cash, less their fees and the acknowledged payments", () => {
+  function expectedBalance(shopId: string) {
+    const delivered = outcome.deliveries.filter(
+      (trip) => trip.shopId === shopId && trip.status === 'delivered',
+    );
+    const payments = outcome.acknowledged.filter(
+      ({ orderId }) => storedOrder(orderId)?.shopId === shopId,
+    );
+    return (
+      sum(delivered.map(({ cashToCollect, fee }) => cashToCollect - fee)) -
+      sum(payments.map(({ payment }) => payment ?? 0))
+    );
+  }
+
+  expect(outcome.balances).toEqual(
+    outcome.balances.map(({ shopId }) => ({ shopId, balance: expectedBalance(shopId) })),
   );
 });
 

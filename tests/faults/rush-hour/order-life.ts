@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { CourierStandIn } from '@warraq/dev-server/courier/stand-in';
@@ -11,7 +12,10 @@ import type { Seller } from '../../support/seller';
 export interface Acknowledged {
   orderId: string;
   statuses: OrderStatus[];
+  /** The total that the seller was last told. */
+  total: number;
   deliveryId?: string;
+  payment?: number;
 }
 
 interface Cast {
@@ -36,9 +40,15 @@ async function insist(request: () => Promise<AxiosResponse>) {
   throw new Error('The platform did not come back');
 }
 
-async function sendDriver({ seller, courier, random }: Cast, orderId: string) {
+/** A reduction that comes between the quote and the booking calls for a new quote. */
+async function book(seller: Seller, orderId: string) {
   const { quoteId } = await ok(insist(() => seller.api.post('/deliveries/quote', { orderId })));
-  const { id } = await ok(insist(() => seller.api.post('/deliveries', { quoteId })));
+  const answer = insist(() => seller.api.post('/deliveries', { quoteId }));
+  return (await answer).data.code === 'quote_expired' ? book(seller, orderId) : ok(answer);
+}
+
+async function sendDriver({ seller, courier, random }: Cast, orderId: string) {
+  const { id } = await book(seller, orderId);
   if (courier.company.lookUp(id) === 'not_booked') return id;
 
   for (const status of [
@@ -53,25 +63,38 @@ async function sendDriver({ seller, courier, random }: Cast, orderId: string) {
   return id;
 }
 
+async function recordPayment({ seller, random }: Cast) {
+  const path = `/cash/payments/${randomUUID()}`;
+  const amount = random.pick([-2_000, 5_000, 20_000]);
+  await ok(insist(() => seller.api.put(path, { amount })));
+  return amount;
+}
+
 /** Lives one order as its customer, seller and driver would, and returns what the servers acknowledged. */
 export async function liveOneOrder(cast: Cast): Promise<Acknowledged> {
   const { seller, productId, customer, random } = cast;
   const request = await seller.orderRequest({ items: [{ productId, qty: 1 + random.below(3) }] });
   const orderId = request.id;
-  const acknowledged: Acknowledged = { orderId, statuses: [] };
+  const { total } = await ok(insist(() => customer.post('/customer/orders', request)));
+  const acknowledged: Acknowledged = { orderId, statuses: [], total };
 
   async function record(send: () => Promise<AxiosResponse>) {
     const { status, data } = await insist(send);
     if (status === 200) acknowledged.statuses.push(data.status);
   }
   async function move(...statuses: OrderStatus[]) {
-    for (const to of statuses)
-      await record(() =>
-        seller.api.post(`/orders/${orderId}/transition`, { to, reason: 'too_busy' }),
-      );
+    for (const to of statuses) {
+      const transition = { to, reason: 'too_busy', moveId: randomUUID() };
+      await record(() => seller.api.post(`/orders/${orderId}/transition`, transition));
+    }
+  }
+  async function perhapsReduce() {
+    if (!random.chance(0.3)) return;
+    const lines = [{ index: 0, qty: 1 }];
+    const { data } = await insist(() => seller.api.patch(`/orders/${orderId}/items`, { lines }));
+    acknowledged.total = (data.current ?? data).total;
   }
 
-  await ok(insist(() => customer.post('/customer/orders', request)));
   switch (
     random.pick(['unanswered', 'race', 'rejected', 'self', 'self', 'driver', 'driver', 'driver'])
   ) {
@@ -85,11 +108,13 @@ export async function liveOneOrder(cast: Cast): Promise<Acknowledged> {
       await move('rejected');
       break;
     case 'self':
+      await perhapsReduce();
       await move('accepted', 'preparing', 'ready', 'out_for_delivery', 'delivered');
       break;
     case 'driver':
       await move('accepted', 'preparing', 'ready');
-      acknowledged.deliveryId = await sendDriver(cast, orderId);
+      [acknowledged.deliveryId] = await Promise.all([sendDriver(cast, orderId), perhapsReduce()]);
   }
+  if (random.chance(0.1)) acknowledged.payment = await recordPayment(cast);
   return acknowledged;
 }

@@ -1,8 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 
+import { ok } from '../../support/caller';
 import type { Platform } from '../../support/platform';
 import { seededRandom } from '../../support/seeded-random';
+import type { Seller } from '../../support/seller';
 import { openCounter } from './counter';
 import { startLossyBalancer } from './lossy-balancer';
 import { liveOneOrder } from './order-life';
@@ -27,6 +29,10 @@ async function settleDeliveries({ db }: Platform) {
   await waitUntil(
     async () => (await db.selectFrom('delivery_checks').selectAll().execute()).length === 0,
   );
+}
+
+async function balanceOf({ shop, api }: Seller) {
+  return { shopId: shop.id, balance: (await ok(api.get('/cash/balance'))).balance };
 }
 
 /** Works through the orders on two servers while things break, then lets everything settle by itself. */
@@ -82,6 +88,7 @@ export async function runRushHour(platform: Platform, orderCount: number, seed: 
       orders: await db.selectFrom('orders').selectAll().execute(),
       deliveries: await db.selectFrom('deliveries').selectAll().execute(),
       notifications: await db.selectFrom('notifications').selectAll().execute(),
+      balances: await Promise.all(counters.map(({ seller }) => balanceOf(seller))),
       drivers: courier.company.bookings(),
     };
   } finally {
