@@ -5,7 +5,7 @@ import { useCancellation } from '../../hooks/useAlerts';
 import { useOrder } from '../../hooks/useOrders';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
-import { Floating } from './Floating';
+import { AlertRoom } from './AlertRoom';
 
 export function CancellationAlert(): ReactNode {
   const cancellation = useCancellation();
@@ -20,7 +20,7 @@ function CancelledOrder({ orderId, dismiss }: { orderId: string; dismiss: () => 
     : t('alerts.anOrderCancelled');
 
   return (
-    <Floating announcement={title}>
+    <AlertRoom announcement={title}>
       <Banner
         tone="red"
         icon="close-circle"
@@ -32,6 +32,6 @@ function CancelledOrder({ orderId, dismiss }: { orderId: string; dismiss: () => 
         }}
         onDismiss={dismiss}
       />
-    </Floating>
+    </AlertRoom>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useDiskProblem } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
-import { Floating } from './Floating';
+import { AlertRoom } from './AlertRoom';
 
 export function DiskProblemAlert(): ReactNode {
   const { t } = useLocale();
@@ -12,7 +12,7 @@ export function DiskProblemAlert(): ReactNode {
 
   const title = t(`alerts.disk.${problem}.title`);
   return (
-    <Floating announcement={title}>
+    <AlertRoom announcement={title}>
       <Banner
         tone="red"
         icon="warning"
@@ -20,6 +20,6 @@ export function DiskProblemAlert(): ReactNode {
         message={t(`alerts.disk.${problem}.message`)}
         onDismiss={dismiss}
       />
-    </Floating>
+    </AlertRoom>
   );
 }

@@ -8,7 +8,7 @@ import { discardEdit, lacksSection } from '../../services/edits/unsaved-edits';
 import { creates } from '../../stores/edit';
 import { explainRefusal } from '../edits/describe-edit';
 import { Banner } from '../ui/Banner';
-import { Floating } from './Floating';
+import { AlertRoom } from './AlertRoom';
 
 export function RefusedEditAlert(): ReactNode {
   const locale = useLocale();
@@ -26,7 +26,7 @@ export function RefusedEditAlert(): ReactNode {
   const more = others.length > 0 ? [t('edits.undone.more', { count: others.length })] : [];
 
   return (
-    <Floating announcement={title}>
+    <AlertRoom announcement={title}>
       <Banner
         tone="amber"
         icon="arrow-undo"
@@ -39,6 +39,6 @@ export function RefusedEditAlert(): ReactNode {
         // What was typed for a new product is thrown away only from the list, after a question.
         onDismiss={isNew ? undefined : () => discardEdit(queue, id)}
       />
-    </Floating>
+    </AlertRoom>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useUnfinishedProduct } from '../../hooks/useUnfinishedProduct';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
-import { Floating } from './Floating';
+import { AlertRoom } from './AlertRoom';
 
 export function UnfinishedProductAlert(): ReactNode {
   const { t } = useLocale();
@@ -12,7 +12,7 @@ export function UnfinishedProductAlert(): ReactNode {
 
   const title = t('alerts.unfinishedProduct.title');
   return (
-    <Floating announcement={title}>
+    <AlertRoom announcement={title}>
       <Banner
         tone="blue"
         icon="create"
@@ -20,6 +20,6 @@ export function UnfinishedProductAlert(): ReactNode {
         action={{ label: t('alerts.unfinishedProduct.action'), onPress: product.resume }}
         onDismiss={product.discard}
       />
-    </Floating>
+    </AlertRoom>
   );
 }

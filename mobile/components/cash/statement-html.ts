@@ -1,8 +1,8 @@
 import type { BalanceEntry, Statement } from '@warraq/domain/cash-balance';
 
 import type { Locale } from '../../i18n/locales';
-import { slipPage, typed } from '../../services/slip/slip-page';
-import type { Letterhead } from '../../services/slip/slip-page';
+import { slipPage, typed } from '../slip/slip-page';
+import type { Letterhead } from '../slip/slip-page';
 import { debtorOf, describeEntry } from './balance-words';
 
 function entryHtml(entry: BalanceEntry, locale: Locale): string {

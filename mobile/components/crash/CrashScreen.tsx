@@ -9,9 +9,9 @@ import { useServices } from '../../contexts/services';
 import { useConnection } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { sendCrashReport } from '../../services/api/crash-reports';
-import { describeCrash } from '../../services/describe-crash';
 import { EmptyState } from '../ui/EmptyState';
 import { ScrollBody } from '../ui/ScrollBody';
+import { describeCrash } from './describe-crash';
 
 function useCrashReport(error: unknown): void {
   const { http, settings } = useServices();

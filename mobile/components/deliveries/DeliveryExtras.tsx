@@ -3,8 +3,8 @@ import type { Delivery } from '@warraq/domain/delivery';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useSlip } from '../../hooks/ui/useSlip';
 import { useLocale } from '../../i18n/useLocale';
+import { useSlip } from '../slip/useSlip';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { SlipRows } from '../ui/SlipRows';

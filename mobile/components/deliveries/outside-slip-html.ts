@@ -1,8 +1,8 @@
 import type { Delivery } from '@warraq/domain/delivery';
 
 import type { Locale } from '../../i18n/locales';
-import { customerHtml, slipPage } from '../../services/slip/slip-page';
-import type { Letterhead } from '../../services/slip/slip-page';
+import { customerHtml, slipPage } from '../slip/slip-page';
+import type { Letterhead } from '../slip/slip-page';
 import { orderName } from './delivery-words';
 
 /** The page that goes in an outside order's bag. The note is for the driver, so it stays off. */

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 
 import { useServices } from '../../contexts/services';
 import { useCall } from '../../hooks/ui/useCall';
-import { useSlip } from '../../hooks/ui/useSlip';
 import { useLocale } from '../../i18n/useLocale';
-import { slipHtml } from '../../services/slip/slip-html';
+import { slipHtml } from '../slip/slip-html';
+import { useSlip } from '../slip/useSlip';
 import { RowGroup } from '../ui/RowGroup';
 import { SettingsRow } from '../ui/SettingsRow';
 import { SlipRows } from '../ui/SlipRows';

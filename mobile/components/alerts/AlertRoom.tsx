@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 
-interface FloatingProps {
+interface AlertRoomProps {
   /** What a screen reader says as it appears. */
   announcement: string;
   children: ReactNode;
 }
 
 /** A banner's own room above every screen. */
-export function Floating({ announcement, children }: FloatingProps): ReactNode {
+export function AlertRoom({ announcement, children }: AlertRoomProps): ReactNode {
   useAnnouncement(announcement);
   return <View className="bg-surface px-2 py-1">{children}</View>;
 }

@@ -1,10 +1,10 @@
 import { useServices } from '../../contexts/services';
 import { useToast } from '../../contexts/toast';
+import { useOneAtATime } from '../../hooks/ui/useOneAtATime';
+import { useShop } from '../../hooks/useShop';
 import type { Locale } from '../../i18n/locales';
 import { useLocale } from '../../i18n/useLocale';
-import type { Letterhead } from '../../services/slip/slip-page';
-import { useShop } from '../useShop';
-import { useOneAtATime } from './useOneAtATime';
+import type { Letterhead } from './slip-page';
 
 /** Prints a page, or shares it as a PDF of that name. */
 export function useSlip(
