@@ -14,7 +14,7 @@ import {
 import { systemTexts, toLocale } from './system-texts';
 
 // Both stores want a higher number with every upload.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 // The Android template and our libraries ask for these, and the app uses none of them.
 const UNUSED_ANDROID_PERMISSIONS = [
