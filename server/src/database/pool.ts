@@ -1,5 +1,4 @@
 import { Socket } from 'node:net';
-import { callbackify } from 'node:util';
 
 import pg from 'pg';
 
@@ -56,14 +55,15 @@ export function createPool(
   databaseUrl: string,
   { maxConnections = 10, silenceMs = SILENCE_MS }: PoolOptions = {},
 ): pg.Pool {
-  const pool = new pg.Pool({
+  const config = {
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     stream: () => socketClosedAfter(silenceMs),
-    verify: callbackify(setUpConnection),
+    onConnect: setUpConnection,
     types,
-  });
+  };
+  const pool = new pg.Pool(config);
   pool.on('error', ignoreDroppedConnection);
   pool.on('connect', (client) => client.on('error', ignoreDroppedConnection));
   return pool;
