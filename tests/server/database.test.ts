@@ -9,6 +9,8 @@ const db = connectDatabase(database.url, { maxConnections: 1 });
 afterAll(() => db.destroy().then(database.drop));
 
 const rowsOf = async (query) => (await query.execute(db)).rows;
+const preparedStatementsWith = (text: string) =>
+  rowsOf(sql`select from pg_prepared_statements where strpos(statement, ${text}) > 0`);
 
 test.each([
   ['2027-01-08 12:30:00+03', '2027-01-08T09:30:00.000Z'],
@@ -22,9 +24,13 @@ test('a statement is prepared once, whatever its values', async () => {
   await rowsOf(sql`select ${1}::integer as counted`);
   await rowsOf(sql`select ${2}::integer as counted`);
 
-  expect(
-    await rowsOf(sql`select from pg_prepared_statements where statement like ${'%as counted'}`),
-  ).toHaveLength(1);
+  expect(await preparedStatementsWith('as counted')).toHaveLength(1);
+});
+
+test('a page is planned afresh each time', async () => {
+  await rowsOf(sql`select 1 as paged order by paged limit ${50}`);
+
+  expect(await preparedStatementsWith('as paged')).toEqual([]);
 });
 
 test('a query for every column survives a migration that adds one', async () => {

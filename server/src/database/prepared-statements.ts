@@ -11,7 +11,9 @@ function canBePrepared(text: string): boolean {
   const isSeveralStatements = text.includes(';');
   // A prepared `select *` fails from the moment that a newer server's migration adds a column.
   const asksForEveryColumn = /(?:select |returning |\.)\*/.test(text);
-  return !isSeveralStatements && !asksForEveryColumn;
+  // PostgreSQL would settle on one plan for an average shop, which sorts a large shop's whole history.
+  const readsAPage = / order by .* limit /s.test(text);
+  return !isSeveralStatements && !asksForEveryColumn && !readsAPage;
 }
 
 function nameOf(text: string, values: readonly unknown[]): string | undefined {
