@@ -1,6 +1,7 @@
 import type { InferType } from 'yup';
 
 import { choiceField, patternField, recordOf, textField } from './fields';
+import { schoolStages } from './school';
 import { sheetColumns } from './spreadsheet';
 import type { SheetColumn } from './spreadsheet';
 
@@ -19,6 +20,7 @@ export const importChoicesSchema = recordOf({
   columns: patternField(new RegExp(`^${WORD}(?:[,;]${WORD})*$`), 'invalid').optional(),
   section: textField('name').optional(),
   sectionFrom: choiceField(['sheets']).optional(),
+  stage: choiceField(schoolStages).optional(),
   prices: choiceField(['rounded']).optional(),
   similar: choiceField(['same', 'new']).optional(),
 });

@@ -169,8 +169,12 @@ export interface ImportReport {
   layouts: TableLayout[];
   /** Columns that the rows need and the file lacks. Each is one of the problems too. */
   missingColumns: SheetColumn[];
-  /** New products whose section no cell or heading row gives. */
+  /** New products whose section no cell gives, so that the seller may choose it. */
   withoutSection: number;
+  /** Changed products whose rows have an id and no export code, so that every cell applies. */
+  withoutExportCode: number;
+  /** Products that keep their Sold out and Hidden, being newer than an export of release 1.0. */
+  stockKept: number;
   /** Prices that the choice `prices=rounded` rounds. Without it, each is a problem. */
   offStepPrices: number;
   /** Rows that are like a product of the menu: taken as that product, or as a new one. */

@@ -238,3 +238,24 @@ test('importing waits for the menu edits that are still on the phone', async () 
 
   expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeDisabled();
 });
+
+test('grades with no stage take the one that the seller chooses', async () => {
+  await openWith('Name,Section,Grade,Price\nMaths,Books,6,3000');
+  await tap('Choose a file');
+
+  await tap('Primary', 'radio');
+  await tap('Preview 1 product');
+
+  expect(await screen.findByText('6th primary')).toBeOnTheScreen();
+});
+
+test('the preview of a file with ids and no export codes says that every cell applies', async () => {
+  const seller = await world.pendingShop();
+  const { id } = await seller.addProduct({ price: 1_500 });
+  const phone = await showScreen(<SpreadsheetScreen />, { as: seller });
+  phone.documents.next = { name: 'old.csv', bytes: Buffer.from(`ID,Price\n${id},500`) };
+
+  await tap('Choose a file');
+
+  expect(await screen.findByText(/Every cell applies/)).toBeOnTheScreen();
+});

@@ -108,6 +108,26 @@ scene('spreadsheet-supplier', async ({ app, server, language, snap }) => {
   await app.scrollToEnd();
 });
 
+scene('spreadsheet-questions', async ({ app, server, language, snap }) => {
+  const seller = await server.pendingShop({ language });
+  await seller.addSection({ nameAr: 'الأقلام' });
+  const { id } = await seller.addProduct({ name: 'قلم', soldOut: true });
+  await app.open('/spreadsheet', { as: seller });
+
+  const grades = 'اسم الكتاب,الصف,السعر\nالكتب\nالرياضيات,6,3000\nالملازم\nالعلوم,6,4000';
+  await app.chooseFile(app.button('spreadsheet.choose'), csv(grades));
+  await app.press('spreadsheet.columns.preview', { count: 2 });
+  await snap('stage');
+  await app.scrollToEnd();
+  await snap('titles');
+
+  await app.open('/spreadsheet');
+  const oldExport = `Name,Section,Price,Type,Stage,Grade,Branch,Description,Sold out,Hidden,ID
+قلم,الأقلام,750,,,,,,No,No,${id}`;
+  await app.chooseFile(app.button('spreadsheet.choose'), csv(oldExport));
+  await app.button('spreadsheet.apply').waitFor();
+});
+
 scene('spreadsheet-checking', async ({ app, server, language, snap }) => {
   const { faulty } = files[language];
   await app.open('/spreadsheet', { as: await server.pendingShop({ language }) });

@@ -2,6 +2,7 @@
 import type { Product, Section } from '@warraq/domain/menu';
 import type { NewProduct } from '@warraq/domain/menu-changes';
 import { foldName } from '@warraq/domain/text';
+import { twinKey } from '@warraq/domain/twins';
 
 import { memoize } from '../../services/memoize';
 
@@ -17,15 +18,6 @@ export function sectionNamed(sections: Section[], name: string): Section | undef
 
 /** Whether one of the products has the same name, type and author, for the same grade. */
 export function hasTwin(products: Product[], wanted: NewProduct): boolean {
-  const { kind, stage = 'none', grade = null, branch = null } = wanted;
-  const [name, author] = [wanted.name, wanted.author ?? ''].map(foldName);
-  return products.some(
-    (product) =>
-      product.kind === kind &&
-      product.stage === stage &&
-      product.grade === grade &&
-      product.branch === branch &&
-      foldedNameOf(product) === name &&
-      foldName(product.author ?? '') === author,
-  );
+  const [name, key] = [foldName(wanted.name), twinKey(wanted)];
+  return products.some((product) => foldedNameOf(product) === name && twinKey(product) === key);
 }

@@ -11,12 +11,13 @@ import type { ReactNode } from 'react';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
 import { Screen } from '../ui/Screen';
-import { countProductRows, faultIn, matchesIn } from './column-matches';
+import { countProductRows, faultIn, lacksStageColumn, matchesIn } from './column-matches';
 import { EncodingNotice } from './EncodingNotice';
 import { LayoutCard } from './LayoutCard';
 import { LeftOutNotice } from './LeftOutNotice';
 import { SectionSourceCard } from './SectionSourceCard';
 import type { SectionSource } from './SectionSourceCard';
+import { StageCard } from './StageCard';
 import type { ReportStep } from './useMenuImport';
 
 interface MatchColumnsScreenProps {
@@ -25,16 +26,21 @@ interface MatchColumnsScreenProps {
   onBack: () => void;
 }
 
-/** Not when every row that was read has a section already, as under heading rows. */
+/** Not when every row that was read is of a product that the menu has. */
 function mayNeedSection(report: ImportReport, matches: ColumnMatch[]): boolean {
   const lacksColumn = matches.some((match) => isImportable(match) && !match.includes('section'));
   return lacksColumn && (report.withoutSection > 0 || !matchesIn(report).every(isImportable));
 }
 
+function hasTitles(report: ImportReport): boolean {
+  return report.withoutSection > 0 && !report.missingColumns.includes('section');
+}
+
 function firstSource({ report, choices }: ReportStep, sheets: string[]): SectionSource {
-  const usesSheets = report.withoutSection > 0 && !report.missingColumns.includes('section');
-  const suitsSheets = sheets.length > (usesSheets ? 0 : 1) && choices.section === undefined;
-  return { from: suitsSheets ? 'sheets' : 'oneSection', name: choices.section ?? '' };
+  if (choices.section) return { from: 'oneSection', name: choices.section };
+  if (choices.sectionFrom) return { from: 'sheets', name: '' };
+  if (hasTitles(report)) return { from: 'titles', name: '' };
+  return { from: sheets.length > 1 ? 'sheets' : 'oneSection', name: '' };
 }
 
 /** A step of the import, so going back from it leads to the preview and keeps the file. */
@@ -44,6 +50,7 @@ export function MatchColumnsScreen({ step, onChoose, onBack }: MatchColumnsScree
   const sheets = [...new Set(report.layouts.flatMap((layout) => layout.sheets))];
   const [matches, setMatches] = useState(() => matchesIn(report));
   const [source, setSource] = useState(() => firstSource(step, sheets));
+  const [stage, setStage] = useState(choices.stage);
   const [hasTried, setHasTried] = useState(false);
   usePreventRemove(true, onBack);
 
@@ -54,14 +61,17 @@ export function MatchColumnsScreen({ step, onChoose, onBack }: MatchColumnsScree
   const section = needsName ? check(textField('name'), source.name) : undefined;
   const fault = faultIn(matches, report.missingColumns);
   const nameError = section?.ok === false ? section.fields.body : undefined;
+  const wasStageMissing = report.missingColumns.includes('stage') || choices.stage !== undefined;
+  const asksStage = wasStageMissing && matches.some(lacksStageColumn);
 
   function preview(): void {
     setHasTried(true);
-    if (fault || section?.ok === false) return;
+    if (fault || section?.ok === false || (asksStage && !stage)) return;
     onChoose({
       columns: formatColumnMatches(matches),
       section: section?.value,
       sectionFrom: sectionFrom === 'sheets' ? sectionFrom : undefined,
+      stage: asksStage ? stage : undefined,
     });
   }
 
@@ -81,6 +91,13 @@ export function MatchColumnsScreen({ step, onChoose, onBack }: MatchColumnsScree
       }
     >
       <EncodingNotice encoding={choices.encoding} onChoose={onChoose} />
+      {asksStage && (
+        <StageCard
+          value={stage}
+          error={hasTried && !stage ? t('errors.fields.stage_required') : undefined}
+          onChange={setStage}
+        />
+      )}
       {report.layouts.map((layout, at) => (
         <LayoutCard
           key={at}
@@ -94,6 +111,7 @@ export function MatchColumnsScreen({ step, onChoose, onBack }: MatchColumnsScree
       ))}
       {sectionFrom && (
         <SectionSourceCard
+          hasTitles={hasTitles(report)}
           sheets={sheets}
           value={source}
           error={hasTried && nameError ? t(`errors.fields.${nameError}`) : undefined}

@@ -53,11 +53,20 @@ function ProblemsNotice({ step, onChoose }: ReportNoticesProps): ReactNode {
 export function ReportNotices({ step, onChoose }: ReportNoticesProps): ReactNode {
   const { t } = useLocale();
   const { report, choices } = step;
-  const { problemCount, offStepPrices, similar, newSections } = report;
+  const { problemCount, offStepPrices, similar, newSections, withoutExportCode, stockKept } =
+    report;
   return (
     <>
       {problemCount > 0 && <ProblemsNotice step={step} onChoose={onChoose} />}
       <EncodingNotice encoding={choices.encoding} onChoose={onChoose} />
+      {withoutExportCode + stockKept > 0 && (
+        <Banner
+          tone="amber"
+          icon="time-outline"
+          title={t('spreadsheet.oldExport.title')}
+          message={t(`spreadsheet.oldExport.${stockKept > 0 ? 'keepsStock' : 'appliesAll'}`)}
+        />
+      )}
       {readingsOfSimilarRows
         .filter(({ taken }) => similar[taken] > 0)
         .map(({ taken, other }) => (

@@ -24,8 +24,7 @@ function describePlace({ sheet, row }: Partial<RowPlace>, t: Translate): string 
   return [row && t('spreadsheet.row', { row }), sheet].filter(Boolean).join(' · ');
 }
 
-function explainProblem({ code, column }: ImportProblem, t: Translate): string {
-  if (code === 'invalid' && column === 'subject') return t('spreadsheet.subjectUnknown');
+function explainProblem({ code }: ImportProblem, t: Translate): string {
   return t(isFieldErrorCode(code) ? `errors.fields.${code}` : `spreadsheet.problems.${code}`);
 }
 

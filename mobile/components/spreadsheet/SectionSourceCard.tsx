@@ -10,15 +10,17 @@ import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 
-const sources = ['sheets', 'oneSection'] as const;
+const sources = ['titles', 'sheets', 'oneSection'] as const;
 
 export interface SectionSource {
   from: (typeof sources)[number];
-  /** As typed. It is kept while the sheets' names are chosen. */
+  /** As typed. It is kept while another source is chosen. */
   name: string;
 }
 
 interface SectionSourceCardProps {
+  /** Whether the file's heading rows or sheet names may give each row a section unasked. */
+  hasTitles: boolean;
   sheets: string[];
   value: SectionSource;
   error: string | undefined;
@@ -27,6 +29,7 @@ interface SectionSourceCardProps {
 
 /** Asks where new products go when no column names their section. */
 export function SectionSourceCard({
+  hasTitles,
   sheets,
   value,
   error,
@@ -36,15 +39,17 @@ export function SectionSourceCard({
   const sections = useMenu().menu?.sections ?? [];
   const names = [...new Set(sections.map((section) => sectionName(section, language)))];
   const setName = (name: string): void => onChange({ ...value, name });
+  const isOffered = { titles: hasTitles, sheets: sheets.length > 0, oneSection: true };
+  const offered = sources.filter((from) => isOffered[from]);
 
   return (
     <Card className="gap-2.5">
       <Text role="heading" variant="strong">
         {t('spreadsheet.columns.sectionQuestion')}
       </Text>
-      {sheets.length > 0 && (
+      {offered.length > 1 && (
         <Segments
-          options={sources.map((from) => ({
+          options={offered.map((from) => ({
             value: from,
             label: t(`spreadsheet.columns.${from}`),
           }))}
@@ -52,11 +57,12 @@ export function SectionSourceCard({
           onChange={(from) => onChange({ ...value, from })}
         />
       )}
-      {value.from === 'sheets' ? (
+      {value.from === 'sheets' && (
         <Text variant="detail" color="quiet" numberOfLines={2}>
           {sheets.join(' · ')}
         </Text>
-      ) : (
+      )}
+      {value.from === 'oneSection' && (
         <>
           <TextField
             label={t('spreadsheet.columns.sectionName')}

@@ -6,16 +6,18 @@ export function matchesIn({ layouts }: ImportReport): ColumnMatch[] {
   return layouts.map(({ columns }) => columns.map(({ column }) => column));
 }
 
-/**
- * Whether a needed column is unknown or unclear. A table that the seller has skipped is not, and
- * a missing stage has to be written into the file.
- */
+/** Whether a needed column is unknown or unclear. A table that the seller has skipped is not. */
 export function needsMatching(report: ImportReport, choices: ImportChoices): boolean {
   return (
-    report.missingColumns.some((column) => column !== 'stage') ||
+    report.missingColumns.length > 0 ||
     report.problems.some(({ code }) => code === 'repeated_column') ||
     (choices.columns === undefined && !matchesIn(report).every(isImportable))
   );
+}
+
+/** Whether a table has a column that calls for a stage, and none that gives it. */
+export function lacksStageColumn(match: ColumnMatch): boolean {
+  return !match.includes('stage') && (match.includes('grade') || match.includes('type'));
 }
 
 /** Gives a meaning to the column at one position, and takes it from any other. */

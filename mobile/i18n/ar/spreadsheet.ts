@@ -101,9 +101,11 @@ export const spreadsheet: Translation<typeof english> = {
     missing: 'حدّد العمود الذي فيه: %{column}',
     repeated: 'اختر عموداً واحداً فقط يكون فيه: %{column}',
     sectionQuestion: 'لا يوجد عمود للقسم. استخدم:',
+    titles: 'عناوين الملف',
     sheets: 'أسماء الأوراق',
     oneSection: 'قسماً واحداً',
-    sectionName: 'قسم المنتجات الجديدة',
+    sectionName: 'قسم منتجات هذا الملف',
+    stageQuestion: 'بعض الأسطر بلا مرحلة. ما مرحلتها؟',
     leftOut: {
       zero: 'كل الأسطر منتجات',
       one: 'سطر واحد ليس منتجاً، ولن يُستورد',
@@ -209,6 +211,12 @@ export const spreadsheet: Translation<typeof english> = {
     },
     product: 'يشبه «%{name}» في %{section}',
   },
+  oldExport: {
+    title: 'هذا ملف قديم بلا رموز تصدير',
+    appliesAll: 'تُطبَّق كل خلاياه، ولو على تعديلات أحدث. راجع التغييرات أو صدّر من جديد.',
+    keepsStock:
+      'تُطبَّق كل خلاياه، إلا «نفدت الكمية» و«مخفي» للمنتجات التي عُدّلت بعده. راجع التغييرات أو صدّر من جديد.',
+  },
   nothingToDo: {
     title: 'لا يوجد ما يتغيّر',
     message: 'لا يوجد سطر يضيف منتجاً أو يعدّله. في الملف المصدَّر تُحتسب الخلايا التي تغيّرها فقط.',
@@ -242,7 +250,6 @@ export const spreadsheet: Translation<typeof english> = {
     split_price: 'يبدو أن فاصلة قسمت السعر. احذفها، أو احفظ الملف بصيغة xlsx إن كان السطر صحيحاً',
     broken_quotes: 'في هذا السطر علامة اقتباس في غير مكانها أو لم تُغلق',
   },
-  subjectUnknown: 'اكتب مادة دراسية مثل الفيزياء، أو اترك الخلية فارغة',
 
   unconfirmed: {
     title: 'تعذّر التأكد من الاستيراد',

@@ -93,9 +93,11 @@ export const spreadsheet = {
     missing: 'Choose the column that holds: %{column}',
     repeated: 'Only one column can hold: %{column}',
     sectionQuestion: 'No column names the section. Use:',
+    titles: 'Its titles',
     sheets: 'Sheet names',
     oneSection: 'One section',
-    sectionName: 'Section for new products',
+    sectionName: 'Section for this file’s products',
+    stageQuestion: 'Some rows name no stage. Which is it?',
     leftOut: {
       one: '1 row is not a product and is left out',
       other: '%{formattedCount} rows are not products and are left out',
@@ -154,6 +156,12 @@ export const spreadsheet = {
     },
     product: 'Like “%{name}” in %{section}',
   },
+  oldExport: {
+    title: 'This is an old file, with no export codes',
+    appliesAll: 'Every cell applies, even over newer edits. Check the changes, or export again.',
+    keepsStock:
+      'Every cell applies, but products edited since keep their Sold out and Hidden. Check the changes, or export again.',
+  },
   nothingToDo: {
     title: 'Nothing to change',
     message:
@@ -166,7 +174,6 @@ export const spreadsheet = {
   problemCount: { one: '1 problem to fix', other: '%{formattedCount} problems to fix' },
   fixProblems: 'Correct the file, then choose it again. Until then, none of it is saved.',
   problems: rowProblemMessages,
-  subjectUnknown: 'Write a school subject, such as Physics, or leave it empty',
 
   unconfirmed: {
     title: 'We could not confirm the import',

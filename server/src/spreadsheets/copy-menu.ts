@@ -8,11 +8,15 @@ import { withTemporaryFile } from '../uploads/temporary-file';
 import { PAGE_SIZE, storedFields } from './sheet-product';
 import type { Menu, MenuProduct } from './sheet-product';
 
+/** Exports have had codes since this migration ran. */
+const upgradedAt = sql<Date>`(select timestamp::timestamptz from kysely_migration where name = '012-imports')`;
+
 async function* partsOfMenu(db: Database, shopId: string): AsyncGenerator<Partial<Menu>> {
   const products = db
     .selectFrom('products')
     .leftJoin('imported_rows', 'productId', 'id')
     .select(['id', ...storedFields, 'exportCode as lastImportedCode'])
+    .select(sql<boolean>`"updatedAt" > ${upgradedAt}`.as('changedSinceUpgrade'))
     .where('shopId', '=', shopId);
   await sql`declare menu cursor for ${products}`.execute(db);
   for (;;) {

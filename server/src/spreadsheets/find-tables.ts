@@ -1,28 +1,15 @@
-import { columnNamed } from './headings';
-import { figureIn, isFilled, isWords, loneWords, looksLikePrice, textOf } from './table';
-import type { Row, Sheet, Table } from './table';
+import { columnNamed, isHeader } from './headings';
+import { cutRow, spansOf, splitSideBySide } from './side-by-side';
+import { figureIn, isFilled, isWords, loneWords, looksLikePrice, textOf, titleIn } from './table';
+import type { Cell, Row, Sheet, Table } from './table';
 import { keyOf } from './words';
 
 /** A heading row or two may lie between the headings and the first product. */
 const ROWS_TO_LOOK_AHEAD = 3;
-const PAGE_NUMBER = /^(page|(ال)?صفحة) /i;
 
 /** A row that could be a product, whatever its columns are. */
 function hasWordsAndPrice({ cells }: Row): boolean {
   return cells.some(looksLikePrice) && cells.some(isWords);
-}
-
-/** Such as "Name:", "Al-Noor", "Type:", "Shop". */
-function isFilledInForm({ cells }: Row): boolean {
-  const texts = cells.map(textOf).filter(isFilled);
-  return texts.every((text, at) => text.endsWith(':') === (at % 2 === 0));
-}
-
-/** Whether a row names two columns that we know, with a name, an id or a price among them. */
-export function isHeader(row: Row): boolean {
-  if (isFilledInForm(row)) return false;
-  const known = new Set(row.cells.map(columnNamed).filter((column) => column !== undefined));
-  return known.size > 1 && (known.has('name') || known.has('id') || known.has('price'));
 }
 
 /** Words alone above a product: headings, though not ones that we know. */
@@ -43,18 +30,25 @@ function startsTable(row: Row, rowsBelow: Row[], tableAbove?: Table): boolean {
   );
 }
 
-/** Such as جملة and مفرد under السعر. */
+/** Such as شراء and بيع under السعر: words where a price belongs, and no product's name. */
 function isSecondLineOfHeader(row: Row, { header }: Table): boolean {
   if (row.number !== header.number + 1 || row.cells.some(looksLikePrice)) return false;
-  return row.cells.some((cell) => columnNamed(cell) === 'price');
+  if (row.cells.some((cell) => columnNamed(cell) === 'price')) return true;
+  const [name, price] = ['name', 'price'].map(
+    (column) => row.cells[header.cells.findIndex((cell) => columnNamed(cell) === column)],
+  );
+  return isWords(price) && (name === '' || columnNamed(name ?? '') === 'name');
 }
 
+/** السعر, merged over شراء and بيع, makes السعر شراء and السعر بيع. */
 function joinLines(upper: Row, lower: Row): Row {
   const length = Math.max(upper.cells.length, lower.cells.length);
-  const cells = Array.from(
-    { length },
-    (_, at) => textOf(lower.cells[at]) || textOf(upper.cells[at]),
-  );
+  const cells = Array.from({ length }, (_, at): Cell => {
+    const below = textOf(lower.cells[at]);
+    if (!below) return textOf(upper.cells[at]);
+    const above = textOf(upper.cells.slice(0, at + 1).findLast(isFilled));
+    return above === below || columnNamed(below) ? below : `${above} ${below}`.trim();
+  });
   return { ...lower, cells };
 }
 
@@ -88,18 +82,33 @@ export function headingsKey({ header }: Table): string {
     .trimEnd();
 }
 
-/** When each of several tables has a title of its own, the title is its first heading row. */
-function withTitles(tables: Table[]): Table[] | undefined {
-  const titles = tables.flatMap(({ sheet, header }) => {
-    const above = sheet.rows.findLast((row) => row.number < header.number);
-    const words = above && loneWords(above);
-    return words && !PAGE_NUMBER.test(words) ? above : [];
+/** The row above the headings, if it holds just a title, or one for each table across the page. */
+function titleRowOf({ sheet, header }: Table): Row | undefined {
+  const above = sheet.rows.findLast((row) => row.number < header.number && !isHeader(row));
+  const parts = above ? spansOf(header).map((span) => cutRow(above, span).cells) : [];
+  return parts.every((cells) => titleIn(cells) ?? !cells.some(isFilled)) ? above : undefined;
+}
+
+/** Titles merged across a table, between its products, when its first products have none. */
+function laterTitleRows({ rows }: Table): Row[] {
+  const titles = rows
+    .slice(0, rows.findLastIndex(hasWordsAndPrice) + 1)
+    .filter((row) => row.isMergedAcross && titleIn(row.cells));
+  return titles[0] === rows[0] ? [] : titles;
+}
+
+/** A sheet's only title names the whole list. With several, each is its table's first heading row. */
+function withTitles(tables: Table[]): Table[] {
+  const titleRows = tables.map(titleRowOf);
+  const titles = [...titleRows, ...tables.slice(0, 1).flatMap(laterTitleRows)].flatMap(
+    (row) => row?.cells.filter(isWords) ?? [],
+  );
+  if (!titleRows[0] || new Set(titles).size < 2) return tables;
+  return tables.map((table, at) => {
+    const title = titleRows[at];
+    const rows = table.rows.filter((row) => row !== titleRows[at + 1]);
+    return { ...table, rows: title ? [{ ...title, isTitle: true }, ...rows] : rows };
   });
-  if (tables.length < 2 || new Set(titles.map(loneWords)).size < tables.length) return undefined;
-  return tables.map((table, at) => ({
-    ...table,
-    rows: [...titles.slice(at, at + 1), ...table.rows.filter((row) => row !== titles[at + 1])],
-  }));
 }
 
 /** Headings repeated on each printed page continue one table. */
@@ -107,7 +116,7 @@ function joinPages(tables: Table[]): Table[] {
   const joined: Table[] = [];
   for (const table of tables) {
     const previous = joined.at(-1);
-    if (previous && headingsKey(previous) === headingsKey(table)) {
+    if (previous && !table.rows[0]?.isTitle && headingsKey(previous) === headingsKey(table)) {
       previous.rows = previous.rows.concat(table.rows);
     } else {
       joined.push(table);
@@ -116,24 +125,9 @@ function joinPages(tables: Table[]): Table[] {
   return joined;
 }
 
-/** A list printed in two columns repeats its headings across the page. */
-function splitSideBySide(table: Table): Table[] {
-  const { cells } = table.header;
-  const first = cells.find(isFilled);
-  const starts = cells.flatMap((cell, at) => (cell === first ? at : []));
-  if (starts.length < 2) return [table];
-
-  const parts = starts.map((start, at): Table => {
-    const cut = (row: Row): Row => ({ ...row, cells: row.cells.slice(start, starts[at + 1]) });
-    const rows = table.rows.map(cut).filter((row) => row.cells.some(isFilled));
-    return { ...table, header: cut(table.header), rows };
-  });
-  return parts.every((part) => isHeader(part.header)) ? parts : [table];
-}
-
 /** A sheet's tables, one under another or side by side. */
 export function findTables(sheet: Sheet): Table[] {
   const found = splitAtHeaders(sheet);
   const tables = found.length > 1 ? found.filter((table, at) => !isStrayLine(table, at)) : found;
-  return (withTitles(tables) ?? joinPages(tables)).flatMap(splitSideBySide);
+  return joinPages(withTitles(tables)).flatMap(splitSideBySide);
 }

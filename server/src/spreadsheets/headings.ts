@@ -2,9 +2,9 @@ import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
 import type { SheetColumn } from '@warraq/domain/spreadsheet';
 import type { ColumnMatch } from '@warraq/domain/spreadsheet-choices';
 
-import { isFilled, isWords, textOf } from './table';
-import type { Cell, Table } from './table';
-import { keyOf, namesOf, vocabulary } from './words';
+import { isBlank, isFilled, isWords, textOf } from './table';
+import type { Cell, Row, Table } from './table';
+import { keyOf, kindNamed, namesOf, subjectNamed, vocabulary } from './words';
 
 const MAX_HEADING_LENGTH = 40;
 
@@ -54,10 +54,29 @@ export function columnNamed(cell: Cell): SheetColumn | undefined {
   return sureColumnNamed(text) ?? likelyColumnNamed(text);
 }
 
-/** A column headed Item often only numbers the rows. */
-function holdsMostlyNumbers({ rows }: Table, at: number): boolean {
-  const cells = rows.map((row) => row.cells[at]).filter(isFilled);
-  return cells.filter(isWords).length < cells.length / 2;
+/** Such as "Name:", "Al-Noor", "Type:", "Shop". */
+function isFilledInForm({ cells }: Row): boolean {
+  const texts = cells.map(textOf).filter(isFilled);
+  return texts.every((text, at) => text.endsWith(':') === (at % 2 === 0));
+}
+
+/** Whether a row names two columns that we know, with a name, an id or a price among them. */
+export function isHeader(row: Row): boolean {
+  if (isFilledInForm(row)) return false;
+  const known = new Set(row.cells.map(columnNamed).filter((column) => column !== undefined));
+  return known.size > 1 && (known.has('name') || known.has('id') || known.has('price'));
+}
+
+/** Whether at least half of a column's values fit its heading. Item often only numbers the rows. */
+function mostlyFits({ rows }: Table, at: number, fits: (text: string) => unknown): boolean {
+  const texts = rows.map((row) => textOf(row.cells[at])).filter((text) => !isBlank(text));
+  return texts.filter(fits).length >= texts.length / 2;
+}
+
+/** A supplier's Type or Subject may hold words of their own, such as صيني or Fiction. */
+function isFreeText(table: Table, at: number, column: SheetColumn | null): boolean {
+  if (column === 'type') return !mostlyFits(table, at, kindNamed);
+  return column === 'subject' && !mostlyFits(table, at, subjectNamed);
 }
 
 /** What each column of a table holds, as far as its headings tell. */
@@ -69,7 +88,7 @@ export function columnsByHeading(table: Table): ColumnMatch {
     for (const word of words) {
       const at = keys.indexOf(keyOf(word));
       const isOpen = columns[at] === null && !columns.includes(column);
-      if (isOpen && !holdsMostlyNumbers(table, at)) columns[at] = column;
+      if (isOpen && mostlyFits(table, at, isWords)) columns[at] = column;
     }
   }
   // Beside a better name and a grade, المادة is the school subject.
@@ -78,5 +97,5 @@ export function columnsByHeading(table: Table): ColumnMatch {
   if (isForSchool && columns[subjectAt] === null && !columns.includes('subject')) {
     columns[subjectAt] = 'subject';
   }
-  return columns;
+  return columns.map((column, at) => (isFreeText(table, at, column) ? null : column));
 }

@@ -1,4 +1,4 @@
-import { wasExported } from './export-code';
+import { exportCodeIn, wasExported } from './export-code';
 import { cellIn, textOf } from './table';
 import type { MatchedTable, Row } from './table';
 
@@ -9,7 +9,7 @@ const ARABIC_LETTER = /\p{Script=Arabic}/u;
 const textColumns = ['name', 'section', 'author', 'description'] as const;
 
 function hasLostWord(table: MatchedTable, row: Row): boolean {
-  const exportCode = textOf(cellIn(table, row, 'exportCode'));
+  const exportCode = exportCodeIn(table, row);
   const isLost = (text: string): boolean => LOST_WORD.test(text) && !wasExported(text, exportCode);
   return (
     textColumns.some((column) => isLost(textOf(cellIn(table, row, column)))) &&

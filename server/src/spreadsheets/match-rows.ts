@@ -1,34 +1,27 @@
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
-import { foldName, foldText } from '@warraq/domain/text';
+import { foldName } from '@warraq/domain/text';
+import { foldDetail, tellingFields } from '@warraq/domain/twins';
 
-import { onlyEditedCells } from './export-code';
+import { hasCodeOf, onlyEditedCells } from './export-code';
 import type { EditedRow } from './export-code';
 import { indexBy } from './index-by';
+import { lookalikeFinder } from './lookalikes';
+import { keepingNewerStock } from './old-export';
+import type { OldRow } from './old-export';
+import { foldedSectionOf } from './plan-sections';
 import type { SectionPlan } from './plan-sections';
 import type { MenuRow } from './read-row';
-import type { FieldValue, Menu, SheetProduct } from './sheet-product';
-import { wordsOf } from './words';
+import type { Menu, SheetProduct } from './sheet-product';
 
-export interface MatchedRow extends EditedRow {
+export interface MatchedRow extends EditedRow, OldRow {
   /** The menu's sections that have the name of the row's section. Undefined if it names none. */
   sectionIds?: string[];
   /** The products that the row could mean. None makes it a new product. */
   matches: SheetProduct[];
   /** A product that the row is like without being sure to mean it. It may be the match too. */
   similar?: SheetProduct;
-}
-
-/** Beside the name and the section, these tell two products apart. */
-export const tellingFields = ['stage', 'grade', 'branch', 'author'] as const;
-
-/** Empty for a product that has no such detail. */
-export function foldDetail(value: FieldValue = null): string {
-  return value === null || value === 'none' ? '' : foldName(String(value));
-}
-
-/** The same for names that differ in the order of their words, in punctuation or in ال. */
-function looseName(name = ''): string {
-  return wordsOf(foldText(name).replace(/\d+/g, ' $& ')).sort().join(' ');
+  /** It has its product's id and not its export code. */
+  lacksCode?: boolean;
 }
 
 function hasSameDetails({ fields }: MenuRow, product: SheetProduct): boolean {
@@ -40,15 +33,7 @@ function hasSameDetails({ fields }: MenuRow, product: SheetProduct): boolean {
   );
 }
 
-/** One of the two may lack a grade that the other has, but they must not name two grades. */
-function hasNoOtherDetails({ fields }: MenuRow, product: SheetProduct): boolean {
-  return tellingFields.every((name) => {
-    const [ofRow, ofProduct] = [fields[name], product[name]].map(foldDetail);
-    return !ofRow || !ofProduct || ofRow === ofProduct;
-  });
-}
-
-function isInSection({ sectionIds }: MatchedRow, product: SheetProduct): boolean {
+function isIn(sectionIds: string[] | undefined, product: SheetProduct): boolean {
   return sectionIds?.includes(product.sectionId) ?? true;
 }
 
@@ -56,30 +41,62 @@ function isInSection({ sectionIds }: MatchedRow, product: SheetProduct): boolean
 function matchExactly(rows: MenuRow[], menu: Menu, sections: SectionPlan): MatchedRow[] {
   const byId = indexBy(menu.products, (product) => [product.id]);
   const byName = indexBy(menu.products, (product) => [foldName(product.name)]);
+  const sectionsById = new Map(menu.sections.map((section) => [section.id, section]));
 
   return rows.map((row) => {
     const section = row.section ?? row.defaultSection;
     const sectionIds = section ? sections.named(section).map(({ id }) => id) : undefined;
-    const withId = byId.get(row.id);
-    if (withId) return { ...onlyEditedCells(row, withId[0]), sectionIds, matches: withId };
-
-    const placed = { ...row, sectionIds, matches: [] };
-    const matches = (byName.get(foldName(row.fields.name ?? '')) ?? []).filter(
-      (product) => isInSection(placed, product) && hasSameDetails(row, product),
-    );
-    return { ...placed, matches };
+    const matches =
+      byId.get(row.id) ??
+      (byName.get(foldName(row.fields.name ?? '')) ?? []).filter(
+        (product) => isIn(sectionIds, product) && hasSameDetails(row, product),
+      );
+    const [match] = matches;
+    if (match && hasCodeOf(row, match)) {
+      const edited = onlyEditedCells(row, match, sectionsById.get(match.sectionId));
+      return { ...edited, sectionIds, matches };
+    }
+    return match?.id === row.id
+      ? { ...keepingNewerStock(row, match), sectionIds, matches, lacksCode: true }
+      : { ...row, sectionIds, matches };
   });
 }
 
-/** The same name, with a grade added or removed, or with its section renamed in the file. */
-function isLikelySame(
-  row: MatchedRow,
-  product: SheetProduct,
-  listedSections: Set<string>,
-): boolean {
-  if (foldName(row.fields.name ?? '') !== foldName(product.name)) return false;
-  const isSectionRenamed = row.sectionIds?.length === 0 && !listedSections.has(product.sectionId);
-  return row.section === undefined || isInSection(row, product) || isSectionRenamed;
+/** The same for two lists of the same names at the same prices. */
+function priceListKey(entries: { name?: string; price?: number }[]): string {
+  return entries
+    .map(({ name = '', price }) => [foldName(name), price].join('\t'))
+    .sort()
+    .join('\n');
+}
+
+/**
+ * The sections that the file has renamed, by their new names. Such a name is not in the menu, and
+ * its rows are just the products of a section that the file leaves out, at their present prices.
+ */
+function renamedSections(rows: MatchedRow[], menu: Menu): Map<string, string[]> {
+  const listed = new Set(rows.flatMap((row) => row.sectionIds ?? []));
+  const unlisted = indexBy(menu.products, ({ sectionId }) =>
+    listed.has(sectionId) ? [] : [sectionId],
+  );
+  const byPriceList = indexBy([...unlisted.values()], (products) => [priceListKey(products)]);
+  const unknown = indexBy(rows, (row) =>
+    row.sectionIds?.length === 0 ? [foldedSectionOf(row)] : [],
+  );
+  return new Map(
+    Array.from(unknown, ([name, group]) => {
+      const sameLists = byPriceList.get(priceListKey(group.map((row) => row.fields))) ?? [];
+      return [name, sameLists.map(([product]) => product.sectionId)];
+    }),
+  );
+}
+
+/** The products that pass the test, or all of them if none does. */
+function preferring(
+  products: SheetProduct[],
+  test: (product: SheetProduct) => boolean,
+): SheetProduct[] {
+  return products.some(test) ? products.filter(test) : products;
 }
 
 /** Finds the product that each row means, and the one that a new row is like. */
@@ -93,21 +110,21 @@ export function matchRows(
   if (matched.every((row) => row.matches.length > 0)) return matched;
 
   const taken = new Set(matched.flatMap((row) => row.matches));
-  const listedSections = new Set(matched.flatMap((row) => row.sectionIds ?? []));
-  const byLooseName = indexBy(menu.products, (product) => [looseName(product.name)]);
+  const renamed = renamedSections(matched, menu);
+  const lookalikesOf = lookalikeFinder(menu.products);
 
   return matched.map((row) => {
     if (row.matches.length > 0) return row;
-    const alike = (byLooseName.get(looseName(row.fields.name)) ?? []).filter((product) =>
-      hasNoOtherDetails(row, product),
-    );
-    const inSection = alike.filter((product) => isInSection(row, product));
-    const [free, otherFree] = (inSection.length > 0 ? inSection : alike).filter(
-      (product) => !taken.has(product),
-    );
-    if (!free || otherFree) return { ...row, similar: free ?? inSection[0] ?? alike[0] };
+    const sectionIds = renamed.get(foldedSectionOf(row)) ?? row.sectionIds;
+    const name = foldName(row.fields.name ?? '');
+    const isInSection = (product: SheetProduct): boolean => isIn(sectionIds, product);
+    const hasName = (product: SheetProduct): boolean => foldName(product.name) === name;
 
-    const isSame = choice ? choice === 'same' : isLikelySame(row, free, listedSections);
+    const alike = preferring(preferring(lookalikesOf(row.fields), isInSection), hasName);
+    const [free, otherFree] = alike.filter((product) => !taken.has(product));
+    if (!free || otherFree) return { ...row, similar: free ?? alike[0] };
+
+    const isSame = choice ? choice === 'same' : isInSection(free) && hasName(free);
     if (isSame) taken.add(free);
     return { ...row, similar: free, matches: isSame ? [free] : [] };
   });

@@ -3,9 +3,9 @@ import type { Section } from '@warraq/domain/menu';
 import type { ImportProblem, LeftOut, SheetColumn } from '@warraq/domain/spreadsheet';
 import { isImportable } from '@warraq/domain/spreadsheet-choices';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
-import { foldName } from '@warraq/domain/text';
+import { twinKey } from '@warraq/domain/twins';
 
-import { foldDetail, matchRows, tellingFields } from './match-rows';
+import { matchRows } from './match-rows';
 import type { MatchedRow } from './match-rows';
 import { planRow, problemIn } from './plan-row';
 import { planSections } from './plan-sections';
@@ -38,15 +38,9 @@ function addMissingColumn(plan: ImportPlan, table: MatchedTable, column: SheetCo
   });
 }
 
-function addProblem(
-  plan: ImportPlan,
-  { table }: MatchedRow,
-  problem: ImportProblem,
-  hasStages: boolean,
-): void {
+function addProblem(plan: ImportPlan, { table }: MatchedRow, problem: ImportProblem): void {
   const { code, column } = problem;
-  // A grade's label can give the stage, so that column is missing only if no row has one.
-  const isNeeded = code === 'required' || (code === 'stage_required' && !hasStages);
+  const isNeeded = code === 'required' || code === 'stage_required';
   if (isNeeded && column && !table.columns.includes(column)) {
     addMissingColumn(plan, table, column);
   } else {
@@ -65,14 +59,12 @@ function requireOneTable(plan: ImportPlan, tables: MatchedTable[]): void {
 
 /** The same for two rows that would add one product twice. */
 function identityOf(product: SheetProduct): string {
-  const details = tellingFields.map((name) => foldDetail(product[name]));
-  return [product.sectionId, foldName(product.name), ...details].join('\n');
+  return `${product.sectionId}\n${twinKey(product)}`;
 }
 
 function repetitionIn(row: MatchedRow): ImportProblem {
-  return row.id === row.matches[0]?.id
-    ? problemIn(row, 'id', 'repeated_id')
-    : problemIn(row, 'name', 'repeated_product');
+  if (row.id !== row.matches[0]?.id) return problemIn(row, 'name', 'repeated_product');
+  return problemIn(row, row.table.columns.includes('id') ? 'id' : 'exportCode', 'repeated_id');
 }
 
 /** What importing the file would do to the menu. A preview shows it, and applying stores it. */
@@ -95,12 +87,11 @@ export function planImport(file: MenuFile, menu: Menu, choices: ImportChoices): 
   };
   requireOneTable(plan, file.tables);
 
-  const hasStages = file.rows.some((row) => row.fields.stage);
   const seen = new Set<string>();
   for (const row of plan.rows) {
     const product = planRow(row, sections);
     if ('code' in product) {
-      addProblem(plan, row, product, hasStages);
+      addProblem(plan, row, product);
       continue;
     }
     const [before] = row.matches;

@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { schoolErrors } from '@warraq/domain/menu-changes';
 import type { ProductChanges } from '@warraq/domain/menu-changes';
-import { fitSchoolDetails } from '@warraq/domain/school';
+import { fitSchoolDetails, needsStage } from '@warraq/domain/school';
 import type { ProductKind } from '@warraq/domain/school';
 import { sheetColumns } from '@warraq/domain/spreadsheet';
 import type { ImportProblem, SheetColumn } from '@warraq/domain/spreadsheet';
+import { foldDetail, tellingFields } from '@warraq/domain/twins';
 
-import { foldDetail, tellingFields } from './match-rows';
 import type { MatchedRow } from './match-rows';
 import type { SectionPlan } from './plan-sections';
 import type { SheetProduct } from './sheet-product';
@@ -98,9 +98,11 @@ export function planRow(row: MatchedRow, sections: SectionPlan): SheetProduct | 
   const [match, otherMatch] = row.matches;
   if (otherMatch) return problemIn(row, 'name', 'several_matches');
 
-  const product = match ? changed(match, row, sections) : added(row, sections);
-  if ('code' in product) return product;
+  const planned = match ? changed(match, row, sections) : added(row, sections);
+  if ('code' in planned) return planned;
 
+  // A subject beside a novel or a pen only describes it, and is no reason to refuse the row.
+  const product = needsStage(planned.kind) ? planned : { ...planned, subject: null };
   const errors = schoolErrors(product.kind, product);
   for (const column of sheetColumns) {
     const code = errors[column];

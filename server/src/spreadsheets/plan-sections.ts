@@ -21,6 +21,10 @@ function foldedNamesOf({ nameAr, nameEn }: Section): string[] {
   return [nameAr, nameEn ?? nameAr].map(foldName);
 }
 
+export function foldedSectionOf(row: MenuRow): string {
+  return foldName(row.section ?? row.defaultSection ?? '');
+}
+
 /** Whether any of the rows is about a product that is in the section. */
 function mentionProductIn(rows: MenuRow[], section: Section, menu: Menu): boolean {
   const mentioned = new Set(rows.flatMap((row) => [row.id, foldName(row.fields.name ?? '')]));
@@ -32,7 +36,7 @@ function mentionProductIn(rows: MenuRow[], section: Section, menu: Menu): boolea
 /** A renamed section also answers to a former name, in a file that lists its products under it. */
 function indexSections(rows: MenuRow[], menu: Menu): Map<string, Section[]> {
   const byName: Map<string, Section[]> = indexBy(menu.sections, foldedNamesOf);
-  const rowsBySection = indexBy(rows, (row) => [foldName(row.section ?? row.defaultSection ?? '')]);
+  const rowsBySection = indexBy(rows, (row) => [foldedSectionOf(row)]);
   for (const former of menu.formerNames) {
     const name = foldName(former.name);
     const section = menu.sections.find(({ id }) => id === former.sectionId);

@@ -29,8 +29,8 @@ export interface PreparedImport {
 
 /** A page of the plan to a line, as JSON that the server hands to PostgreSQL unread. */
 function* linesOf({ additions, updates, rows }: ImportPlan): Generator<string> {
-  const importedRows = rows.flatMap(({ id, newCode }) =>
-    newCode ? { productId: id, exportCode: newCode } : [],
+  const importedRows = rows.flatMap(({ matches: [product], newCode }) =>
+    product && newCode ? { productId: product.id, exportCode: newCode } : [],
   );
   const length = Math.max(additions.length, updates.length, importedRows.length);
   for (let start = 0; start < length; start += PAGE_SIZE) {

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
-import { findTables, isHeader } from './find-tables';
+import { findTables } from './find-tables';
+import { isHeader } from './headings';
 import { isFilled, textCell } from './table';
 import type { Row, Sheet } from './table';
 

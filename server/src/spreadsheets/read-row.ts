@@ -4,9 +4,12 @@ import { limits } from '@warraq/domain/limits';
 import { productChangesSchema } from '@warraq/domain/menu-changes';
 import type { ProductChanges } from '@warraq/domain/menu-changes';
 import { roundPrice } from '@warraq/domain/round-price';
+import { needsStage } from '@warraq/domain/school';
+import type { SchoolStage } from '@warraq/domain/school';
 import type { ImportProblem, RowPlace, SheetColumn } from '@warraq/domain/spreadsheet';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
+import { exportCodeIn, productIdIn } from './export-code';
 import type { ProductRow } from './pick-product-rows';
 import { readSchool } from './read-school';
 import { cellIn, figureIn, placeOf, textOf } from './table';
@@ -20,9 +23,11 @@ export interface MenuRow {
   /** Whatever the cell holds: it counts only if this shop has, or had, a product with that id. */
   id: string;
   exportCode: string;
-  /** From the row's own cell, or from the heading row above it. */
+  /** From the row's own cell. */
   section?: string;
-  /** Where the product goes if it is new and has no `section`. It moves no product. */
+  /** The words of the nearest heading row above. */
+  heading?: string;
+  /** The section of a row that names none itself. It moves no product. */
   defaultSection?: string;
   fields: ProductChanges;
 }
@@ -58,17 +63,24 @@ function readWords(texts: Texts): { values: Record<string, unknown>; codes: Code
     if (!values.kind) codes.type = 'type_unknown';
   }
   if (texts.subject !== undefined) {
-    values.subject = meansNone(texts.subject) ? null : subjectNamed(texts.subject);
-    if (values.subject === undefined) codes.subject = 'invalid';
+    const subject = meansNone(texts.subject) ? null : subjectNamed(texts.subject);
+    if (subject !== undefined) values.subject = subject;
   }
   return { values, codes };
+}
+
+/** The stage that the seller chose for the file goes to each row that needs one and names none. */
+function withStage(fields: ProductChanges, chosen?: SchoolStage): ProductChanges {
+  const { kind = 'other', stage = 'none', grade } = fields;
+  const lacksStage = stage === 'none' && (needsStage(kind) || Boolean(grade));
+  return chosen && lacksStage ? { ...fields, stage: chosen } : fields;
 }
 
 /** The row's clean values, or every problem that it has. */
 export function readRow(
   table: MatchedTable,
   row: ProductRow,
-  { prices }: ImportChoices,
+  { prices, stage }: ImportChoices,
 ): MenuRow | ImportProblem[] {
   const place = placeOf(table.sheet, row);
   const columns = table.columns.filter((column) => column !== null);
@@ -78,16 +90,22 @@ export function readRow(
   const { values, codes } = readWords(texts);
   const rounded = prices === 'rounded' && roundedPriceIn(cellIn(table, row, 'price'));
   const product = check(productChangesSchema, rounded ? { ...values, price: rounded } : values);
-  const section = check(sectionField, texts.section ? texts.section : row.heading);
+  const section = check(sectionField, texts.section === '' ? undefined : texts.section);
   if (!section.ok) codes.section = section.fields.body;
   for (const column of columns) {
     if (cellIn(table, row, column) instanceof Date) codes[column] = 'date_cell';
   }
 
   if (product.ok && section.ok && Object.keys(codes).length === 0) {
-    const { id = '', exportCode = '' } = texts;
-    const fields = product.value;
-    return { place, table, id: id.toLowerCase(), exportCode, section: section.value, fields };
+    return {
+      place,
+      table,
+      id: productIdIn(table, row),
+      exportCode: exportCodeIn(table, row),
+      section: section.value,
+      heading: row.heading,
+      fields: withStage(product.value, stage),
+    };
   }
   return columns.flatMap((column) => {
     const code = codes[column] ?? (product.ok ? undefined : product.fields[column]);

@@ -27,7 +27,7 @@ function detailNamed(word: string): Partial<SchoolDetails> | undefined {
 }
 
 /** What a cell such as 6, الصف السادس or السادس العلمي says. Undefined if a word of it is unknown. */
-function readLabel(text: string): Partial<SchoolDetails> | undefined {
+export function readLabel(text: string): Partial<SchoolDetails> | undefined {
   if (meansNone(text)) return {};
   // Splitting into words would break 6.0 in two, and drop the sign of -1.
   if (!/\p{L}/u.test(text)) return detailNamed(text);

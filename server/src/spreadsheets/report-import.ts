@@ -99,6 +99,8 @@ export function reportImport(
     layouts,
     missingColumns: plan.missingColumns,
     withoutSection: plan.rows.filter((row) => row.matches.length === 0 && !row.section).length,
+    withoutExportCode: plan.updates.filter(({ row }) => row.lacksCode).length,
+    stockKept: plan.rows.filter((row) => row.keepsStock).length,
     offStepPrices: file.offStepPrices,
     similar: {
       same: plan.rows.filter((row) => row.similar && row.matches.length > 0).length,

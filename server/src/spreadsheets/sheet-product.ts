@@ -37,6 +37,8 @@ export type ProductCells = Record<Exclude<SheetColumn, 'exportCode'>, string>;
 export interface MenuProduct extends SheetProduct {
   /** The export code of its row when an edited export was last imported. */
   lastImportedCode?: string | null;
+  /** Whether it changed after the server began to write export codes. */
+  changedSinceUpgrade?: boolean;
 }
 
 export interface Menu {

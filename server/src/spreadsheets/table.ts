@@ -1,8 +1,9 @@
 import { parseFigure } from '@warraq/domain/amount';
 import { limits } from '@warraq/domain/limits';
+import { parsePhone } from '@warraq/domain/phone';
 import type { LeftOut, LeftOutReason, RowPlace, SheetColumn } from '@warraq/domain/spreadsheet';
 import type { ColumnMatch } from '@warraq/domain/spreadsheet-choices';
-import { cleanText } from '@warraq/domain/text';
+import { cleanLine, cleanText } from '@warraq/domain/text';
 
 /** A date stays one, because no column can tell what was typed before Excel converted it. */
 export type Cell = string | number | Date;
@@ -12,6 +13,8 @@ export interface Row {
   number: number;
   cells: Cell[];
   isMergedAcross?: boolean;
+  /** It stood above its table's headings, and names the table's section. */
+  isTitle?: boolean;
   hasBrokenQuotes?: boolean;
 }
 
@@ -37,6 +40,7 @@ export interface MatchedTable extends Table {
 
 const LOWEST_WHOLESALE_PRICE = 50;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+const NOTE = /^(page|note|continued)\b|^((ال)?صفحة|ملاحظة|تنبيه|تنويه|يتبع)|prices are|ال[أا]سعار/i;
 
 export function textCell(text: string): string {
   return cleanText(text).normalize();
@@ -71,15 +75,33 @@ export function isBlank(cell: Cell): boolean {
 }
 
 /** The words of a row that holds nothing else, as a title does. */
-export function loneWords({ cells }: Row): string | undefined {
+export function loneWords({ cells }: Pick<Row, 'cells'>): string | undefined {
   const [first, second] = cells.filter((cell) => !isBlank(cell));
   return second === undefined && isWords(first) ? textOf(first) : undefined;
+}
+
+/** Lone words that could name a section, as a note or a page number could not. */
+export function titleIn(cells: Cell[]): string | undefined {
+  const words = loneWords({ cells });
+  if (!words || words.length > limits.nameLength || NOTE.test(words)) return undefined;
+  return cleanLine(words.replace(/:$/, ''));
+}
+
+export function countFilled({ cells }: Row): number {
+  return cells.filter((cell) => !isBlank(cell)).length;
 }
 
 /** A formula's error counts as an empty cell, but as a price it is shown to the seller. */
 export function cellIn({ columns }: MatchedTable, { cells }: Row, column: SheetColumn): Cell {
   const cell = cells[columns.indexOf(column)] ?? '';
   return column !== 'price' && FORMULA_ERROR.test(textOf(cell)) ? '' : cell;
+}
+
+/** Zero for a row with no figure as its price, or with a phone number there. */
+export function priceIn(table: MatchedTable, row: Row): number {
+  const cell = cellIn(table, row, 'price');
+  const figure = figureIn(cell) ?? 0;
+  return figure > limits.price.max && parsePhone(textOf(cell)) ? 0 : figure;
 }
 
 export function placeOf(sheet: Sheet, row: Row): RowPlace {

@@ -77,6 +77,15 @@ export function edited(workbook: Buffer, name: string, cells: Record<string, unk
   ]);
 }
 
+export function withoutColumns(workbook: Buffer, headings: unknown[]) {
+  const rows = rowsIn(workbook);
+  const isKept = (_cell: unknown, at: number) => !headings.includes(rows[0][at]);
+  return aWorkbook([{ rows: rows.map((row) => Array.from(row).filter(isKept)) }]);
+}
+
+export const asRelease1Export = (workbook: Buffer) =>
+  withoutColumns(workbook, ['Subject', 'Teacher or author', 'Export code']);
+
 export const refusalOf = (file: File, choices: ImportChoices = {}) =>
   readMenuFile(Buffer.from(file), choices);
 

@@ -26,10 +26,36 @@ describe('headings', () => {
     expect(rows).toMatchObject([{ fields: { name: 'المرشد', subject: 'physics' } }]);
   });
 
-  test('on two lines give the retail price', async () => {
-    const file = 'الاسم,القسم,السعر,\n,,جملة,مفرد\nPen,Pens,250,500';
+  test.each(['جملة,مفرد', 'شراء,بيع', 'الدرزن,القطعة'])(
+    'with %s on a second line give the retail price',
+    async (line) => {
+      const file = `الاسم,القسم,السعر,\n,,${line}\nPen,Pens,250,500`;
 
-    expect(await addedBy(file)).toEqual(['Pen, Pens, 500']);
+      expect(await addedBy(file)).toEqual(['Pen, Pens, 500']);
+    },
+  );
+
+  test('with unknown words on a second line leave the price to the seller', async () => {
+    const rows = [
+      ['المادة', 'السعر'],
+      ['', 'للمكتبة', 'للطالب'],
+      ['Pen', 250, 500],
+    ];
+
+    expect(await preview(aWorkbook([{ rows, merges: ['A1:A2', 'B1:C1'] }]))).toMatchObject({
+      missingColumns: ['price'],
+      ignoredHeadings: ['السعر للمكتبة', 'السعر للطالب'],
+    });
+  });
+
+  test.each([
+    ['النوع', 'صيني'],
+    ['المادة', 'قواعد'],
+    ['Subject', 'Fiction'],
+  ])('such as %s over free text such as %s are ignored', async (heading, text) => {
+    const file = `الاسم,القسم,السعر,الصف,${heading}\nالمرشد,كتب,5000,السادس العلمي,${text}`;
+
+    expect(await preview(file)).toMatchObject({ added: 1, ignoredHeadings: [heading] });
   });
 
   test('that are unknown are listed', async () => {
@@ -55,10 +81,26 @@ describe('headings', () => {
   });
 });
 
+test('an unknown type among known ones is a problem on its row', async () => {
+  const file = 'Name,Section,Price,Type\nPen,Pens,500,Stationery\nEmma,Offers,5000,Novel';
+
+  expect(await problemsOf(file)).toEqual([[3, 'type', 'type_unknown']]);
+});
+
+test('an unknown subject among known ones says nothing of its product', async () => {
+  const { rows } = await contentsOf('Name,Subject\nOptics,Physics\nBones,Anatomy');
+
+  expect(rows[1].fields).toEqual({ name: 'Bones' });
+});
+
 test.each([
   ['section', 'Name,Price\nPen,500\nInk,750'],
   ['price', 'Name,Section,Prise\nPen,Pens,500\nInk,Pens,750'],
   ['stage', 'Name,Section,Price,Grade\nMaths,Books,500,5\nScience,Books,750,6'],
+  [
+    'stage',
+    'Name,Section,Price,Grade\nArt,Books,500,5\nMaths,Books,500,6\nPhysics,Books,750,سادس علمي',
+  ],
   ['name', 'Thing,Section,Price\nPen,Pens,500\nInk,Pens,750'],
 ])('a missing %s column is one problem, on the headings', async (column, file) => {
   expect(await problemsOf(file)).toEqual([[1, column, 'required']]);

@@ -9,6 +9,7 @@ import { describe, expect, test } from 'vitest';
 import {
   aProduct,
   aSection,
+  asRelease1Export,
   aWorkbook,
   edited,
   menuOf,
@@ -18,6 +19,7 @@ import {
   preview,
   rowsIn,
   updatedBy,
+  withoutColumns,
 } from './builders';
 
 describe('an export that is imported after the menu has changed', async () => {
@@ -70,10 +72,55 @@ describe('an export that is imported after the menu has changed', async () => {
     expect((await preview(file, menu)).additions).toMatchObject([{ section: 'Writing' }]);
   });
 
-  test('applies every cell if it has no export codes, as the first release wrote it', async () => {
-    const file = aWorkbook([{ rows: rowsIn(workbook).map((row) => row.slice(0, -1)) }]);
+  test('undoes nothing when its ID column was deleted', async () => {
+    const menu = { ...menuOf([penNow]), deletedIds: [ruler.id] };
 
-    expect(await updatedBy(file, menuOf([penNow, ruler]))).toEqual([pen]);
+    expect(await preview(withoutColumns(workbook, ['ID']), menu)).toMatchObject({
+      unchanged: 1,
+      leftOut: [{ reason: 'deleted' }],
+    });
+  });
+
+  test('undoes nothing in a row whose id was emptied', async () => {
+    const file = edited(workbook, 'Pen', { ID: '' });
+
+    expect(await updatedBy(file, menuOf([{ ...pen, soldOut: true }, ruler]))).toEqual([]);
+  });
+
+  describe('by an edited copy of it', async () => {
+    const copy = edited(workbook, 'Pen', { Price: 1_500, Section: 'Offers' });
+    const [{ row, product }] = (await plan(copy, menuOf([pen, ruler]))).updates;
+    const imported = { ...product, lastImportedCode: row.newCode };
+
+    test("takes back that copy's edits", async () => {
+      expect(await updatedBy(workbook, menuOf([imported, ruler]))).toMatchObject([pen]);
+    });
+
+    test('leaves a price that was set in the app since', async () => {
+      const updated = await updatedBy(workbook, menuOf([{ ...imported, price: 3_000 }, ruler]));
+
+      expect(updated).toMatchObject([{ price: 3_000 }]);
+    });
+  });
+
+  describe('as release 1.0 wrote it', () => {
+    const file = asRelease1Export(workbook);
+
+    test('applies every cell, and the preview says so', async () => {
+      expect(await preview(file, menuOf([{ ...pen, soldOut: true }, ruler]))).toMatchObject({
+        updates: [{ changes: [{ column: 'soldOut', to: 'No' }] }],
+        withoutExportCode: 1,
+      });
+    });
+
+    test('leaves the stock and visibility of a product that changed after the upgrade', async () => {
+      const newer = { ...pen, price: 750, soldOut: true, hidden: true, changedSinceUpgrade: true };
+
+      expect(await preview(file, menuOf([newer, ruler]))).toMatchObject({
+        updates: [{ changes: [{ column: 'price' }] }],
+        stockKept: 1,
+      });
+    });
   });
 
   test("applies every cell of a row that sorting gave another row's code", async () => {

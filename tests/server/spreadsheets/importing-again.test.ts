@@ -7,7 +7,7 @@ import { upload } from '../../support/sample-files';
 import type { Seller } from '../../support/seller';
 import { serverForThisFile } from '../../support/server-per-file';
 import { storedProducts, storedSections } from '../../support/stored';
-import { edited } from './builders';
+import { asRelease1Export, edited } from './builders';
 
 const { pendingShop, context } = await serverForThisFile();
 
@@ -35,6 +35,15 @@ describe('an old export', () => {
       { name: 'Pen', sectionId: pen.sectionId, soldOut: true },
       { name: 'Ruler', sectionId: pen.sectionId, price: 750 },
     ]);
+  });
+
+  test('of release 1.0 leaves a product sold out that was marked so in the app', async () => {
+    const seller = await pendingShop();
+    const { id } = await seller.addProduct({ name: 'Pen' });
+    const workbook = asRelease1Export(await exported(seller));
+    await ok(seller.api.patch(`/products/${id}`, { soldOut: true }));
+
+    expect(await ok(apply(seller, workbook))).toMatchObject({ updated: 0, stockKept: 1 });
   });
 
   test('applies a cell that was changed, imported and changed back', async () => {

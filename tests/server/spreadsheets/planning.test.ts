@@ -75,6 +75,22 @@ describe('matching', () => {
     expect(updated).toEqual([{ ...byHuda, price: 750 }]);
   });
 
+  test('the type tells study notes from the book of the same name', async () => {
+    const file = 'Name,Section,Type,Grade,Price\nPhysics,Pens,ملزمة,السادس العلمي,9000';
+
+    expect(await plan(file, menuOf([physics(6)]))).toMatchObject({
+      additions: [{ product: { kind: 'notes' } }],
+      updates: [],
+    });
+  });
+
+  test('a book and study notes of one name may share a file', async () => {
+    const file =
+      'Name,Section,Type,Stage,Price\nMaths,Pens,Book,Primary,3000\nMaths,Pens,Notes,Primary,9000';
+
+    expect(await problemsOf(file)).toEqual([]);
+  });
+
   test('several matches are a problem on that row', async () => {
     const problems = await problemsOf('Name,Price\nPhysics,9000', menuOf([physics(5), physics(6)]));
 
@@ -116,7 +132,9 @@ describe('a matched product', () => {
   });
 
   test('loses the school details that its new type does not have', async () => {
-    const updated = await updatedBy('Name,Type\nPhysics,Other', menuOf([physics(6)]));
+    const book = physics(6);
+
+    const updated = await updatedBy(`ID,Type\n${book.id},Other`, menuOf([book]));
 
     expect(updated).toMatchObject([{ kind: 'other', stage: 'none', grade: null, branch: null }]);
   });
@@ -141,6 +159,24 @@ describe('a new product', () => {
     const { additions } = await plan('Name,Section,Price,Stage\nMaths,Offers,5000,Primary');
 
     expect(additions).toMatchObject([{ product: { kind: 'book', stage: 'primary' } }]);
+  });
+
+  test('with a grade and no stage takes the stage chosen for the file', async () => {
+    const file = 'اسم الكتاب,الصف,السعر\nرياضيات,الصف السادس,3000\nفيزياء,سادس علمي,3000\nقلم,,500';
+
+    const { additions } = await plan(file, menuOf([]), { section: 'Books', stage: 'primary' });
+
+    expect(additions.map(({ product }) => product.stage)).toEqual([
+      'primary',
+      'preparatory',
+      'none',
+    ]);
+  });
+
+  test('that is no book goes without the subject in its row', async () => {
+    const { additions } = await plan('Name,Section,Price,Subject\nPrism,Offers,5000,Physics');
+
+    expect(additions).toMatchObject([{ product: { kind: 'other', subject: null } }]);
   });
 
   test.each(['PENS', 'الاقلام'])('goes into the existing section called %s', async (section) => {

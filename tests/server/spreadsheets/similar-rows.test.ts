@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { aProduct, menuOf, offers, physics, plan, preview, updatedBy } from './builders';
+import { aProduct, aWorkbook, menuOf, offers, physics, plan, preview, updatedBy } from './builders';
 
 describe('a list that is imported again means the same products', () => {
   test('when its section was renamed in the file', async () => {
@@ -11,6 +11,38 @@ describe('a list that is imported again means the same products', () => {
       updates: [{ changes: [{ column: 'section', from: 'Pens', to: 'Writing' }] }],
       similar: { same: 1 },
     });
+  });
+
+  test('when its sheet was renamed', async () => {
+    const file = aWorkbook([
+      {
+        name: 'Writing',
+        rows: [
+          ['Name', 'Price'],
+          ['Pen', 500],
+        ],
+      },
+    ]);
+
+    expect(await plan(file, menuOf([aProduct()]))).toMatchObject({ unchanged: 1 });
+  });
+
+  test('when its teacher was given a title', async () => {
+    const file = 'Name,Teacher,Price\nPen,الأستاذ علي,750';
+
+    expect(await preview(file, menuOf([aProduct({ author: 'علي' })]))).toMatchObject({
+      updated: 1,
+      similar: { same: 1 },
+    });
+  });
+
+  test('when a type was added to a row', async () => {
+    const updated = await updatedBy(
+      'Name,Type\nPen,Stationery',
+      menuOf([aProduct({ kind: 'other' })]),
+    );
+
+    expect(updated).toMatchObject([{ kind: 'stationery' }]);
   });
 
   test('when a grade was added to a row', async () => {
@@ -40,6 +72,37 @@ describe('a list that is imported again means the same products', () => {
   });
 });
 
+describe("a product's name in a section that the menu lacks is a new product", () => {
+  test.each([
+    ['a cell', 'Name,Section,Price\nPen,Gifts,750', {}],
+    [
+      "a sheet's name",
+      aWorkbook([
+        {
+          name: 'Gifts',
+          rows: [
+            ['Name', 'Price'],
+            ['Pen', 750],
+          ],
+        },
+      ]),
+      {},
+    ],
+    ["the seller's choice", 'Name,Price\nPen,750', { section: 'Gifts' }],
+  ])('when %s gives the section, and the price differs', async (_source, file, choices) => {
+    expect(await preview(file, menuOf([aProduct()]), choices)).toMatchObject({
+      updated: 0,
+      additions: [{ section: 'Gifts', resembles: { section: 'Pens' } }],
+    });
+  });
+
+  test('when the old section has other products too', async () => {
+    const menu = menuOf([aProduct(), aProduct({ name: 'Ink' })]);
+
+    expect(await preview('Name,Section,Price\nPen,Gifts,500', menu)).toMatchObject({ added: 1 });
+  });
+});
+
 describe('a new row', () => {
   const menu = menuOf([aProduct({ name: 'دفتر 60 ورقة' })]);
 
@@ -65,6 +128,15 @@ describe('a new row', () => {
     });
 
     expect(updated).toMatchObject([{ sectionId: offers.id, price: 750 }]);
+  });
+
+  test.each([
+    ['الرياضيات', 1],
+    ['ملزمة الرياضيات', 0],
+  ])('called %s resembles %i product called كتاب الرياضيات', async (name, count) => {
+    const books = menuOf([aProduct({ name: 'كتاب الرياضيات' })]);
+
+    expect((await preview(`Name,Section,Price\n${name},Pens,500`, books)).similar.new).toBe(count);
   });
 
   test('for another grade resembles nothing, and shows its grade', async () => {

@@ -14,6 +14,10 @@ test.each([
     'Name,Section,Price\nPen,Pens,500\nسعر البيع,المادة,التصنيف\n9000,Bag,Bags',
   ],
   ['side by side', 'Name,Section,Price,,Name,Section,Price\nPen,Pens,500,,Bag,Bags,9000'],
+  [
+    'side by side after one column of numbers',
+    'No,Name,Section,Price,Name,Section,Price\n1,Pen,Pens,500,Bag,Bags,9000',
+  ],
 ])('two tables %s give every product', async (_layout, file) => {
   expect(await addedBy(file)).toEqual(penAndBag);
 });
@@ -26,15 +30,67 @@ describe('a section', () => {
     ['a heading row beside serial numbers', 'No,Name,Price\nPens\n1,Pen,500\nBags\n2,Bag,9000'],
     ['a heading row under a row of units', 'Name,Price\n,IQD\nPens\nPen,500\nBags\nBag,9000'],
     ["each table's title", 'Pens\nName,Price\nPen,500\n\nBags\nName,Price\nBag,9000'],
+    [
+      'a heading row with an ordinal',
+      'ت,المادة,السعر\nأولاً,Pens\n1,Pen,500\nثانياً,Bags\n1,Bag,9000',
+    ],
+    ['the titles of tables side by side', 'Pens,,,Bags\nName,Price,,Name,Price\nPen,500,,Bag,9000'],
   ])('is given by %s', async (_how, file) => {
     expect(await addedBy(file)).toEqual(penAndBag);
   });
 
-  test('goes on past headings that are repeated on a new page', async () => {
-    const added = await addedBy('Name,Price\nPens\nPen,500\nName,Price\nInk,750');
-
-    expect(added).toEqual(['Pen, Pens, 500', 'Ink, Pens, 750']);
+  test.each([
+    ['a heading row', 'Name,Price\nPens\nPen,500\nName,Price\nInk,750\nBags\nBag,9000'],
+    ['a title', 'Pens\nName,Price\nPen,500\nName,Price\nInk,750\nBags\nName,Price\nBag,9000'],
+  ])('from %s goes on past headings that are repeated on a new page', async (_source, file) => {
+    expect(await addedBy(file)).toContain('Ink, Pens, 750');
   });
+
+  test('is given by a title above the headings, when later titles are merged rows', async () => {
+    const rows = [['Pens'], headings, ['Pen', 500], ['Bags'], ['Bag', 9000]];
+
+    expect(await addedBy(aWorkbook([{ rows, merges: ['A1:B1', 'A4:B4'] }]))).toEqual(penAndBag);
+  });
+
+  test.each([
+    ['a first product with no price', 'Name,Price\nInk,\nPen,750'],
+    ['products priced 0', 'Name,Price\nInk,0\nGlue,0\nPen,750'],
+    [
+      'a merged note',
+      aWorkbook([{ rows: [headings, ['ملاحظة: البيع نقداً'], ['Pen', 750]], merges: ['A2:B2'] }]),
+    ],
+    ["the list's only title", 'Al-Noor\nName,Price\nPen,750'],
+  ])('is not made of %s', async (_row, file) => {
+    expect(await preview(file, menuOf([aProduct()]))).toMatchObject({
+      updates: [{ changes: [{ column: 'price' }] }],
+      newSections: [],
+    });
+  });
+
+  test('is given by a single heading row that names a grade', async () => {
+    const added = await addedBy('Name,Price\nالسادس الابتدائي,\nMaths,3000');
+
+    expect(added).toEqual(['Maths, السادس الابتدائي, 3000']);
+  });
+
+  test('from a heading row moves no product', async () => {
+    const file = 'Name,Price\nGifts\nPen,500\nBags\nBag,9000';
+
+    expect(await plan(file, menuOf([aProduct()]), { similar: 'same' })).toMatchObject({
+      unchanged: 1,
+    });
+  });
+
+  test.each([{ section: 'Gifts' }, { sectionFrom: 'sheets' }] as const)(
+    'chosen as %j beats a heading row',
+    async (choices) => {
+      const rows = [headings, ['Pens'], ['Pen', 500]];
+
+      const added = await addedBy(aWorkbook([{ name: 'Gifts', rows, merges: ['A2:B2'] }]), choices);
+
+      expect(added).toEqual(['Pen, Gifts, 500']);
+    },
+  );
 
   test('is given by a merged cell', async () => {
     const rows = [
@@ -75,9 +131,10 @@ describe('a section', () => {
     });
   });
 
-  test('chosen for the whole file takes its new products and moves no other', async () => {
+  test('chosen for the whole file moves no product that the seller says a row means', async () => {
     const report = await preview('Name,Price\nPen,500\nBag,9000', menuOf([aProduct()]), {
       section: 'New',
+      similar: 'same',
     });
 
     expect(report).toMatchObject({ unchanged: 1, additions: [{ name: 'Bag', section: 'New' }] });
@@ -99,6 +156,7 @@ describe('a row below the products', () => {
     ['مجموع الأقلام والحقائب,,9500', 'total'],
     ['Total bags,,9000', 'total'],
     ['الخصم,,500', 'total'],
+    ['المبلغ الكلي,,12000', 'total'],
     [',,9500', 'no_name'],
     [',,0', 'no_name'],
     ['#N/A,#N/A,#N/A', 'no_name'],
@@ -131,18 +189,50 @@ describe('a row below the products', () => {
   });
 });
 
+describe('after a total', () => {
+  test.each([
+    [
+      'fees and payments',
+      'Name,Price\nPen,500\nالمجموع,500\nأجور النقل,5000\nالواصل نقداً,5000\nالباقي,500',
+    ],
+    ['rows with no number in a numbered list', 'No,Name,Price\n1,Pen,500\n,Total,500\n,عمولة,250'],
+  ])('%s are left out', async (_rows, file) => {
+    expect(await addedBy(file, { section: 'Pens' })).toEqual(['Pen, Pens, 500']);
+  });
+
+  test('more products may follow', async () => {
+    const added = await addedBy('Name,Price\nPen,500\nTotal,500\nInk,750', { section: 'Pens' });
+
+    expect(added).toContain('Ink, Pens, 750');
+  });
+});
+
+test.each(['2,صمغ,', '2,صمغ,0', '2,حبر,غير متوفر', 'أولاً,الأقلام'])(
+  'the row %j of a numbered list is left out for having no price',
+  async (row) => {
+    const file = `ت,المادة,السعر\n1,قلم,500\n${row}\n3,دفتر,1000`;
+
+    expect(await preview(file, menuOf([]), { section: 'Pens' })).toMatchObject({
+      problems: [],
+      leftOut: [{ row: 3, reason: 'no_price' }],
+    });
+  },
+);
+
 test('the preview accounts for every filled row but the headings', async () => {
-  const file = 'Al-Noor\n\nName,Price\nPens\nPen,750\nInk,500\nRuler,free\nTotal,1250\nThank you';
+  const file =
+    'Al-Noor\n\nName,Price\nPens\nPen,750\nInks\nInk,500\nRuler,free\nTotal,1250\nThank you';
 
   expect(await preview(file, menuOf([aProduct()]))).toMatchObject({
     updates: [{ row: 5 }],
-    additions: [{ row: 6 }],
-    problems: [{ row: 7 }],
+    additions: [{ row: 7 }],
+    problems: [{ row: 8 }],
     leftOut: [
       { row: 1, reason: 'title', text: 'Al-Noor' },
       { row: 4, reason: 'section' },
-      { row: 8, reason: 'total', text: 'Total · 1250' },
-      { row: 9, reason: 'no_price' },
+      { row: 6, reason: 'section' },
+      { row: 9, reason: 'total', text: 'Total · 1250' },
+      { row: 10, reason: 'no_price' },
     ],
   });
 });
