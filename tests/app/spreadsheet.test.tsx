@@ -189,7 +189,7 @@ describe('a list with unknown headings', () => {
 
     await tap('Sold');
     await tap('Price', 'radio');
-    await fillIn('Section for new products', 'Pens');
+    await fillIn('Section for this file’s products', 'Pens');
     await tap('Preview 1 product');
     await tap('Apply the changes');
 
