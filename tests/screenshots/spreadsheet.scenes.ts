@@ -114,14 +114,22 @@ scene('spreadsheet-questions', async ({ app, server, language, snap }) => {
   const { id } = await seller.addProduct({ name: 'قلم', soldOut: true });
   await app.open('/spreadsheet', { as: seller });
 
-  const grades = 'اسم الكتاب,الصف,السعر\nالكتب\nالرياضيات,6,3000\nالملازم\nالعلوم,6,4000';
-  await app.chooseFile(app.button('spreadsheet.choose'), csv(grades));
+  const rows = [
+    ['اسم الكتاب', 'الصف', 'السعر'],
+    ['الرياضيات', 6, 3_000],
+    ['العلوم', 6, 4_000],
+  ];
+  await app.chooseFile(app.button('spreadsheet.choose'), {
+    name: 'books.xls',
+    mimeType: 'application/vnd.ms-excel',
+    buffer: aWorkbook([{ name: 'الكتب', rows }], 'xls'),
+  });
   await app.press('spreadsheet.columns.preview', { count: 2 });
   await snap('stage');
   await app.scrollToEnd();
   await snap('titles');
 
-  await app.open('/spreadsheet');
+  await app.open('/spreadsheet', { as: seller });
   const oldExport = `Name,Section,Price,Type,Stage,Grade,Branch,Description,Sold out,Hidden,ID
 قلم,الأقلام,750,,,,,,No,No,${id}`;
   await app.chooseFile(app.button('spreadsheet.choose'), csv(oldExport));
