@@ -66,7 +66,13 @@ describe('permission', () => {
     expect(await namedAlerts().permissionState()).toBe('denied');
   });
 
-  test('is asked once a channel exists, or Android 13 would show no prompt', async () => {
+  test('is asked of the system', async () => {
+    getPermissions.mockResolvedValue({ granted: true });
+    await namedAlerts().requestPermission();
+    expect(native.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('is not asked before a channel exists, or Android 13 would show no prompt', async () => {
     native.setNotificationChannelAsync.mockReturnValue(new Promise(() => {}));
     void namedAlerts().requestPermission();
     await nativeAnswers();

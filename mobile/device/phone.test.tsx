@@ -90,8 +90,9 @@ describe('keeping the screen awake', () => {
 
   test('ends when it is released', () => {
     const screen = nativeScreen();
+    const release = keepAwake();
 
-    keepAwake()();
+    release();
 
     expect(screen.isAwake).toBe(false);
   });

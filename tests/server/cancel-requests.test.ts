@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { ok } from '../support/caller';
 import { orderWithDriver } from '../support/deliveries';
+import { everyPage } from '../support/pages';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
@@ -19,16 +20,9 @@ async function readyOrderWithRequest() {
 
 /** The numbers of the shop's orders in the back office's list, read in pages of one. */
 async function listedFor({ shop }: Seller) {
-  const listed: Order[] = [];
-  let cursor = null;
-  do {
-    const page = await ok(
-      backOffice.get('/admin/cancel-requests', { params: { cursor, limit: 1 } }),
-    );
-    listed.push(...page.items);
-    cursor = page.nextCursor;
-  } while (cursor);
-  return listed.filter(({ shopId }) => shopId === shop.id).map(({ number }) => number);
+  const pages = await everyPage<Order>(backOffice, '/admin/cancel-requests', { limit: 1 });
+  const own = pages.flat().filter(({ shopId }) => shopId === shop.id);
+  return own.map(({ number }) => number);
 }
 
 describe('asking', () => {

@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import { ok } from '../support/caller';
 import { bookDriver, companyOf } from '../support/deliveries';
+import { everyPage } from '../support/pages';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 import { pay, takingsOf } from '../support/takings';
@@ -11,7 +12,7 @@ import { pay, takingsOf } from '../support/takings';
 const server = await serverForThisFile();
 const { openShop, setClock } = server;
 
-const balanceOf = (seller: Seller, params = {}) => ok(seller.api.get('/cash/balance', { params }));
+const balanceOf = (seller: Seller) => ok(seller.api.get('/cash/balance'));
 
 /** Three days of 15,000 a delivery less a fee of 2,000, with two payments on the second. */
 async function shopWithAnAccount() {
@@ -46,16 +47,10 @@ describe('the balance', () => {
 
   test('pages through entries that share a time', async () => {
     const seller = await shopWithAnAccount();
-    const paged = [];
 
-    let cursor = null;
-    do {
-      const page = await balanceOf(seller, { limit: 1, cursor });
-      paged.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
+    const pages = await everyPage(seller.api, '/cash/balance', { limit: 1 });
 
-    expect(paged).toEqual((await balanceOf(seller)).items);
+    expect(pages.flat()).toEqual((await balanceOf(seller)).items);
   });
 
   test("leaves out the seller's own deliveries, and those that failed or are on the way", async () => {

@@ -34,26 +34,22 @@ describe('what customers see', () => {
     expect((await menuOf(seller)).sections).toMatchObject([{ nameAr: 'Notebooks' }]);
   });
 
-  test.each([
-    { stage: 'preparatory' },
-    { grade: 6 },
-    { branch: 'scientific' },
-    { subject: 'physics' },
-  ])('the filter %j leaves what matches', async (filter) => {
+  const course = {
+    stage: 'preparatory',
+    grade: 6,
+    branch: 'scientific',
+    subject: 'physics',
+  } as const;
+
+  test.each(Object.entries(course))('the filter %s=%s leaves what matches', async (name, value) => {
     const seller = await openShop();
-    const physics = {
-      kind: 'notes',
-      stage: 'preparatory',
-      grade: 6,
-      branch: 'scientific',
-      subject: 'physics',
-      author: 'Hadi Salman',
-    } as const;
-    await seller.addProduct(physics);
+    const notes = { ...course, kind: 'notes', author: 'Hadi Salman' } as const;
+    await seller.addProduct(notes);
     await seller.addProduct({ kind: 'book', stage: 'primary', grade: 1, subject: 'arabic' });
+    // The server now holds the whole menu, and must not answer a filter with it.
     await menuOf(seller);
 
-    expect((await menuOf(seller, filter)).products).toMatchObject([physics]);
+    expect((await menuOf(seller, { [name]: value })).products).toMatchObject([notes]);
   });
 
   test('a pending shop has no menu', async () => {

@@ -76,6 +76,7 @@ test('a crash report is logged without any field but its own', async () => {
   await anyone.post('/crash-reports', { ...crash, message: 'Cannot read Omar' });
 
   expect(entries().map((entry) => entry.crash)).toContainEqual(crash);
+  expect(logged(['Omar'])).toEqual([]);
 });
 
 test('a crash report with free text is refused', async () => {

@@ -18,6 +18,19 @@ async function fillWithPens(seller: Seller, count: number) {
     from generate_series(1, ${count})`.execute(db);
 }
 
+test('a shop has at most 10,000 products', async () => {
+  const seller = await pendingShop();
+  const product = await seller.addProduct();
+  await fillWithPens(seller, 9_999);
+
+  const answer = await seller.api.put(`/products/${randomUUID()}`, product);
+
+  expect(answer).toMatchObject({
+    status: 422,
+    data: { message: expect.stringContaining('at most 10,000 products') },
+  });
+});
+
 describe('adding many', () => {
   async function shopWithBooksToAdd(count = 2) {
     const seller = await pendingShop();

@@ -54,6 +54,32 @@ test('old notifications follow a change of language', async () => {
   expect(await seller.notifications()).toMatchObject([{ title: 'تم اعتماد مكتبتك' }]);
 });
 
+test('the list is worded in the language asked for, whatever the shop’s is', async () => {
+  const { api } = await openShop({ language: 'ar' });
+
+  const { items } = await ok(api.get('/notifications?language=en'));
+
+  expect(items).toMatchObject([{ title: 'Your shop is approved' }]);
+});
+
+test('one notification is worded in the language asked for', async () => {
+  const seller = await openShop({ language: 'ar' });
+  const [{ id }] = await seller.notifications();
+
+  const { title } = await ok(seller.api.get(`/notifications/${id}?language=en`));
+
+  expect(title).toBe('Your shop is approved');
+});
+
+test('a language that Warraq does not have is refused', async () => {
+  const { api } = await openShop();
+
+  expect(await api.get('/notifications?language=fr')).toMatchObject({
+    status: 422,
+    data: { fields: { language: expect.any(String) } },
+  });
+});
+
 test('a note from the back office stays as written', async () => {
   const seller = await pendingShop({ language: 'ar' });
 
@@ -67,7 +93,7 @@ test('a note from the back office stays as written', async () => {
 test('a note for one shop reaches no other', async () => {
   const [addressee, other] = [await pendingShop(), await pendingShop()];
 
-  await sendNote('For you', addressee.shop.id);
+  await ok(sendNote('For you', addressee.shop.id));
 
   expect(await other.notifications()).toEqual([]);
 });

@@ -1,6 +1,8 @@
+import type { Order } from '@warraq/domain/order';
 import { describe, expect, test } from 'vitest';
 
 import { ok } from '../support/caller';
+import { everyPage } from '../support/pages';
 import type { Seller } from '../support/seller';
 import { serverForThisFile } from '../support/server-per-file';
 
@@ -8,14 +10,8 @@ const { openShop, setClock, db } = await serverForThisFile();
 
 /** The order numbers on each page. */
 async function pagesOf(seller: Seller, params: object) {
-  const pages = [];
-  let cursor = null;
-  do {
-    const page = await ok(seller.api.get('/orders', { params: { ...params, cursor } }));
-    pages.push(page.items.map(({ number }) => number));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return pages;
+  const pages = await everyPage<Order>(seller.api, '/orders', params);
+  return pages.map((orders) => orders.map(({ number }) => number));
 }
 
 describe('segments', () => {

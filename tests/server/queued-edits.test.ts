@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { purgeTakenEdits } from '@warraq/server/edits/purge-taken-edits';
+import { addDays } from 'date-fns/addDays';
 import { describe, expect, test } from 'vitest';
 
 import { serverForThisFile } from '../support/server-per-file';
@@ -65,7 +66,7 @@ describe('an edit with an id', () => {
     const edit = anId();
     await setPrice(1_000, edit);
 
-    await purgeTakenEdits({ ...context, now: () => new Date(+context.now() + days * 86_400_000) });
+    await purgeTakenEdits({ ...context, now: () => addDays(context.now(), days) });
 
     expect((await setPrice(1_000, edit)).status).toBe(status);
   });

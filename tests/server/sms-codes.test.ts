@@ -15,12 +15,10 @@ const verify = (phone: string, code?: string) =>
   anyone.post('/auth/verify', { phone, code, passcode: PASSCODE, shop: shopDetails });
 const wrongCode = { status: 422, data: { fields: { code: 'code_wrong' } } };
 
+const otherThan = (code?: string) => (code === '000000' ? '111111' : '000000');
+
 function guessWrong(phone: string, rightCode: string | undefined, times: number) {
-  return Promise.all(
-    Array.from({ length: times }, () =>
-      verify(phone, rightCode === '000000' ? '111111' : '000000'),
-    ),
-  );
+  return Promise.all(Array.from({ length: times }, () => verify(phone, otherThan(rightCode))));
 }
 
 describe('sending', () => {
@@ -186,5 +184,50 @@ describe('using', () => {
       status: 429,
       data: { code: 'too_many_tries' },
     });
+  });
+});
+
+describe('a code for a forgotten passcode', () => {
+  async function forgottenPasscode() {
+    const { phone } = await pendingShop();
+    const code = await requestCode(phone, 'reset');
+    return {
+      phone,
+      code,
+      check: (typed?: string) =>
+        anyone.post('/auth/check-code', { phone, purpose: 'reset', code: typed }),
+      reset: () => anyone.post('/auth/reset', { phone, code, passcode: 'brand-new' }),
+    };
+  }
+
+  test('checking refuses a wrong code', async () => {
+    const { check, code } = await forgottenPasscode();
+
+    expect(await check(otherThan(code))).toMatchObject(wrongCode);
+  });
+
+  test('a code that was checked still resets the passcode', async () => {
+    const { check, code, reset } = await forgottenPasscode();
+
+    await ok(check(code));
+
+    expect((await reset()).status).toBe(200);
+  });
+
+  test("wrong checks use up a code's five tries", async () => {
+    const { check, code, reset } = await forgottenPasscode();
+
+    for (let tries = 0; tries < 5; tries += 1) await check(otherThan(code));
+
+    expect(await reset()).toMatchObject(wrongCode);
+  });
+
+  test('asking again right after a reset says that the last code is spent', async () => {
+    const { phone, reset } = await forgottenPasscode();
+    await ok(reset());
+
+    const answer = await askForCode(phone, { purpose: 'reset' });
+
+    expect(answer).toMatchObject({ status: 429, data: { code: 'code_spent' } });
   });
 });

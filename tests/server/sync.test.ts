@@ -15,11 +15,9 @@ const sync = (seller: Seller, since?: string) => ok(seller.api.get('/sync', { pa
 describe('catching up', () => {
   test('it lists the new orders, longest waiting first', async () => {
     const seller = await openShop();
-    const [first, , third] = [
-      await seller.placeOrder(),
-      await seller.orderIn('accepted'),
-      await seller.placeOrder(),
-    ];
+    const first = await seller.placeOrder();
+    await seller.orderIn('accepted');
+    const third = await seller.placeOrder();
 
     expect((await sync(seller)).newOrderIds).toEqual([first.id, third.id]);
   });
@@ -100,16 +98,15 @@ describe('catching up', () => {
     expect((await seller.takeTo(placed, 'preparing')).revision).toBe(placed.revision + 2);
   });
 
-  test('an idle shop comes to have no changes', async () => {
+  test('it names no change twice', async () => {
     const seller = await openShop();
     await seller.placeOrder();
+    const { cursor } = await sync(seller);
 
-    await expect
-      .poll(async () => (await sync(seller, (await sync(seller)).cursor)).changes)
-      .toEqual([]);
+    expect((await sync(seller, cursor)).changes).toEqual([]);
   });
 
-  test('a cursor from before a restore asks for everything', async () => {
+  test('a cursor from another database asks for everything', async () => {
     expect((await sync(await openShop(), '1-1:1')).changes).toEqual([{ kind: 'everything' }]);
   });
 });

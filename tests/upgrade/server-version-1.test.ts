@@ -77,6 +77,12 @@ test("an old order's lines say what was ordered", async () => {
   ]);
 });
 
+test('an old order has no note, change or cancel request', async () => {
+  const order = await ok(upgraded.seller.get(`/orders/${activeOrder.id}`));
+
+  expect(order).toMatchObject({ customerNote: null, itemsChangedAt: null, cancelRequest: null });
+});
+
 test("today's search finds an old order", async () => {
   const { items } = await ok(upgraded.seller.get('/orders', { params: { q: 'مويد عبدالله' } }));
 

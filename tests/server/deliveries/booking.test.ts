@@ -33,6 +33,19 @@ function loseNextBookingRequest() {
   return vi.spyOn(context.courier, 'book').mockRejectedValueOnce(new CourierUnreachable());
 }
 
+/** The company takes each booking, and its answer never arrives. */
+function loseBookingAnswers() {
+  const { book } = context.courier;
+  vi.spyOn(context.courier, 'book').mockImplementation(async (reference, request) => {
+    await book(reference, request);
+    throw new CourierUnreachable();
+  });
+}
+
+function leaveLookUpsUnanswered() {
+  return vi.spyOn(context.courier, 'lookUp').mockRejectedValue(new CourierUnreachable());
+}
+
 function letMinutesPass(minutes: number) {
   return setClock(addMinutes(clock.now(), minutes));
 }
@@ -164,10 +177,10 @@ describe('an order with a driver on the way to the shop', () => {
   });
 });
 
-describe('a booking that succeeds and then times out', () => {
+describe('a booking whose answer is lost', () => {
   test('gives one delivery and one driver when it is retried', async () => {
     const { seller, quote } = await quotedOrder();
-    await company.behave({ mode: 'book_then_timeout' });
+    loseBookingAnswers();
 
     await confirm(seller, quote);
     await confirm(seller, quote);
@@ -178,7 +191,7 @@ describe('a booking that succeeds and then times out', () => {
 
   test('is found by its reference when it is not retried', async () => {
     const { seller, quote } = await quotedOrder();
-    await company.behave({ mode: 'book_then_timeout' });
+    loseBookingAnswers();
     await confirm(seller, quote);
 
     await letMinutesPass(1);
@@ -217,7 +230,7 @@ describe('a booking whose outcome is unknown', () => {
   test('stays confirming for as long as the company is silent', async () => {
     loseNextBookingRequest();
     const { seller, delivery } = await orderWithDriver(await openShop());
-    await company.behave({ mode: 'timeout' });
+    leaveLookUpsUnanswered();
 
     await letMinutesPass(60);
 
@@ -227,7 +240,7 @@ describe('a booking whose outcome is unknown', () => {
   test('is looked up again after a look-up that got no answer', async () => {
     loseNextBookingRequest();
     const { seller, delivery } = await orderWithDriver(await openShop());
-    const lookUp = vi.spyOn(context.courier, 'lookUp').mockRejectedValue(new CourierUnreachable());
+    const lookUp = leaveLookUpsUnanswered();
     await letMinutesPass(1);
     lookUp.mockRestore();
 

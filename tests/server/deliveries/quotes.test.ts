@@ -1,6 +1,7 @@
+import { CourierUnreachable } from '@warraq/server/gateways/courier';
 import { addDays } from 'date-fns/addDays';
 import { subSeconds } from 'date-fns/subSeconds';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import {
   bookDriver,
@@ -12,7 +13,7 @@ import {
 } from '../../support/deliveries';
 import { serverForThisFile } from '../../support/server-per-file';
 
-const { openShop, pendingShop, anyone, setClock, db } = await serverForThisFile();
+const { openShop, pendingShop, anyone, setClock, context, db } = await serverForThisFile();
 const company = companyOf(anyone);
 
 beforeEach(() => company.behave({ mode: 'manual' }));
@@ -120,17 +121,22 @@ describe('a quote', () => {
     );
   });
 
-  test.each([
-    { mode: 'refuse', status: 502, code: 'courier_refused' },
-    { mode: 'timeout', status: 504, code: 'courier_unreachable' },
-  ] as const)('is a $status when the company is set to $mode', async ({ mode, status, code }) => {
+  test('is 502 when the company refuses', async () => {
     const seller = await openShop();
-    await company.behave({ mode });
+    await company.behave({ mode: 'refuse' });
 
-    expect(await seller.api.post('/deliveries/quote', outsideOrder)).toMatchObject({
-      status,
-      data: { code },
-    });
+    const answer = await seller.api.post('/deliveries/quote', outsideOrder);
+
+    expect(answer).toMatchObject({ status: 502, data: { code: 'courier_refused' } });
+  });
+
+  test('is 504 when the company does not answer', async () => {
+    const seller = await openShop();
+    vi.spyOn(context.courier, 'quote').mockRejectedValueOnce(new CourierUnreachable());
+
+    const answer = await seller.api.post('/deliveries/quote', outsideOrder);
+
+    expect(answer).toMatchObject({ status: 504, data: { code: 'courier_unreachable' } });
   });
 });
 
