@@ -53,8 +53,9 @@ export function useCompanyAccount(): CompanyAccount {
     queryFn: ({ pageParam: cursor }) => fetchBalance(http, cursor),
     ...byCursor,
     meta: { changedBy: ['delivery'], saved: 'firstPages' },
-    // Sync does not tell of another phone's payments, so each visit asks again.
+    // Sync does not tell of another phone's payments, so it is asked for while it is in view.
     staleTime: 0,
+    refetchInterval: 60_000,
     subscribed: useIsFocused(),
   });
   const latest = query.data?.pages[0];

@@ -1,3 +1,4 @@
+import type { ShopNotification } from '@warraq/domain/notification';
 import { createStore } from 'zustand';
 import type { StoreApi } from 'zustand';
 
@@ -14,6 +15,8 @@ interface Heard {
   knownCancelledIds: string[] | null;
   /** Cancelled orders that the seller has neither opened nor dismissed on this phone. */
   unseenCancelledIds: string[];
+  /** Likewise, news of deliveries that failed or cannot be traced. */
+  deliveryTroubles: ShopNotification[];
 }
 
 interface AlertsState extends Heard {
@@ -30,6 +33,7 @@ export const noAlerts: AlertsState = {
   knownNotificationIds: null,
   knownCancelledIds: null,
   unseenCancelledIds: [],
+  deliveryTroubles: [],
   newOrderIds: null,
   isListeningRefused: false,
 };
@@ -60,4 +64,9 @@ export function quietOrders(alerts: AlertsStore, orderIds: string[]): void {
 export function dismissCancellation(alerts: AlertsStore, orderId: string): void {
   const { unseenCancelledIds } = alerts.getState();
   alerts.setState({ unseenCancelledIds: unseenCancelledIds.filter((id) => id !== orderId) });
+}
+
+export function dismissDeliveryTrouble(alerts: AlertsStore, notificationId: string): void {
+  const { deliveryTroubles } = alerts.getState();
+  alerts.setState({ deliveryTroubles: deliveryTroubles.filter(({ id }) => id !== notificationId) });
 }

@@ -6,6 +6,7 @@ import type { PermissionState } from '@warraq/mobile/device/device';
 import { Linking } from 'react-native';
 
 import { ok } from '../support/caller';
+import { bookDriver, companyOf } from '../support/deliveries';
 import { openApp, tap, untilGone, world } from '../support/open-app';
 import type { Seller } from '../support/seller';
 import { destination, showScreen } from '../support/show-screen';
@@ -246,5 +247,33 @@ describe('the screen', () => {
 
     await screen.findByText(NEW_ORDER);
     expect(phone.isKeptAwake()).toBe(false);
+  });
+});
+
+describe('a delivery that fails while the app is in front', () => {
+  async function showFailure() {
+    const seller = await world.openShop();
+    const delivery = await bookDriver(seller);
+    const phone = await showScreen(<Alerts />, { as: seller });
+    await waitFor(() =>
+      expect(phone.disk.rows.get('alerts/heard')).toContain('"knownNotificationIds":['),
+    );
+    await companyOf(world.anyone).report(delivery, 'failed');
+    await screen.findByText('Delivery failed');
+    return { phone, delivery };
+  }
+
+  test('sounds once', async () => {
+    const { phone } = await showFailure();
+
+    expect(phone.sound.chimes).toBe(1);
+  });
+
+  test('leads from its banner to the delivery', async () => {
+    const { delivery } = await showFailure();
+
+    await tap('View the delivery');
+
+    expect(await destination()).toBe(`/delivery/${delivery.id}`);
   });
 });

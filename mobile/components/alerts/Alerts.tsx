@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../contexts/services';
 import { CancellationAlert } from './CancellationAlert';
+import { DeliveryTroubleAlert } from './DeliveryTroubleAlert';
 import { DiskProblemAlert } from './DiskProblemAlert';
 import { NewOrderAlert } from './NewOrderAlert';
 import { RefusedEditAlert } from './RefusedEditAlert';
@@ -31,6 +32,7 @@ export function Alerts(): ReactNode {
     >
       <NewOrderAlert />
       <CancellationAlert />
+      <DeliveryTroubleAlert />
       <RefusedEditAlert />
       <DiskProblemAlert />
       <UnfinishedProductAlert />

@@ -60,7 +60,11 @@ export function announceNews(deps: Dependencies, reply: SyncState): void {
       body: keepNumbersInOrder(update.body),
       path: notificationPath(update),
     };
-    device.push.showAlert(alert, isSounding ? 'none' : 'usual');
+    const isTrouble = update.deliveryStatus === 'failed' || update.deliveryStatus === 'untraced';
+    if (isTrouble)
+      alerts.setState({ deliveryTroubles: [...alerts.getState().deliveryTroubles, update] });
+    if (isTrouble && !isSounding) device.alarm.chime(alert);
+    else device.push.showAlert(alert, isSounding ? 'none' : 'usual');
     isSounding = true;
   }
 }
