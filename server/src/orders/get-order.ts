@@ -1,4 +1,5 @@
 import type { Order } from '@warraq/domain/order';
+import { sql } from 'kysely';
 import type { SelectQueryBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
@@ -61,10 +62,16 @@ export function getOrder(db: Database, own: OwnId): Promise<Order> {
     .executeTakeFirstOrThrow(() => notFound('order'));
 }
 
-export function getOrderJson(db: Database, own: OwnId): Promise<JsonRow> {
-  return ownOrder(db, own)
-    .select(orderJson)
-    .executeTakeFirstOrThrow(() => notFound('order'));
+export async function findOrdersJson(
+  db: Database,
+  wanted: readonly OwnId[],
+): Promise<(JsonRow | undefined)[]> {
+  const rows = await db
+    .selectFrom('orders')
+    .select(['id', 'shopId', orderJson])
+    .where('id', '=', sql<string>`any(${wanted.map(({ id }) => id)})`)
+    .execute();
+  return wanted.map(({ id, shopId }) => rows.find((row) => row.id === id && row.shopId === shopId));
 }
 
 /** Until the transaction ends, no move, booking or other change can overtake it. */

@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { conflict, notFound } from '../http/errors';
 import { refuseMissingReference } from '../http/missing-reference';
+import { overloaded } from '../http/shed-load';
 import { selectShops } from '../shops/get-shop';
 import { findTrackedOrder } from './get-order';
 import type { TrackedOrder } from './get-order';
@@ -27,6 +28,7 @@ async function placeNewOrder(
   db: Database,
   request: OrderRequest,
   now: Date,
+  hasSenderLeft: () => boolean,
 ): Promise<TrackedOrder> {
   const shop = await selectShops(db)
     .select('changedIn')
@@ -36,17 +38,20 @@ async function placeNewOrder(
     throw conflict('shop_closed', 'The shop is not taking orders now.');
   }
   const bill = await drawUpBill(db, shop, request);
+  // The customer has been told that it failed, so the shop must not prepare it.
+  if (hasSenderLeft()) throw overloaded();
   const order = await storeOrder(db, { request, bill, shopChangedIn: shop.changedIn, now });
   // The shop changed meanwhile, perhaps by pausing, so the order is judged again.
-  return order ?? placeNewOrder(db, request, now);
+  return order ?? placeNewOrder(db, request, now, hasSenderLeft);
 }
 
 export async function placeOrder(
   { db, live, now }: Context,
   request: OrderRequest,
+  hasSenderLeft = (): boolean => false,
 ): Promise<TrackedOrder> {
   try {
-    const order = await placeNewOrder(db, request, now());
+    const order = await placeNewOrder(db, request, now(), hasSenderLeft);
     live.tell(order.shopId, [{ kind: 'order', id: order.id }, { kind: 'notifications' }]);
     return order;
   } catch (error) {

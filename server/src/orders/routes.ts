@@ -4,14 +4,17 @@ import { cancelRequestSchema, transitionSchema } from '@warraq/domain/order-move
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
+import { batched } from '../database/batched';
+import { notFound } from '../http/errors';
 import { forBackOffice, forCustomers } from '../http/guard';
 import { ownId, parse, pathId } from '../http/input';
+import type { OwnId } from '../http/input';
 import { pagingSchema } from '../http/paging';
 import { sendJson, sendJsonPage } from '../http/send-json';
 import { cancelOrder } from './cancel-order';
 import { listCancelRequests, setCancelRequest } from './cancel-requests';
 import { changeLines } from './change-lines';
-import { getOrderJson, getTrackedOrder } from './get-order';
+import { findOrdersJson, getTrackedOrder } from './get-order';
 import { listOrders, ordersQuery } from './list-orders';
 import { orderRequestSchema } from './order-request';
 import { placeOrder } from './place-order';
@@ -24,14 +27,17 @@ const quickGzip = { compress: { zlibOptions: { level: 3 } } };
 
 export function orderRoutes(app: FastifyInstance, context: Context): void {
   const { db } = context;
+  const findOrderJson = batched((wanted: readonly OwnId[]) => findOrdersJson(db, wanted));
 
   app.get('/orders', quickGzip, async ({ session, query }, reply) =>
     sendJsonPage(reply, await listOrders(db, session.shopId, parse(ordersQuery, query))),
   );
 
-  app.get('/orders/:id', async (request, reply) =>
-    sendJson(reply, await getOrderJson(db, ownId(request))),
-  );
+  app.get('/orders/:id', async (request, reply) => {
+    const order = await findOrderJson(ownId(request));
+    if (!order) throw notFound('order');
+    return sendJson(reply, order);
+  });
 
   app.post('/orders/:id/transition', (request) =>
     transitionOrder(context, ownId(request), parse(transitionSchema, request.body)),
@@ -49,8 +55,8 @@ export function orderRoutes(app: FastifyInstance, context: Context): void {
     setCancelRequest(context, ownId(request), null),
   );
 
-  app.post('/customer/orders', forCustomers, (request) =>
-    placeOrder(context, parse(orderRequestSchema, request.body)),
+  app.post('/customer/orders', forCustomers, ({ body, socket }) =>
+    placeOrder(context, parse(orderRequestSchema, body), () => socket.destroyed),
   );
 
   app.get('/customer/orders/:id', forCustomers, (request) => getTrackedOrder(db, pathId(request)));
