@@ -145,6 +145,7 @@ test("every balance is the drivers' cash, less their fees and the acknowledged p
     );
   }
 
+  expect(outcome.acknowledged.filter(({ payment }) => payment)).not.toHaveLength(0);
   expect(outcome.balances).toEqual(
     outcome.balances.map(({ shopId }) => ({ shopId, balance: expectedBalance(shopId) })),
   );

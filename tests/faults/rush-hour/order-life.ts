@@ -26,6 +26,7 @@ interface Cast {
   random: Random;
 }
 
+const FATES = ['unanswered', 'race', 'rejected', 'self', 'self', 'driver', 'driver', 'driver'];
 const MAX_TRIES = 300;
 const RETRY_MS = 100;
 
@@ -75,12 +76,14 @@ export async function liveOneOrder(cast: Cast): Promise<Acknowledged> {
   const { seller, productId, customer, random } = cast;
   const request = await seller.orderRequest({ items: [{ productId, qty: 1 + random.below(3) }] });
   const orderId = request.id;
+  const fate = random.pick(FATES);
   const { total } = await ok(insist(() => customer.post('/customer/orders', request)));
   const acknowledged: Acknowledged = { orderId, statuses: [], total };
 
   async function record(send: () => Promise<AxiosResponse>) {
     const { status, data } = await insist(send);
     if (status === 200) acknowledged.statuses.push(data.status);
+    else if (fate !== 'race') throw new Error(`A move was refused as ${data.code}`);
   }
   async function move(...statuses: OrderStatus[]) {
     for (const to of statuses) {
@@ -95,9 +98,7 @@ export async function liveOneOrder(cast: Cast): Promise<Acknowledged> {
     acknowledged.total = (data.current ?? data).total;
   }
 
-  switch (
-    random.pick(['unanswered', 'race', 'rejected', 'self', 'self', 'driver', 'driver', 'driver'])
-  ) {
+  switch (fate) {
     case 'race':
       await Promise.all([
         move('accepted'),

@@ -47,6 +47,7 @@ export async function runRushHour(platform: Platform, orderCount: number, seed: 
   const counters = await Promise.all(Array.from({ length: SHOPS }, () => openCounter(world)));
   const causeFault = createSaboteur(platform, servers, seededRandom(`${seed} faults`));
   const acknowledged: Acknowledged[] = [];
+  // The workers share this iterator, so each turn is taken once.
   const turns = Array(orderCount).keys();
 
   async function takeTurns() {

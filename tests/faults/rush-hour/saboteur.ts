@@ -31,5 +31,10 @@ export function createSaboteur(platform: Platform, servers: ProductionServer[], 
   ];
   let caused = 0;
   let last = Promise.resolve();
-  return () => (last = last.then(faults[caused++ % faults.length]));
+
+  return function causeNextFault() {
+    last = last.then(faults[caused % faults.length]);
+    caused += 1;
+    return last;
+  };
 }
