@@ -63,7 +63,7 @@ scene('delivery', async (stage) => {
   await app.press('deliveries.cancel.keep');
 
   await company.report(delivery, 'delivered');
-  await app.heading('deliveries.headline.delivered').waitFor();
+  await app.heading('deliveries.headline.delivered').scrollIntoViewIfNeeded();
   await snap('delivered');
   await app.scrollToEnd();
 });
@@ -92,7 +92,7 @@ scene('delivery-trouble', async (stage) => {
   await snap('confirming');
   await app.press('deliveries.cancel.action');
   await app.press('deliveries.cancel.confirm');
-  await app.heading('deliveries.headline.cancelled').waitFor();
+  await app.heading('deliveries.headline.cancelled').scrollIntoViewIfNeeded();
 });
 
 scene('delivery-slip', async (stage) => {

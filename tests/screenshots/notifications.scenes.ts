@@ -7,12 +7,17 @@ import { scene } from './scene';
 const notes = {
   ar: {
     title: 'أوقات التوصيل في عطلة العيد',
-    body: 'يعمل المندوبون من 10 صباحاً حتى 6 مساءً طوال أيام العيد.\n\nإن كانت مكتبتك ستغلق، فأوقف استقبال الطلبات واختر يوم عودتك ليراه الزبائن.',
+    body: 'يعمل المندوبون من 10 صباحاً حتى 6 مساءً طوال أيام العيد.\n\nإن كانت مكتبتك ستغلق، فأوقف استقبال الطلبات واختر يوم عودتك ليراه الزبائن. للاستفسار اتصل على 0770 123 4567 في أي وقت.',
   },
   en: {
     title: 'Delivery hours during Eid',
-    body: 'Drivers work from 10 AM to 6 PM on each day of Eid.\n\nIf your shop will be closed, pause orders and choose the day of your return, so that customers see it.',
+    body: 'Drivers work from 10 AM to 6 PM on each day of Eid.\n\nIf your shop will be closed, pause orders and choose the day of your return, so that customers see it. For help, call 0770 123 4567 at any time.',
   },
+};
+
+const rejections = {
+  ar: 'صورة الواجهة غير واضحة. أرسل صورة جديدة، أو اتصل على 0770 123 4567.',
+  en: 'The shopfront photo is blurred. Send a new one, or call 0770 123 4567.',
 };
 
 scene('notifications', async ({ app, server, language, snap }) => {
@@ -33,6 +38,20 @@ scene('notifications', async ({ app, server, language, snap }) => {
   await app.text('notifications.note.sender').waitFor();
   await snap('note');
   await app.press('common.back');
+});
+
+scene('notifications-rejected', async ({ app, server, language, snap }) => {
+  const seller = await server.pendingShop({ language });
+  await seller.review('rejected', rejections[language]);
+  await app.open('/notifications', { as: seller });
+  await snap('list');
+  await app.row('notifications.unread').click();
+  await app.text('notifications.note.sender').waitFor();
+  await snap('note');
+
+  await app.open('/orders', { as: seller });
+  await app.goOffline();
+  await app.text('notices.offline').waitFor();
 });
 
 scene('notifications-empty', async ({ app, server, language }) => {

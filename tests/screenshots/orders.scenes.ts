@@ -99,6 +99,23 @@ scene('orders-pause', async (stage) => {
   await app.tab('orders.segments.new').click();
 });
 
+scene('orders-banners', async (stage) => {
+  const { app, snap } = stage;
+  const { order, open } = await afternoonShop(stage);
+  await order('preparing');
+  await order('new');
+  await open('/orders');
+  await app.button('alerts.silence').waitFor();
+  await app.toggle('shop.switch.label').click();
+  await snap('paused');
+  await app.goOffline();
+  await app.text('notices.offline').waitFor();
+  await snap('offline');
+  await app.tab('orders.segments.active').click();
+  await app.row('orders.moves.ready').click();
+  await app.page.getByRole('alert').last().waitFor();
+});
+
 scene('orders-search', async (stage) => {
   const { app, snap } = stage;
   const { order, open } = await afternoonShop(stage);

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 import { useLocale } from '../../i18n/useLocale';
 import { orderName } from '../deliveries/delivery-words';
 import { Card } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
+import { TileRow } from '../ui/TileRow';
 import { collectorLooks } from './collectors';
 
 /** An outside order exists only as its delivery. */
@@ -24,31 +23,26 @@ export function CashRowCard({ row }: { row: CashRow }): ReactNode {
 
   return (
     <View className="px-4 pb-2">
-      <Card
-        flush
-        className="flex-row items-center gap-2.5 py-3 pe-2 ps-3"
-        onPress={() => open(row)}
-      >
-        <IconTile size={38} {...collectorLooks[byDriver ? 'drivers' : 'seller']} />
-        <View className="flex-1 gap-0.5">
-          <View className="flex-row flex-wrap justify-between gap-x-2">
-            <Text variant="strong">{orderName(locale, row)}</Text>
-            <Text variant="strong" weight="bold">
-              {format.money(row.cash)}
-            </Text>
-          </View>
-          <View className="flex-row gap-2">
-            <Text variant="caption" color="quiet" numberOfLines={1} className="flex-1">
-              {[format.time(row.deliveredAt), row.customerName].filter(Boolean).join(' · ')}
-            </Text>
-            <Text variant="caption" color="quiet">
-              {byDriver
-                ? t('cash.rows.fee', { fee: format.money(row.driverFee) })
-                : t('cash.rows.bySeller')}
-            </Text>
-          </View>
-        </View>
-        <Icon name="chevron-forward" size={16} color="quiet" />
+      <Card flush>
+        <TileRow
+          {...collectorLooks[byDriver ? 'drivers' : 'seller']}
+          title={orderName(locale, row)}
+          detail={[format.time(row.deliveredAt), row.customerName].filter(Boolean).join(' · ')}
+          detailLines={2}
+          onPress={() => open(row)}
+          trailing={
+            <>
+              <Text variant="strong" weight="bold">
+                {format.money(row.cash)}
+              </Text>
+              <Text variant="caption" color="quiet">
+                {byDriver
+                  ? t('cash.rows.fee', { fee: format.money(row.driverFee) })
+                  : t('cash.rows.bySeller')}
+              </Text>
+            </>
+          }
+        />
       </Card>
     </View>
   );

@@ -11,6 +11,7 @@ import { fetchStatement } from '../../services/api/cash';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
+import { describePeriod } from './describe-period';
 import { statementHtml } from './statement-html';
 import type { NamedPeriod } from './statement-periods';
 
@@ -22,7 +23,7 @@ export function StatementSheet({
   onClose: () => void;
 }): ReactNode {
   const locale = useLocale();
-  const { t, format, explain } = locale;
+  const { t, explain } = locale;
   const { http, device } = useServices();
   const shop = useShop();
   const oneAtATime = useOneAtATime();
@@ -54,10 +55,7 @@ export function StatementSheet({
         <ChoiceRow
           key={period.name}
           label={t(`cash.statement.periods.${period.name}`)}
-          detail={t('cash.week.range', {
-            first: format.date(period.from),
-            last: format.date(period.to),
-          })}
+          detail={describePeriod(locale, period)}
           selected={period.name === chosen?.name}
           onPress={() => setChosen(period)}
         />

@@ -12,6 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import type { CashWeek } from './cash-week';
 import { DayBars, DayBarsSkeleton } from './DayBars';
+import { describePeriod } from './describe-period';
 
 interface WeekChartProps {
   week: CashWeek;
@@ -23,7 +24,8 @@ interface WeekChartProps {
 
 /** The arrows stay when a week fails to load, so that the seller can go back to one that has. */
 export function WeekChart({ week, query, day, now, onPick }: WeekChartProps): ReactNode {
-  const { t, format } = useLocale();
+  const locale = useLocale();
+  const { t, format } = locale;
   const sales = query.data?.reduce((sum, figures) => sum + figures.sales, 0);
 
   return (
@@ -36,10 +38,7 @@ export function WeekChart({ week, query, day, now, onPick }: WeekChartProps): Re
         />
         <View accessible className="flex-1">
           <Text variant="strong" weight="bold" className="text-center">
-            {t('cash.week.range', {
-              first: format.date(week.firstDay, now),
-              last: format.date(week.lastDay, now),
-            })}
+            {describePeriod(locale, { from: week.firstDay, to: week.lastDay }, now)}
           </Text>
           {sales !== undefined && (
             <Text variant="caption" color="quiet" className="text-center">

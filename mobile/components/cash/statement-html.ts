@@ -4,6 +4,7 @@ import type { Locale } from '../../i18n/locales';
 import { slipPage, typed } from '../slip/slip-page';
 import type { Letterhead } from '../slip/slip-page';
 import { debtorOf, describeEntry } from './balance-words';
+import { describePeriod } from './describe-period';
 
 function entryHtml(entry: BalanceEntry, locale: Locale): string {
   const { title, detail, change } = describeEntry(locale, entry, locale.format.date(entry.at));
@@ -19,11 +20,10 @@ function balanceHtml(end: 'opening' | 'closing', balance: number, { t, format }:
 
 /** A period of the shop's account, worded so that the company can read it too. */
 export function statementHtml(statement: Statement, shop: Letterhead, locale: Locale): string {
-  const { t, format } = locale;
-  const { from, to, openingBalance, closingBalance, items } = statement;
-  const body = `<p class="note">${t('cash.week.range', { first: format.date(from), last: format.date(to) })}</p>
+  const { openingBalance, closingBalance, items } = statement;
+  const body = `<p class="note">${describePeriod(locale, statement)}</p>
   ${balanceHtml('opening', openingBalance, locale)}
   <table>${items.map((entry) => entryHtml(entry, locale)).join('')}</table>
   ${balanceHtml('closing', closingBalance, locale)}`;
-  return slipPage({ title: t('cash.statement.title'), at: new Date(), body }, shop, locale);
+  return slipPage({ title: locale.t('cash.statement.title'), at: new Date(), body }, shop, locale);
 }

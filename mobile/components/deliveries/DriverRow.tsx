@@ -3,6 +3,7 @@ import type { Delivery } from '@warraq/domain/delivery';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { CallButton } from '../ui/CallButton';
 import { Text } from '../ui/Text';
@@ -16,16 +17,22 @@ export function DriverRow({
   offersCall: boolean;
 }): ReactNode {
   const { t, format } = useLocale();
+  const isNarrow = useIsNarrow();
   const { driverName, driverPhone } = delivery;
   const name = driverName ?? t('deliveries.driver');
 
   return (
     <View className="flex-row items-center gap-3">
-      <View aria-hidden className="h-10 w-10 items-center justify-center rounded-full bg-blue-tint">
-        <Text variant="subheading" color="blue" maxFontSizeMultiplier={1.3}>
-          {Array.from(name)[0]?.toUpperCase()}
-        </Text>
-      </View>
+      {!isNarrow && (
+        <View
+          aria-hidden
+          className="h-10 w-10 items-center justify-center rounded-full bg-blue-tint"
+        >
+          <Text variant="subheading" color="blue" maxFontSizeMultiplier={1.3}>
+            {Array.from(name)[0]?.toUpperCase()}
+          </Text>
+        </View>
+      )}
       <View className="flex-1">
         <Text variant="strong" numberOfLines={2}>
           {name}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useShop } from '../../hooks/useShop';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
@@ -35,6 +36,7 @@ export function SendToDriverButton({ compact = false }: { compact?: boolean }): 
 }
 
 function CompactButton({ label, disabled }: { label: string; disabled: boolean }): ReactNode {
+  const isNarrow = useIsNarrow();
   const color = disabled ? 'quiet' : 'ink';
   return (
     <Pressable
@@ -42,9 +44,9 @@ function CompactButton({ label, disabled }: { label: string; disabled: boolean }
       aria-label={label}
       disabled={disabled}
       onPress={openForm}
-      className="min-h-11 max-w-[124px] flex-row items-center gap-1.5 rounded-tile border border-line bg-card px-2.5 active:opacity-60"
+      className={`min-h-11 flex-row items-center gap-1.5 rounded-tile border border-line bg-card px-2.5 active:opacity-60 ${isNarrow ? 'max-w-[96px]' : 'max-w-[124px]'}`}
     >
-      <Icon name="bicycle-outline" size={18} color={color} />
+      {!isNarrow && <Icon name="bicycle-outline" size={18} color={color} />}
       <Text
         variant="caption"
         weight="bold"

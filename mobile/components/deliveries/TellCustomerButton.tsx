@@ -34,7 +34,7 @@ export function TellCustomerButton({
   }
 
   return worded ? (
-    <Button small variant="tinted" label={label} onPress={share} className="max-w-[45%]" />
+    <Button small variant="tinted" label={label} onPress={share} className="max-w-[52%]" />
   ) : (
     <IconButton variant="tinted" icon="share-social" label={label} onPress={share} />
   );

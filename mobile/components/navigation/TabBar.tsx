@@ -4,6 +4,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
 import { useCounts } from '../../hooks/useCounts';
 import { useLocale } from '../../i18n/useLocale';
@@ -18,6 +19,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const counts = useCounts();
   const { colors } = useTheme();
   const { bottom, height, top } = useTabBarFrame();
+  const isNarrow = useIsNarrow();
   const current = state.routes[state.index]?.name;
 
   return (
@@ -29,7 +31,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
         style={{ position: 'absolute', left: 0, right: 0, bottom: 0, height: top }}
       />
       <TabList
-        className="absolute inset-x-2.5 flex-row rounded-bar px-2.5"
+        className={`absolute flex-row rounded-bar ${isNarrow ? 'inset-x-0.5 pe-2 ps-1' : 'inset-x-2.5 px-2.5'}`}
         style={[shadows.floating, { bottom, height }]}
       >
         <Glass />

@@ -31,14 +31,14 @@ export function NextNewOrderActions({
           busy={mover.isMoving}
           disabled={disabled}
           onPress={() => mover.move({ to: 'preparing' })}
-          className="shrink grow"
+          className="shrink grow !px-2"
         />
       )}
       <Button
         label={t('orders.nextNew')}
         disabled={disabled || mover.isMoving}
         onPress={() => router.setParams({ id: nextOrderId })}
-        className="shrink grow"
+        className="shrink grow !px-2"
       />
     </View>
   );

@@ -39,12 +39,17 @@ export function OrderActions({ next, mover, disabled, onAsk }: OrderActionsProps
     case 'out_for_delivery':
       return (
         <View className="flex-row gap-3">
-          <Button {...forward} variant="secondary" onPress={() => onAsk(next)} className="flex-1" />
+          <Button
+            {...forward}
+            variant="secondary"
+            onPress={() => onAsk(next)}
+            className="flex-1 !px-2"
+          />
           <Button
             label={t('orders.requestDriver')}
             disabled={disabled || mover.isMoving}
             onPress={() => onAsk('driver')}
-            className="flex-1"
+            className="flex-1 !px-2"
           />
         </View>
       );

@@ -1,9 +1,11 @@
+import { formatAmount } from '@warraq/domain/amount';
 import { itemCount } from '@warraq/domain/order';
 import type { Order } from '@warraq/domain/order';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -21,6 +23,8 @@ interface OrderCardProps {
 
 export function OrderCard({ order, now, showsPhone = false, action }: OrderCardProps): ReactNode {
   const { t, format } = useLocale();
+  const isNarrow = useIsNarrow();
+  const total = isNarrow ? formatAmount(order.total) : format.money(order.total);
   const time = format.recentTime(order.endedAt ?? order.createdAt, now);
 
   return (
@@ -47,7 +51,7 @@ export function OrderCard({ order, now, showsPhone = false, action }: OrderCardP
           <Text variant="caption" color="quiet">
             {time} · {t('orders.card.items', { count: itemCount(order) })} ·{' '}
             <Text variant="caption" weight="bold" color={isCalledOff(order) ? 'quiet' : 'action'}>
-              {format.money(order.total)}
+              {total}
             </Text>
           </Text>
           <CardStanding order={order} now={now} />

@@ -67,14 +67,14 @@ export function ReasonSheet<Answer>({
             label={t('common.notNow')}
             disabled={form.isSubmitting}
             onPress={close}
-            className="flex-1"
+            className="flex-1 !px-2"
           />
           <Button
             variant="danger"
             label={t(`orders.${words}.action`)}
             busy={form.isSubmitting}
             onPress={() => form.submit(onSend)}
-            className="flex-1"
+            className="flex-1 !px-2"
           />
         </View>
       }

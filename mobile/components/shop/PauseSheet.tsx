@@ -92,7 +92,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
           icon="alarm-outline"
           label={t('shop.pause.time')}
           onPress={() => setPicking('time')}
-          className="flex-1"
+          className="flex-1 !px-2"
         />
         <Button
           small
@@ -100,7 +100,7 @@ export function PauseSheet({ onClose }: { onClose: () => void }): ReactNode {
           icon="calendar-outline"
           label={t('shop.pause.date')}
           onPress={() => setPicking('date')}
-          className="flex-1"
+          className="flex-1 !px-2"
         />
       </View>
     </Sheet>

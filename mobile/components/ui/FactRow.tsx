@@ -12,8 +12,12 @@ interface FactRowProps {
 
 export function FactRow({ label, value, total = false }: FactRowProps): ReactNode {
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text variant={total ? 'subheading' : 'body'} color={total ? 'ink' : 'quiet'}>
+    <View accessible className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text
+        variant={total ? 'subheading' : 'body'}
+        color={total ? 'ink' : 'quiet'}
+        className="grow"
+      >
         {label}
       </Text>
       <Text variant={total ? 'heading' : 'strong'} color={total ? 'action' : 'ink'}>

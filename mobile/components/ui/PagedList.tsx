@@ -48,7 +48,11 @@ export function PagedList<Item extends { id: string }>({
   if (!items) {
     return (
       <ScrollBody>
-        {query.error ? <LoadFailure error={query.error} onRetry={refresh} /> : <SkeletonCards />}
+        {query.error ? (
+          <LoadFailure error={query.error} onRetry={refresh} />
+        ) : (
+          <SkeletonCards compact count={4} />
+        )}
       </ScrollBody>
     );
   }

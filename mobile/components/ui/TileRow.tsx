@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import type { Tone } from '../../theme/tokens';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -31,10 +32,11 @@ export function TileRow({
   onPress,
   className = 'px-3 py-2.5',
 }: TileRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const look = `flex-row items-center gap-2.5 ${className}`;
   const content = (
     <>
-      <IconTile icon={icon} tone={tone} size={40} />
+      {!isNarrow && <IconTile icon={icon} tone={tone} size={40} />}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
           <Text variant="strong" numberOfLines={1} className="shrink">

@@ -18,7 +18,19 @@ const TILE_SIZE = 40;
 export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
   const { t, format, language } = useLocale();
   const { qty, orderedQty, printJob } = item;
-  const course = describeCourse(item, language);
+  const details: DetailProps[] = [
+    { text: describeCourse(item, language), weight: 'semibold', color: 'violet' },
+    { text: item.author, weight: 'semibold', color: 'soft' },
+    { text: qty > 1 && format.money(item.unitPrice) },
+    {
+      text: qty < orderedQty && t('orders.ordered', { quantity: orderedQty }),
+      weight: 'semibold',
+      color: 'red',
+    },
+    { text: product?.description, numberOfLines: 1 },
+  ];
+  const hasDetails = details.some(({ text }) => text);
+  const total = <Text variant="strong">{formatAmount(lineTotal(item))}</Text>;
 
   return (
     <>
@@ -37,26 +49,23 @@ export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
           >
             {item.name}
           </Text>
+          {!hasDetails && total}
         </View>
         {printJob && (
           <Text variant="strong" weight="bold" color="blue">
             {describePrintOptions(printJob, t)}
           </Text>
         )}
-        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-          <View className="grow basis-1/2 flex-row flex-wrap gap-x-2">
-            <Detail text={course} weight="semibold" color="violet" />
-            <Detail text={item.author} weight="semibold" color="soft" />
-            <Detail text={qty !== 1 && format.money(item.unitPrice)} />
-            <Detail
-              text={qty < orderedQty && t('orders.ordered', { quantity: orderedQty })}
-              weight="semibold"
-              color="red"
-            />
-            <Detail text={product?.description} numberOfLines={1} />
+        {hasDetails && (
+          <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+            <View className="grow basis-1/2 flex-row flex-wrap gap-x-2">
+              {details.map((detail, place) => (
+                <Detail key={place} {...detail} />
+              ))}
+            </View>
+            {total}
           </View>
-          <Text variant="strong">{formatAmount(lineTotal(item))}</Text>
-        </View>
+        )}
       </View>
     </>
   );

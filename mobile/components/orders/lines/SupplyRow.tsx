@@ -28,7 +28,7 @@ export function SupplyRow({ item, index, qty, onChange }: SupplyRowProps): React
 
   return (
     <View className="flex-row items-center">
-      <View className="flex-1 pe-1">
+      <View className="flex-1 pe-2">
         <Text variant="strong" className={qty === 0 ? 'line-through' : ''}>
           {name}
         </Text>

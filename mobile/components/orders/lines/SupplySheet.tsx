@@ -55,8 +55,8 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
       subtitle={t('orders.supply.subtitle')}
       trailing={
         <View className="flex-row gap-2">
-          <CallButton {...customer} />
           <WhatsAppButton {...customer} />
+          <CallButton {...customer} />
         </View>
       }
       failure={obstacle ?? (error && explain(error))}
