@@ -23,7 +23,7 @@ export const errors: Translation<typeof english> = {
     note_too_long: atMost(limits.noteLength),
     page_size_out_of_range: `عدد السجلات ${between(limits.pageSize)}`,
 
-    phone_invalid: `أدخل رقم موبايل عراقياً، مثل ${leftToRight('0770 123 4567')}`,
+    phone_invalid: `أدخل رقم موبايل عراقياً، مثل ${leftToRight('0770\u00a0123\u00a04567')}`,
     phone_taken: 'لهذا الرقم حساب مسجّل',
     phone_unknown: 'لا يوجد حساب بهذا الرقم',
     passcode_length: `استخدم ${between(limits.passcodeLength)} حرفاً أو رقماً`,
