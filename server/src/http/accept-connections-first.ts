@@ -4,7 +4,8 @@ import type { FastifyInstance } from 'fastify';
 
 import type { Backlog } from '../backlog';
 
-const LONGEST_HOLD_MS = 250;
+// Long enough for the work in hand to end, since the turns are short only after that.
+const LONGEST_HOLD_MS = 1_500;
 
 /**
  * Node accepts one connection in each turn of its event loop, and a busy server's turns are long.
