@@ -41,6 +41,7 @@ test('with the database away, requests get 503', async () => {
 
 test('the server recovers by itself when the database is back', async () => {
   const seller = await (await newServer()).openShop();
+  onTestFinished(() => setDatabaseAway(false));
   await setDatabaseAway(true);
   await seller.api.get('/orders');
 
@@ -81,6 +82,7 @@ test('once a standby is promoted, live messages cross between servers again', as
   const seller = await first.openShop();
   const listener = await listenLive(second.url, seller.token);
   onTestFinished(listener.close);
+  onTestFinished(() => setStandby(false));
   await setStandby(true);
   await first.anyone.get('/health');
 
