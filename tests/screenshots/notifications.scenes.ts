@@ -115,7 +115,7 @@ scene('alert-refused-edit', async ({ app, server, language }) => {
   await app.open('/menu', { as: seller });
   await app.fail(`/products/${id}`, 404, { code: 'not_found' });
   await app.toggle('menu.soldOutSwitch', { name }).click();
-  await app.text('alerts.refused.subject', { name }).waitFor();
+  await app.text('edits.undone.subject', { name }).waitFor();
 });
 
 scene('crash', async ({ app, server, language }) => {

@@ -1,7 +1,8 @@
 import { addSampleShop } from '@warraq/dev-server/samples/sample-shop';
 
+import { ok } from '../support/caller';
 import { newPhone } from '../support/world';
-import { setAfternoon } from './afternoon-shop';
+import { afternoonShop, setAfternoon } from './afternoon-shop';
 import { scene } from './scene';
 import type { Stage } from './scene';
 
@@ -51,6 +52,14 @@ scene('picking', async (stage) => {
   await app.press('orders.supply.action');
   await snap('changed');
   await app.press('common.back');
+});
+
+scene('picking-sold-out', async (stage) => {
+  const { seller, order, open } = await afternoonShop(stage);
+  const { id, items } = await order('preparing');
+  await ok(seller.api.patch(`/products/${items[0].productId}`, { soldOut: true }));
+  await open(`/order/${id}`);
+  await stage.app.text('orders.lines.soldOut').waitFor();
 });
 
 scene('cancel-request', async (stage) => {

@@ -9,20 +9,20 @@ import { useLocale } from '../../i18n/useLocale';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 import { usePickingProgress } from './lines/useTicks';
+import { isUnprepared } from './order-standing';
 import { OrderStatusChip } from './OrderStatusChip';
 
 /** A card's status, and whatever else the seller should know without opening the order. */
 export function CardStanding({ order, now }: { order: Order; now: Date }): ReactNode {
   const { t } = useLocale();
   const progress = usePickingProgress(order);
-  const isUnprepared = ['new', 'accepted', 'preparing'].includes(order.status);
   const detail =
-    isUnprepared && progress.picked > 0 ? t('orders.lines.progress', progress) : undefined;
+    isUnprepared(order) && progress.picked > 0 ? t('orders.lines.progress', progress) : undefined;
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-0.5">
       <OrderStatusChip order={order} now={now} detail={detail} />
-      {isUnprepared && order.items.some(({ printJob, qty }) => printJob && qty > 0) && (
+      {isUnprepared(order) && order.items.some(({ printJob, qty }) => printJob && qty > 0) && (
         <Chip tone="blue" icon="print" label={t('orders.card.print')} />
       )}
       <Circumstance order={order} />

@@ -10,7 +10,6 @@ import { OrderDeliveryCard } from '../deliveries/OrderDeliveryCard';
 import { RecipientCard } from '../deliveries/RecipientCard';
 import { Banner } from '../ui/Banner';
 import { Screen } from '../ui/Screen';
-import { CancelRequestBanner } from './CancelRequestBanner';
 import { OrderLines } from './lines/OrderLines';
 import { MovedNotice } from './MovedNotice';
 import { NextNewOrderActions } from './NextNewOrderActions';
@@ -73,7 +72,14 @@ export function OrderDetail({ order, justReplaced }: OrderDetailProps): ReactNod
         failure={mover.error && !question ? explain(mover.error) : null}
         footer={footer()}
       >
-        <CancelRequestBanner order={order} />
+        {order.cancelRequest?.note ? (
+          <Banner
+            tone="grey"
+            icon="document-text-outline"
+            title={t('orders.cancelRequest.note')}
+            message={order.cancelRequest.note}
+          />
+        ) : null}
         {order.customerNote !== null && (
           <Banner tone="amber" icon="chatbubble-ellipses-outline" title={order.customerNote} />
         )}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useLocale } from '../../i18n/useLocale';
 import { Banner } from '../ui/Banner';
+import { CancelRequestBanner } from './CancelRequestBanner';
 import type { OtherPhone } from './useOtherPhone';
 
 interface OrderHeadlineProps {
@@ -24,6 +25,8 @@ export function OrderHeadline({
     const message = order.cancelNote ?? t('orders.outcome.stop');
     return <Banner tone="red" icon="ban" title={title} message={message} />;
   }
+  if (order.cancelRequest)
+    return <CancelRequestBanner orderId={order.id} request={order.cancelRequest} />;
   if (news === null) return null;
   return <Banner tone="amber" icon="phone-portrait-outline" title={news} onDismiss={dismiss} />;
 }

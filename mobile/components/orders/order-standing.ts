@@ -25,6 +25,10 @@ export function sellersMoveBetween(before: Order, after: Order): ForwardMove | '
   return wasBroughtBack ? null : status;
 }
 
+export function isUnprepared({ status }: Order): boolean {
+  return status === 'new' || status === 'accepted' || status === 'preparing';
+}
+
 /** From Accept until the bag leaves the shop. */
 export function isBeingPicked({ status }: Order): boolean {
   return status === 'accepted' || status === 'preparing' || status === 'ready';

@@ -76,6 +76,7 @@ export const orders: Translation<typeof english> = {
     picked: 'جُهّز %{progress}',
     progress: '%{picked} من %{total}',
     other: 'مواد أخرى',
+    soldOut: 'نفدت الكمية',
   },
   supply: {
     open: 'مادة غير متوفرة؟',
@@ -115,6 +116,7 @@ export const orders: Translation<typeof english> = {
       other: 'سبب آخر',
     },
     sent: 'طلبت من ورّاق إلغاء هذا الطلب',
+    carryingOn: '%{reason}. إن تابعت الطلب فسيُسحب طلب الإلغاء.',
     withdraw: 'سحب طلب الإلغاء',
     withdrawing: 'جارٍ السحب…',
   },

@@ -66,6 +66,7 @@ export const orders = {
     picked: 'Picked %{progress}',
     progress: '%{picked} of %{total}',
     other: 'Other items',
+    soldOut: 'Sold out',
   },
   supply: {
     open: 'Something missing?',
@@ -101,6 +102,7 @@ export const orders = {
       other: 'Another reason',
     },
     sent: 'You asked Warraq to cancel this order',
+    carryingOn: '%{reason}. Carrying on with the order withdraws your request.',
     withdraw: 'Withdraw the request',
     withdrawing: 'Withdrawing…',
   },

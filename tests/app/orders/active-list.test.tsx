@@ -27,6 +27,13 @@ async function showActiveWith(status: OrderStatus) {
   return { seller, order, phone: await showActive(seller) };
 }
 
+async function showCancelRequested() {
+  const seller = await world.openShop();
+  const order = await seller.orderIn('ready');
+  await ok(seller.api.put(`/orders/${order.id}/cancel-request`, { reason: 'cannot_supply' }));
+  await showActive(seller);
+}
+
 describe('a card’s action', () => {
   test('it moves the order without opening it', async () => {
     const { seller, order } = await showActiveWith('accepted');
@@ -56,6 +63,13 @@ describe('a card’s action', () => {
     move.release();
 
     expect(await screen.findByText('Another phone started preparing it')).toBeOnTheScreen();
+  });
+
+  test('it is not offered while a request to cancel is open', async () => {
+    await showCancelRequested();
+    await screen.findByText('Cancel requested');
+
+    expect(screen.queryByRole('button', { name: /^Request driver/ })).not.toBeOnTheScreen();
   });
 
   test('offline, it gives a retry message', async () => {
@@ -109,11 +123,7 @@ describe('what a card points out', () => {
   });
 
   test('a request to cancel', async () => {
-    const seller = await world.openShop();
-    const order = await seller.orderIn('ready');
-    await ok(seller.api.put(`/orders/${order.id}/cancel-request`, { reason: 'cannot_supply' }));
-
-    await showActive(seller);
+    await showCancelRequested();
 
     expect(await screen.findByText('Cancel requested')).toBeOnTheScreen();
   });

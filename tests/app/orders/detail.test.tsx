@@ -189,6 +189,12 @@ describe('an order that cannot be finished', () => {
     expect((await seller.getOrder(order.id)).cancelRequest?.reason).toBe('customer_refused');
   });
 
+  test('the seller is told that carrying on withdraws the request', async () => {
+    await askToCancel();
+
+    expect(screen.getByText(/Carrying on with the order withdraws your request/)).toBeOnTheScreen();
+  });
+
   test('the request can be withdrawn', async () => {
     const { seller, order, notice } = await askToCancel();
 

@@ -26,6 +26,14 @@ describe('what the lines show', () => {
     expect(line(/Golden notes/)).toHaveTextContent(/Physics.*Ali Hassan/);
   });
 
+  test('a new order points out a product that has sold out since', async () => {
+    const { seller, order } = await showSchoolList('new');
+
+    await ok(seller.api.patch(`/products/${order.items[0].productId}`, { soldOut: true }));
+
+    expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  });
+
   test('the customer’s note is shown with them', async () => {
     await showSchoolList();
 
@@ -51,15 +59,18 @@ describe('picking', () => {
     expect(line(/Notebook/)).toBeChecked();
   });
 
-  test('a ticked line that is raised again needs picking again', async () => {
+  test.each([
+    [4, 6],
+    [6, 4],
+  ])('a line ticked at %i needs ticking again at %i', async (before, after) => {
     const { seller, order } = await showSchoolList();
     const setNotebooks = (qty: number) =>
       ok(seller.api.patch(`/orders/${order.id}/items`, { lines: [{ index: 1, qty }] }));
-    await setNotebooks(4);
-    await tap(/^4 × Notebook/, 'checkbox');
+    await setNotebooks(before);
+    await tap(new RegExp(`^${before} × Notebook`), 'checkbox');
     await screen.findByText('Picked 1 of 2');
 
-    await setNotebooks(6);
+    await setNotebooks(after);
 
     expect(await screen.findByText('Picked 0 of 2')).toBeOnTheScreen();
   });
@@ -70,6 +81,15 @@ describe('something missing', () => {
     await tap('Something missing?');
     await tap('One fewer of Golden notes');
   }
+
+  test('the sheet lists the lines in the picking list’s order', async () => {
+    await showSchoolList();
+
+    await tap('Something missing?');
+
+    const [first] = await screen.findAllByRole('button', { name: /^One fewer/ });
+    expect(first).toHaveAccessibleName('One fewer of Notebook');
+  });
 
   test('the old and the new total show before anything is sent', async () => {
     const { seller, order } = await showSchoolList();

@@ -4,7 +4,7 @@ import OrderScreen from '@warraq/mobile/app/(app)/order/[id]';
 
 import { openApp, tap, world } from '../../support/open-app';
 import { tinyJpeg } from '../../support/phone/tiny-jpeg';
-import { aPdf, orderPrintJob } from '../../support/sample-files';
+import { orderPrintJob } from '../../support/sample-files';
 import type { PrintOrder } from '../../support/sample-files';
 import { showScreen } from '../../support/show-screen';
 

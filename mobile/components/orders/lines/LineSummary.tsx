@@ -14,11 +14,16 @@ import type { Line } from './group-lines';
 
 const TILE_SIZE = 40;
 
+interface LineSummaryProps extends Omit<Line, 'index'> {
+  isSoldOut: boolean;
+}
+
 /** The name is never cut short: its last words may be all that tells two study notes apart. */
-export function LineSummary({ item, product }: Omit<Line, 'index'>): ReactNode {
+export function LineSummary({ item, product, isSoldOut }: LineSummaryProps): ReactNode {
   const { t, format, language } = useLocale();
   const { qty, orderedQty, printJob } = item;
   const details: DetailProps[] = [
+    { text: isSoldOut && t('orders.lines.soldOut'), weight: 'bold', color: 'red' },
     { text: describeCourse(item, language), weight: 'semibold', color: 'violet' },
     { text: item.author, weight: 'semibold', color: 'soft' },
     { text: qty > 1 && format.money(item.unitPrice) },

@@ -17,7 +17,7 @@ export function LinesHeading({ order }: { order: Order }): ReactNode {
   const [isChanging, setChanging] = useState(false);
 
   return (
-    <View className="min-h-11 flex-row flex-wrap items-center justify-between">
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
       <Text role="heading" variant="strong">
         {isBeingPicked(order) ? t('orders.lines.picked', { progress }) : t('orders.lines.title')}
       </Text>

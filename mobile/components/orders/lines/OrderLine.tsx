@@ -15,6 +15,7 @@ interface OrderLineProps extends Line {
   isFirst: boolean;
   canTick: boolean;
   canPrint: boolean;
+  needsStock: boolean;
 }
 
 export function OrderLine({
@@ -25,11 +26,14 @@ export function OrderLine({
   isFirst,
   canTick,
   canPrint,
+  needsStock,
 }: OrderLineProps): ReactNode {
   const { t, language } = useLocale();
   const [ticked, setTicked] = useTick(orderId, index, item);
   const isRemoved = item.qty === 0;
-  const summary = <LineSummary item={item} product={product} />;
+  const isDealtWith = ticked || item.qty < item.orderedQty;
+  const isSoldOut = needsStock && !isDealtWith && product?.soldOut === true;
+  const summary = <LineSummary item={item} product={product} isSoldOut={isSoldOut} />;
   const spokenLabel = item.printJob
     ? `${item.name} · ${describePrintOptions(item.printJob, t)}`
     : `${item.qty} × ${nameInFull(item, language)}`;
@@ -38,7 +42,7 @@ export function OrderLine({
     <View className={`px-3 ${isFirst ? '' : 'border-t border-line'}`}>
       {canTick ? (
         <TickBox
-          label={spokenLabel}
+          label={isSoldOut ? `${spokenLabel} · ${t('orders.lines.soldOut')}` : spokenLabel}
           ticked={ticked}
           disabled={isRemoved}
           onChange={setTicked}

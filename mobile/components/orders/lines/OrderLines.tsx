@@ -6,7 +6,7 @@ import { useMenu } from '../../../hooks/useMenu';
 import { useLocale } from '../../../i18n/useLocale';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
-import { isBeingPicked, isCalledOff } from '../order-standing';
+import { isBeingPicked, isCalledOff, isUnprepared } from '../order-standing';
 import { groupLines } from './group-lines';
 import { LinesHeading } from './LinesHeading';
 import { OrderLine } from './OrderLine';
@@ -41,6 +41,7 @@ export function OrderLines({ order }: { order: Order }): ReactNode {
                 isFirst={place === 0}
                 canTick={isBeingPicked(order)}
                 canPrint={!isCalledOff(order)}
+                needsStock={isUnprepared(order)}
               />
             ))}
           </View>

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { useOneAtATime } from '../../../hooks/ui/useOneAtATime';
+import { useMenu } from '../../../hooks/useMenu';
 import { useChangeLinesOnline } from '../../../hooks/useOrders';
 import { useLocale } from '../../../i18n/useLocale';
 import { Button } from '../../ui/Button';
@@ -15,11 +16,14 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TickBox } from '../../ui/TickBox';
 import { WhatsAppButton } from '../../ui/WhatsAppButton';
+import { groupLines } from './group-lines';
 import { SupplyRow } from './SupplyRow';
 import { useSellingOut } from './useSellingOut';
 
 export function SupplySheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
-  const { t, explain } = useLocale();
+  const locale = useLocale();
+  const { t, explain } = locale;
+  const { menu } = useMenu();
   const oneAtATime = useOneAtATime();
   const { mutateAsync, isPending, error } = useChangeLinesOnline(order.id);
   // Only the lines touched here are sent, so another phone's change to another line stays.
@@ -83,12 +87,13 @@ export function SupplySheet({ order, onClose }: { order: Order; onClose: () => v
     >
       {/* Unlike a FlashList, it is only as tall as its rows, so a short order has a short sheet. */}
       <FlatList
-        data={order.items}
+        data={groupLines(order.items, menu, locale).flatMap(({ lines }) => lines)}
+        keyExtractor={({ index }) => String(index)}
         extraData={changes}
         windowSize={5}
         alwaysBounceVertical={false}
         contentContainerClassName="gap-2.5 px-5 pb-2"
-        renderItem={({ item, index }) => (
+        renderItem={({ item: { item, index } }) => (
           <SupplyRow
             item={item}
             index={index}

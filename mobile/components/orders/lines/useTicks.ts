@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../contexts/services';
 import type { OrderTicks } from '../../../stores/ticks';
 
-/** A line that has been raised since its tick has more to pick. */
+/** Once a ticked line is raised or lowered, the bag no longer matches the bill. */
 function isPicked(ticks: OrderTicks | undefined, index: number, { qty }: OrderItem): boolean {
-  return qty > 0 && (ticks?.[index] ?? 0) >= qty;
+  return qty > 0 && ticks?.[index] === qty;
 }
 
 export function useTick(

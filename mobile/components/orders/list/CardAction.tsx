@@ -27,7 +27,8 @@ export function CardAction({ order, onAsk }: CardActionProps): ReactNode {
   const mover = useOrderMover(order);
   const justMoved = useJustChanged(order.status);
   const next = nextMove(order);
-  if (!next) return null;
+  // A step would withdraw the request to cancel, and only the order's own screen says so.
+  if (!next || order.cancelRequest) return null;
 
   function showFailure(error: unknown): void {
     const latest = isRequestError<Order>(error) ? error.current : undefined;
