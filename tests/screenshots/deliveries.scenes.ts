@@ -16,6 +16,8 @@ scene('deliveries', async (stage) => {
   await sendParcel();
   await deliveryAfter('assigned');
   await app.text('deliveries.state.assigned').waitFor();
+  await snap('failed');
+  await app.press('common.dismiss');
   await snap('active');
 
   await app.press('deliveries.search.title');

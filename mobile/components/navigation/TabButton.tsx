@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring, withTiming } from 'react-native-reanimated';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { useLocale } from '../../i18n/useLocale';
 import { motion } from '../../theme/tokens';
 import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
@@ -18,6 +20,9 @@ interface TabButtonProps {
 
 export function TabButton({ label, icon, badge, selected, onPress }: TabButtonProps): ReactNode {
   const color = selected ? 'green' : 'quiet';
+  const { language } = useLocale();
+  // The English labels would touch each other.
+  const isTight = useIsNarrow() && language === 'en';
   const pill = useAnimatedStyle(() => ({
     opacity: withTiming(selected ? 1 : 0, motion.glide),
     transform: [{ scaleX: withSpring(selected ? 1 : 0.4, motion.spring) }],
@@ -52,6 +57,7 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
         numberOfLines={1}
         adjustsFontSizeToFit
         allowFontScaling={false}
+        style={isTight && { letterSpacing: -0.4 }}
       >
         {label}
       </Text>

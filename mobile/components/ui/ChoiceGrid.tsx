@@ -36,7 +36,7 @@ export function ChoiceGrid<Value extends string | number>({
                 role="radio"
                 aria-checked={chosen}
                 onPress={() => onChange(option.value)}
-                className={`min-h-11 grow justify-center rounded-tile border px-2 py-1 active:opacity-70 ${chosen ? 'border-violet bg-violet-tint' : idleBorder}`}
+                className={`min-h-11 grow justify-center rounded-tile border px-1 py-1 active:opacity-70 ${chosen ? 'border-violet bg-violet-tint' : idleBorder}`}
               >
                 <Text variant="label" color={chosen ? 'violet' : 'soft'} className="text-center">
                   {option.label}
