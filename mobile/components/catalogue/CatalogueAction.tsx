@@ -2,8 +2,10 @@ import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 
 import { goBack } from '../../hooks/ui/go-back';
+import { useJustAppeared } from '../../hooks/ui/useJustAppeared';
 import { useLocale } from '../../i18n/useLocale';
 import { Button } from '../ui/Button';
+import type { Action } from '../ui/Button';
 import type { Catalogue } from './useCatalogue';
 
 /** Adds what is ticked. With nothing left to add, it leads on to the next grade. */
@@ -15,12 +17,16 @@ export function CatalogueAction({ catalogue }: { catalogue: Catalogue }): ReactN
     const label = t(`catalogue.add.${kind}`, { count: chosen.length });
     return <Button label={label} disabled={!hasRoom} onPress={catalogue.add} />;
   }
-  if (!nextGrade) return <Button variant="tinted" label={t('common.done')} onPress={goBack} />;
+  if (!nextGrade) return <OnwardButton label={t('common.done')} onPress={goBack} />;
   return (
-    <Button
-      variant="tinted"
+    <OnwardButton
       label={t('catalogue.next', { grade: schoolLabel(nextGrade, language) ?? '' })}
       onPress={() => catalogue.show({ grade: nextGrade })}
     />
   );
+}
+
+function OnwardButton(action: Action): ReactNode {
+  const justAppeared = useJustAppeared();
+  return <Button variant="tinted" disabled={justAppeared} {...action} />;
 }

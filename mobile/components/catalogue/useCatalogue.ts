@@ -69,7 +69,8 @@ export function useCatalogue(menu: Menu): Catalogue {
     if (!checked.ok || addedDraft.current === draft) return;
     addedDraft.current = draft;
     const sectionId = section?.id ?? queueNewSection(usualSections[kind]);
-    setDraft({ ...withRows(draft, chosen, { ticked: false, price: '' }), priceForAll: '' });
+    // The ticks stay, for the next teacher's notes.
+    setDraft({ ...withRows(draft, chosen, { price: '' }), priceForAll: '' });
     queueNewProducts(checked.value.map((product) => ({ ...product, sectionId })));
     lightTap();
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
 import { formatAmount } from '@warraq/domain/amount';
+import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,39 +26,12 @@ interface PricePreviewProps {
 }
 
 export function PricePreview({ changing, staying }: PricePreviewProps): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const summary = t('catalogue.prices.changing', { count: changing.length });
   return (
     <Inset>
-      {examplesOf([...changing, ...staying]).map(({ id, name, before, after }) => (
-        <View
-          key={id}
-          accessible
-          aria-label={t('catalogue.prices.fromTo', {
-            name,
-            before: format.money(before),
-            after: format.money(after),
-          })}
-          className="flex-row items-center gap-2"
-        >
-          <Text
-            variant="detail"
-            color="soft"
-            numberOfLines={1}
-            ellipsizeMode="middle"
-            className="flex-1"
-          >
-            {name}
-          </Text>
-          {after !== before && (
-            <Text variant="detail" color="quiet" className="line-through">
-              {formatAmount(before)}
-            </Text>
-          )}
-          <Text variant="strong" weight="bold">
-            {formatAmount(after)}
-          </Text>
-        </View>
+      {examplesOf([...changing, ...staying]).map((example) => (
+        <Example key={example.id} {...example} />
       ))}
       <Text variant="detail" color="quiet">
         {changing.length === 0
@@ -65,5 +39,40 @@ export function PricePreview({ changing, staying }: PricePreviewProps): ReactNod
           : t('catalogue.prices.staying', { changing: summary, count: staying.length })}
       </Text>
     </Inset>
+  );
+}
+
+function Example({ product, before, after }: RepricedProduct): ReactNode {
+  const { t, format, language } = useLocale();
+  const school = schoolLabel(product, language);
+  return (
+    <View
+      accessible
+      aria-label={t('catalogue.prices.fromTo', {
+        name: school === null ? product.name : `${product.name} (${school})`,
+        before: format.money(before),
+        after: format.money(after),
+      })}
+      className="flex-row items-center gap-2"
+    >
+      <View className="flex-1">
+        <Text variant="detail" color="soft" numberOfLines={1} ellipsizeMode="middle">
+          {product.name}
+        </Text>
+        {school !== null && (
+          <Text variant="tiny" color="violet">
+            {school}
+          </Text>
+        )}
+      </View>
+      {after !== before && (
+        <Text variant="detail" color="quiet" className="line-through">
+          {formatAmount(before)}
+        </Text>
+      )}
+      <Text variant="strong" weight="bold">
+        {formatAmount(after)}
+      </Text>
+    </View>
   );
 }

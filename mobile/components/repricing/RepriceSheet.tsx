@@ -29,11 +29,11 @@ export function RepriceSheet({ repricing, onDone }: RepriceSheetProps): ReactNod
   const change = check(priceChangeSchema, { move, unit, amount });
   const errorCode = change.ok || amount === '' ? undefined : change.fields.amount;
   const error = errorCode && t(`errors.fields.${errorCode}`);
-  const repriced = repricing.products.map(({ id, name, price }) => ({
-    id,
-    name,
-    before: price,
-    after: change.ok ? changedPrice(price, change.value) : price,
+  const repriced = repricing.products.map((product) => ({
+    id: product.id,
+    product,
+    before: product.price,
+    after: change.ok ? changedPrice(product.price, change.value) : product.price,
   }));
   const changing = repriced.filter(({ before, after }) => after !== before);
   const staying = repriced.filter(({ before, after }) => after === before);

@@ -6,7 +6,7 @@ import type { OptimisticProduct } from '../../services/edits/optimistic';
 
 export interface RepricedProduct {
   id: string;
-  name: string;
+  product: OptimisticProduct;
   before: number;
   after: number;
 }

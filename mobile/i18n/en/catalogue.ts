@@ -30,7 +30,11 @@ export const catalogue = {
     moves: { raise: 'Raise', lower: 'Lower', set: 'Set to' },
     amount: { raise: 'Raise by', lower: 'Lower by', set: 'New price' },
     fromTo: '%{name}: from %{before} to %{after}',
-    changing: { zero: 'No price changes', one: '1 changes', other: '%{formattedCount} change' },
+    changing: {
+      zero: 'No price changes',
+      one: '1 price changes',
+      other: '%{formattedCount} prices change',
+    },
     staying: {
       zero: '%{changing}',
       one: '%{changing}; 1 stays the same',

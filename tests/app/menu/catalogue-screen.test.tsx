@@ -7,6 +7,7 @@ import { ReadinessChecklist } from '@warraq/mobile/components/menu/ReadinessChec
 
 import { untilStored } from '../../support/menu';
 import { fillIn, tap, world } from '../../support/open-app';
+import { startPhoneClock } from '../../support/phone-clock';
 import { destination, showScreen } from '../../support/show-screen';
 import { storedProducts, storedSections } from '../../support/stored';
 
@@ -18,12 +19,15 @@ async function openCatalogue(shop = {}) {
 }
 
 test('the books of every grade go in with a price and two buttons each', async () => {
+  const clock = startPhoneClock();
   const { seller } = await openCatalogue();
 
   for (const grade of curriculum) {
     await fillIn('One price for all', '5000');
     fireEvent.press(screen.getByText(`Add ${grade.subjects.length} books`));
-    fireEvent.press(await screen.findByText(/^(Next: |Done)/));
+    const onward = await screen.findByText(/^(Next: |Done)/);
+    await clock.skip(0.5);
+    fireEvent.press(onward);
   }
 
   await waitFor(async () => expect(await storedProducts(seller)).toHaveLength(110));
@@ -42,6 +46,19 @@ test("a teacher's notes are named in the shop's language, not the phone's", asyn
   await tap('Add 1 set of notes');
 
   await untilStored(seller, [{ name: 'ملزمة الفيزياء', author: 'هادي', grade: 6, price: 8_000 }]);
+});
+
+test("a second teacher's notes start with the first one's ticks", async () => {
+  await openCatalogue();
+  await tap('Notes', 'tab');
+  await fillIn('Teacher', 'Hadi');
+  await fillIn('One price for all', '5000');
+  await tap('Add 6 sets of notes');
+  await screen.findByText('Next: 2nd primary');
+
+  await fillIn('Teacher', 'Samer');
+
+  expect(screen.getByText('Add 6 sets of notes')).toBeOnTheScreen();
 });
 
 test('a grade added offline is marked at once, and sent on reconnecting', async () => {
@@ -70,6 +87,16 @@ test('a double tap adds once', async () => {
   await tap('Add 1 product');
 
   await untilStored(seller, [{ name: 'Pencil' }, { name: 'Ruler' }]);
+});
+
+test('a double tap on Add stays on the grade that it added', async () => {
+  await openCatalogue();
+  await fillIn('One price for all', '5000');
+
+  fireEvent.press(screen.getByText('Add 6 books'));
+  fireEvent.press(screen.getByText('Next: 2nd primary'));
+
+  expect(screen.getAllByText('In your menu')).toHaveLength(6);
 });
 
 test('adding without a price asks for one', async () => {

@@ -39,7 +39,23 @@ describe('repricing', () => {
     await typeTenPercentMore();
 
     expect(screen.getByLabelText('Bag: from 8,000 IQD to 8,750 IQD')).toBeOnTheScreen();
-    expect(screen.getByText('2 change; 1 stays the same')).toBeOnTheScreen();
+    expect(screen.getByText('2 prices change; 1 stays the same')).toBeOnTheScreen();
+  });
+
+  test('the preview tells a school book by its grade', async () => {
+    const { seller } = await openMenu();
+    await seller.addProduct({
+      name: 'Arabic',
+      price: 5_000,
+      kind: 'book',
+      stage: 'primary',
+      grade: 2,
+    });
+    await screen.findByText('Arabic');
+
+    await typeTenPercentMore();
+
+    expect(screen.getByLabelText(/from 5,000 IQD/)).toHaveTextContent(/2nd primary/);
   });
 
   test('a section takes one request', async () => {
