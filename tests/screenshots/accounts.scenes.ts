@@ -53,19 +53,21 @@ scene('sign-up', async ({ app, language, snap }) => {
   await app.fill('accounts.code.label', '482');
 });
 
-scene('forgot-passcode', async ({ app, snap }) => {
+scene('forgot-passcode', async ({ app, server, language, snap }) => {
+  const { phone } = await server.openShop({ language });
   await app.open('/forgot-passcode');
   await snap('phone');
 
-  await app.fill('common.phone', newPhone());
+  await app.fill('common.phone', phone);
   await app.press('accounts.sendCode');
   await app.fill('accounts.code.label', '482915');
+  await app.text('errors.fields.code_wrong').waitFor();
+  await snap('wrong-code');
+
+  const [sms] = await server.smsTo(phone);
+  await app.fill('accounts.code.label', sms.code);
   await app.fill('accounts.newPasscode', PASSCODE);
   await app.fill('accounts.passcodeAgain', PASSCODE);
-  await snap('passcode');
-
-  await app.press('accounts.reset.save');
-  await app.text('errors.fields.code_wrong').waitFor();
 });
 
 for (const status of ['rejected', 'suspended'] as const) {

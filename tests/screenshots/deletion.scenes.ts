@@ -46,7 +46,7 @@ scene('deletion-blocked-by-driver', async ({ app, server, language }) => {
   await app.open('/settings/delete-account', { as: seller });
   await typeTheWord(app);
   await deleteWith(app, seller.passcode);
-  await app.text('deliveries.outsideOrder').waitFor();
+  await app.text('profile.deletion.blocked.delivery').waitFor();
 });
 
 scene('deletion-blocked-by-order', async (stage) => {

@@ -71,7 +71,7 @@ scene('menu-loading', async ({ app, server, language }) => {
 });
 
 scene('menu-error', async ({ app, server, language }) => {
-  await app.fail('/products');
+  await app.fail('/products', 500, { code: 'internal', message: '' });
   await app.open('/menu', { as: await server.openShop({ language }) });
   await app.heading('errors.loadFailed').waitFor();
 });
@@ -82,6 +82,21 @@ scene('menu-offline', async (stage) => {
   await app.open('/menu', { as: seller });
   await app.goOffline();
   await app.toggle('menu.hiddenSwitch', { name: seller.physicsNotes.name }).click();
+});
+
+scene('menu-two-banners', async (stage) => {
+  const { app, server, language, snap } = stage;
+  await app.open('/menu', { as: await server.pendingShop({ language }) });
+  await app.goOffline();
+  await snap('empty');
+
+  await app.mendNetwork();
+  await app.open('/menu', { as: await stockedShop(stage, 'pendingShop') });
+  await app.goOffline();
+  await snap('filled');
+  await app.press('menu.tools.title');
+  await app.press('menu.tools.select');
+  await app.press('menu.selection.all');
 });
 
 scene('menu-tools', async (stage) => {

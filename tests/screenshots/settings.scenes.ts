@@ -77,7 +77,7 @@ scene('hours', async (stage) => {
   await app.press('common.save');
   await snap('refused');
 
-  await pickClosingTime(app, SATURDAY, '02:00');
+  await pickClosingTime(app, SATURDAY, '00:30');
   await app.toggle('settings.hours.openOn', { day: app.format.weekday(SUNDAY) }).click();
   await snap('overnight');
 

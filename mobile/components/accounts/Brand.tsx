@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import mark from '../../assets/mark.png';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
 export function Brand(): ReactNode {
   const { t } = useLocale();
+  const markSize = useIsNarrow() ? 72 : 108;
   return (
-    <View className="grow items-center justify-center py-4">
-      <Image source={mark} style={{ width: 108, height: 108 }} />
+    <View className="grow items-center justify-center py-1">
+      <Image source={mark} style={{ width: markSize, height: markSize }} />
       <Text role="heading" variant="display" className="mt-4 text-center">
         {t('common.appName')}
       </Text>

@@ -2,6 +2,7 @@ import { formatAmount, parseAmount } from '@warraq/domain/amount';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { Chip } from '../ui/Chip';
 import { IconTile } from '../ui/IconTile';
@@ -19,6 +20,7 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, catalogue }: EntryRowProps): ReactNode {
   const { t, language } = useLocale();
+  const isNarrow = useIsNarrow();
   const { draft, errors, changeRows } = catalogue;
   const { ticked, price } = rowOf(draft, entry);
   const name = entry.labels[language];
@@ -32,7 +34,7 @@ export function EntryRow({ entry, catalogue }: EntryRowProps): ReactNode {
       onChange={(isTicked) => changeRows([entry], { ticked: isTicked })}
       className="flex-1"
     >
-      <IconTile {...entry.look} size={34} />
+      {!isNarrow && <IconTile {...entry.look} size={34} />}
       <Text variant="strong" className="flex-1">
         {name}
       </Text>
@@ -51,7 +53,7 @@ export function EntryRow({ entry, catalogue }: EntryRowProps): ReactNode {
     <PricedRow
       label={t('catalogue.priceOf', { name })}
       value={price}
-      placeholder={priceForAll === null ? undefined : formatAmount(priceForAll)}
+      placeholder={priceForAll === null ? t('common.currency') : formatAmount(priceForAll)}
       error={errors[entry.key]}
       onChangeText={(typed) => changeRows([entry], { price: typed, ticked: true })}
     >

@@ -1,7 +1,8 @@
 import { curriculum } from '@warraq/domain/curriculum';
 import type { TaughtGrade } from '@warraq/domain/curriculum';
+import type { Language } from '@warraq/domain/language';
 import { hasBranches } from '@warraq/domain/school';
-import { schoolLabel, stageNames } from '@warraq/domain/school-words';
+import { gradeName, schoolLabel, stageNames } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
@@ -9,6 +10,12 @@ import { ChoiceGrid } from '../ui/ChoiceGrid';
 import { Sheet } from '../ui/Sheet';
 
 const taughtStages = ['primary', 'intermediate', 'preparatory'] as const;
+
+function labelWithinStage(taught: TaughtGrade, language: Language): string {
+  const { stage, grade, branch } = taught;
+  if (grade !== null && branch === null) return gradeName(stage, grade, language);
+  return schoolLabel(taught, language) ?? '';
+}
 
 interface GradeSheetProps {
   chosen: TaughtGrade;
@@ -21,7 +28,7 @@ export function GradeSheet({ chosen, onChoose, onClose }: GradeSheetProps): Reac
   const options = curriculum.map((grade, place) => ({
     stage: grade.stage,
     value: place,
-    label: schoolLabel(grade, language) ?? '',
+    label: labelWithinStage(grade, language),
   }));
 
   function choose(place: number): void {

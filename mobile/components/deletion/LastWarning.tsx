@@ -10,9 +10,9 @@ export function LastWarning(): ReactNode {
   const { t } = useLocale();
   const { name } = useShop();
   return (
-    <View className="items-center gap-1.5 px-4 py-3">
-      <IconTile round icon="warning-outline" tone="red" size={80} />
-      <Text variant="heading" numberOfLines={2} className="mt-2.5 text-center">
+    <View className="items-center gap-1.5 px-2">
+      <IconTile round icon="warning-outline" tone="red" size={56} />
+      <Text variant="heading" numberOfLines={2} className="text-center">
         {name}
       </Text>
       <Text color="soft" className="text-center">

@@ -7,6 +7,7 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { Pressable, View } from 'react-native';
 
 import { useFieldError } from '../../hooks/ui/useFieldError';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { shadows } from '../../theme/tokens';
 import { Field } from '../ui/Field';
@@ -42,6 +43,7 @@ export function PinField<Typed extends FieldValues, Clean>({
   onPlace,
 }: PinFieldProps<Typed, Clean>): ReactNode {
   const { t } = useLocale();
+  const isNarrow = useIsNarrow();
   const latitude = useController({ control, name: lat });
   const longitude = useController({ control, name: lng });
   const { ref: focusRef } = latitude.field;
@@ -72,10 +74,10 @@ export function PinField<Typed extends FieldValues, Clean>({
             <View aria-hidden>
               <MapPreview pin={pin} />
               <View
-                className="absolute end-2 top-2 flex-row items-center gap-1 rounded-full bg-surface px-3 py-1.5"
+                className="absolute end-2 top-2 flex-row items-center gap-1 rounded-full bg-surface px-2.5 py-1.5"
                 style={shadows.raised}
               >
-                <Icon name="move" size={14} color="action" />
+                {!isNarrow && <Icon name="move" size={14} color="action" />}
                 <Text variant="caption" weight="bold" color="action" maxFontSizeMultiplier={1.3}>
                   {action}
                 </Text>

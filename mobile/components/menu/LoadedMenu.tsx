@@ -98,7 +98,7 @@ export function LoadedMenu({ menu, onRefresh }: LoadedMenuProps): ReactNode {
         onSectionOptions={setOptionsSectionId}
         onRefresh={() => onRefresh().then(dropLeftovers)}
       >
-        {!hasProducts && <FirstProduct />}
+        {!hasProducts && <FirstProduct underSections={rows.length > 0} />}
         {hasProducts && rows.length === 0 && <NoMatches onClear={filtering.clear} />}
       </MenuList>
       {optionsSection && (

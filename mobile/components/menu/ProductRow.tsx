@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { Chip } from '../ui/Chip';
@@ -30,7 +31,9 @@ export const ProductRow = memo(function ProductRow({
 }: ProductRowProps): ReactNode {
   const { t } = useLocale();
   const selecting = selected !== undefined;
-  const ends = `${isFirst ? 'rounded-t-row border-t' : ''} ${isLast ? 'rounded-b-row' : ''}`;
+  const corners = `${isFirst ? 'rounded-t-row' : ''} ${isLast ? 'rounded-b-row' : ''}`;
+  // A narrow screen gives the card's margins to the name.
+  const sides = useIsNarrow() ? 'ps-1' : `mx-4 border-x ${corners}`;
 
   function toggle(): void {
     lightTap();
@@ -39,7 +42,7 @@ export const ProductRow = memo(function ProductRow({
 
   return (
     <View
-      className={`mx-4 flex-row items-center border-x border-b border-line bg-card pe-1 ${ends}`}
+      className={`flex-row items-center border-b border-line bg-card pe-1 ${isFirst ? 'border-t' : ''} ${sides}`}
     >
       <Pressable
         role={selecting ? 'checkbox' : 'button'}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
 import { SectionPicker } from '../sections/SectionPicker';
@@ -40,6 +41,8 @@ export function SelectionBar({
   const toastWhenSaved = useToastWhenSaved();
   const { queueBulkProductChanges, queueBulkProductDeletion } = useEdits();
   const [asking, setAsking] = useState<'move' | 'delete' | null>(null);
+  // On a narrow screen, seven targets fit on one line only from edge to edge.
+  const sides = useIsNarrow() ? '-mx-4' : 'rounded-card px-0.5';
   const ids = selected.map(({ id }) => id);
   const products = t('menu.products', { count: selected.length });
 
@@ -57,7 +60,7 @@ export function SelectionBar({
   }
 
   return (
-    <View role="toolbar" className="flex-row flex-wrap rounded-card bg-hero px-0.5">
+    <View role="toolbar" className={`flex-row flex-wrap bg-hero ${sides}`}>
       {oneTapActions.map(({ action, icon, changes }) => (
         <BarButton
           key={action}
@@ -106,7 +109,7 @@ function BarButton({ action, icon, onPress }: BarButtonProps): ReactNode {
       role="button"
       aria-label={t(`menu.selection.spoken.${action}`)}
       onPress={onPress}
-      className="min-h-14 min-w-11 grow items-center justify-center gap-0.5 px-0.5 py-1.5 active:opacity-60"
+      className="min-h-14 min-w-11 grow items-center justify-center gap-0.5 px-px py-1.5 active:opacity-60"
     >
       <Icon name={icon} color="on-hero" />
       <Text variant="tiny" color="on-hero" numberOfLines={1} maxFontSizeMultiplier={1.3}>

@@ -30,7 +30,7 @@ export function TodayFigures(): ReactNode {
         value={today?.ordersDelivered}
         className="flex-1"
       />
-      <Figure label={t('profile.today.sales')} value={today?.sales} className="min-w-24" />
+      <Figure label={t('profile.today.sales')} value={today?.sales} className="min-w-[72px]" />
       <Figure label={t('profile.today.active')} value={activeOrders} className="flex-1" />
     </Pressable>
   );

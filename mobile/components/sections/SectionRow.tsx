@@ -2,6 +2,7 @@ import { sectionName } from '@warraq/domain/menu';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticSection } from '../../services/edits/optimistic';
 import { WaitingMark } from '../menu/WaitingMark';
@@ -28,6 +29,7 @@ export function SectionRow({
   onOptions,
 }: SectionRowProps): ReactNode {
   const { t, language } = useLocale();
+  const isNarrow = useIsNarrow();
   const name = sectionName(section, language);
   const products = t('menu.products', { count: productCount });
 
@@ -40,11 +42,13 @@ export function SectionRow({
         onPress={onOptions}
         className="flex-1 flex-row items-center gap-2.5 py-3 pe-1 ps-3 active:opacity-70"
       >
-        <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-amber-tint px-1">
-          <Text variant="label" weight="bold" color="amber">
-            {place + 1}
-          </Text>
-        </View>
+        {!isNarrow && (
+          <View className="min-h-8 min-w-8 items-center justify-center rounded-full bg-amber-tint px-1">
+            <Text variant="label" weight="bold" color="amber">
+              {place + 1}
+            </Text>
+          </View>
+        )}
         <View className="flex-1">
           <Text variant="strong" numberOfLines={2}>
             {name}

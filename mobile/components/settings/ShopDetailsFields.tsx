@@ -31,6 +31,9 @@ export function ShopDetailsFields({ form }: { form: ShopDetailsForm }): ReactNod
             name="name"
             label={t('accounts.shop.name')}
             autoCapitalize="words"
+            multiline
+            enterKeyHint="done"
+            submitBehavior="blurAndSubmit"
             className="flex-1"
           />
         </View>

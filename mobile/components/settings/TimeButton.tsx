@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useServices } from '../../contexts/services';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
 import { Text } from '../ui/Text';
 
@@ -27,6 +28,7 @@ export function TimeButton({
   const { t, format } = useLocale();
   const { TimePicker } = useServices().device;
   const [picking, setPicking] = useState(false);
+  const isNarrow = useIsNarrow();
   const clock = format.clock(time);
 
   function pick(picked: string): void {
@@ -46,7 +48,7 @@ export function TimeButton({
         <View
           className={`grow justify-center rounded-tile border bg-page ${refused ? 'border-red' : 'border-line'}`}
         >
-          <Text variant="strong" className="text-center">
+          <Text variant={isNarrow ? 'label' : 'strong'} className="text-center">
             {clock}
           </Text>
           {nextDay && (

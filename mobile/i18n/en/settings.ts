@@ -18,7 +18,7 @@ export const settings = {
 
   hours: {
     title: 'Hours',
-    subtitle: 'When customers can order, in Baghdad time',
+    subtitle: 'Ordering hours, in Baghdad time',
     closed: 'Closed',
     nextDay: 'next day',
     openOn: 'Open on %{day}',
