@@ -81,6 +81,11 @@ export const rowProblemMessages = {
   branch_unknown: 'Write Scientific or Literary',
   yes_or_no: 'Write Yes or No',
   date_cell: 'The spreadsheet made this a date. Format the cell as text and type it again',
+  converted_text:
+    'The spreadsheet may have made this a number or a date. Format the cell as text, type it again and save as .xlsx',
+  ditto_mark: 'Write the value itself in place of the ditto mark',
+  price_unit:
+    'This says that prices are in thousands or dollars. Write them in full in dinars, then remove these words',
   several_matches: 'Several of your products match this row. Copy the right ID from an export',
   several_sections: 'Several of your sections have this name. Rename one of them',
   repeated_product: 'An earlier row has the same product',
@@ -101,6 +106,7 @@ export const leftOutMessages = {
   no_price: 'Has no price',
   no_columns: 'Its columns are not matched',
   deleted: 'Deleted since the export. To add it again, empty its ID',
+  hidden_row: 'A hidden row',
   hidden_sheet: 'A hidden sheet',
   no_table: 'A sheet with no table of products',
 };

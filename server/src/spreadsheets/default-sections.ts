@@ -1,7 +1,9 @@
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
+import { cleanLine } from '@warraq/domain/text';
 
-import type { MenuRow } from './read-row';
-import type { MatchedTable } from './table';
+import type { PickedTable } from './pick-product-rows';
+import { cellIn, textOf } from './table';
+import type { MatchedTable, Row } from './table';
 import { wordsOf } from './words';
 
 /** A sheet called Sheet1 or قائمة الأسعار says nothing about its products. */
@@ -16,24 +18,25 @@ function tellingSheetName({ sheet, columns }: MatchedTable): string | undefined 
 }
 
 /** A section written only on the first row of each group, as merged cells are saved in CSV. */
-function isWrittenOnce(rows: MenuRow[]): boolean {
-  return rows.every(
-    ({ section }, at) => section === undefined || section !== rows[at - 1]?.section,
-  );
+function isWrittenOnce(sections: string[]): boolean {
+  return sections.every((section, at) => section === '' || section !== sections[at - 1]);
 }
 
-/** Gives a table's rows the section that they take if they name none. The seller's choice comes first. */
-export function withDefaultSections(
-  table: MatchedTable,
-  rows: MenuRow[],
+/** The section that each row takes if it names none. The seller's choice comes first. */
+export function defaultSectionsOf(
+  table: PickedTable,
   choices: ImportChoices,
-): MenuRow[] {
-  const carriesDown = choices.section === undefined && isWrittenOnce(rows);
+): Map<Row, string | undefined> {
+  const rows = table.productsWithHidden;
+  const sections = rows.map((row) => cleanLine(textOf(cellIn(table, row, 'section'))));
+  const carriesDown = choices.section === undefined && isWrittenOnce(sections);
   const chosen = choices.section ?? (choices.sectionFrom && table.sheet.name);
   let defaultSection = chosen ?? tellingSheetName(table);
-  return rows.map((row, at) => {
-    if (!chosen && row.heading !== rows[at - 1]?.heading) defaultSection = row.heading;
-    if (carriesDown) defaultSection = row.section ?? defaultSection;
-    return { ...row, defaultSection };
-  });
+  return new Map(
+    rows.map((row, at) => {
+      if (!chosen && row.heading !== rows[at - 1]?.heading) defaultSection = row.heading;
+      if (carriesDown && sections[at]) defaultSection = sections[at];
+      return [row, defaultSection];
+    }),
+  );
 }

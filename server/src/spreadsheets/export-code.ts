@@ -16,6 +16,7 @@ export interface EditedRow extends MenuRow {
 }
 
 const SEPARATOR = '.';
+const UUID_LENGTH = 36;
 /** Exported files hold this order, so a new field goes at the end. */
 const checkedValues = ['section', ...productFields] as const;
 
@@ -45,6 +46,10 @@ export function productIdIn(table: MatchedTable, row: Row): string {
   return table.columns.includes('id')
     ? textOf(cellIn(table, row, 'id')).toLowerCase()
     : parseCode(exportCodeIn(table, row)).productId;
+}
+
+export function isExportedRow(table: MatchedTable, row: Row): boolean {
+  return productIdIn(table, row).length === UUID_LENGTH;
 }
 
 /** Whether some cell of the code's row held this text when it was exported. */

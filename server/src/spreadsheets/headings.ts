@@ -2,7 +2,7 @@ import { columnHeadings, sheetColumns } from '@warraq/domain/spreadsheet';
 import type { SheetColumn } from '@warraq/domain/spreadsheet';
 import type { ColumnMatch } from '@warraq/domain/spreadsheet-choices';
 
-import { isBlank, isFilled, isWords, textOf } from './table';
+import { isBlank, isDitto, isFilled, isWords, textOf } from './table';
 import type { Cell, Row, Table } from './table';
 import { keyOf, kindNamed, namesOf, subjectNamed, vocabulary } from './words';
 
@@ -69,7 +69,9 @@ export function isHeader(row: Row): boolean {
 
 /** Whether at least half of a column's values fit its heading. Item often only numbers the rows. */
 function mostlyFits({ rows }: Table, at: number, fits: (text: string) => unknown): boolean {
-  const texts = rows.map((row) => textOf(row.cells[at])).filter((text) => !isBlank(text));
+  const texts = rows
+    .map((row) => textOf(row.cells[at]))
+    .filter((text) => !isBlank(text) && !isDitto(text));
   return texts.filter(fits).length >= texts.length / 2;
 }
 

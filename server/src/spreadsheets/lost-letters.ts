@@ -1,12 +1,10 @@
 import { exportCodeIn, wasExported } from './export-code';
-import { cellIn, textOf } from './table';
+import { cellIn, textColumns, textOf } from './table';
 import type { MatchedTable, Row } from './table';
 
 /** A whole word of question marks, which "Why??" is not. */
 const LOST_WORD = /(?<![\p{L}?])\?{2,}/u;
 const ARABIC_LETTER = /\p{Script=Arabic}/u;
-
-const textColumns = ['name', 'section', 'author', 'description'] as const;
 
 function hasLostWord(table: MatchedTable, row: Row): boolean {
   const exportCode = exportCodeIn(table, row);

@@ -2,6 +2,7 @@ import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 import { foldName } from '@warraq/domain/text';
 import { foldDetail, tellingFields } from '@warraq/domain/twins';
 
+import { withTextRestored } from './converted-text';
 import { hasCodeOf, onlyEditedCells } from './export-code';
 import type { EditedRow } from './export-code';
 import { indexBy } from './index-by';
@@ -43,7 +44,12 @@ function matchExactly(rows: MenuRow[], menu: Menu, sections: SectionPlan): Match
   const byName = indexBy(menu.products, (product) => [foldName(product.name)]);
   const sectionsById = new Map(menu.sections.map((section) => [section.id, section]));
 
-  return rows.map((row) => {
+  const restoredRows = rows.map((row) => {
+    const [product] = byId.get(row.id) ?? [];
+    return product ? withTextRestored(row, product, sectionsById.get(product.sectionId)) : row;
+  });
+
+  return restoredRows.map((row) => {
     const section = row.section ?? row.defaultSection;
     const sectionIds = section ? sections.named(section).map(({ id }) => id) : undefined;
     const matches =

@@ -2,7 +2,7 @@ import { parsePhone } from '@warraq/domain/phone';
 import type { LeftOut, LeftOutReason } from '@warraq/domain/spreadsheet';
 import { isImportable } from '@warraq/domain/spreadsheet-choices';
 
-import { productIdIn } from './export-code';
+import { isExportedRow } from './export-code';
 import { findHeadingRows } from './heading-rows';
 import { isSummaryRow } from './summary-rows';
 import type { ProductsAbove } from './summary-rows';
@@ -26,10 +26,11 @@ export interface ProductRow extends Row {
 
 export interface PickedTable extends MatchedTable {
   products: ProductRow[];
+  /** A hidden row may still give its section to the rows below. */
+  productsWithHidden: ProductRow[];
   leftOut: LeftOut[];
 }
 
-const UUID_LENGTH = 36;
 /** A supplier writes غير متوفر or "Out of stock" in place of a price. */
 const STOCK_WORDS = wordsOf(
   'متوفر متوفرة موجود يوجد نفد نفذ نفدت نفذت نافد نافذ Available Unavailable Stock Sold',
@@ -48,8 +49,7 @@ function whyLeftOut(
   above: ProductsAbove,
   isFooter: boolean,
 ): LeftOutReason | undefined {
-  const isExported = productIdIn(table, row).length === UUID_LENGTH;
-  if (isExported || row.hasBrokenQuotes) return undefined;
+  if (isExportedRow(table, row) || row.hasBrokenQuotes) return undefined;
   if (isSummaryRow(table, row, above)) return 'total';
 
   const hasPrice = priceIn(table, row) > 0;
@@ -71,10 +71,26 @@ function leaveOutUnmatched({ sheet, rows }: MatchedTable): LeftOut[] {
   return rows.map((row) => leaveOut(sheet, row, loneWords(row) ? 'no_price' : 'no_columns'));
 }
 
+/** An exported row counts even when hidden, since a filter may hide it after it was edited. */
+function withoutHiddenRows(
+  table: MatchedTable,
+  products: ProductRow[],
+  leftOut: LeftOut[],
+): PickedTable {
+  const isKept = (row: Row): boolean => !row.isHidden || isExportedRow(table, row);
+  const hidden = products.filter((row) => !isKept(row));
+  return {
+    ...table,
+    products: products.filter(isKept),
+    productsWithHidden: products,
+    leftOut: [...leftOut, ...hidden.map((row) => leaveOut(table.sheet, row, 'hidden_row'))],
+  };
+}
+
 /** Tells a table's products from its heading rows, totals, footers and unused rows. */
 export function pickProductRows(table: MatchedTable): PickedTable {
   if (!isImportable(table.columns))
-    return { ...table, products: [], leftOut: leaveOutUnmatched(table) };
+    return { ...table, products: [], productsWithHidden: [], leftOut: leaveOutUnmatched(table) };
 
   const products: ProductRow[] = [];
   const leftOut: LeftOut[] = [];
@@ -113,5 +129,5 @@ export function pickProductRows(table: MatchedTable): PickedTable {
       above.areTotalled = false;
     }
   }
-  return { ...table, products, leftOut };
+  return withoutHiddenRows(table, products, leftOut);
 }

@@ -66,6 +66,19 @@ function withoutEmptyDetails(fields: ProductChanges): ProductChanges {
   return Object.fromEntries(Object.entries(fields).filter(([name]) => !empty.has(name)));
 }
 
+/** A number or a date in place of a product's text may be the spreadsheet's doing, not the seller's. */
+function conversionProblem(product: SheetProduct, row: MatchedRow): ImportProblem | undefined {
+  for (const column of row.convertedColumns) {
+    const value = column === 'section' ? row.section : row.fields[column];
+    const replacesText =
+      column === 'section'
+        ? row.sectionIds?.length === 0
+        : product[column] !== null && product[column] !== value;
+    if (value && replacesText) return { ...row.place, column, code: 'converted_text', value };
+  }
+  return undefined;
+}
+
 function changed(
   product: SheetProduct,
   row: MatchedRow,
@@ -97,6 +110,9 @@ function changed(
 export function planRow(row: MatchedRow, sections: SectionPlan): SheetProduct | ImportProblem {
   const [match, otherMatch] = row.matches;
   if (otherMatch) return problemIn(row, 'name', 'several_matches');
+
+  const conversion = match?.id === row.id && conversionProblem(match, row);
+  if (conversion) return conversion;
 
   const planned = match ? changed(match, row, sections) : added(row, sections);
   if ('code' in planned) return planned;

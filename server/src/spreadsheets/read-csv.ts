@@ -10,6 +10,15 @@ const DELIMITERS = ['\t', ';', '|', ','];
 /** Enough of a file to hold its titles, its headings and some products. */
 const OPENING = { rows: 60, characters: 64 * 1024 };
 
+/** Two bare " typed as ditto marks quote what lies between them: a delimiter, or a row's worth of cells. */
+function hasQuotedByAccident(texts: string[], delimiter: string): boolean {
+  return texts.some((text) => {
+    const isCutAtDelimiter = text.startsWith(delimiter) || text.endsWith(delimiter);
+    const holdsRow = text.includes('\n') && text.split(delimiter).length >= texts.length;
+    return text === delimiter || (isCutAtDelimiter && holdsRow);
+  });
+}
+
 function parse(text: string, delimiter: string, maxRows: number): Sheet {
   const rows: Row[] = [];
   let number = 0;
@@ -17,7 +26,8 @@ function parse(text: string, delimiter: string, maxRows: number): Sheet {
     delimiter,
     step: ({ data, errors }, parser) => {
       number += 1;
-      const row = { number, cells: data.map(textCell), hasBrokenQuotes: errors.length > 0 };
+      const hasBrokenQuotes = errors.length > 0 || hasQuotedByAccident(data, delimiter);
+      const row = { number, cells: data.map(textCell), hasBrokenQuotes };
       if (row.hasBrokenQuotes || row.cells.some(isFilled)) rows.push(row);
       if (rows.length === maxRows) parser.abort();
     },

@@ -3,11 +3,13 @@ import type { ImportProblem, LeftOut, SheetRefusal, TableLayout } from '@warraq/
 import { parseColumnMatches } from '@warraq/domain/spreadsheet-choices';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
+import { withDittosFilled } from './dittos';
 import { findTables } from './find-tables';
 import { hasLostLetters } from './lost-letters';
 import { matchColumns } from './match-columns';
 import { pickProductRows } from './pick-product-rows';
 import type { PickedTable } from './pick-product-rows';
+import { priceUnitProblems } from './price-units';
 import type { MenuRow } from './read-row';
 import { readSheets } from './read-sheets';
 import { readTable } from './read-table';
@@ -68,7 +70,7 @@ export async function readMenuFile(
   const groups = matchColumns(
     sheets.filter((sheet) => !sheet.isHidden).flatMap(findTables),
     choices.columns ? parseColumnMatches(choices.columns) : [],
-  ).map((group) => ({ ...group, tables: group.tables.map(pickProductRows) }));
+  ).map((group) => ({ ...group, tables: group.tables.map(withDittosFilled).map(pickProductRows) }));
   const tables = groups.flatMap((group) => group.tables);
   if (tables.length === 0) return 'sheet_no_headings';
   if (tables.some(hasLostLetters)) return 'sheet_lost_letters';
@@ -87,5 +89,6 @@ export async function readMenuFile(
     offStepPrices: readings.reduce((sum, reading) => sum + reading.offStepPrices, 0),
   };
   for (const sheet of sheets) addSurroundings(file, sheet);
+  file.problems.push(...priceUnitProblems(tables, file.leftOut));
   return file;
 }

@@ -9,11 +9,12 @@ import type { SchoolStage } from '@warraq/domain/school';
 import type { ImportProblem, RowPlace, SheetColumn } from '@warraq/domain/spreadsheet';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
-import { exportCodeIn, productIdIn } from './export-code';
+import { convertedColumnsIn } from './converted-text';
+import { exportCodeIn, productIdIn, wasExported } from './export-code';
 import type { ProductRow } from './pick-product-rows';
 import { readSchool } from './read-school';
-import { cellIn, figureIn, placeOf, textOf } from './table';
-import type { Cell, MatchedTable } from './table';
+import { cellIn, figureIn, isDitto, placeOf, textOf } from './table';
+import type { Cell, MatchedTable, TextColumn } from './table';
 import { answerNamed, kindNamed, meansNone, subjectNamed } from './words';
 
 /** What a row says about its product. A column that the file lacks is absent here too. */
@@ -30,6 +31,8 @@ export interface MenuRow {
   /** The section of a row that names none itself. It moves no product. */
   defaultSection?: string;
   fields: ProductChanges;
+  /** Where a spreadsheet may have turned text into a number or a date. */
+  convertedColumns: TextColumn[];
 }
 
 type Texts = Partial<Record<SheetColumn, string>>;
@@ -84,6 +87,7 @@ export function readRow(
 ): MenuRow | ImportProblem[] {
   const place = placeOf(table.sheet, row);
   const columns = table.columns.filter((column) => column !== null);
+  const exportCode = exportCodeIn(table, row);
   const texts: Texts = {};
   for (const column of columns) texts[column] = textOf(cellIn(table, row, column));
 
@@ -93,7 +97,9 @@ export function readRow(
   const section = check(sectionField, texts.section === '' ? undefined : texts.section);
   if (!section.ok) codes.section = section.fields.body;
   for (const column of columns) {
-    if (cellIn(table, row, column) instanceof Date) codes[column] = 'date_cell';
+    const cell = cellIn(table, row, column);
+    if (cell instanceof Date) codes[column] = 'date_cell';
+    if (isDitto(cell) && !wasExported(textOf(cell), exportCode)) codes[column] = 'ditto_mark';
   }
 
   if (product.ok && section.ok && Object.keys(codes).length === 0) {
@@ -101,10 +107,11 @@ export function readRow(
       place,
       table,
       id: productIdIn(table, row),
-      exportCode: exportCodeIn(table, row),
+      exportCode,
       section: section.value,
       heading: row.heading,
       fields: withStage(product.value, stage),
+      convertedColumns: convertedColumnsIn(table, row),
     };
   }
   return columns.flatMap((column) => {

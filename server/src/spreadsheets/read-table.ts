@@ -2,7 +2,7 @@ import type { ImportProblem } from '@warraq/domain/spreadsheet';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 
 import { csvFaultFinder } from './csv-faults';
-import { withDefaultSections } from './default-sections';
+import { defaultSectionsOf } from './default-sections';
 import type { PickedTable } from './pick-product-rows';
 import { readRow, roundedPriceIn } from './read-row';
 import type { MenuRow } from './read-row';
@@ -28,6 +28,7 @@ export function readTable(table: PickedTable, choices: ImportChoices): TableRead
   if (problems.length > 0) return { rows: [], problems, offStepPrices: 0 };
 
   const faultIn = csvFaultFinder(table);
+  const defaultSections = defaultSectionsOf(table, choices);
   const rows: MenuRow[] = [];
   let offStepPrices = 0;
   for (const product of table.products) {
@@ -38,8 +39,8 @@ export function readTable(table: PickedTable, choices: ImportChoices): TableRead
     }
     const row = readRow(table, product, choices);
     if (Array.isArray(row)) problems.push(...row);
-    else rows.push(row);
+    else rows.push({ ...row, defaultSection: defaultSections.get(product) });
     if (roundedPriceIn(cellIn(table, product, 'price'))) offStepPrices += 1;
   }
-  return { rows: withDefaultSections(table, rows, choices), problems, offStepPrices };
+  return { rows, problems, offStepPrices };
 }

@@ -37,7 +37,8 @@ function spreadMerge({ s: start, e: end }: Range, rowsByIndex: (Row | undefined)
 function rowsOf(sheet: WorkSheet): Row[] {
   const rowsByIndex = (sheet['!data'] ?? []).map((stored, index): Row | undefined => {
     const cells = Array.from(stored, toCell);
-    return cells.some(isFilled) ? { number: index + 1, cells } : undefined;
+    const isHidden = sheet['!rows']?.[index]?.hidden;
+    return cells.some(isFilled) ? { number: index + 1, cells, isHidden } : undefined;
   });
   for (const merge of sheet['!merges'] ?? []) spreadMerge(merge, rowsByIndex);
   return rowsByIndex.filter((row) => row !== undefined);
@@ -58,7 +59,10 @@ function sheetsOf({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] | SheetRe
 }
 
 /** Reads a workbook's bytes, or the HTML or XML text that accounting programs save as ".xls". */
-export function readWorkbook(content: Buffer | string): Sheet[] | SheetRefusal {
+export function readWorkbook(
+  content: Buffer | string,
+  { withStyles = true } = {},
+): Sheet[] | SheetRefusal {
   try {
     const workbook = read(content, {
       type: typeof content === 'string' ? 'string' : 'buffer',
@@ -67,6 +71,8 @@ export function readWorkbook(content: Buffer | string): Sheet[] | SheetRefusal {
       raw: true,
       cellDates: true,
       cellNF: true,
+      // The library tells which rows are hidden only along with the styles.
+      cellStyles: withStyles,
       cellFormula: false,
       cellHTML: false,
     });

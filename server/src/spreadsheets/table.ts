@@ -12,6 +12,7 @@ export interface Row {
   /** From 1, as a spreadsheet program shows it. */
   number: number;
   cells: Cell[];
+  isHidden?: boolean;
   isMergedAcross?: boolean;
   /** It stood above its table's headings, and names the table's section. */
   isTitle?: boolean;
@@ -38,8 +39,12 @@ export interface MatchedTable extends Table {
   columns: ColumnMatch;
 }
 
+export const textColumns = ['name', 'section', 'author', 'description'] as const;
+export type TextColumn = (typeof textColumns)[number];
+
 const LOWEST_WHOLESALE_PRICE = 50;
 const FORMULA_ERROR = /^#(N\/A|[A-Z/0]+[!?])$/;
+const DITTO = /^(\/ ?\/+|\\\\|=+|["“”„″〃]+|''|,,|،،|ditto|كذلك|نفسه)$/i;
 const NOTE = /^(page|note|continued)\b|^((ال)?صفحة|ملاحظة|تنبيه|تنويه|يتبع)|prices are|ال[أا]سعار/i;
 
 export function textCell(text: string): string {
@@ -52,6 +57,10 @@ export function textOf(cell: Cell = ''): string {
 
 export function isFilled(cell: Cell = ''): boolean {
   return cell !== '';
+}
+
+export function isDitto(cell: Cell): boolean {
+  return DITTO.test(textOf(cell));
 }
 
 export function figureIn(cell: Cell = ''): number | null {

@@ -51,12 +51,16 @@ interface SheetContent {
   name?: string;
   merges?: string[];
   hidden?: boolean;
+  /** Numbered from 1. */
+  hiddenRows?: number[];
 }
 
 export function aWorkbook(sheets: SheetContent[], bookType: BookType = 'xlsx'): Buffer {
   const workbook = utils.book_new();
-  for (const [at, { rows, name, merges = [], hidden }] of sheets.entries()) {
+  for (const [at, { rows, name, merges = [], hidden, hiddenRows = [] }] of sheets.entries()) {
     const sheet = { ...utils.aoa_to_sheet(rows), '!merges': merges.map(utils.decode_range) };
+    sheet['!rows'] = [];
+    for (const number of hiddenRows) sheet['!rows'][number - 1] = { hidden: true };
     utils.book_append_sheet(workbook, sheet, name);
     if (hidden) utils.book_set_sheet_visibility(workbook, at, 1);
   }
@@ -67,6 +71,11 @@ export function aWorkbook(sheets: SheetContent[], bookType: BookType = 'xlsx'): 
 export function rowsIn(workbook: Buffer): unknown[][] {
   return utils.sheet_to_json(Object.values(read(workbook).Sheets)[0], { header: 1 });
 }
+
+export const asCsv = (workbook: Buffer) =>
+  rowsIn(workbook)
+    .map((row) => row.join(','))
+    .join('\n');
 
 /** An export with new cells, by heading, in the row of the product with this name. */
 export function edited(workbook: Buffer, name: string, cells: Record<string, unknown>) {

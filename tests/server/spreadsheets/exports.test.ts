@@ -9,6 +9,7 @@ import { describe, expect, test } from 'vitest';
 import {
   aProduct,
   aSection,
+  asCsv,
   asRelease1Export,
   aWorkbook,
   edited,
@@ -40,9 +41,7 @@ describe('an export that is imported after the menu has changed', async () => {
   });
 
   test('undoes nothing after being saved as CSV', async () => {
-    const file = rowsIn(workbook)
-      .map((row) => row.join(','))
-      .join('\n');
+    const file = asCsv(workbook);
 
     expect(await plan(file, menuOf([penNow, ruler]))).toMatchObject({ unchanged: 2 });
   });
