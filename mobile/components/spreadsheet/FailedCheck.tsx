@@ -2,6 +2,7 @@ import { textEncodings } from '@warraq/domain/spreadsheet-choices';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 import type { ReactNode } from 'react';
 
+import { ClearHeightContext } from '../../contexts/clear-height';
 import { useLocale } from '../../i18n/useLocale';
 import { hasCode } from '../../services/api/request-error';
 import { EmptyState } from '../ui/EmptyState';
@@ -22,15 +23,18 @@ export function FailedCheck({ error, encoding, onChoose }: FailedCheckProps): Re
       label: t(`spreadsheet.encoding.${offered}`),
       onPress: () => onChoose({ encoding: offered }),
     }));
+    // At its smallest, so that a small phone shows both answers.
     return (
-      <EmptyState
-        icon="language-outline"
-        tone="amber"
-        title={t('spreadsheet.encoding.title')}
-        message={t('spreadsheet.encoding.message')}
-        action={action}
-        otherAction={otherAction}
-      />
+      <ClearHeightContext value={0}>
+        <EmptyState
+          icon="language-outline"
+          tone="amber"
+          title={t('spreadsheet.encoding.title')}
+          message={t('spreadsheet.encoding.message')}
+          action={action}
+          otherAction={otherAction}
+        />
+      </ClearHeightContext>
     );
   }
 

@@ -49,13 +49,13 @@ export function FileCard({
         {onClose && <IconButton icon="close" label={t('spreadsheet.putAway')} onPress={onClose} />}
       </View>
       {counts && figures.some(({ outcome }) => counts[outcome] > 0) && (
-        <View className="flex-row flex-wrap gap-1.5">
+        <View className="flex-row flex-wrap gap-1">
           {figures.map(({ outcome, tone }) => (
             <View
               key={outcome}
               accessible
               aria-label={`${t(`spreadsheet.counts.${outcome}`)}: ${counts[outcome]}`}
-              className={`min-w-14 grow items-center rounded-tile px-1 py-1.5 ${tintClasses[tone]}`}
+              className={`min-w-10 grow items-center rounded-tile px-1 py-1.5 ${tintClasses[tone]}`}
             >
               <Text variant="heading" color={tone} maxFontSizeMultiplier={1.3}>
                 {formatAmount(counts[outcome])}

@@ -10,7 +10,7 @@ export const spreadsheet = {
 
   sample: {
     label: 'An example file, with the columns Name, Section and Price',
-    notes: { name: 'Physics notes', section: 'Study notes' },
+    notes: { name: 'Physics', section: 'Notes' },
     notebook: { name: 'A4 notebook', section: 'Notebooks' },
     pen: { name: 'Blue pen', section: 'Pens' },
   },
