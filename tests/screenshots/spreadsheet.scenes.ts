@@ -9,7 +9,7 @@ const files = {
 دفتر 100 ورقة;الدفاتر;1,750;غلاف مقوّى وورق أبيض مسطّر، يناسب المدارس والجامعات;نعم;
 موسوعة تاريخ العراق من الحضارات القديمة إلى العصر الحديث في اثني عشر مجلداً، طبعة فاخرة ومنقّحة;الموسوعات;10,000,000;;;
 قلم حبر أزرق;الأقلام;500;;;`,
-    faulty: `الاسم;القسم;السعر;النوع
+    faulty: `الاسم;القسم;السعر;النوع;المرحلة
 ملزمة الفيزياء;الملازم;8000;ملزمة
 مسطرة;الأدوات;1600;قرطاسية
 ألف ليلة وليلة;الروايات;مجاناً;رواية`,
@@ -21,7 +21,7 @@ const files = {
 A4 notebook;Notebooks;1,750;A hard cover and ruled white paper, for school and university;Yes;
 The history of Iraq from the first cities to the present day, in twelve bound volumes, revised and illustrated edition;Encyclopaedias;10,000,000;;;
 Blue ink pen;Pens;500;;;`,
-    faulty: `Name;Section;Price;Type
+    faulty: `Name;Section;Price;Type;Stage
 Physics notes;Study notes;8000;Study notes
 Ruler;Tools;1600;Stationery
 The Thousand and One Nights;Novels;free;Novel`,
