@@ -10,7 +10,7 @@ import { Text } from '../ui/Text';
 
 export function Brand(): ReactNode {
   const { t } = useLocale();
-  const markSize = useIsNarrow() ? 72 : 108;
+  const markSize = useIsNarrow() ? 60 : 108;
   return (
     <View className="grow items-center justify-center py-1">
       <Image source={mark} style={{ width: markSize, height: markSize }} />
