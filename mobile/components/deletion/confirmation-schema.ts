@@ -1,11 +1,9 @@
+import type { Checker } from '@warraq/domain/check';
 import { field, recordOf } from '@warraq/domain/fields';
 import { foldText } from '@warraq/domain/text';
-import type { ObjectSchema } from 'yup';
 
 /** Accepts the word in any case or spelling, since a keyboard adds capitals and spaces by itself. */
-export function confirmationSchema(
-  word: string,
-): ObjectSchema<{ word: string }, object, undefined, 'd'> {
+export function confirmationSchema(word: string): Checker<{ word: string }> {
   const isTheWord = (typed: unknown): typed is string => typed === foldText(word);
   return recordOf({ word: field(isTheWord, 'confirmation_mismatch', foldText) });
 }

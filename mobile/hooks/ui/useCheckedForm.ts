@@ -1,9 +1,15 @@
-import { yupResolver } from '@hookform/resolvers/yup';
+import { check } from '@warraq/domain/check';
 import type { Checker } from '@warraq/domain/check';
 import { useState } from 'react';
-import { get, useForm, useFormState } from 'react-hook-form';
-import type { DefaultValues, FieldValues, Path, Resolver, UseFormReturn } from 'react-hook-form';
-import type { AnyObjectSchema } from 'yup';
+import { get, set, useForm, useFormState } from 'react-hook-form';
+import type {
+  DefaultValues,
+  FieldErrors,
+  FieldValues,
+  Path,
+  Resolver,
+  UseFormReturn,
+} from 'react-hook-form';
 
 import { useLocale } from '../../i18n/useLocale';
 import { isRequestError } from '../../services/api/request-error';
@@ -25,15 +31,29 @@ export interface CheckedForm<Typed extends FieldValues, Clean> extends Pick<
   submit: (send: (value: Clean) => unknown) => void;
 }
 
+/** Not yupResolver, with which Metro bundles a second copy of react-hook-form. */
+function resolverFor<Typed extends FieldValues, Clean>(
+  schema: Checker<Clean>,
+): Resolver<Typed, unknown, Clean> {
+  return (typed) => {
+    const checked = check(schema, typed);
+    if (checked.ok) return { values: checked.value, errors: {} };
+    const errors: FieldErrors<Typed> = {};
+    for (const [path, code] of Object.entries(checked.fields)) {
+      set(errors, path, { type: 'validate', message: code });
+    }
+    return { values: {}, errors };
+  };
+}
+
 /** A form that checks itself by the server's own schema, and shows the server's refusals alike. */
 export function useCheckedForm<Typed extends FieldValues, Clean>(
-  schema: AnyObjectSchema & Checker<Clean>,
+  schema: Checker<Clean>,
   defaultValues: Typed & DefaultValues<Typed>,
 ): CheckedForm<Typed, Clean> {
   const { explain } = useLocale();
-  const resolver: Resolver<Typed, unknown, Clean> = yupResolver(schema);
   const { control, getValues, handleSubmit, reset, setError, setFocus, setValue, trigger } =
-    useForm<Typed, unknown, Clean>({ defaultValues, resolver });
+    useForm<Typed, unknown, Clean>({ defaultValues, resolver: resolverFor(schema) });
   const { isDirty, isSubmitting } = useFormState({ control });
   const [failure, setFailure] = useState<string | null>(null);
   const oneAtATime = useOneAtATime();

@@ -46,3 +46,8 @@ export function invalid(fields: FieldErrors): Refusal {
 export function tooOften(code: ErrorCode, message: string, waitMs: number): Refusal {
   return new Refusal(429, { code, message }, { 'retry-after': String(Math.ceil(waitMs / 1000)) });
 }
+
+export function overloaded(): Refusal {
+  const message = 'The server is too busy. Try again shortly.';
+  return new Refusal(503, { code: 'overloaded', message }, { 'retry-after': '5' });
+}

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Backlog } from '../backlog';
-import { Refusal } from './errors';
+import { overloaded } from './errors';
 
 type BacklogSize = Pick<Backlog, 'length' | 'longestWaitMs'>;
 
@@ -14,11 +14,6 @@ const backlogLimits = {
 
 // A long wait in a queue this short is a hiccup, which refusing requests would not cure.
 const SHORT_QUEUE = 100;
-
-export function overloaded(): Refusal {
-  const message = 'The server is too busy. Try again shortly.';
-  return new Refusal(503, { code: 'overloaded', message }, { 'retry-after': '5' });
-}
 
 function limitFor({ method, routeOptions }: FastifyRequest): BacklogSize {
   if (routeOptions.config.access !== 'customer') return backlogLimits.other;

@@ -5,9 +5,8 @@ import type { Shop } from '@warraq/domain/shop';
 
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
-import { conflict, notFound } from '../http/errors';
+import { conflict, notFound, overloaded } from '../http/errors';
 import { refuseMissingReference } from '../http/missing-reference';
-import { overloaded } from '../http/shed-load';
 import { selectShops } from '../shops/get-shop';
 import { findTrackedOrder } from './get-order';
 import type { TrackedOrder } from './get-order';
