@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { overloaded } from '../http/shed-load';
+import { overloaded } from '../http/errors';
 
 // Half of the four threads that Node also needs for files, compression and name look-ups.
 const turns = pLimit(2);
