@@ -85,6 +85,8 @@ export async function readSyncState(
 ): Promise<SyncState> {
   const { db } = context;
   const { cursor, changed } = await readCursor(db, since);
+  // Before the changes, so that every order that it names as new comes with this reply.
+  const standing = await readStanding(context, reader.shopId);
   const changes: Change[] = changed
     ? await listChanges(db, reader.shopId, changed)
     : [{ kind: 'everything' }];
@@ -94,6 +96,6 @@ export async function readSyncState(
     changes,
     ...(await readChangedRecords(db, changes)),
     notifications: hasNotifications ? await listLatestUnread(db, reader, changed) : [],
-    ...(await readStanding(context, reader.shopId)),
+    ...standing,
   };
 }
