@@ -10,7 +10,7 @@ import type { LogSettings } from '@warraq/server/http/logging';
 import { DevClock } from './clock';
 import { addConsole } from './console/routes';
 import { startCourierStandIn } from './courier/stand-in';
-import { createDevFileWorker } from './file-worker';
+import { devFileWorker } from './file-worker';
 import { SmsOutbox } from './sms-outbox';
 import { addTestHooks } from './test-hooks';
 import type { StandIns } from './test-hooks';
@@ -50,7 +50,7 @@ export async function startDevServer(settings: DevServerSettings): Promise<DevSe
       timeoutMs: settings.courierTimeoutMs ?? 3_000,
     }),
     files: createFolderFileStore(settings.filesFolder),
-    fileWorker: createDevFileWorker(),
+    fileWorker: devFileWorker,
     trustedProxies: settings.trustedProxies ?? [],
     log: settings.log ?? { level: 'warn' },
   });
