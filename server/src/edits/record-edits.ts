@@ -31,7 +31,8 @@ export async function recordArrivals(db: Database, tries: readonly EditTry[]): P
       where "tokenHash" = any(array(select "tokenHash" from tries))
       returning "tokenHash", "lastEditNumber"
     )
-    select "lastEditNumber",
+    -- This commit need not wait for the disk: the edit's own commit flushes it too.
+    select set_config('synchronous_commit', 'off', true), "lastEditNumber",
       exists (select from taken_edits where "shopId" = tries."shopId" and id = tries.id) as "isTaken"
     from tries left join raised using ("tokenHash")
     order by place
