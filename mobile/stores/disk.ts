@@ -35,9 +35,10 @@ function hasVersion<Row>(stored: unknown, version: number): stored is { row: Row
   return 'version' in stored && stored.version === version;
 }
 
-/** Deep, but quick: it does not look inside a record that is the same object in both. */
+/** A piece of a long list is not looked into: a record that has not changed is the same object. */
 function isSame(saved: unknown, row: unknown): boolean {
-  return replaceEqualDeep(saved, row) === saved;
+  if (!Array.isArray(saved) || !Array.isArray(row)) return replaceEqualDeep(saved, row) === saved;
+  return saved.length === row.length && row.every((record, index) => record === saved[index]);
 }
 
 export function createDisk(storage: KeyValueStore): Disk {

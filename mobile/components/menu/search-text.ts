@@ -44,11 +44,20 @@ function foldedCourseWords(product: Product): string {
   return folded;
 }
 
+// Their names share most of their words too.
+const foldedByWord = new Map<string, string>();
+
+function foldWord(word: string): string {
+  const folded = foldedByWord.get(word) ?? foldText(word);
+  foldedByWord.set(word, folded);
+  return folded;
+}
+
 /** What a search looks through. It is folded at the first search, and again only if the product changes. */
-export const searchTextOf = memoize(
-  (product: Product) =>
-    `${foldText(`${product.name} ${product.author ?? ''}`)} ${foldedCourseWords(product)}`,
-);
+export const searchTextOf = memoize((product: Product) => {
+  const words = `${product.name} ${product.author ?? ''}`.trim().split(' ');
+  return `${words.map(foldWord).join(' ')} ${foldedCourseWords(product)}`;
+});
 
 export const sectionSearchTextOf = memoize(({ nameAr, nameEn }: Section) =>
   foldText(`${nameAr} ${nameEn ?? ''}`),

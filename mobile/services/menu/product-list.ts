@@ -40,6 +40,10 @@ function insertByName<Item extends Product>(sorted: Item[], added: Item[]): Item
   return [...pieces, sorted.slice(start)].flat();
 }
 
+function keepsItsPlace(a: Product, b: Product): boolean {
+  return a.name === b.name && a.stage === b.stage && a.grade === b.grade && a.branch === b.branch;
+}
+
 /** `changed` has null for a deleted product. */
 export function replaceProducts<Item extends Product>(
   sorted: Item[],
@@ -51,7 +55,7 @@ export function replaceProducts<Item extends Product>(
     const latest = changed.get(product.id);
     if (latest === undefined) {
       inPlace.push(product);
-    } else if (latest?.name === product.name && schoolRank(latest) === schoolRank(product)) {
+    } else if (latest && keepsItsPlace(product, latest)) {
       inPlace.push(latest);
       unplaced.delete(product.id);
     }
