@@ -65,9 +65,6 @@ export default defineConfig([
     languageOptions: { parser, parserOptions: { projectService: true } },
     rules: {
       ...strictRules,
-      // A third of the lint's time, in code that has no enums and few classes.
-      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
-      '@typescript-eslint/no-unsafe-enum-assignment': 'off',
       '@typescript-eslint/consistent-type-assertions': ['error', { assertionStyle: 'never' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],

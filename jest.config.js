@@ -8,8 +8,7 @@ function project(platform, testMatch) {
   const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   const appBabel = {
     configFile: require.resolve('./mobile/babel.config.js'),
-    // React Compiler is most of Babel's time. The journeys and the benchmarks always run its output.
-    caller: { ...caller, supportsReactCompiler: 'REACT_COMPILER' in process.env },
+    caller: { ...caller, supportsReactCompiler: true },
   };
   const libraryBabel = {
     configFile: require.resolve('./tests/support/jest/libraries.babel.cjs'),
