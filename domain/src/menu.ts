@@ -46,3 +46,15 @@ export function sectionName(
 ): string {
   return language === 'en' && section.nameEn ? section.nameEn : section.nameAr;
 }
+
+/** What a new product has in the details that its seller leaves out. */
+export const PRODUCT_DEFAULTS = {
+  stage: 'none',
+  grade: null,
+  branch: null,
+  subject: null,
+  author: null,
+  description: null,
+  soldOut: false,
+  hidden: false,
+} satisfies Partial<Product>;

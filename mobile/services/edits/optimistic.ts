@@ -1,5 +1,6 @@
 // Screens show what the server said with the waiting edits laid over it. So a refetch cannot hide
 // an edit, and an edit is undone by leaving the queue.
+import { PRODUCT_DEFAULTS } from '@warraq/domain/menu';
 import type { Product, Section } from '@warraq/domain/menu';
 import { applyProductChanges, applySectionOrder } from '@warraq/domain/menu-changes';
 import type { Shop } from '@warraq/domain/shop';
@@ -31,17 +32,10 @@ export type OptimisticProduct = Product & Waiting & WaitingPhoto;
 // The server fills in `shopId` and `updatedAt`; no screen reads them.
 const blankSection = { shopId: '', nameEn: null };
 const blankProduct = {
+  ...PRODUCT_DEFAULTS,
   shopId: '',
   updatedAt: '',
-  stage: 'none',
-  grade: null,
-  branch: null,
-  subject: null,
-  author: null,
-  description: null,
   imageUrl: null,
-  soldOut: false,
-  hidden: false,
 } satisfies Partial<Product>;
 
 const asShown = memoize(({ edit, taken }: QueueEntry): Shown => ({ ...edit, taken }));

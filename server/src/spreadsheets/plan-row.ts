@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { PRODUCT_DEFAULTS } from '@warraq/domain/menu';
 import { schoolErrors } from '@warraq/domain/menu-changes';
 import type { ProductChanges } from '@warraq/domain/menu-changes';
 import { fitSchoolDetails, needsStage } from '@warraq/domain/school';
@@ -11,17 +12,6 @@ import { foldDetail, tellingFields } from '@warraq/domain/twins';
 import type { MatchedRow } from './match-rows';
 import type { SectionPlan } from './plan-sections';
 import type { SheetProduct } from './sheet-product';
-
-const NEW_PRODUCT = {
-  stage: 'none',
-  grade: null,
-  branch: null,
-  subject: null,
-  author: null,
-  description: null,
-  soldOut: false,
-  hidden: false,
-} as const;
 
 export function problemIn(
   row: MatchedRow,
@@ -57,7 +47,7 @@ function added(row: MatchedRow, sections: SectionPlan): SheetProduct | ImportPro
   const sectionId = sectionFor(row, sections);
   if (typeof sectionId !== 'string') return sectionId;
   const kind = kindOf(row.fields, 'other');
-  return { ...NEW_PRODUCT, ...row.fields, id: randomUUID(), sectionId, name, price, kind };
+  return { ...PRODUCT_DEFAULTS, ...row.fields, id: randomUUID(), sectionId, name, price, kind };
 }
 
 /** A row that is only similar to its product may lack a grade that was added in the app. */
