@@ -27,7 +27,7 @@ export interface Sync {
 export function startSync(deps: Dependencies, token: string): Sync {
   const { device, settings, http, queryClient, connection, preferences, orders, deliveries } = deps;
   let cursor = queryClient.getQueryData<string>(cursorQuery.queryKey);
-  let isFirstReply = true;
+  let lastReply: SyncState | undefined;
   let state: 'idle' | 'asking' | 'askAgain' | 'stopped' = 'idle';
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let reloadTimer: ReturnType<typeof setTimeout> | undefined;
@@ -41,7 +41,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
   function refreshAfter({ changes, newOrderIds }: SyncState): void {
     const isEverything = changes[0]?.kind === 'everything';
     // The last run may have ended before it had fetched all that it was told of.
-    if (isFirstReply || (isEverything && newOrderIds.length > 0)) {
+    if (!lastReply || (isEverything && newOrderIds.length > 0)) {
       reloadEverything();
     } else if (isEverything) {
       // After a failover every running phone is told this at once, so each waits its turn.
@@ -62,7 +62,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
 
     cursor = reply.cursor;
     if (changes.length > 0) queryClient.setQueryData(cursorQuery.queryKey, cursor);
-    isFirstReply = false;
+    lastReply = reply;
   }
 
   function syncIn(delayMs: number): void {
@@ -86,7 +86,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
     state = 'asking';
     clearTimeout(syncTimer);
     const { language } = preferences.getState();
-    fetchSyncState(http, { since: cursor, language }).then(finish, () => finish(null));
+    fetchSyncState(http, { since: cursor, language }, lastReply).then(finish, () => finish(null));
   }
 
   const stop = stopTogether([

@@ -111,6 +111,34 @@ describe('catching up', () => {
   });
 });
 
+describe('asking only for a change', () => {
+  const syncIfChanged = (seller: Seller, since: string) =>
+    seller.api.get('/sync', { params: { since, ifChanged: true } });
+
+  test('no change is answered with no body', async () => {
+    const seller = await openShop();
+    await seller.placeOrder();
+    const { cursor } = await sync(seller);
+
+    expect(await syncIfChanged(seller, cursor)).toMatchObject({ status: 204, data: '' });
+  });
+
+  test('a change is answered in full', async () => {
+    const seller = await openShop();
+    const { cursor } = await sync(seller);
+
+    const { id } = await seller.placeOrder();
+
+    expect((await ok(syncIfChanged(seller, cursor))).newOrderIds).toEqual([id]);
+  });
+
+  test('an expired cursor counts as a change', async () => {
+    const { changes } = await ok(syncIfChanged(await openShop(), '1-1:1'));
+
+    expect(changes).toEqual([{ kind: 'everything' }]);
+  });
+});
+
 describe('product changes', () => {
   const changesSince = (seller: Seller, since: string) =>
     ok(seller.api.get('/products/changes', { params: { since } }));

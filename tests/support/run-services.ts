@@ -42,9 +42,9 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
 
   /** Waits for the sync that `cause` leads to, and for what it refetches. */
   async function syncAfter(cause: () => void) {
-    const before = services.alerts.getState().newOrderIds;
+    const before = services.alerts.getState().knownNotificationIds;
     cause();
-    await expect.poll(() => services.alerts.getState().newOrderIds).not.toBe(before);
+    await expect.poll(() => services.alerts.getState().knownNotificationIds).not.toBe(before);
     await settled();
   }
 

@@ -2,9 +2,14 @@ import type { Language } from '@warraq/domain/language';
 import type { SyncState } from '@warraq/domain/sync';
 import type { AxiosInstance } from 'axios';
 
+/** Given the `last` reply, a poll that finds no change downloads nothing and repeats its counts. */
 export async function fetchSyncState(
   http: AxiosInstance,
   params: { since?: string; language: Language },
+  last?: SyncState,
 ): Promise<SyncState> {
-  return (await http.get<SyncState>('/sync', { params })).data;
+  const ifChanged = last !== undefined;
+  const { status, data } = await http.get<SyncState>('/sync', { params: { ...params, ifChanged } });
+  if (!last || status !== 204) return data;
+  return { ...last, changes: [], orders: [], deliveries: [], notifications: [] };
 }

@@ -1,11 +1,19 @@
 import { check } from '@warraq/domain/check';
 import type { Checker } from '@warraq/domain/check';
-import { idField, recordOf } from '@warraq/domain/fields';
+import { field, idField, recordOf } from '@warraq/domain/fields';
 import type { FastifyRequest } from 'fastify';
 
 import { invalid, notFound } from './errors';
 
 const pathSchema = recordOf({ id: idField });
+const flagWords: Record<string, boolean> = { true: true, 1: true, false: false, 0: false };
+
+/** A yes or no in a query, where every value is text. */
+export const queryFlag = field(
+  (value) => typeof value === 'boolean',
+  'invalid',
+  (typed) => flagWords[typed] ?? typed,
+).optional();
 
 /** The clean value of a body or query, or a 422. */
 export function parse<Value>(schema: Checker<Value>, input: unknown): Value {

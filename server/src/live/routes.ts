@@ -2,19 +2,18 @@ import { recordOf } from '@warraq/domain/fields';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
-import { parse } from '../http/input';
+import { parse, queryFlag } from '../http/input';
 import { readerFields } from '../notifications/read-notifications';
 import { readSyncState } from './read-sync-state';
 import { sinceSchema } from './sync-cursor';
 
-const readerSchema = recordOf(readerFields);
+const syncQuery = recordOf({ ...readerFields, ifChanged: queryFlag });
 
 export function syncRoutes(app: FastifyInstance, context: Context): void {
-  app.get('/sync', ({ session, query }) =>
-    readSyncState(context, {
-      ...parse(sinceSchema, query),
-      ...parse(readerSchema, query),
-      shopId: session.shopId,
-    }),
-  );
+  app.get('/sync', async ({ session, query }, reply) => {
+    const { since } = parse(sinceSchema, query);
+    const { language, ifChanged } = parse(syncQuery, query);
+    const state = await readSyncState(context, { since, language, shopId: session.shopId });
+    return ifChanged && state.changes.length === 0 ? reply.status(204).send() : state;
+  });
 }

@@ -7,7 +7,7 @@ import { importChoicesSchema } from '@warraq/domain/spreadsheet-choices';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import type { Context } from '../context';
-import { parse } from '../http/input';
+import { parse, queryFlag } from '../http/input';
 import { getShop } from '../shops/get-shop';
 import { receiveUpload } from '../uploads/receive-upload';
 import { exportMenu } from './export-menu';
@@ -16,10 +16,7 @@ import { settleImport } from './settle-import';
 
 const spreadsheetLimit = { subject: 'spreadsheet', maxBytes: limits.spreadsheetBytes };
 const languageQuery = recordOf({ language: choiceField(languages).nullable().optional() });
-const importQuery = recordOf({
-  dryRun: choiceField(['true', '1', 'false', '0']).optional(),
-  importId: idField.optional(),
-});
+const importQuery = recordOf({ dryRun: queryFlag, importId: idField.optional() });
 const settleBody = recordOf({ importId: idField });
 
 export function spreadsheetRoutes(app: FastifyInstance, context: Context): void {
@@ -39,7 +36,7 @@ export function spreadsheetRoutes(app: FastifyInstance, context: Context): void 
   app.post('/products/import', async (request) => {
     const { dryRun, importId } = parse(importQuery, request.query);
     const choices = parse(importChoicesSchema, request.query);
-    const runImport = dryRun === 'true' || dryRun === '1' ? previewImport : applyImport;
+    const runImport = dryRun ? previewImport : applyImport;
     const language = await languageFor(request);
     const { shopId } = request.session;
     return receiveUpload(request, spreadsheetLimit, ({ path }) =>
