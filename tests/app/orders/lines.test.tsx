@@ -5,7 +5,7 @@ import { ok } from '../../support/caller';
 import { tap } from '../../support/open-app';
 import type { Seller } from '../../support/seller';
 import { storedProducts } from '../../support/stored';
-import { showSchoolList } from './show-order';
+import { showLongOrder, showSchoolList } from './show-order';
 
 const line = (name: RegExp) => screen.getByRole('checkbox', { name });
 
@@ -32,6 +32,12 @@ describe('what the lines show', () => {
     await ok(seller.api.patch(`/products/${order.items[0].productId}`, { soldOut: true }));
 
     expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  });
+
+  test('a long order has every one of its lines', async () => {
+    await showLongOrder(20);
+
+    await waitFor(() => expect(screen.getAllByRole('checkbox')).toHaveLength(20));
   });
 
   test('the customer’s note is shown with them', async () => {

@@ -19,6 +19,13 @@ export async function showOrder(status: OrderStatus = 'new') {
   return show(seller, await seller.orderIn(status));
 }
 
+export async function showLongOrder(lines: number) {
+  const seller = await world.openShop();
+  const items = [];
+  while (items.length < lines) items.push({ productId: (await seller.addProduct()).id, qty: 1 });
+  return show(seller, await seller.orderIn('preparing', { items }));
+}
+
 /** Six notebooks and a teacher's notes, from two sections: 20,000 with the delivery. */
 export async function showSchoolList(status: OrderStatus = 'preparing') {
   const seller = await world.openShop();

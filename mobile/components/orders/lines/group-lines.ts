@@ -45,3 +45,10 @@ export function groupLines(
   }
   return [printing, ...sections.values(), other].filter(({ lines }) => lines.length > 0);
 }
+
+export function firstLines(groups: LineGroup[], count: number): LineGroup[] {
+  const first = new Set(groups.flatMap(({ lines }) => lines).slice(0, count));
+  return groups
+    .map((group) => ({ ...group, lines: group.lines.filter((line) => first.has(line)) }))
+    .filter(({ lines }) => lines.length > 0);
+}
