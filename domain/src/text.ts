@@ -86,12 +86,26 @@ export function joinWords(foldedText: string): string {
   return foldedText.replace(/[ -]/g, '');
 }
 
+export interface SearchText {
+  folded: string;
+  joined: string;
+}
+
+export function toSearchText(folded: string): SearchText {
+  return { folded, joined: joinWords(folded) };
+}
+
+/** For searching thousands of texts, each of which is prepared once. */
+export function searchMatcher(words: readonly string[]): (text: SearchText) => boolean {
+  const shortWords = words.filter((word) => !mayBeJoined(word));
+  const longWords = words.filter(mayBeJoined).map(joinWords);
+  return ({ folded, joined }) =>
+    longWords.every((word) => joined.includes(word)) &&
+    shortWords.every((word) => folded.includes(word));
+}
+
 export function matchesSearch(foldedText: string, words: readonly string[]): boolean {
-  return words.every(
-    (word) =>
-      foldedText.includes(word) ||
-      (mayBeJoined(word) && joinWords(foldedText).includes(joinWords(word))),
-  );
+  return searchMatcher(words)(toSearchText(foldedText));
 }
 
 /** How many of a query's `foldedWords` the text has whole. Of two matches, the higher comes first. */

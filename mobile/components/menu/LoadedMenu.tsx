@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '../../hooks/usePreferences';
@@ -41,7 +41,11 @@ export function LoadedMenu({ menu, onRefresh }: LoadedMenuProps): ReactNode {
 
   const { ids: selectedIds } = selection;
   const hasProducts = menu.products.length > 0;
-  const rows = menuRows({ sections: menu.sections, products: matches }, filter, { byGrade });
+  // React Compiler alone would list the whole menu again for each letter typed or product selected.
+  const rows = useMemo(
+    () => menuRows({ sections: menu.sections, products: matches }, filter, { byGrade }),
+    [menu.sections, matches, filter, byGrade],
+  );
   const selected = selectedIds && menu.products.filter(({ id }) => selectedIds.has(id));
   const optionsSection = menu.sections.find(({ id }) => id === optionsSectionId);
 
@@ -85,7 +89,7 @@ export function LoadedMenu({ menu, onRefresh }: LoadedMenuProps): ReactNode {
       }
       lead={
         <>
-          {hasProducts && <MenuFilters menu={menu} filtering={filtering} />}
+          {hasProducts && <MenuFilters menu={menu} filter={filter} onChange={filtering.change} />}
           {filter.status === 'noPhoto' && <PhotoRound listed={rows.filter(isProduct)} />}
         </>
       }

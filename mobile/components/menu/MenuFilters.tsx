@@ -11,20 +11,19 @@ import { noFilter } from './menu-filter';
 import type { MenuFilter } from './menu-filter';
 import { SectionFilterSheet } from './SectionFilterSheet';
 import { StageFilterSheet } from './StageFilterSheet';
-import type { MenuFiltering } from './useMenuFilter';
 
 interface MenuFiltersProps {
   menu: Menu;
-  filtering: MenuFiltering;
+  filter: MenuFilter;
+  onChange: (changes: Partial<MenuFilter>) => void;
 }
 
-export function MenuFilters({ menu, filtering }: MenuFiltersProps): ReactNode {
+export function MenuFilters({ menu, filter, onChange }: MenuFiltersProps): ReactNode {
   const { t, language } = useLocale();
   const [sheet, setSheet] = useState<'stage' | 'section' | null>(null);
-  const { filter, change } = filtering;
   const school = { stage: filter.stage ?? 'none', grade: filter.grade, branch: null } as const;
   const section = menu.sections.find(({ id }) => id === filter.sectionId);
-  const sheetProps = { menu, filter, onChange: change, onClose: () => setSheet(null) };
+  const sheetProps = { menu, filter, onChange, onClose: () => setSheet(null) };
 
   function statusChip(status: NonNullable<MenuFilter['status']>): ReactNode {
     const selected = filter.status === status;
@@ -32,7 +31,7 @@ export function MenuFilters({ menu, filtering }: MenuFiltersProps): ReactNode {
       <FilterChip
         label={t(`menu.filter.status.${status}`)}
         selected={selected}
-        onPress={() => change({ status: selected ? null : status })}
+        onPress={() => onChange({ status: selected ? null : status })}
       />
     );
   }
@@ -43,7 +42,7 @@ export function MenuFilters({ menu, filtering }: MenuFiltersProps): ReactNode {
         <FilterChip
           label={t('menu.filter.all')}
           selected={filter.status === null && filter.stage === null && filter.sectionId === null}
-          onPress={() => change({ ...noFilter, search: filter.search })}
+          onPress={() => onChange({ ...noFilter, search: filter.search })}
         />
         {statusChip('soldOut')}
         {statusChip('hidden')}

@@ -1,6 +1,6 @@
 import type { Section } from '@warraq/domain/menu';
 import type { SchoolStage } from '@warraq/domain/school';
-import { matchesSearch, searchWords } from '@warraq/domain/text';
+import { matchesSearch, searchMatcher, searchWords } from '@warraq/domain/text';
 
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
@@ -30,14 +30,14 @@ export function lacksPhoto({ imageUrl, waitingPhoto }: OptimisticProduct): boole
 
 /** A product needs only the words that its section's name lacks. */
 function hasWords(words: string[], sections: Section[]): Condition {
-  const neededIn = new Map(
+  const hasAll = searchMatcher(words);
+  const hasTheRest = new Map(
     sections.map((section) => [
       section.id,
-      words.filter((word) => !matchesSearch(sectionSearchTextOf(section), [word])),
+      searchMatcher(words.filter((word) => !matchesSearch(sectionSearchTextOf(section), [word]))),
     ]),
   );
-  return (product) =>
-    matchesSearch(searchTextOf(product), neededIn.get(product.sectionId) ?? words);
+  return (product) => (hasTheRest.get(product.sectionId) ?? hasAll)(searchTextOf(product));
 }
 
 export function filterProducts(

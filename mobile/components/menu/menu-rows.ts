@@ -1,7 +1,8 @@
+import type { Section } from '@warraq/domain/menu';
 import { schoolRank } from '@warraq/domain/school';
 import { foldedWords, searchRank } from '@warraq/domain/text';
 
-import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import { listsWholeSections } from './menu-filter';
 import type { MenuFilter } from './menu-filter';
@@ -9,7 +10,7 @@ import { searchTextOf } from './search-text';
 
 interface Heading {
   id: string;
-  section: OptimisticSection;
+  section: Section;
   count: number;
 }
 
@@ -60,7 +61,7 @@ export function menuRows(
   const words = foldedWords(filter.search);
   let products = byGrade ? sortByRank(listed.products, schoolRank) : listed.products;
   if (words.length > 0) {
-    products = sortByRank(products, (product) => -searchRank(searchTextOf(product), words));
+    products = sortByRank(products, (product) => -searchRank(searchTextOf(product).folded, words));
   }
 
   const groups = groupBySection(products);

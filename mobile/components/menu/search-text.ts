@@ -4,7 +4,7 @@ import type { ProductKind } from '@warraq/domain/school';
 import { gradeName, kindNames, schoolLabel, stageNames } from '@warraq/domain/school-words';
 import { subjectNames } from '@warraq/domain/subjects';
 import type { Subject } from '@warraq/domain/subjects';
-import { foldText } from '@warraq/domain/text';
+import { foldText, toSearchText } from '@warraq/domain/text';
 
 import { memoize } from '../../services/memoize';
 
@@ -56,7 +56,7 @@ function foldWord(word: string): string {
 /** What a search looks through. It is folded at the first search, and again only if the product changes. */
 export const searchTextOf = memoize((product: Product) => {
   const words = `${product.name} ${product.author ?? ''}`.trim().split(' ');
-  return `${words.map(foldWord).join(' ')} ${foldedCourseWords(product)}`;
+  return toSearchText(`${words.map(foldWord).join(' ')} ${foldedCourseWords(product)}`);
 });
 
 export const sectionSearchTextOf = memoize(({ nameAr, nameEn }: Section) =>

@@ -21,6 +21,11 @@ function listingOf(menu: Menu, filter: MenuFilter, kept: OptimisticProduct[] = [
   return { menu, filter, matches: menu.products.filter(({ id }) => ids.has(id)) };
 }
 
+function listingAfter(earlier: Listing, menu: Menu, filter: MenuFilter): Listing {
+  if (earlier.filter !== filter) return listingOf(menu, filter);
+  return earlier.menu === menu ? earlier : listingOf(menu, filter, earlier.matches);
+}
+
 /**
  * The products that pass the filter, and the leftovers that passed it earlier, so that no row slides
  * under a finger. Leftovers go when the filter changes or the seller leaves the tab.
@@ -29,9 +34,9 @@ export function useSteadyMatches(
   menu: Menu,
   filter: MenuFilter,
 ): { matches: OptimisticProduct[]; dropLeftovers: () => void } {
-  const [listing, setListing] = useState(() => listingOf(menu, filter));
-  if (listing.filter !== filter) setListing(listingOf(menu, filter));
-  else if (listing.menu !== menu) setListing(listingOf(menu, filter, listing.matches));
+  const [earlier, setListing] = useState(() => listingOf(menu, filter));
+  const listing = listingAfter(earlier, menu, filter);
+  if (listing !== earlier) setListing(listing);
 
   const dropLeftovers = useCallback(
     () => setListing((last) => listingOf(last.menu, last.filter)),
