@@ -27,6 +27,10 @@ export function usePreferences(): Preferences & PreferenceActions {
   };
 }
 
+export function useAppearance(): Appearance {
+  return useStore(useServices().preferences, ({ appearance }) => appearance);
+}
+
 export function useLanguage(): Language {
   return useStore(useServices().preferences, ({ language }) => language);
 }

@@ -8,7 +8,7 @@ import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { usePreferences } from '../../hooks/usePreferences';
+import { useAppearance } from '../../hooks/usePreferences';
 import { useLocale } from '../../i18n/useLocale';
 import { fontFiles } from '../../theme/fonts';
 import { navigatorTheme } from '../../theme/navigator-theme';
@@ -20,7 +20,7 @@ import { ToastProvider } from '../ui/ToastProvider';
 export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   const { direction } = useLocale();
   const { scheme } = useTheme();
-  const { appearance } = usePreferences();
+  const appearance = useAppearance();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   // Without its fonts the app still works, in the system's.
   const ready = fontsLoaded || fontError !== null;

@@ -6,8 +6,8 @@ import type { CacheRules } from './query-client';
 
 const SAVED_PAGES = 3;
 const RECENT_QUERIES = 100;
-// This many products with the longest names and descriptions still fit one row on disk.
-const MAX_PIECE_LENGTH = 250;
+// A change to one item writes its whole piece again.
+const MAX_PIECE_LENGTH = 64;
 
 type Piece = { id: string }[];
 

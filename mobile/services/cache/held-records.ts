@@ -51,7 +51,8 @@ export function holdRecords<Item extends Revised>(
   }
 
   function keepOnly(isKept: (record: Item) => boolean): void {
-    queryClient.setQueryData(query.queryKey, { items: held().filter(isKept) });
+    const items = held().filter(isKept);
+    if (items.length < held().length) queryClient.setQueryData(query.queryKey, { items });
   }
 
   async function reload(): Promise<'loaded'> {

@@ -4,10 +4,6 @@ const MEGABYTE = 1024 * 1024;
 const READABLE_ROW_BYTES = 2 * MEGABYTE;
 const DATABASE_BYTES = 6 * MEGABYTE;
 
-function bytesOf(texts: Iterable<string>) {
-  return [...texts].reduce((bytes, text) => bytes + Buffer.byteLength(text), 0);
-}
-
 /** AsyncStorage in memory, with the limits that Android has by default. */
 export function createAndroidStorage() {
   const disk = {
@@ -16,6 +12,18 @@ export function createAndroidStorage() {
     /** While true, every write fails. */
     full: false,
   };
+
+  // Measuring a whole menu again at each write would count as the app's own time in a benchmark.
+  const sizes = new Map<string, number>();
+
+  function bytesOf(texts: Iterable<string>) {
+    let bytes = 0;
+    for (const text of texts) {
+      if (!sizes.has(text)) sizes.set(text, Buffer.byteLength(text));
+      bytes += sizes.get(text);
+    }
+    return bytes;
+  }
 
   function read(key: string) {
     const value = disk.rows.get(key) ?? null;
