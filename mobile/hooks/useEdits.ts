@@ -6,10 +6,9 @@ import { useToast } from '../contexts/toast';
 import { useLocale } from '../i18n/useLocale';
 import type { EditActions } from '../services/edits/edit-actions';
 import { shownEdits } from '../services/edits/optimistic';
-import type { Shown } from '../services/edits/optimistic';
 import { outcomeOfEdits } from '../services/edits/outcome';
 import type { Edited } from '../services/edits/outcome';
-import { unsavedEntries } from '../services/edits/unsaved-edits';
+import { hasWaitingEdit, unsavedEntries } from '../services/edits/unsaved-edits';
 import type { UnsavedEntry } from '../services/edits/unsaved-edits';
 import type { DiskProblem } from '../stores/disk';
 import type { Edit } from '../stores/edit';
@@ -40,7 +39,7 @@ export function useToastWhenSaved(): (message: string, edited: Edited) => void {
 }
 
 /** What to lay over that resource's cache. The array stays the same until its edits change. */
-export function useShownEdits(resource: Edit['resource']): Shown[] {
+export function useShownEdits(resource: Edit['resource']): Edit[] {
   const shopId = useShopId();
   return useStore(
     useServices().queue,
@@ -56,6 +55,12 @@ export function useWaitingEdits(resource: Edit['resource']): Edit[] {
   return useStore(
     useServices().queue,
     useShallow((state) => waitingEdits(state, shopId).filter((edit) => edit.resource === resource)),
+  );
+}
+
+export function useHasWaitingEdit(sectionOrProductId: string): boolean {
+  return useStore(useServices().queue, ({ entries }) =>
+    hasWaitingEdit(entries, sectionOrProductId),
   );
 }
 

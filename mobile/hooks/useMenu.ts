@@ -1,14 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import type { UseQueryResult } from '@tanstack/react-query';
-import type { Product } from '@warraq/domain/menu';
-import { useMemo } from 'react';
+import type { Section } from '@warraq/domain/menu';
 
 import { useServices } from '../contexts/services';
 import { productsQuery, sectionsQuery } from '../services/cache/shop-queries';
 import { applyProductEdits, applySectionEdits } from '../services/edits/optimistic';
-import type { OptimisticProduct, OptimisticSection } from '../services/edits/optimistic';
-import { memoize } from '../services/memoize';
+import type { OptimisticProduct } from '../services/edits/optimistic';
 import type { Menu } from '../services/menu/menu';
+import type { ServerRecord } from './records';
 import { useShownEdits } from './useEdits';
 
 interface MenuQuery {
@@ -18,24 +16,17 @@ interface MenuQuery {
   refresh: () => Promise<unknown>;
 }
 
-function useSections(): UseQueryResult<OptimisticSection[]> {
-  const services = useServices();
+function useSections(): ServerRecord<Section[]> {
   const edits = useShownEdits('sections');
-  return useQuery({
-    ...sectionsQuery(services),
-    select: (sections) => applySectionEdits(sections, edits),
-  });
+  const { data, error, refetch } = useQuery(sectionsQuery(useServices()));
+  return { data: data && applySectionEdits(data, edits), error, refetch };
 }
 
 /** The array, and each product in it, stays the same object until it changes. */
-export function useProducts(): UseQueryResult<OptimisticProduct[]> {
-  const services = useServices();
+export function useProducts(): ServerRecord<OptimisticProduct[]> {
   const edits = useShownEdits('products');
-  const withEdits = useMemo(
-    () => memoize((products: Product[]) => applyProductEdits(products, edits)),
-    [edits],
-  );
-  return useQuery({ ...productsQuery(services), select: ({ items }) => withEdits(items) });
+  const { data, error, refetch } = useQuery(productsQuery(useServices()));
+  return { data: data && applyProductEdits(data.items, edits), error, refetch };
 }
 
 export function useMenu(): MenuQuery {

@@ -11,6 +11,7 @@ import {
   applyShopEdits,
   shownEdits,
 } from '@warraq/mobile/services/edits/optimistic';
+import { hasWaitingEdit } from '@warraq/mobile/services/edits/unsaved-edits';
 import { startServices } from '@warraq/mobile/services/start-services';
 import { waitingEdits } from '@warraq/mobile/stores/edit-queue';
 import { setImmediate } from 'node:timers/promises';
@@ -82,6 +83,7 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
     orders: () => cached(services, ({ orders }) => orders.query)?.items ?? [],
     deliveries: () => cached(services, ({ deliveries }) => deliveries.query)?.items ?? [],
     waiting,
+    isMarkedWaiting: (id: string) => hasWaitingEdit(services.queue.getState().entries, id),
     refused: () => services.queue.getState().entries.filter(({ refusal }) => refusal),
     shop: () => applyShopEdits(cached(services, shopQuery)!, shown()),
     sections: () => applySectionEdits(cached(services, sectionsQuery) ?? [], shown()),

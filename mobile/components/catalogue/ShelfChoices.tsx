@@ -1,4 +1,5 @@
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import { schoolLabel } from '@warraq/domain/school-words';
 import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 
 import { RevealContext } from '../../contexts/reveal';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { ChosenButton } from '../menu/ChosenButton';
 import { SectionPicker } from '../sections/SectionPicker';
 import { GradeSheet } from './GradeSheet';
@@ -15,7 +15,7 @@ import type { Catalogue } from './useCatalogue';
 
 interface ShelfChoicesProps {
   catalogue: Catalogue;
-  sections: OptimisticSection[];
+  sections: Section[];
 }
 
 /** The grade that the products are for, and the section that they go to. */

@@ -1,9 +1,10 @@
+import type { Section } from '@warraq/domain/menu';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { usePreferences } from '../../hooks/usePreferences';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import { SectionOptions } from '../sections/SectionOptions';
 import type { SectionOption } from '../sections/SectionOptions';
@@ -11,7 +12,7 @@ import { newProductLink } from './new-product-link';
 
 interface MenuSectionOptionsProps {
   menu: Menu;
-  section: OptimisticSection;
+  section: Section;
   /** Only what the search and the filters leave is selected or repriced. */
   matches: OptimisticProduct[];
   onSelect: (products: OptimisticProduct[]) => void;

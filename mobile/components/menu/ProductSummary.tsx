@@ -3,6 +3,7 @@ import { schoolLabel } from '@warraq/domain/school-words';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasWaitingEdit } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { Text } from '../ui/Text';
@@ -12,6 +13,7 @@ import { WaitingMark } from './WaitingMark';
 
 export function ProductSummary({ product }: { product: OptimisticProduct }): ReactNode {
   const { format, language } = useLocale();
+  const isWaiting = useHasWaitingEdit(product.id);
   const school = schoolLabel(product, language);
   // A small phone's row has no room for the currency beside a grade.
   const price = school === null ? format.money(product.price) : formatAmount(product.price);
@@ -20,7 +22,7 @@ export function ProductSummary({ product }: { product: OptimisticProduct }): Rea
     <View className="flex-1 flex-row items-center gap-2.5">
       <View>
         <ProductTile product={product} size={46} />
-        {product.waiting && (
+        {isWaiting && (
           <View className="absolute -inset-x-3 -bottom-1.5 items-center">
             <WaitingMark />
           </View>

@@ -1,12 +1,13 @@
 import { formatAmount } from '@warraq/domain/amount';
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasWaitingEdit } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ import { newProductLink } from './new-product-link';
 import { WaitingMark } from './WaitingMark';
 
 interface SectionHeadingProps {
-  section: OptimisticSection;
+  section: Section;
   count: number;
   onOptions: (sectionId: string) => void;
 }
@@ -25,6 +26,7 @@ export const SectionHeading = memo(function SectionHeading({
   onOptions,
 }: SectionHeadingProps): ReactNode {
   const { t, language } = useLocale();
+  const isWaiting = useHasWaitingEdit(section.id);
   const name = sectionName(section, language);
 
   return (
@@ -37,7 +39,7 @@ export const SectionHeading = memo(function SectionHeading({
           <Text variant="detail" color="quiet" aria-label={t('menu.products', { count })}>
             {formatAmount(count)}
           </Text>
-          {section.waiting && <WaitingMark />}
+          {isWaiting && <WaitingMark />}
         </View>
         <IconButton
           variant="plain"

@@ -1,3 +1,4 @@
+import type { Section } from '@warraq/domain/menu';
 import type { BulkProductChanges } from '@warraq/domain/menu-changes';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
@@ -6,7 +7,7 @@ import { Pressable, View } from 'react-native';
 import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticProduct, OptimisticSection } from '../../services/edits/optimistic';
+import type { OptimisticProduct } from '../../services/edits/optimistic';
 import { SectionPicker } from '../sections/SectionPicker';
 import { Dialog } from '../ui/Dialog';
 import { lightTap } from '../ui/haptics';
@@ -25,7 +26,7 @@ const oneTapActions: { action: BulkAction; icon: IconName; changes: Changes }[] 
 ];
 
 interface SelectionBarProps {
-  sections: OptimisticSection[];
+  sections: Section[];
   selected: OptimisticProduct[];
   onReprice: () => void;
   onDone: () => void;

@@ -1,7 +1,7 @@
 import type { FieldErrorCode } from '@warraq/domain/field-errors';
 import { limits } from '@warraq/domain/limits';
+import type { Section } from '@warraq/domain/menu';
 
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 
 /** What the server would refuse later, found while the form still holds what was typed. */
@@ -18,6 +18,6 @@ export function productRefusal(
   return null;
 }
 
-export function hasRoomForSection(sections: OptimisticSection[]): boolean {
+export function hasRoomForSection(sections: Section[]): boolean {
   return sections.length < limits.sectionsPerShop;
 }

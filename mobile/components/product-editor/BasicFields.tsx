@@ -1,9 +1,9 @@
+import type { Section } from '@warraq/domain/menu';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { AmountField } from '../ui/AmountField';
 import { Card } from '../ui/Card';
 import { FormTextField } from '../ui/FormTextField';
@@ -16,7 +16,7 @@ const SHORT_PRICE_LENGTH = 6;
 
 interface BasicFieldsProps {
   form: ProductFields;
-  sections: OptimisticSection[];
+  sections: Section[];
 }
 
 export function BasicFields({ form, sections }: BasicFieldsProps): ReactNode {

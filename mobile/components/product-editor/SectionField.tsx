@@ -1,4 +1,5 @@
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 
 import { useFieldError } from '../../hooks/ui/useFieldError';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { SectionPicker } from '../sections/SectionPicker';
 import { SelectField } from '../ui/SelectField';
 import type { ProductFields } from './useProductEditor';
@@ -16,7 +16,7 @@ const SHORT_NAME_LENGTH = 9;
 
 interface SectionFieldProps {
   form: ProductFields;
-  sections: OptimisticSection[];
+  sections: Section[];
 }
 
 export function SectionField({ form, sections }: SectionFieldProps): ReactNode {

@@ -1,4 +1,5 @@
 import type { FieldErrorCode } from '@warraq/domain/field-errors';
+import type { Section } from '@warraq/domain/menu';
 import { newSectionSchema } from '@warraq/domain/menu-changes';
 import type { NewSection } from '@warraq/domain/menu-changes';
 import type { ReactNode } from 'react';
@@ -6,12 +7,11 @@ import type { ReactNode } from 'react';
 import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { hasRoomForSection } from '../menu/menu-limits';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface NewSectionSheetProps {
-  sections: OptimisticSection[];
+  sections: Section[];
   onAdded: (sectionId: string) => void;
   onCancel: () => void;
 }

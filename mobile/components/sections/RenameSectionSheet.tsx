@@ -1,3 +1,4 @@
+import type { Section } from '@warraq/domain/menu';
 import { newSectionSchema } from '@warraq/domain/menu-changes';
 import type { NewSection } from '@warraq/domain/menu-changes';
 import { useState } from 'react';
@@ -7,12 +8,11 @@ import { useCheckedForm } from '../../hooks/ui/useCheckedForm';
 import { useEdits } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
 import { changedFields } from '../../services/edits/changed-fields';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { SectionNamesSheet } from './SectionNamesSheet';
 
 interface RenameSectionSheetProps {
-  sections: OptimisticSection[];
-  section: OptimisticSection;
+  sections: Section[];
+  section: Section;
   onClose: () => void;
 }
 

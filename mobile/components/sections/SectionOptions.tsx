@@ -1,10 +1,10 @@
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useEdits, useToastWhenSaved } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import type { Menu } from '../../services/menu/menu';
 import type { Tone } from '../../theme/tokens';
 import { Dialog } from '../ui/Dialog';
@@ -25,7 +25,7 @@ export interface SectionOption {
 
 interface SectionOptionsProps {
   menu: Menu;
-  section: OptimisticSection;
+  section: Section;
   /** The screen's own options, which come before Rename and Delete. */
   options: SectionOption[];
   onClose: () => void;

@@ -1,9 +1,9 @@
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
 
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
@@ -12,7 +12,7 @@ import { NewSectionSheet } from './NewSectionSheet';
 interface SectionPickerProps {
   title: string;
   subtitle?: string;
-  sections: OptimisticSection[];
+  sections: Section[];
   chosenId: string | null;
   onChoose: (sectionId: string) => void;
   onClose: () => void;

@@ -1,17 +1,18 @@
 import { sectionName } from '@warraq/domain/menu';
+import type { Section } from '@warraq/domain/menu';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
+import { useHasWaitingEdit } from '../../hooks/useEdits';
 import { useLocale } from '../../i18n/useLocale';
-import type { OptimisticSection } from '../../services/edits/optimistic';
 import { WaitingMark } from '../menu/WaitingMark';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
 interface SectionRowProps {
-  section: OptimisticSection;
+  section: Section;
   productCount: number;
   /** Counted from 0. */
   place: number;
@@ -29,6 +30,7 @@ export function SectionRow({
   onOptions,
 }: SectionRowProps): ReactNode {
   const { t, language } = useLocale();
+  const isWaiting = useHasWaitingEdit(section.id);
   const isNarrow = useIsNarrow();
   const name = sectionName(section, language);
   const products = t('menu.products', { count: productCount });
@@ -57,7 +59,7 @@ export function SectionRow({
             <Text variant="detail" color="quiet">
               {products}
             </Text>
-            {section.waiting && <WaitingMark />}
+            {isWaiting && <WaitingMark />}
           </View>
         </View>
         <Icon name="ellipsis-horizontal" size={18} color="quiet" />

@@ -13,21 +13,13 @@ import { byId } from '../by-id';
 import { memoize } from '../memoize';
 import { replaceProducts } from '../menu/product-list';
 
-/** An edit that the server has taken is still shown, but no longer as waiting. */
-export type Shown<AnyEdit = Edit> = AnyEdit & { taken?: boolean };
-
-interface Waiting {
-  waiting?: boolean;
-}
-
 interface WaitingPhoto {
   /** The name of a photo that is still only on this phone. */
   waitingPhoto?: string;
 }
 
 export type OptimisticShop = Shop & WaitingPhoto;
-export type OptimisticSection = Section & Waiting;
-export type OptimisticProduct = Product & Waiting & WaitingPhoto;
+export type OptimisticProduct = Product & WaitingPhoto;
 
 // The server fills in `shopId` and `updatedAt`; no screen reads them.
 const blankSection = { shopId: '', nameEn: null };
@@ -38,14 +30,11 @@ const blankProduct = {
   imageUrl: null,
 } satisfies Partial<Product>;
 
-const asShown = memoize(({ edit, taken }: QueueEntry): Shown => ({ ...edit, taken }));
-
-export function shownEdits(entries: readonly QueueEntry[], shopId?: string): Shown[] {
-  return entries.filter((entry) => entry.shopId === shopId && !entry.refusal).map(asShown);
-}
-
-function isWaitingAfter({ taken }: Shown, record?: Waiting | null): boolean {
-  return !taken || record?.waiting === true;
+/** Those that wait, and those that the server has taken but the cache lacks. */
+export function shownEdits(entries: readonly QueueEntry[], shopId?: string): Edit[] {
+  return entries
+    .filter((entry) => entry.shopId === shopId && !entry.refusal)
+    .map(({ edit }) => edit);
 }
 
 function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
@@ -54,28 +43,20 @@ function editShop(shop: OptimisticShop, edit: ShopEdit): OptimisticShop {
   return { ...applyShopChanges(shop, edit.changes), waitingPhoto };
 }
 
-export function applyShopEdits(shop: Shop, edits: Shown[]): OptimisticShop {
+export function applyShopEdits(shop: Shop, edits: Edit[]): OptimisticShop {
   return edits.filter((edit) => edit.resource === 'shop').reduce(editShop, shop);
 }
 
-function editSections(
-  sections: OptimisticSection[],
-  edit: Shown<SectionEdit>,
-): OptimisticSection[] {
+function editSections(sections: Section[], edit: SectionEdit): Section[] {
   switch (edit.action) {
     case 'create': {
       if (sections.some(({ id }) => id === edit.id)) return sections;
       const sortOrder = (sections.at(-1)?.sortOrder ?? -1) + 1;
-      return [
-        ...sections,
-        { ...blankSection, ...edit.section, id: edit.id, sortOrder, waiting: isWaitingAfter(edit) },
-      ];
+      return [...sections, { ...blankSection, ...edit.section, id: edit.id, sortOrder }];
     }
     case 'change':
       return sections.map((section) =>
-        section.id === edit.id
-          ? { ...section, ...edit.changes, waiting: isWaitingAfter(edit, section) }
-          : section,
+        section.id === edit.id ? { ...section, ...edit.changes } : section,
       );
     case 'order':
       return applySectionOrder(sections, edit.ids);
@@ -84,24 +65,24 @@ function editSections(
   }
 }
 
-export function applySectionEdits(sections: Section[], edits: Shown[]): OptimisticSection[] {
+export function applySectionEdits(sections: Section[], edits: Edit[]): Section[] {
   return edits.filter((edit) => edit.resource === 'sections').reduce(editSections, sections);
 }
 
-type OneProductEdit = Shown<Extract<ProductEdit, { id: string }>>;
+type OneProductEdit = Extract<ProductEdit, { id: string }>;
 
 /** An edit of many products, as the edit that it makes to each. */
-const perProduct = memoize((edit: Shown<ProductEdit>): OneProductEdit[] => {
-  const each = { resource: edit.resource, taken: edit.taken };
+const perProduct = memoize((edit: ProductEdit): OneProductEdit[] => {
+  const { resource } = edit;
   switch (edit.action) {
     case 'createMany':
-      return edit.items.map(({ id, ...product }) => ({ ...each, action: 'create', id, product }));
+      return edit.items.map(({ id, ...product }) => ({ resource, action: 'create', id, product }));
     case 'changeMany':
-      return edit.ids.map((id) => ({ ...each, action: 'change', id, changes: edit.changes }));
+      return edit.ids.map((id) => ({ resource, action: 'change', id, changes: edit.changes }));
     case 'setPrices':
-      return edit.items.map(({ id, ...changes }) => ({ ...each, action: 'change', id, changes }));
+      return edit.items.map(({ id, ...changes }) => ({ resource, action: 'change', id, changes }));
     case 'deleteMany':
-      return edit.ids.map((id) => ({ ...each, action: 'delete', id }));
+      return edit.ids.map((id) => ({ resource, action: 'delete', id }));
     default:
       return [edit];
   }
@@ -111,24 +92,21 @@ function editProduct(
   product: OptimisticProduct | null,
   edit: OneProductEdit,
 ): OptimisticProduct | null {
-  const waiting = isWaitingAfter(edit, product);
-  if (edit.action === 'create') {
-    return { ...(product ?? { ...blankProduct, ...edit.product, id: edit.id }), waiting };
-  }
+  if (edit.action === 'create') return product ?? { ...blankProduct, ...edit.product, id: edit.id };
   if (!product) return null;
   switch (edit.action) {
     case 'change': {
-      const waitingPhoto = 'imageUrl' in edit.changes ? undefined : product.waitingPhoto;
-      return { ...applyProductChanges(product, edit.changes), waitingPhoto, waiting };
+      const changed = applyProductChanges(product, edit.changes);
+      return 'imageUrl' in edit.changes ? { ...changed, waitingPhoto: undefined } : changed;
     }
     case 'photo':
-      return { ...product, waitingPhoto: edit.photo, waiting };
+      return { ...product, waitingPhoto: edit.photo };
     case 'delete':
       return null;
   }
 }
 
-function editsByProductId(edits: Shown[]): Map<string, OneProductEdit[]> {
+function editsByProductId(edits: Edit[]): Map<string, OneProductEdit[]> {
   const grouped = new Map<string, OneProductEdit[]>();
   for (const edit of edits.filter((edit) => edit.resource === 'products').flatMap(perProduct)) {
     grouped.set(edit.id, [...(grouped.get(edit.id) ?? []), edit]);
@@ -139,7 +117,7 @@ function editsByProductId(edits: Shown[]): Map<string, OneProductEdit[]> {
 const productsById = memoize(byId<Product>);
 
 // A waiting row keeps its object while other rows are edited, so it is not drawn or folded again.
-const lastEdited = new WeakMap<object, { edits: Shown[]; result: OptimisticProduct | null }>();
+const lastEdited = new WeakMap<object, { edits: Edit[]; result: OptimisticProduct | null }>();
 
 function editedProduct(saved: Product | null, edits: OneProductEdit[]): OptimisticProduct | null {
   const origin = saved ?? edits[0];
@@ -151,7 +129,7 @@ function editedProduct(saved: Product | null, edits: OneProductEdit[]): Optimist
   return result;
 }
 
-export function applyProductEdits(products: Product[], edits: Shown[]): OptimisticProduct[] {
+export function applyProductEdits(products: Product[], edits: Edit[]): OptimisticProduct[] {
   const edited = new Map<string, OptimisticProduct | null>();
   for (const [id, ownEdits] of editsByProductId(edits)) {
     edited.set(id, editedProduct(productsById(products).get(id) ?? null, ownEdits));

@@ -1,7 +1,9 @@
 // What the seller sees of the queue, and can do about it.
 import { creates, idsOf, targetSectionIds } from '../../stores/edit';
 import type { Edit, NotificationEdit } from '../../stores/edit';
+import { isWaiting } from '../../stores/edit-queue';
 import type { EditQueue, QueueEntry } from '../../stores/edit-queue';
+import { memoize } from '../memoize';
 import { withFollowers } from './related-edits';
 
 export type UnsavedEntry = QueueEntry & { edit: Exclude<Edit, NotificationEdit> };
@@ -21,6 +23,16 @@ export function unsavedEntries(entries: readonly QueueEntry[], shopId?: string):
     ({ edit, refusal }) =>
       !refusal || creates(edit) || !idsOf(edit).some((id) => refusedNewIds.has(id)),
   );
+}
+
+// A new order of sections is a change to none of them.
+const waitingIds = memoize((entries: readonly QueueEntry[]) => {
+  const waiting = entries.filter((entry) => isWaiting(entry) && entry.edit.action !== 'order');
+  return new Set(waiting.flatMap(({ edit }) => idsOf(edit)));
+});
+
+export function hasWaitingEdit(entries: readonly QueueEntry[], recordId: string): boolean {
+  return waitingIds(entries).has(recordId);
 }
 
 export function discardEdit(queue: EditQueue, entryId: string): void {

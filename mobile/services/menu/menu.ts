@@ -1,6 +1,8 @@
-import type { OptimisticProduct, OptimisticSection } from '../edits/optimistic';
+import type { Section } from '@warraq/domain/menu';
+
+import type { OptimisticProduct } from '../edits/optimistic';
 
 export interface Menu {
-  sections: OptimisticSection[];
+  sections: Section[];
   products: OptimisticProduct[];
 }

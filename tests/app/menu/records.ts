@@ -1,11 +1,9 @@
+import type { Section } from '@warraq/domain/menu';
 import { randomUUID } from 'node:crypto';
 
-import type {
-  OptimisticProduct,
-  OptimisticSection,
-} from '@warraq/mobile/services/edits/optimistic';
+import type { OptimisticProduct } from '@warraq/mobile/services/edits/optimistic';
 
-export function section(id: string): OptimisticSection {
+export function section(id: string): Section {
   return { id, shopId: 'shop', nameAr: id, nameEn: null, sortOrder: 0 };
 }
 

@@ -84,7 +84,8 @@ test('edits of many products show at once, in the order that they were made', as
   app.edits.queuePrices([{ id: kept, price: 750 }]);
   app.edits.queueBulkProductDeletion([product.id, dropped]);
 
-  expect(app.products()).toMatchObject([{ id: kept, price: 750, waiting: true }]);
+  expect(app.products()).toMatchObject([{ id: kept, price: 750 }]);
+  expect(app.isMarkedWaiting(kept)).toBe(true);
 });
 
 test('the largest edits fit in rows that Android can read back', async () => {

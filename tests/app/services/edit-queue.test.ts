@@ -13,7 +13,8 @@ describe('a waiting edit', () => {
 
     app.edits.queueProductChanges(product.id, { price: 1_500 });
 
-    expect(app.products()).toMatchObject([{ price: 1_500, waiting: true }]);
+    expect(app.products()).toMatchObject([{ price: 1_500 }]);
+    expect(app.isMarkedWaiting(product.id)).toBe(true);
   });
 
   test('is not hidden by a refetch', async () => {
@@ -197,11 +198,12 @@ describe('an edit that the server took', () => {
   }
 
   test('stays on screen, no longer marked as waiting, even after a restart', async () => {
-    const { app } = await takenAndThenOffline();
+    const { product, app } = await takenAndThenOffline();
 
     await app.restart();
 
-    expect(app.products()).toMatchObject([{ price: 1_500, waiting: false }]);
+    expect(app.products()).toMatchObject([{ price: 1_500 }]);
+    expect(app.isMarkedWaiting(product.id)).toBe(false);
   });
 
   test("is never sent again, and gives way to another phone's later change", async () => {

@@ -45,10 +45,7 @@ const asShown = ({ prices, ...rest }: ModelProduct) => ({
 const asStored = ({ prices, ...rest }: ModelProduct) => ({ ...rest, price: prices.at(-1) });
 
 async function expectServerToHaveWhatLooksSaved(app: RunningApp, seller: Seller, model: Model) {
-  const savedIds = [...app.sections(), ...app.products()]
-    .filter(({ waiting }) => !waiting)
-    .map(({ id }) => id);
-  const looksSaved = ({ id }: { id: string }) => savedIds.includes(id);
+  const looksSaved = ({ id }: { id: string }) => !app.isMarkedWaiting(id);
   const shopLooksSaved = app.waiting().every(({ resource }) => resource !== 'shop');
 
   const stored = await onServer(seller);
