@@ -1,10 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
+import PQueue from 'p-queue';
+
 import type { FileStore } from './file-store';
+
+const STEP_BYTES = 256 * 1024;
+
+// A copy keeps one of Node's four threads waiting for the disk.
+const copies = new PQueue({ concurrency: 1 });
+
+/** The flag `as` flushes each step. Flushing a whole file would stall a database on the same disk. */
+function copyInSteps(source: string, target: string): Promise<void> {
+  return pipeline(
+    createReadStream(source, { highWaterMark: STEP_BYTES }),
+    createWriteStream(target, { flags: 'as' }),
+  );
+}
 
 function isMissingFile(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ENOENT';
@@ -26,8 +41,8 @@ export function createFolderFileStore(folder: string): FileStore {
       const draft = `${file}.${randomUUID()}.part`;
       await mkdir(path.dirname(file), { recursive: true });
       try {
-        const source = 'path' in content ? createReadStream(content.path) : [content];
-        await pipeline(source, createWriteStream(draft, { flush: true }));
+        if ('path' in content) await copies.add(() => copyInSteps(content.path, draft));
+        else await writeFile(draft, content, { flush: true });
         await rename(draft, file);
       } finally {
         await rm(draft, { force: true });

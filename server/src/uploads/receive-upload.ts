@@ -8,6 +8,7 @@ import type { FastifyRequest } from 'fastify';
 import { invalid, Refusal, tooLarge } from '../http/errors';
 import { fileTypeOf, SIGNATURE_BYTES } from './file-type';
 import type { FileType } from './file-type';
+import { paced } from './paced';
 import { withTemporaryFile } from './temporary-file';
 
 export interface Upload {
@@ -39,7 +40,8 @@ async function saveFile(
   path: string,
 ): Promise<string | undefined> {
   const refusal = tooLarge(limit.subject, limit.maxBytes);
-  if (Number(request.headers['content-length']) > limit.maxBytes + FORM_BYTES) throw refusal;
+  const expectedBytes = Number(request.headers['content-length'] ?? limit.maxBytes);
+  if (expectedBytes > limit.maxBytes + FORM_BYTES) throw refusal;
   try {
     const part = await request.file({
       limits: { fileSize: limit.maxBytes, fields: 20, fieldSize: 1024 },
@@ -47,7 +49,7 @@ async function saveFile(
     if (part?.fieldname !== 'file') throw invalid({ file: 'required' });
     // A sender that states no length is stopped here, and not at the end of its file.
     part.file.once('limit', () => part.file.destroy(refusal));
-    await pipeline(part.file, createWriteStream(path));
+    await pipeline(part.file, (chunks) => paced(chunks, expectedBytes), createWriteStream(path));
     return part.filename;
   } catch (error) {
     if (error instanceof Refusal || isDiskFailure(error)) throw error;
