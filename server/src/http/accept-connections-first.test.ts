@@ -7,19 +7,34 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { Backlog } from '../backlog';
 import { acceptConnectionsFirst } from './accept-connections-first';
 
-test('a crowd of connections is accepted before the first of them is served', async () => {
+const CROWD = 20;
+
+/** How many of a crowd's connections had been accepted when the first request was served. */
+async function acceptedAtFirstAnswer(backlog: Backlog) {
   // So that a slow machine does not reach the longest hold.
   const clock = vi.spyOn(performance, 'now').mockReturnValue(0);
   onTestFinished(() => clock.mockRestore());
   const app = fastify({ forceCloseConnections: true });
-  acceptConnectionsFirst(app, new Backlog());
+  acceptConnectionsFirst(app, backlog);
   let accepted = 0;
   app.server.on('connection', () => (accepted += 1));
   app.get('/', (_request, reply) => reply.header('accepted', accepted).send());
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   onTestFinished(() => app.close());
 
-  const answers = await Promise.all(Array.from({ length: 20 }, () => once(get(url), 'response')));
+  const answers = await Promise.all(
+    Array.from({ length: CROWD }, () => once(get(url), 'response')),
+  );
+  return Math.min(...answers.map(([{ headers }]) => Number(headers.accepted)));
+}
 
-  expect(new Set(answers.map(([{ headers }]) => headers.accepted))).toEqual(new Set(['20']));
+test('a busy server accepts a crowd of connections before it serves the first', async () => {
+  const backlog = new Backlog();
+  void backlog.waitFor(new Promise(() => {}));
+
+  expect(await acceptedAtFirstAnswer(backlog)).toBe(CROWD);
+});
+
+test('a server with no backlog serves while a crowd is still arriving', async () => {
+  expect(await acceptedAtFirstAnswer(new Backlog())).toBeLessThan(CROWD);
 });

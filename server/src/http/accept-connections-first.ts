@@ -10,7 +10,7 @@ const LONGEST_HOLD_MS = 1_500;
 /**
  * Node accepts one connection in each turn of its event loop, and a busy server's turns are long.
  * A crowd would wait in the kernel, where it can be neither counted nor refused. So while
- * connections are waiting, new requests wait too, which keeps the turns short.
+ * connections are waiting, a server with a backlog holds new requests, which keeps the turns short.
  */
 export function acceptConnectionsFirst(app: FastifyInstance, backlog: Backlog): void {
   let accepted = 0;
@@ -32,7 +32,7 @@ export function acceptConnectionsFirst(app: FastifyInstance, backlog: Backlog): 
     accepting ??= acceptAllWaiting();
   });
   app.addHook('onRequest', (_request, _reply, done) => {
-    if (accepting) void backlog.waitFor(accepting).then(() => done());
+    if (accepting && backlog.length > 0) void backlog.waitFor(accepting).then(() => done());
     else done();
   });
 }

@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { sha256 } from '../accounts/secrets';
 import type { Session, SessionFinder } from '../accounts/sessions';
 import { unauthorized } from './errors';
+import { onePerTurn } from './one-per-turn';
 
 export interface ApiKeys {
   customer: string;
@@ -29,6 +30,7 @@ export const forAnyone = { config: { access: 'public' } } as const;
 /** The limit is generous, since mobile carriers put many people behind one address. */
 export const forAnyoneWithinReason = {
   config: { access: 'public', rateLimit: { max: 600, timeWindow: '1 minute' } },
+  preParsing: onePerTurn,
 } as const;
 
 function bearerToken(request: FastifyRequest): string {
