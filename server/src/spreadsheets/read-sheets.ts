@@ -3,7 +3,8 @@ import type { SheetRefusal } from '@warraq/domain/spreadsheet';
 
 import { fileTypeOf } from '../uploads/file-type';
 import { readCsv } from './read-csv';
-import { readOldWorkbook, readWorkbook } from './read-workbook';
+import { readMarkup } from './read-markup';
+import { readOldWorkbook } from './read-workbook';
 import { readZippedWorkbook } from './read-zipped-workbook';
 import type { Sheet } from './table';
 
@@ -28,7 +29,7 @@ async function readAnyFormat(bytes: Buffer, encoding?: string): Promise<Sheet[] 
   const text = decode(bytes, encoding);
   if (text === null) return 'sheet_encoding';
   const isMarkup = /^\s*<[^]*<table/i.test(text);
-  return isMarkup ? readWorkbook(text) : [readCsv(text, MAX_FILLED_ROWS + 1)];
+  return isMarkup ? readMarkup(text) : [readCsv(text, MAX_FILLED_ROWS + 1)];
 }
 
 /** The sheets of a file that hold something, whatever the file's name says that it is. */

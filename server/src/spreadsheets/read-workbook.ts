@@ -58,7 +58,7 @@ function sheetsOf({ SheetNames, Sheets, Workbook }: WorkBook): Sheet[] | SheetRe
   return sheets;
 }
 
-/** Reads a workbook's bytes, or the HTML or XML text that accounting programs save as ".xls". */
+/** Reads a workbook's bytes, or its HTML or XML text. */
 export function readWorkbook(
   content: Buffer | string,
   { withStyles = true } = {},

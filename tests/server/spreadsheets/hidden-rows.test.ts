@@ -43,6 +43,19 @@ describe('a hidden row', () => {
     expect(leftOut).toMatchObject([{ row: 6, reason: 'hidden_row' }]);
   });
 
+  test('in a web page is left out, whatever table or comment comes before it', async () => {
+    const page = `
+      <table><tr><td>Tigris Stationery</td></tr></table>
+      <table>
+        <tr><td>Name</td><td>Section</td><td>Price</td></tr>
+        <!-- <tr><td>Ruler</td><td>Pens</td><td>250</td></tr> -->
+        <tr height=0 style='display:none'><td>A4 ream</td><td>Paper</td><td>6000</td></tr>
+        <tr><td>Pen</td><td>Pens</td><td>500</td></tr>
+      </table>`;
+
+    expect(await addedBy(Buffer.from(page))).toEqual(['Pen, Pens, 500']);
+  });
+
   test('still gives its section to the rest of its group', async () => {
     const file = aWorkbook([{ rows: [...rows, ['A3 ream', '', 9000]], hiddenRows: [3] }]);
 
