@@ -26,7 +26,8 @@ function useSections(): ServerRecord<Section[]> {
 export function useProducts(): ServerRecord<OptimisticProduct[]> {
   const edits = useShownEdits('products');
   const { data, error, refetch } = useQuery(productsQuery(useServices()));
-  return { data: data && applyProductEdits(data.items, edits), error, refetch };
+  const saved = data?.items;
+  return { data: saved && applyProductEdits(saved, edits), error, refetch };
 }
 
 export function useMenu(): MenuQuery {

@@ -6,8 +6,8 @@ import type { CacheRules } from './query-client';
 
 const SAVED_PAGES = 3;
 const RECENT_QUERIES = 100;
-// A change to one item writes its whole piece again.
-const MAX_PIECE_LENGTH = 64;
+// This many products with the longest names and descriptions still fit one row on disk.
+const MAX_PIECE_LENGTH = 250;
 
 type Piece = { id: string }[];
 
@@ -34,14 +34,14 @@ const firstPages = memoize((list: InfiniteData<unknown>) => {
 });
 
 /**
- * Pieces by their first id. One id in 64 starts a piece wherever it stands, so adding or removing
+ * Pieces by their first id. One id in 32 starts a piece wherever it stands, so adding or removing
  * an item shifts no later piece, and only its own is written again.
  */
 const cutIntoPieces = memoize((items: Piece) => {
   const pieces = new Map<string, Piece>();
   let piece: Piece = [];
   for (const item of items) {
-    if (piece.length === MAX_PIECE_LENGTH || item.id.slice(-2) < '04') piece = [];
+    if (piece.length === MAX_PIECE_LENGTH || item.id.slice(-2) < '08') piece = [];
     if (piece.length === 0) pieces.set(item.id, piece);
     piece.push(item);
   }

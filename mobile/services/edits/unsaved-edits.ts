@@ -25,7 +25,7 @@ export function unsavedEntries(entries: readonly QueueEntry[], shopId?: string):
   );
 }
 
-// A new order of sections is a change to none of them.
+// Reordering sections marks none of them as waiting.
 const waitingIds = memoize((entries: readonly QueueEntry[]) => {
   const waiting = entries.filter((entry) => isWaiting(entry) && entry.edit.action !== 'order');
   return new Set(waiting.flatMap(({ edit }) => idsOf(edit)));

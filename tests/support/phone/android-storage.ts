@@ -4,6 +4,10 @@ const MEGABYTE = 1024 * 1024;
 const READABLE_ROW_BYTES = 2 * MEGABYTE;
 const DATABASE_BYTES = 6 * MEGABYTE;
 
+function bytesOf(texts: Iterable<string>) {
+  return [...texts].reduce((bytes, text) => bytes + Buffer.byteLength(text), 0);
+}
+
 /** AsyncStorage in memory, with the limits that Android has by default. */
 export function createAndroidStorage() {
   const disk = {
@@ -14,15 +18,15 @@ export function createAndroidStorage() {
   };
 
   // Measuring a whole menu again at each write would count as the app's own time in a benchmark.
-  const sizes = new Map<string, number>();
+  const measured = new Map<string, { value: string; bytes: number }>();
 
-  function bytesOf(texts: Iterable<string>) {
-    let bytes = 0;
-    for (const text of texts) {
-      if (!sizes.has(text)) sizes.set(text, Buffer.byteLength(text));
-      bytes += sizes.get(text);
+  function bytesOfRows(rows: Map<string, string>) {
+    let total = 0;
+    for (const [key, value] of rows) {
+      if (measured.get(key)?.value !== value) measured.set(key, { value, bytes: bytesOf([value]) });
+      total += measured.get(key).bytes;
     }
-    return bytes;
+    return total;
   }
 
   function read(key: string) {
@@ -37,7 +41,7 @@ export function createAndroidStorage() {
     getAllKeys: async () => [...disk.rows.keys()],
     getItem: async (key) => read(key),
     async multiSet(entries) {
-      if (disk.full || bytesOf(new Map([...disk.rows, ...entries]).values()) > DATABASE_BYTES) {
+      if (disk.full || bytesOfRows(new Map([...disk.rows, ...entries])) > DATABASE_BYTES) {
         throw new Error('database or disk is full');
       }
       for (const [key, value] of entries) disk.rows.set(key, value);
