@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -9,16 +9,20 @@ import PQueue from 'p-queue';
 import type { FileStore } from './file-store';
 
 const STEP_BYTES = 256 * 1024;
+const APPEND_AND_FLUSH = 'as';
 
-// A copy keeps one of Node's four threads waiting for the disk.
+// A copy keeps one of Node's four threads waiting for the disk. The smallest goes first.
 const copies = new PQueue({ concurrency: 1 });
 
-/** The flag `as` flushes each step. Flushing a whole file would stall a database on the same disk. */
-function copyInSteps(source: string, target: string): Promise<void> {
-  return pipeline(
-    createReadStream(source, { highWaterMark: STEP_BYTES }),
-    createWriteStream(target, { flags: 'as' }),
-  );
+/** Flushes each step, since flushing a whole file would stall a database on the same disk. */
+async function copyInSteps(source: string, target: string): Promise<void> {
+  const { size } = await stat(source);
+  const copy = (): Promise<void> =>
+    pipeline(
+      createReadStream(source, { highWaterMark: STEP_BYTES }),
+      createWriteStream(target, { flags: APPEND_AND_FLUSH }),
+    );
+  await copies.add(copy, { priority: -size });
 }
 
 function isMissingFile(error: unknown): boolean {
@@ -41,7 +45,7 @@ export function createFolderFileStore(folder: string): FileStore {
       const draft = `${file}.${randomUUID()}.part`;
       await mkdir(path.dirname(file), { recursive: true });
       try {
-        if ('path' in content) await copies.add(() => copyInSteps(content.path, draft));
+        if ('path' in content) await copyInSteps(content.path, draft);
         else await writeFile(draft, content, { flush: true });
         await rename(draft, file);
       } finally {

@@ -30,6 +30,7 @@ export const forAnyone = { config: { access: 'public' } } as const;
 /** The limit is generous, since mobile carriers put many people behind one address. */
 export const forAnyoneWithinReason = {
   config: { access: 'public', rateLimit: { max: 600, timeWindow: '1 minute' } },
+  // Hundreds of phones may sign in at once.
   preParsing: onePerTurn,
 } as const;
 

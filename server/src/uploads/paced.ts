@@ -2,21 +2,27 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import PQueue from 'p-queue';
 
+const BYTES_PER_TURN = 64 * 1024;
+
 const turns = new PQueue({ concurrency: 1 });
 
 /**
  * A proxy hands over a buffered upload so fast that reading a few would hold up every other
- * request. So all uploads share one chunk a millisecond, which is about 50 MB a second. The one
+ * request. So all uploads share one turn a millisecond, which is about 50 MB a second. The one
  * with the least left goes first: a photo passes a pile of PDFs, and few wait on disk at once.
  */
 export async function* paced(
   chunks: AsyncIterable<Buffer>,
   expectedBytes: number,
 ): AsyncIterable<Buffer> {
-  let bytesLeft = expectedBytes;
+  let received = 0;
+  let allowed = 0;
   for await (const chunk of chunks) {
-    await turns.add(() => sleep(1), { priority: -bytesLeft });
-    bytesLeft -= chunk.length;
+    received += chunk.length;
+    while (allowed < received) {
+      await turns.add(() => sleep(1), { priority: allowed - expectedBytes });
+      allowed += BYTES_PER_TURN;
+    }
     yield chunk;
   }
 }
