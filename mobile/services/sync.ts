@@ -27,7 +27,7 @@ export interface Sync {
 export function startSync(deps: Dependencies, token: string): Sync {
   const { device, settings, http, queryClient, connection, preferences, orders, deliveries } = deps;
   let cursor = queryClient.getQueryData<string>(cursorQuery.queryKey);
-  let lastReply: SyncState | undefined;
+  let isFirstReply = true;
   let state: 'idle' | 'asking' | 'askAgain' | 'stopped' = 'idle';
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
   let reloadTimer: ReturnType<typeof setTimeout> | undefined;
@@ -41,7 +41,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
   function refreshAfter({ changes, newOrderIds }: SyncState): void {
     const isEverything = changes[0]?.kind === 'everything';
     // The last run may have ended before it had fetched all that it was told of.
-    if (!lastReply || (isEverything && newOrderIds.length > 0)) {
+    if (isFirstReply || (isEverything && newOrderIds.length > 0)) {
       reloadEverything();
     } else if (isEverything) {
       // After a failover every running phone is told this at once, so each waits its turn.
@@ -62,31 +62,36 @@ export function startSync(deps: Dependencies, token: string): Sync {
 
     cursor = reply.cursor;
     if (changes.length > 0) queryClient.setQueryData(cursorQuery.queryKey, cursor);
-    lastReply = reply;
+    isFirstReply = false;
   }
 
-  function syncIn(delayMs: number): void {
+  /** Only the poll after a good reply may be answered with "no change". */
+  function pollAfter(reply: SyncState | null): void {
     clearTimeout(syncTimer);
-    syncTimer = setTimeout(syncNow, jittered(delayMs));
+    syncTimer = setTimeout(() => ask(reply), jittered(reply ? POLL_MS : RETRY_MS));
   }
 
   function finish(reply: SyncState | null): void {
     if (state === 'stopped') return;
     const asksAgain = state === 'askAgain';
     state = 'idle';
-    syncIn(reply ? POLL_MS : RETRY_MS);
+    pollAfter(reply);
     if (reply) apply(reply);
     // Not by a timer: in the background timers stop while messages still arrive.
     if (asksAgain) syncNow();
   }
 
-  function syncNow(): void {
+  function ask(lastReply: SyncState | null): void {
     if (state === 'asking') state = 'askAgain';
     if (state !== 'idle') return;
     state = 'asking';
     clearTimeout(syncTimer);
     const { language } = preferences.getState();
     fetchSyncState(http, { since: cursor, language }, lastReply).then(finish, () => finish(null));
+  }
+
+  function syncNow(): void {
+    ask(null);
   }
 
   const stop = stopTogether([
@@ -105,7 +110,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
       else connection.setState('offline');
     }),
     connection.subscribe((now) => {
-      if (now === 'offline') syncIn(RETRY_MS);
+      if (now === 'offline') pollAfter(null);
     }),
     focusManager.subscribe((isInFront) => {
       if (isInFront) syncNow();

@@ -48,6 +48,16 @@ test.each([
   expect((await sync(seller, cursor)).changes).toEqual([{ kind: 'everything' }]);
 });
 
+test('after a machine is rolled back, a cursor from its lost future asks for everything', async () => {
+  const seller = await pendingShop();
+  const [run, , firstUnseen] = (await sync(seller)).cursor.split(':');
+  const later = Number(firstUnseen) + 1_000_000;
+
+  const { changes } = await sync(seller, `${run}:${later}:${later}:`);
+
+  expect(changes).toEqual([{ kind: 'everything' }]);
+});
+
 test('a cursor that release 1.0 saved has expired', async () => {
   const { api } = await pendingShop();
 

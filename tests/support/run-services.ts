@@ -1,6 +1,7 @@
 import type { SignedIn } from '@warraq/domain/shop';
 import {
   cached,
+  countsQuery,
   productsQuery,
   sectionsQuery,
   shopQuery,
@@ -43,9 +44,11 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
 
   /** Waits for the sync that `cause` leads to, and for what it refetches. */
   async function syncAfter(cause: () => void) {
-    const before = services.alerts.getState().knownNotificationIds;
+    // Every sync writes the counts.
+    const syncs = () => services.queryClient.getQueryState(countsQuery.queryKey)?.dataUpdateCount;
+    const before = syncs();
     cause();
-    await expect.poll(() => services.alerts.getState().knownNotificationIds).not.toBe(before);
+    await expect.poll(syncs).not.toBe(before);
     await settled();
   }
 

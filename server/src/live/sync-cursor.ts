@@ -7,6 +7,7 @@ import type { RawBuilder } from 'kysely';
 
 import type { Database } from '../database/connect';
 import { readDatabaseState } from './database-runs';
+import type { DatabaseState } from './database-runs';
 
 // A run, then transaction ids that fit a bigint.
 export const sinceSchema = recordOf({
@@ -23,9 +24,15 @@ interface CursorReading {
   run: string;
 }
 
-function writtenSince(since: string, unbrokenRuns: string[]): RawBuilder<boolean> | null {
+function writtenSince(
+  since: string,
+  { unbrokenRuns, snapshot }: DatabaseState,
+): RawBuilder<boolean> | null {
   const [run = '', oldestRunning, firstUnseen, ...running] = since.split(/[:,]/).filter(Boolean);
   if (!unbrokenRuns.includes(run) || !firstUnseen) return null;
+  // A machine that is rolled back together with its memory keeps its run.
+  const isFromTheFuture = Number(firstUnseen) > Number(snapshot.split(':')[1]);
+  if (isFromTheFuture) return null;
   // The first line is a range for the index. Its end leaves out restored rows, which can carry ids
   // that this database has not reached yet.
   return sql<boolean>`
@@ -35,7 +42,7 @@ function writtenSince(since: string, unbrokenRuns: string[]): RawBuilder<boolean
 
 /** Read it before the rows that it stands for. */
 export async function readCursor(db: Database, since?: string | null): Promise<CursorReading> {
-  const { run, unbrokenRuns, snapshot } = await readDatabaseState(db);
-  const changed = since ? writtenSince(since, unbrokenRuns) : null;
-  return { cursor: `${run}:${snapshot}`, changed, run };
+  const state = await readDatabaseState(db);
+  const changed = since ? writtenSince(since, state) : null;
+  return { cursor: `${state.run}:${state.snapshot}`, changed, run: state.run };
 }
