@@ -11,7 +11,7 @@ import { DatePicker, TimePicker } from './Pickers';
 import { StillMap } from './StillMap';
 
 jest.mock('../hooks/usePreferences', () => ({
-  usePreferences: () => ({ appearance: 'dark' }),
+  useAppearance: () => 'dark',
   useLanguage: () => 'en',
 }));
 jest.mock('expo-router', () => ({ usePathname: () => '/settings/hours' }));
