@@ -7,9 +7,17 @@ import { shallow } from 'zustand/shallow';
 
 import { useServices } from '../contexts/services';
 import { fetchNotification, fetchNotifications } from '../services/api/notifications';
-import { applyReadsToPages, coveredBy } from '../services/edits/optimistic-reads';
+import { countsQuery } from '../services/cache/shop-queries';
+import type { Counts } from '../services/cache/shop-queries';
+import {
+  applyReadsToCount,
+  applyReadsToPages,
+  coveredBy,
+} from '../services/edits/optimistic-reads';
+import type { Services } from '../services/start-services';
+import type { Edit } from '../stores/edit';
+import { waitingEdits } from '../stores/edit-queue';
 import { byCursor, itemsIn } from './records';
-import { useCounts } from './useCounts';
 import { useShownEdits } from './useEdits';
 import { useLanguage } from './usePreferences';
 
@@ -30,33 +38,43 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
   });
 }
 
+// Not hooks, so that an open order is not drawn again each time that the badge changes.
+function unsentEdits({ queue, session }: Services): Edit[] {
+  return waitingEdits(queue.getState(), session.getState().account?.shop.id);
+}
+
+function countUnread(services: Services): number {
+  const counts = services.queryClient.getQueryData<Counts>(countsQuery.queryKey);
+  return applyReadsToCount(counts?.unreadNotifications ?? 0, unsentEdits(services));
+}
+
 /** Marks one notification, those about an order or a delivery, or else all. It works offline too. */
 export function useMarkRead(): (only?: { id: string } | { refId: string }) => void {
-  const { queryClient, alerts, edits } = useServices();
+  const services = useServices();
+  const { queryClient, alerts, edits } = services;
   const language = useLanguage();
-  const reads = useShownEdits('notifications');
-  const { unreadNotifications } = useCounts();
 
   return (only) => {
+    const unsent = unsentEdits(services);
     // By the time that this is sent there may be newer ones, which the seller has not seen.
     const which = { ...only, upTo: alerts.getState().knownNotificationIds?.[0] };
-    if (reads.some((read) => 'which' in read && shallow(read.which, which))) return;
+    if (unsent.some((edit) => 'which' in edit && shallow(edit.which, which))) return;
 
     const list = queryClient.getQueryData<NotificationPages>(['notifications', language]);
-    const listed = coveredBy(which, itemsIn(list && applyReadsToPages(list, reads)) ?? []);
-    const unread = only ? listed.filter(({ read }) => !read).length : unreadNotifications;
+    const listed = coveredBy(which, itemsIn(list && applyReadsToPages(list, unsent)) ?? []);
+    const unread = only ? listed.filter(({ read }) => !read).length : countUnread(services);
     edits.queueRead({ which, unread });
   };
 }
 
 /** Showing an order or a delivery makes its notifications read, and again at each new `step`. */
 export function useMarkReadAbout(refId: string, step?: unknown): void {
+  const services = useServices();
   const markRead = useMarkRead();
-  const { unreadNotifications } = useCounts();
   const isFocused = useIsFocused();
 
   const onShown = useEffectEvent(() => {
-    if (unreadNotifications > 0) markRead({ refId });
+    if (countUnread(services) > 0) markRead({ refId });
   });
   useEffect(() => {
     if (isFocused) onShown();

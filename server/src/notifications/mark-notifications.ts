@@ -23,6 +23,6 @@ export async function markNotifications(
     const own = db.selectFrom('notifications').where('shopId', '=', which.shopId);
     update = update.where('seq', '<=', own.select('seq').where('id', '=', upTo));
   }
-  await update.execute();
-  live.tell(which.shopId, [{ kind: 'notifications' }]);
+  const { numUpdatedRows } = await update.executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) live.tell(which.shopId, [{ kind: 'notifications' }]);
 }
