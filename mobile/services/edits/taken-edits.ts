@@ -5,16 +5,13 @@ import type { Change } from '@warraq/domain/sync';
 
 import type { Unsubscribe } from '../../device/device';
 import type { NotificationEdit } from '../../stores/edit';
-import { waitingEdits } from '../../stores/edit-queue';
+import { waitingEntries } from '../../stores/edit-queue';
 import type { EditQueue, QueueEntry } from '../../stores/edit-queue';
 import { refresh } from '../cache/query-client';
 import { countsQuery } from '../cache/shop-queries';
 import type { Counts } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
 import { applyReadsToCount, applyReadsToPages } from './optimistic-reads';
-
-/** While this many edits wait, the products are fetched after them all, and not after each. */
-const BACKLOG = 4;
 
 function takenEntries(queue: EditQueue, { queryKey }: Pick<Query, 'queryKey'>): QueueEntry[] {
   return queue
@@ -64,12 +61,14 @@ export function cacheTakenRead({ queryClient }: Dependencies, read: Notification
   );
 }
 
-/** Each edit of a backlog comes back as a live message, and syncing on each would triple its cost. */
-export function isEchoOfBacklog({ queue, session }: Dependencies, changes: Change[]): boolean {
-  const waiting = waitingEdits(queue.getState(), session.getState().account?.shop.id);
-  const backlog = waiting.filter(
-    ({ resource, action }) => resource === 'products' && action !== 'photo',
+/**
+ * An edit's live message usually arrives before its answer. It needs no sync, since what it names
+ * is fetched once the edits are taken. A photo or a failing edit would put that off for too long.
+ */
+export function isEchoOfOwnEdit({ queue, session }: Dependencies, changes: Change[]): boolean {
+  const state = queue.getState();
+  const onTheirWay = waitingEntries(state, session.getState().account?.shop.id).filter(
+    ({ edit }) => edit.action !== 'photo' && changes.every(({ kind }) => kind === edit.resource),
   );
-  const namesOnlyProducts = changes.length === 1 && changes[0]?.kind === 'products';
-  return namesOnlyProducts && backlog.length >= BACKLOG;
+  return onTheirWay.length > 0 && onTheirWay.every(({ id }) => !(id in state.failures));
 }

@@ -90,6 +90,65 @@ test('without the live link, the next poll brings the order within 30 seconds', 
   await expect.poll(() => app.sound.ringing).toBe(true);
 });
 
+describe('a live message that arrives while an edit is on its way', () => {
+  async function phoneWithAProduct() {
+    const seller = await openShop();
+    const { id } = await seller.addProduct();
+    const app = await withoutLiveLink(seller);
+    async function repriceElsewhere() {
+      await ok(seller.api.patch(`/products/${id}`, { price: 2_000 }));
+      app.notifications.pushMessage([{ kind: 'products' }]);
+    }
+    const sellOut = () => app.edits.queueProductChanges(id, { soldOut: true });
+    return { seller, id, app, sellOut, repriceElsewhere };
+  }
+
+  test("is served by the edit's own fetch", async () => {
+    const { app, sellOut, repriceElsewhere } = await phoneWithAProduct();
+    const answer = app.network.holdReply('PATCH');
+    sellOut();
+
+    await repriceElsewhere();
+    answer.release();
+    await app.settled();
+
+    expect(app.products()).toMatchObject([{ soldOut: true, price: 2_000 }]);
+    expect(app.network.requests).toHaveLength(2);
+  });
+
+  test('brings its change at once if the edit keeps failing', async () => {
+    const { app, sellOut, repriceElsewhere } = await phoneWithAProduct();
+    app.network.keepAnswering('PATCH', 500);
+    sellOut();
+    await expect.poll(() => app.services.queue.getState().failures).not.toEqual({});
+
+    await repriceElsewhere();
+
+    await expect.poll(app.products).toMatchObject([{ price: 2_000 }]);
+  });
+
+  test('brings its change once the edit is refused', async () => {
+    const { seller, id, app, sellOut } = await phoneWithAProduct();
+    await ok(seller.api.delete(`/products/${id}`));
+    sellOut();
+
+    app.notifications.pushMessage([{ kind: 'products' }]);
+
+    await expect.poll(app.products).toEqual([]);
+  });
+
+  test('brings a new order at once', async () => {
+    const { seller, app, sellOut } = await phoneWithAProduct();
+    const { id } = await seller.placeOrder();
+    app.network.holdRequest('PATCH');
+    sellOut();
+
+    app.notifications.pushMessage([{ kind: 'order', id }, { kind: 'products' }]);
+
+    await expect.poll(app.orders).toMatchObject([{ id }]);
+  });
+});
+
 describe('an idle phone', () => {
   /** When each poll of an hour is made, on a clock that the test moves. */
   async function pollTimesInAnHour() {
