@@ -24,6 +24,7 @@ import { menuRoutes } from './menu/routes';
 import { monitoringRoutes } from './monitoring/routes';
 import { notificationRoutes } from './notifications/routes';
 import { orderRoutes } from './orders/routes';
+import { createShopTermsFinder } from './orders/shop-terms';
 import { printingRoutes } from './printing/routes';
 import { shopRoutes } from './shops/routes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
@@ -69,6 +70,7 @@ export async function buildServer(parts: ServerParts): Promise<WarraqServer> {
   const context: Context = {
     ...gateways,
     db,
+    findShopTerms: createShopTermsFinder(db),
     now,
     sms: withHourlyCeiling(gateways.sms, { db, now, perHour: smsPerHour }),
     live: openLiveLink(app, databaseUrl, findSession),

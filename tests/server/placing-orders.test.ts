@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, test } from 'vitest';
 
 import { waitForBlockedQueries } from '../support/blocked-queries';
@@ -207,4 +209,20 @@ describe('numbers and repeats', () => {
       data: { code: 'id_taken' },
     });
   });
+});
+
+test('orders that arrive together are each judged by their own shop', async () => {
+  const [open, paused] = [await openShop(), await openShop()];
+  const requests = [
+    await paused.orderRequest(),
+    await open.orderRequest({ shopId: randomUUID() }),
+    await open.orderRequest(),
+  ];
+  await paused.updateShop({ isOpen: false });
+
+  const answers = await Promise.all(
+    requests.map((order) => customer.post('/customer/orders', order)),
+  );
+
+  expect(answers.map(({ status }) => status)).toEqual([409, 404, 200]);
 });

@@ -1,20 +1,19 @@
 import { availabilityOf } from '@warraq/domain/availability';
 import { billFor } from '@warraq/domain/order';
 import type { Bill } from '@warraq/domain/order';
-import type { Shop } from '@warraq/domain/shop';
 
 import type { Context } from '../context';
 import type { Database } from '../database/connect';
 import { conflict, notFound, overloaded } from '../http/errors';
 import { refuseMissingReference } from '../http/missing-reference';
-import { selectShops } from '../shops/get-shop';
 import { findTrackedOrder } from './get-order';
 import type { TrackedOrder } from './get-order';
 import type { OrderRequest } from './order-request';
 import { priceItems } from './price-items';
+import type { ShopTerms } from './shop-terms';
 import { storeOrder } from './store-order';
 
-async function drawUpBill(db: Database, shop: Shop, request: OrderRequest): Promise<Bill> {
+async function drawUpBill(db: Database, shop: ShopTerms, request: OrderRequest): Promise<Bill> {
   const { deliveryFee, expectedTotal } = request;
   const bill = billFor(await priceItems(db, shop, request), deliveryFee);
   if ((expectedTotal ?? bill.total) !== bill.total) {
@@ -24,15 +23,14 @@ async function drawUpBill(db: Database, shop: Shop, request: OrderRequest): Prom
 }
 
 async function placeNewOrder(
-  db: Database,
+  context: Context,
   request: OrderRequest,
   now: Date,
   hasSenderLeft: () => boolean,
 ): Promise<TrackedOrder> {
-  const shop = await selectShops(db)
-    .select('changedIn')
-    .where('id', '=', request.shopId)
-    .executeTakeFirstOrThrow(() => notFound('shop'));
+  const { db, findShopTerms } = context;
+  const shop = await findShopTerms(request.shopId);
+  if (!shop) throw notFound('shop');
   if (availabilityOf(shop, now).state !== 'open') {
     throw conflict('shop_closed', 'The shop is not taking orders now.');
   }
@@ -41,16 +39,17 @@ async function placeNewOrder(
   if (hasSenderLeft()) throw overloaded();
   const order = await storeOrder(db, { request, bill, shopChangedIn: shop.changedIn, now });
   // The shop changed meanwhile, perhaps by pausing, so the order is judged again.
-  return order ?? placeNewOrder(db, request, now, hasSenderLeft);
+  return order ?? placeNewOrder(context, request, now, hasSenderLeft);
 }
 
 export async function placeOrder(
-  { db, live, now }: Context,
+  context: Context,
   request: OrderRequest,
   hasSenderLeft = (): boolean => false,
 ): Promise<TrackedOrder> {
+  const { db, live, now } = context;
   try {
-    const order = await placeNewOrder(db, request, now(), hasSenderLeft);
+    const order = await placeNewOrder(context, request, now(), hasSenderLeft);
     live.tell(order.shopId, [{ kind: 'order', id: order.id }, { kind: 'notifications' }]);
     return order;
   } catch (error) {

@@ -2,17 +2,30 @@ import type { Product } from '@warraq/domain/menu';
 import type { OrderItem } from '@warraq/domain/order';
 import { printPrice } from '@warraq/domain/printing';
 import type { PrintJob } from '@warraq/domain/printing';
-import type { Shop } from '@warraq/domain/shop';
 
 import type { Database } from '../database/connect';
 import { conflict, invalid } from '../http/errors';
-import { selectProducts } from '../menu/read-menu';
 import { printFileIds } from './order-request';
 import type { OrderRequest, PrintLine, ProductLine } from './order-request';
+import type { ShopTerms } from './shop-terms';
 
+const offerColumns = [
+  'id',
+  'name',
+  'author',
+  'price',
+  'stage',
+  'grade',
+  'branch',
+  'subject',
+  'soldOut',
+  'hidden',
+] as const;
+
+type Offer = Pick<Product, (typeof offerColumns)[number]>;
 type PrintFile = Pick<PrintJob, 'fileName' | 'mimeType' | 'pages'> & { id: string };
 
-function productItem({ productId, qty }: ProductLine, products: Product[]): OrderItem {
+function productItem({ productId, qty }: ProductLine, products: Offer[]): OrderItem {
   const product = products.find(({ id }) => id === productId);
   if (!product || product.hidden || product.soldOut) {
     throw conflict('product_unavailable', `Product ${productId} cannot be ordered now.`, {
@@ -36,7 +49,7 @@ function productItem({ productId, qty }: ProductLine, products: Product[]): Orde
 function printItem(
   { printJob: { fileId, ...options } }: PrintLine,
   files: PrintFile[],
-  shop: Shop,
+  shop: ShopTerms,
 ): OrderItem {
   if (!shop.printingEnabled) throw conflict('printing_unavailable', 'This shop does not print.');
   if (options.binding && shop.bindingPrice === null)
@@ -69,10 +82,15 @@ function printItem(
   };
 }
 
-async function findProducts(db: Database, { shopId, items }: OrderRequest): Promise<Product[]> {
+async function findProducts(db: Database, { shopId, items }: OrderRequest): Promise<Offer[]> {
   const ids = items.flatMap((line) => ('productId' in line ? [line.productId] : []));
   if (ids.length === 0) return [];
-  return selectProducts(db, shopId).where('id', 'in', ids).execute();
+  return db
+    .selectFrom('products')
+    .select(offerColumns)
+    .where('shopId', '=', shopId)
+    .where('id', 'in', ids)
+    .execute();
 }
 
 async function findPrintFiles(db: Database, request: OrderRequest): Promise<PrintFile[]> {
@@ -88,7 +106,7 @@ async function findPrintFiles(db: Database, request: OrderRequest): Promise<Prin
 /** The order's lines at today's prices, which they then keep. */
 export async function priceItems(
   db: Database,
-  shop: Shop,
+  shop: ShopTerms,
   request: OrderRequest,
 ): Promise<OrderItem[]> {
   const products = await findProducts(db, request);
