@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { read, utils, write } from '@e965/xlsx';
 import type { BookType } from '@e965/xlsx';
+import { PRODUCT_DEFAULTS } from '@warraq/domain/menu';
 import type { Section } from '@warraq/domain/menu';
 import type { ImportChoices } from '@warraq/domain/spreadsheet-choices';
 import { planImport } from '@warraq/server/spreadsheets/plan-import';
@@ -27,14 +28,7 @@ export function aProduct(details: Partial<SheetProduct> = {}): SheetProduct {
     name: 'Pen',
     price: 500,
     kind: 'stationery',
-    stage: 'none',
-    grade: null,
-    branch: null,
-    subject: null,
-    author: null,
-    description: null,
-    soldOut: false,
-    hidden: false,
+    ...PRODUCT_DEFAULTS,
     ...details,
   };
 }
