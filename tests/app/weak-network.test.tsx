@@ -58,11 +58,12 @@ test('reaching the end of a list while it refreshes does not lose the new row', 
 describe('a scrolled Notifications tab behind another tab', () => {
   async function hearOfNoteOnMenu() {
     const seller = await shopWithOldNotes(21);
-    const { network, notifications } = await openApp({ as: seller, at: '/notifications' });
+    const { network, notifications, settled } = await openApp({ as: seller, at: '/notifications' });
     const laterPages = () => network.requests.filter((line) => line.includes('cursor='));
     fireEvent((await screen.findAllByText('Old note'))[0], 'endReached');
     await waitFor(() => expect(laterPages()).not.toHaveLength(0));
     await tap('Menu', 'tab');
+    await settled();
 
     async function hearOf(title: string) {
       await sendNote(seller, title);

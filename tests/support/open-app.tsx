@@ -18,6 +18,7 @@ import { Linking } from 'react-native';
 
 import { createFakePhone } from './phone/fake-phone';
 import type { FakePhone } from './phone/fake-phone';
+import { NO_WORK, unfinishedWork } from './unfinished-work';
 import { connectTestWorld } from './world';
 import type { World } from './world';
 
@@ -89,6 +90,11 @@ export async function openApp({ as: seller, language = 'en', at, prepare }: AppO
     async restart(path?: string) {
       await endApp();
       await launch(phone, path);
+    },
+    /** Call it before counting requests, or the launch's own may be among them. */
+    async settled() {
+      const services = await running!;
+      await waitFor(() => expect(unfinishedWork(services)).toEqual(NO_WORK));
     },
     /** Android then unmounts the screens, and the services run on. */
     swipeAway: () => act(async () => screen.unmount()),

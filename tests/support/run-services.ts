@@ -19,6 +19,7 @@ import { setImmediate } from 'node:timers/promises';
 import { expect, onTestFinished } from 'vitest';
 
 import { createFakePhone } from './phone/fake-phone';
+import { NO_WORK, unfinishedWork } from './unfinished-work';
 
 export type RunningApp = Awaited<ReturnType<typeof runServices>>;
 
@@ -33,13 +34,7 @@ export async function runServices(serverUrl: string, seller?: SignedIn) {
 
   /** Waits until the first sync is in, every edit is in the cache and nothing is being fetched. */
   async function settled() {
-    await expect
-      .poll(() => ({
-        synced: !Object.values(services.alerts.getState()).includes(null),
-        edits: shown(),
-        fetching: services.queryClient.isFetching(),
-      }))
-      .toEqual({ synced: true, edits: [], fetching: 0 });
+    await expect.poll(() => unfinishedWork(services)).toEqual(NO_WORK);
   }
 
   /** Waits for the sync that `cause` leads to, and for what it refetches. */

@@ -5,6 +5,7 @@ import { connect } from 'node:net';
 import type { AddressInfo, Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { ANSWER_HEADER } from '@warraq/domain/api';
 
@@ -29,6 +30,12 @@ function proxysPage(status: number): Reply {
   return { status, headers: { 'content-type': 'text/html' }, body: `<h1>${status}</h1>` };
 }
 
+/** With `LAG_MS` set, messages overtake each other, which shows a test that relies on their order. */
+async function lag() {
+  const { LAG_MS } = process.env;
+  if (LAG_MS && Math.random() < 0.5) await sleep(Math.random() * Number(LAG_MS));
+}
+
 function signal() {
   let fire = () => {};
   const fired = new Promise<void>((resolve) => (fire = resolve));
@@ -50,9 +57,12 @@ export async function startNetworkProxy(serverUrl: string) {
     { method, url: path, headers }: IncomingMessage,
     body: Buffer,
   ): Promise<Reply> {
+    await lag();
     const outgoing = request({ hostname, port, method, path, headers, agent: false });
     const [reply] = await once(outgoing.end(body), 'response');
-    return { status: reply.statusCode, headers: reply.headers, body: await buffer(reply) };
+    const replyBody = await buffer(reply);
+    await lag();
+    return { status: reply.statusCode, headers: reply.headers, body: replyBody };
   }
 
   function takeFault(line: string): Fault {

@@ -1,0 +1,13 @@
+import { shownEdits } from '@warraq/mobile/services/edits/optimistic';
+import type { Services } from '@warraq/mobile/services/start-services';
+
+/** A screen can look ready long before this is `NO_WORK`: a launch refreshes all that it shows. */
+export function unfinishedWork({ alerts, queue, session, queryClient }: Services) {
+  return {
+    firstSync: alerts.getState().newOrderIds === null,
+    edits: shownEdits(queue.getState().entries, session.getState().account?.shop.id),
+    fetches: queryClient.isFetching(),
+  };
+}
+
+export const NO_WORK = { firstSync: false, edits: [], fetches: 0 };
