@@ -6,7 +6,7 @@ import { fetchSyncState } from './api/sync';
 import { refreshChanged } from './cache/query-client';
 import { countsQuery, cursorQuery } from './cache/shop-queries';
 import type { Dependencies } from './dependencies';
-import { isEchoOfOwnEdit } from './edits/taken-edits';
+import { isEchoOfBacklog } from './edits/taken-edits';
 import { jittered } from './jittered';
 import { stopTogether } from './stop-together';
 
@@ -96,7 +96,8 @@ export function startSync(deps: Dependencies, token: string): Sync {
 
   const stop = stopTogether([
     device.push.onMessage((changes) => {
-      if (!isEchoOfOwnEdit(deps, changes)) syncNow();
+      if (isEchoOfBacklog(deps, changes)) pollAfter(null);
+      else syncNow();
     }),
     // If the link was refused because the session is over, the reply is a 401.
     device.push.register({

@@ -34,8 +34,6 @@ export function startSendingEdits(
       // Last first, so that no follower is ever free to go without what it follows.
       for (const { id } of withFollowers(entry, entries).reverse())
         update(id, { refusal: outcome });
-      // A live message may have been left to this edit's fetch, which will not come now.
-      syncNow();
     } else if (entry.edit.resource === 'notifications') {
       cacheTakenRead(deps, entry.edit);
       removeWhere(({ id }) => id === entry.id);

@@ -5,13 +5,16 @@ import type { Change } from '@warraq/domain/sync';
 
 import type { Unsubscribe } from '../../device/device';
 import type { NotificationEdit } from '../../stores/edit';
-import { waitingEntries } from '../../stores/edit-queue';
+import { waitingEdits } from '../../stores/edit-queue';
 import type { EditQueue, QueueEntry } from '../../stores/edit-queue';
 import { refresh } from '../cache/query-client';
 import { countsQuery } from '../cache/shop-queries';
 import type { Counts } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
 import { applyReadsToCount, applyReadsToPages } from './optimistic-reads';
+
+/** While this many edits wait, the products are fetched after them all, and not after each. */
+const BACKLOG = 4;
 
 function takenEntries(queue: EditQueue, { queryKey }: Pick<Query, 'queryKey'>): QueueEntry[] {
   return queue
@@ -61,14 +64,12 @@ export function cacheTakenRead({ queryClient }: Dependencies, read: Notification
   );
 }
 
-/**
- * An edit's live message usually arrives before its answer. It needs no sync, since what it names
- * is fetched once the edits are taken. A photo or a failing edit would put that off for too long.
- */
-export function isEchoOfOwnEdit({ queue, session }: Dependencies, changes: Change[]): boolean {
-  const state = queue.getState();
-  const onTheirWay = waitingEntries(state, session.getState().account?.shop.id).filter(
-    ({ edit }) => edit.action !== 'photo' && changes.every(({ kind }) => kind === edit.resource),
+/** Each edit of a backlog comes back as a live message. One sync after the last serves them all. */
+export function isEchoOfBacklog({ queue, session }: Dependencies, changes: Change[]): boolean {
+  const waiting = waitingEdits(queue.getState(), session.getState().account?.shop.id);
+  const backlog = waiting.filter(
+    ({ resource, action }) => resource === 'products' && action !== 'photo',
   );
-  return onTheirWay.length > 0 && onTheirWay.every(({ id }) => !(id in state.failures));
+  const namesOnlyProducts = changes.length === 1 && changes[0]?.kind === 'products';
+  return namesOnlyProducts && backlog.length >= BACKLOG;
 }

@@ -23,7 +23,6 @@ describe('a waiting edit', () => {
     app.edits.queueProductChanges(product.id, { price: 1_500 });
 
     await seller.api.patch(`/products/${product.id}`, { name: 'A5 notebook' });
-    app.services.syncNow();
 
     await expect.poll(app.products).toMatchObject([{ name: 'A5 notebook', price: 1_500 }]);
   });
@@ -166,7 +165,6 @@ describe('on a bad network', () => {
     app.edits.queueProductChanges(product.id, { price: 1_500 });
     await reply.reached;
     await seller.api.patch(`/products/${product.id}`, { price: 2_000, hidden: true });
-    app.services.syncNow();
     await expect.poll(app.products).toMatchObject([{ hidden: true }]);
 
     reply.release();
