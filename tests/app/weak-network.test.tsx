@@ -5,7 +5,7 @@ import NotificationsScreen from '@warraq/mobile/app/(app)/(tabs)/notifications';
 import { RefreshControl } from 'react-native';
 
 import { ok } from '../support/caller';
-import { openApp, tap, world } from '../support/open-app';
+import { openApp, tap, untilSettled, world } from '../support/open-app';
 import { tinyJpeg } from '../support/phone/tiny-jpeg';
 import type { Seller } from '../support/seller';
 import { showScreen } from '../support/show-screen';
@@ -58,12 +58,12 @@ test('reaching the end of a list while it refreshes does not lose the new row', 
 describe('a scrolled Notifications tab behind another tab', () => {
   async function hearOfNoteOnMenu() {
     const seller = await shopWithOldNotes(21);
-    const { network, notifications, settled } = await openApp({ as: seller, at: '/notifications' });
+    const { network, notifications } = await openApp({ as: seller, at: '/notifications' });
     const laterPages = () => network.requests.filter((line) => line.includes('cursor='));
     fireEvent((await screen.findAllByText('Old note'))[0], 'endReached');
     await waitFor(() => expect(laterPages()).not.toHaveLength(0));
     await tap('Menu', 'tab');
-    await settled();
+    await untilSettled();
 
     async function hearOf(title: string) {
       await sendNote(seller, title);

@@ -76,6 +76,19 @@ export async function launch({ device, settings }: FakePhone, path = '/') {
   await waitFor(() => expect(screen.toJSON()).not.toBeNull(), { interval: 5, timeout: 100_000 });
 }
 
+/** Waits until the first sync is in, every edit is in the cache and nothing is being fetched. */
+export async function untilSettled() {
+  const services = await running!;
+  await waitFor(() => expect(unfinishedWork(services)).toEqual(NO_WORK), { interval: 10 });
+}
+
+/** A test that acted sooner would race the launch's own requests. On a faulty network they may never end. */
+async function launchAndSettle(phone: FakePhone, path?: string) {
+  const canSettle = phone.network.isSound();
+  await launch(phone, path);
+  if (canSettle) await untilSettled();
+}
+
 /** Opens the real app on a new fake phone, against the real server. Call it once in a test. */
 export async function openApp({ as: seller, language = 'en', at, prepare }: AppOptions = {}) {
   const phone = await createFakePhone(world.url, language);
@@ -83,18 +96,13 @@ export async function openApp({ as: seller, language = 'en', at, prepare }: AppO
   await phone.savePreferences({ alertsNoticeSeen: true });
   if (seller) await phone.saveAccount(seller);
   await prepare?.(phone);
-  await launch(phone, at);
+  await launchAndSettle(phone, at);
 
   return {
     ...phone,
     async restart(path?: string) {
       await endApp();
-      await launch(phone, path);
-    },
-    /** Call it before counting requests, or the launch's own may be among them. */
-    async settled() {
-      const services = await running!;
-      await waitFor(() => expect(unfinishedWork(services)).toEqual(NO_WORK));
+      await launchAndSettle(phone, path);
     },
     /** Android then unmounts the screens, and the services run on. */
     swipeAway: () => act(async () => screen.unmount()),

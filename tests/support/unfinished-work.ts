@@ -3,9 +3,10 @@ import type { Services } from '@warraq/mobile/services/start-services';
 
 /** A screen can look ready long before this is `NO_WORK`: a launch refreshes all that it shows. */
 export function unfinishedWork({ alerts, queue, session, queryClient }: Services) {
+  const { account } = session.getState();
   return {
-    firstSync: alerts.getState().newOrderIds === null,
-    edits: shownEdits(queue.getState().entries, session.getState().account?.shop.id),
+    firstSync: account !== null && alerts.getState().newOrderIds === null,
+    edits: shownEdits(queue.getState().entries, account?.shop.id),
     fetches: queryClient.isFetching(),
   };
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { openApp, tap, world } from '../../support/open-app';
+import { openApp, tap, untilSettled, world } from '../../support/open-app';
 import type { AppOptions } from '../../support/open-app';
 import { startPhoneClock } from '../../support/phone-clock';
 
@@ -128,7 +128,7 @@ describe('the open screens fetch nothing of their own', () => {
     const [{ productId }] = (await seller.orderIn('delivered')).items;
     await tap('Done', 'tab');
     await screen.findByText('Delivered');
-    await phone.settled();
+    await untilSettled();
     phone.network.requests.length = 0;
 
     await seller.placeOrder({ items: [{ productId, qty: 1 }] });
@@ -141,7 +141,7 @@ describe('the open screens fetch nothing of their own', () => {
     const { phone, move } = await openWithNewOrders(1);
     await tap(STRIP);
     await screen.findByRole('button', { name: 'Accept' });
-    await phone.settled();
+    await untilSettled();
     phone.network.requests.length = 0;
 
     await move('Accept', 'Accepted');
