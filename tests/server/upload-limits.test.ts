@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
 
+import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
 
+import { waitForBlockedQueries } from '../support/blocked-queries';
 import { ok } from '../support/caller';
 import {
   pdfThatUnpacksToAGigabyte,
@@ -17,7 +20,7 @@ import { serverForThisFile } from '../support/server-per-file';
 
 const MEGABYTE = 1024 * 1024;
 
-const { pendingShop, customer, anyone, context, filesFolder } = await serverForThisFile();
+const { app, db, pendingShop, customer, anyone, context, filesFolder } = await serverForThisFile();
 
 async function senderTo(path: string) {
   return path.startsWith('/customer') ? customer : (await pendingShop()).api;
@@ -70,6 +73,22 @@ describe.each([
       data: { fields: { file: 'required' } },
     });
   });
+});
+
+test('an upload whose sender left before it was read is not waited for', async () => {
+  const { api } = await pendingShop();
+  const blocker = await db.startTransaction().execute();
+  await sql`lock table sessions`.execute(blocker);
+  const arrival = once(app.server, 'request');
+  const sending = Promise.allSettled([upload(api, '/images', Buffer.alloc(10))]);
+  const [{ socket }, response] = await arrival;
+  await waitForBlockedQueries(db, 1);
+
+  socket.destroy();
+  await sending;
+  await blocker.rollback().execute();
+
+  await expect.poll(() => response.statusCode).toBe(422);
 });
 
 test.each(['/images', '/customer/print-files'])(

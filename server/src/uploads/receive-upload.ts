@@ -42,6 +42,8 @@ async function saveFile(
   const refusal = tooLarge(limit.subject, limit.maxBytes);
   const expectedBytes = Number(request.headers['content-length'] ?? limit.maxBytes);
   if (expectedBytes > limit.maxBytes + FORM_BYTES) throw refusal;
+  // The form's parser would wait for ever on a sender that has already left.
+  if (request.raw.destroyed) throw invalid({ file: 'required' });
   try {
     const part = await request.file({
       limits: { fileSize: limit.maxBytes, fields: 20, fieldSize: 1024 },
