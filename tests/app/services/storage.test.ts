@@ -1,3 +1,4 @@
+import { limits } from '@warraq/domain/limits';
 import type { CacheRules } from '@warraq/mobile/services/cache/query-client';
 import { describe, expect, test } from 'vitest';
 
@@ -8,12 +9,11 @@ import { serverForThisFile } from '../../support/server-per-file';
 
 const { url, pendingShop } = await serverForThisFile();
 
-async function shopWithProducts(count: number) {
+async function shopWithProducts(count: number, description = 'شرح وأسئلة وزارية. '.repeat(8)) {
   const seller = await pendingShop();
   const rows = Array.from(
     { length: count },
-    (_, index) =>
-      `ملزمة الفيزياء للسادس العلمي ${index},ملازم,5000,${'شرح وأسئلة وزارية. '.repeat(8)}`,
+    (_, index) => `ملزمة الفيزياء للسادس العلمي ${index},ملازم,5000,${description}`,
   );
   const form = new FormData();
   form.append(
@@ -51,6 +51,15 @@ describe('a menu of 5,000 products', () => {
 
     expect(disk.bytesWritten - wholeMenu).toBeLessThan(wholeMenu / 20);
   });
+});
+
+test('a menu with the longest descriptions opens offline', async () => {
+  const { app } = await shopWithProducts(1_000, 'ش'.repeat(limits.descriptionLength));
+  app.setAirplaneMode(true);
+
+  await app.restart();
+
+  expect(app.products()).toHaveLength(1_000);
 });
 
 test('a menu is not downloaded again for an edit', async () => {
