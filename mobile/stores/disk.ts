@@ -37,6 +37,7 @@ function hasVersion<Row>(stored: unknown, version: number): stored is { row: Row
 
 /** A piece of a long list is not looked into: a record that has not changed is the same object. */
 function isSame(saved: unknown, row: unknown): boolean {
+  if (saved === row) return true;
   if (!Array.isArray(saved) || !Array.isArray(row)) return replaceEqualDeep(saved, row) === saved;
   return saved.length === row.length && row.every((record, index) => record === saved[index]);
 }

@@ -30,7 +30,7 @@ export async function loadSavedCache(
   function keepSaving(): Unsubscribe {
     void table.save(toRows(queryClient));
     return queryClient.getQueryCache().subscribe((event) => {
-      if (event.type === 'updated' && event.action.type === 'success') {
+      if (event.type === 'updated' && event.action.type === 'success' && event.query.meta?.saved) {
         void table.save(toRows(queryClient));
       }
     });
