@@ -30,20 +30,21 @@ export function Photo({
   tone,
 }: PhotoProps): ReactNode {
   const uri = useImageUri(url, waitingPhoto, thumbnail ? 'thumbnail' : 'full');
+  const tile = <IconTile icon={icon} tone={tone} size={size} round={round} />;
+  if (uri === null) return tile;
+
   return (
     <View
       className={`overflow-hidden ${round ? 'rounded-full' : 'rounded-tile'}`}
       style={{ width: size, height: size }}
     >
-      <IconTile icon={icon} tone={tone} size={size} />
-      {uri !== null && (
-        <Image
-          source={{ uri }}
-          recyclingKey={uri}
-          contentFit="cover"
-          style={{ position: 'absolute', width: size, height: size }}
-        />
-      )}
+      {tile}
+      <Image
+        source={{ uri }}
+        recyclingKey={uri}
+        contentFit="cover"
+        style={{ position: 'absolute', width: size, height: size }}
+      />
     </View>
   );
 }

@@ -14,6 +14,8 @@ import type { Line } from './group-lines';
 
 const TILE_SIZE = 40;
 
+type Detail = ComponentProps<typeof Text> & { text: string | false | null | undefined };
+
 interface LineSummaryProps extends Omit<Line, 'index'> {
   isSoldOut: boolean;
 }
@@ -22,7 +24,7 @@ interface LineSummaryProps extends Omit<Line, 'index'> {
 export function LineSummary({ item, product, isSoldOut }: LineSummaryProps): ReactNode {
   const { t, format, language } = useLocale();
   const { qty, orderedQty, printJob } = item;
-  const details: DetailProps[] = [
+  const details: Detail[] = [
     { text: isSoldOut && t('orders.lines.soldOut'), weight: 'bold', color: 'red' },
     { text: describeCourse(item, language), weight: 'semibold', color: 'violet' },
     { text: item.author, weight: 'semibold', color: 'soft' },
@@ -34,7 +36,8 @@ export function LineSummary({ item, product, isSoldOut }: LineSummaryProps): Rea
     },
     { text: product?.description, numberOfLines: 1 },
   ];
-  const hasDetails = details.some(({ text }) => text);
+  const shownDetails = details.filter(({ text }) => text);
+  const hasDetails = shownDetails.length > 0;
   const total = <Text variant="strong">{formatAmount(lineTotal(item))}</Text>;
 
   return (
@@ -64,8 +67,10 @@ export function LineSummary({ item, product, isSoldOut }: LineSummaryProps): Rea
         {hasDetails && (
           <View className="flex-row flex-wrap items-center justify-end gap-x-2">
             <View className="grow basis-1/2 flex-row flex-wrap gap-x-2">
-              {details.map((detail, place) => (
-                <Detail key={place} {...detail} />
+              {shownDetails.map(({ text, ...look }, place) => (
+                <Text key={place} variant="caption" color="quiet" className="shrink" {...look}>
+                  {text}
+                </Text>
               ))}
             </View>
             {total}
@@ -86,17 +91,6 @@ function Quantity({ qty }: { qty: number }): ReactNode {
       className={standsOut ? 'overflow-hidden rounded-md bg-amber-tint px-1.5' : ''}
     >
       {leftToRight(`${qty}×`)}
-    </Text>
-  );
-}
-
-type DetailProps = ComponentProps<typeof Text> & { text: string | false | null | undefined };
-
-function Detail({ text, ...look }: DetailProps): ReactNode {
-  if (!text) return null;
-  return (
-    <Text variant="caption" color="quiet" className="shrink" {...look}>
-      {text}
     </Text>
   );
 }
