@@ -41,7 +41,7 @@ export function useUnfinished<Item>(
   items: Item[],
 ): ServerList<Item> {
   const query = useQuery(records.reloadQuery);
-  const serverCount = useQuery(countsQuery).data?.[count];
+  const serverCount = useQuery({ ...countsQuery, select: (counts) => counts[count] }).data;
   const isKnown = items.length > 0 || serverCount === 0 || (query.isSuccess && !query.isFetching);
   return { query, items: isKnown ? items : undefined };
 }

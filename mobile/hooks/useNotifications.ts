@@ -38,6 +38,11 @@ export function useNotifications(): UseInfiniteQueryResult<NotificationPages> {
   });
 }
 
+export function useUnreadCount(): number {
+  const unread = useQuery(countsQuery).data?.unreadNotifications ?? 0;
+  return applyReadsToCount(unread, useShownEdits('notifications'));
+}
+
 // Not hooks, so that an open order is not drawn again each time that the badge changes.
 function unsentEdits({ queue, session }: Services): Edit[] {
   return waitingEdits(queue.getState(), session.getState().account?.shop.id);

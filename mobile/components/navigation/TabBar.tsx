@@ -7,20 +7,21 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow';
 import { useTabBarFrame } from '../../hooks/ui/useTabBarFrame';
 import { useCounts } from '../../hooks/useCounts';
-import { useLocale } from '../../i18n/useLocale';
+import { useUnreadCount } from '../../hooks/useNotifications';
 import { shadows } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { TabList } from '../ui/TabList';
 import { TabButton } from './TabButton';
 import { tabs } from './tabs';
+import type { TabName } from './tabs';
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
-  const { t } = useLocale();
-  const counts = useCounts();
+  const counts = { ...useCounts(), unreadNotifications: useUnreadCount() };
   const { colors } = useTheme();
   const { bottom, height, top } = useTabBarFrame();
   const isNarrow = useIsNarrow();
   const current = state.routes[state.index]?.name;
+  const open = (name: TabName): void => navigation.navigate(name);
 
   return (
     <>
@@ -40,11 +41,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           .map(({ name, icon, count }) => (
             <TabButton
               key={name}
-              label={t(`${name}.title`)}
+              name={name}
               icon={name === current ? icon : `${icon}-outline`}
               badge={count ? counts[count] : 0}
               selected={name === current}
-              onPress={() => navigation.navigate(name)}
+              onOpen={open}
             />
           ))}
       </TabList>

@@ -9,18 +9,20 @@ import { CountBadge } from '../ui/CountBadge';
 import { Icon } from '../ui/Icon';
 import type { IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import type { TabName } from './tabs';
 
 interface TabButtonProps {
-  label: string;
+  name: TabName;
   icon: IconName;
   badge: number;
   selected: boolean;
-  onPress: () => void;
+  onOpen: (name: TabName) => void;
 }
 
-export function TabButton({ label, icon, badge, selected, onPress }: TabButtonProps): ReactNode {
+export function TabButton({ name, icon, badge, selected, onOpen }: TabButtonProps): ReactNode {
   const color = selected ? 'green' : 'quiet';
-  const { language } = useLocale();
+  const { t, language } = useLocale();
+  const label = t(`${name}.title`);
   // The English labels would touch each other.
   const isTight = useIsNarrow() && language === 'en';
   const pill = useAnimatedStyle(() => ({
@@ -38,7 +40,7 @@ export function TabButton({ label, icon, badge, selected, onPress }: TabButtonPr
       // Five labels leave no room to grow, so iOS shows a large one on a long press.
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       className="shrink grow items-center justify-center gap-0.5 active:opacity-60"
     >
       <View className="h-[30px] w-12 items-center justify-center">

@@ -6,3 +6,5 @@ export const tabs = [
   { name: 'notifications', icon: 'notifications', count: 'unreadNotifications' },
   { name: 'profile', icon: 'person', count: null },
 ] as const;
+
+export type TabName = (typeof tabs)[number]['name'];

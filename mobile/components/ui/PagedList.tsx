@@ -26,6 +26,13 @@ function joinedRowClasses(index: number, count: number): string {
   return `mx-4 overflow-hidden border-x border-b border-line bg-card ${top} ${bottom}`;
 }
 
+/** Lets a refresh under way finish first: cancelling it would lose the new rows that it brings. */
+async function loadMore(query: UseInfiniteQueryResult): Promise<void> {
+  if (!query.hasNextPage || query.isFetchingNextPage) return;
+  if (query.isFetching) await query.refetch({ cancelRefetch: false });
+  await query.fetchNextPage({ cancelRefetch: false });
+}
+
 /** A list from the server in each of its states: loading, failed, empty and filled. */
 export function PagedList<Item extends { id: string }>({
   query,
@@ -35,15 +42,9 @@ export function PagedList<Item extends { id: string }>({
   joined = false,
   empty,
 }: PagedListProps<Item>): ReactNode {
-  const refresh = (): Promise<unknown> => query.refetch();
-  const isPaged = 'hasNextPage' in query;
-
-  /** Lets a refresh under way finish first: cancelling it would lose the new rows that it brings. */
-  async function loadMore(): Promise<void> {
-    if (!isPaged || !query.hasNextPage || query.isFetchingNextPage) return;
-    if (query.isFetching) await query.refetch({ cancelRefetch: false });
-    await query.fetchNextPage({ cancelRefetch: false });
-  }
+  const { refetch } = query;
+  const refresh = (): Promise<unknown> => refetch();
+  const pages = 'hasNextPage' in query ? query : undefined;
 
   if (!items) {
     return (
@@ -69,21 +70,13 @@ export function PagedList<Item extends { id: string }>({
         </View>
       )}
       onRefresh={refresh}
-      onEndReached={() => void loadMore()}
-      ListFooterComponent={
-        isPaged ? <NextPage query={query} onRetry={() => void loadMore()} /> : null
-      }
+      onEndReached={pages && (() => void loadMore(pages))}
+      ListFooterComponent={pages && <NextPage query={pages} />}
     />
   );
 }
 
-function NextPage({
-  query,
-  onRetry,
-}: {
-  query: UseInfiniteQueryResult;
-  onRetry: () => void;
-}): ReactNode {
+function NextPage({ query }: { query: UseInfiniteQueryResult }): ReactNode {
   const { t, explain } = useLocale();
   const { colors } = useTheme();
 
@@ -99,7 +92,7 @@ function NextPage({
         tone="amber"
         icon="cloud-offline-outline"
         title={explain(query.error)}
-        action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+        action={{ label: t('common.retry'), icon: 'refresh', onPress: () => void loadMore(query) }}
       />
     </View>
   );

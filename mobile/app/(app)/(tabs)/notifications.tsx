@@ -7,20 +7,19 @@ import { NotificationCard } from '../../../components/notifications/Notification
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { PagedList } from '../../../components/ui/PagedList';
 import { TabScreen } from '../../../components/ui/TabScreen';
-import { useCounts } from '../../../hooks/useCounts';
-import { useNotifications } from '../../../hooks/useNotifications';
+import { useNotifications, useUnreadCount } from '../../../hooks/useNotifications';
 import { useLocale } from '../../../i18n/useLocale';
 
 export default function NotificationsScreen(): ReactNode {
   const { t } = useLocale();
-  const { unreadNotifications } = useCounts();
+  const unread = useUnreadCount();
   const query = useNotifications();
 
   return (
     <TabScreen
       title={t('notifications.title')}
-      subtitle={query.data && t('notifications.unreadCount', { count: unreadNotifications })}
-      action={unreadNotifications > 0 && <MarkAllReadButton />}
+      subtitle={query.data && t('notifications.unreadCount', { count: unread })}
+      action={unread > 0 && <MarkAllReadButton />}
     >
       <PagedList
         query={query}

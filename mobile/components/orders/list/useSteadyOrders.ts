@@ -29,6 +29,6 @@ export function useSteadyOrders(
   const ids = new Set(startsAfresh ? fittingIds : [...listedIds, ...fittingIds]);
   if (hasArrival || ids.size !== listedIds.size) setListedIds(ids);
 
-  const listed = held.filter(({ id }) => ids.has(id)).sort((a, b) => a.number - b.number);
+  const listed = held.filter(({ id }) => listedIds.has(id)).sort((a, b) => a.number - b.number);
   return { query, items: items || listed.length > 0 ? listed : undefined };
 }
