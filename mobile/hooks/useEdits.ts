@@ -64,13 +64,13 @@ export function useHasWaitingEdit(sectionOrProductId: string): boolean {
   );
 }
 
-export function useUnsavedEdits(): { waiting: UnsavedEntry[]; refused: UnsavedEntry[] } {
+export function useUnsavedEdits(kind: 'waiting' | 'refused'): UnsavedEntry[] {
   const shopId = useShopId();
-  const unsaved = useStore(
+  const isOfKind = (entry: UnsavedEntry): boolean => isWaiting(entry) === (kind === 'waiting');
+  return useStore(
     useServices().queue,
-    useShallow(({ entries }) => unsavedEntries(entries, shopId)),
+    useShallow(({ entries }) => unsavedEntries(entries, shopId).filter(isOfKind)),
   );
-  return { waiting: unsaved.filter(isWaiting), refused: unsaved.filter(({ refusal }) => refusal) };
 }
 
 export function useConnection(): { offline: boolean } {

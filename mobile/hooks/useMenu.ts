@@ -25,9 +25,9 @@ function useSections(): ServerRecord<Section[]> {
 /** The array, and each product in it, stays the same object until it changes. */
 export function useProducts(): ServerRecord<OptimisticProduct[]> {
   const edits = useShownEdits('products');
-  const { data, error, refetch } = useQuery(productsQuery(useServices()));
-  const saved = data?.items;
-  return { data: saved && applyProductEdits(saved, edits), error, refetch };
+  const query = productsQuery(useServices());
+  const { data, error, refetch } = useQuery({ ...query, select: ({ items }) => items });
+  return { data: data && applyProductEdits(data, edits), error, refetch };
 }
 
 export function useMenu(): MenuQuery {

@@ -8,7 +8,8 @@ import { useLocale } from '../../i18n/useLocale';
 
 export default function UnsavedEditsScreen(): ReactNode {
   const { t } = useLocale();
-  const { refused, waiting } = useUnsavedEdits();
+  const waiting = useUnsavedEdits('waiting');
+  const refused = useUnsavedEdits('refused');
   const entries = [...refused, ...waiting];
   const isEmpty = entries.length === 0;
 

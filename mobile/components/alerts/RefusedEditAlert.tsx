@@ -14,7 +14,7 @@ export function RefusedEditAlert(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { queue } = useServices();
-  const [oldest, ...others] = useUnsavedEdits().refused;
+  const [oldest, ...others] = useUnsavedEdits('refused');
   const isListOpen = usePathname() === '/edits';
   if (!oldest?.refusal || isListOpen) return null;
 

@@ -9,7 +9,8 @@ import { Dialog } from '../ui/Dialog';
 export function SignOutDialog({ onCancel }: { onCancel: () => void }): ReactNode {
   const { t } = useLocale();
   const { signOut } = useSession();
-  const { waiting, refused } = useUnsavedEdits();
+  const waiting = useUnsavedEdits('waiting');
+  const refused = useUnsavedEdits('refused');
   const unsaved = waiting.length + refused.length;
   const losesEdits = unsaved > 0;
 

@@ -11,7 +11,7 @@ import { Text } from './Text';
 /** Shows while the server is out of reach, and also online while an edit is slow to be sent. */
 export function OfflineBar(): ReactNode {
   const { offline } = useConnection();
-  const { waiting } = useUnsavedEdits();
+  const waiting = useUnsavedEdits('waiting');
   const [oldest] = waiting;
   const bar = <Bar offline={offline} count={waiting.length} />;
   if (offline) return bar;
