@@ -9,6 +9,8 @@ import { runLane } from './run-lane';
 import { createEditSender } from './send-edit';
 import { cacheTakenRead, dropTakenEditsOnceFetched, fetchTakenEdits } from './taken-edits';
 
+const LIVE_MESSAGE_WAIT_MS = 1_000;
+
 /** Version 1 of the saved queue kept a photo even after a later edit had taken it away. */
 function dropReplacedEdits(queue: EditQueue, shopId: string): void {
   const waiting = waitingEntries(queue.getState(), shopId);
@@ -25,6 +27,7 @@ export function startSendingEdits(
 ): Unsubscribe {
   const { queue } = deps;
   const send = createEditSender(deps);
+  let fetchTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function settle(entry: QueueEntry, signal: AbortSignal): Promise<void> {
     const outcome = await send(entry, signal);
@@ -43,12 +46,19 @@ export function startSendingEdits(
     }
   }
 
+  /** A taken edit's live message usually leads to its fetch. This is for when none comes. */
+  function onRest(): void {
+    clearTimeout(fetchTimer);
+    fetchTimer = setTimeout(() => fetchTakenEdits(deps), LIVE_MESSAGE_WAIT_MS);
+  }
+
   dropReplacedEdits(queue, shopId);
   queue.setState({ isRunning: true });
-  const work = { shopId, settle, onRest: () => fetchTakenEdits(deps), busyIds: new Set<string>() };
+  const work = { shopId, settle, onRest, busyIds: new Set<string>() };
   return stopTogether([
     dropTakenEditsOnceFetched(deps),
     ...lanes.map((lane) => runLane(deps, lane, work)),
+    () => clearTimeout(fetchTimer),
     () => queue.setState({ isRunning: false }),
   ]);
 }

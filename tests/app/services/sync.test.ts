@@ -95,18 +95,51 @@ test('without the live link, the next poll brings the order within 30 seconds', 
   await expect.poll(() => app.sound.ringing).toBe(true);
 });
 
-describe('while an edit is on its way', () => {
-  async function phoneWithAProduct() {
-    const seller = await openShop();
-    const product = await seller.addProduct();
-    const app = await withoutLiveLink(seller);
-    async function repriceElsewhere() {
-      await ok(seller.api.patch(`/products/${product.id}`, { price: 2_000 }));
-      app.notifications.pushMessage([{ kind: 'products' }]);
-    }
-    return { product, app, repriceElsewhere };
+async function phoneWithAProduct() {
+  const seller = await openShop();
+  const product = await seller.addProduct();
+  const app = await withoutLiveLink(seller);
+  async function repriceElsewhere() {
+    await ok(seller.api.patch(`/products/${product.id}`, { price: 2_000 }));
+    app.notifications.pushMessage([{ kind: 'products' }]);
   }
+  return { product, app, repriceElsewhere };
+}
 
+describe('an edit that the server has taken', () => {
+  const withoutMovingTheClock = { interval: 0 };
+
+  test('is fetched once, by the sync that its live message leads to', async () => {
+    const { product, app } = await phoneWithAProduct();
+    takeOverTimers();
+    app.edits.queueProductChanges(product.id, { soldOut: true });
+    await expect.poll(app.waiting, withoutMovingTheClock).toEqual([]);
+
+    app.notifications.pushMessage([{ kind: 'products' }]);
+    await expect
+      .poll(() => app.services.queue.getState().entries, withoutMovingTheClock)
+      .toEqual([]);
+    vi.advanceTimersByTime(1_000);
+    await app.settled();
+
+    expect(app.network.requests.map((line) => line.split('?')[0])).toEqual([
+      `PATCH /products/${product.id}`,
+      'GET /sync',
+      'GET /products/changes',
+    ]);
+  });
+
+  test('is fetched though no live message comes', async () => {
+    const { product, app } = await phoneWithAProduct();
+
+    app.edits.queueProductChanges(product.id, { soldOut: true });
+    await app.settled();
+
+    expect(app.products()).toMatchObject([{ soldOut: true }]);
+  });
+});
+
+describe('while an edit is on its way', () => {
   test("another phone's change arrives at once", async () => {
     const { product, app, repriceElsewhere } = await phoneWithAProduct();
     app.network.holdRequest('PATCH');
