@@ -32,8 +32,8 @@ function proxysPage(status: number): Reply {
 
 /** With `LAG_MS` set, messages overtake each other, which shows a test that relies on their order. */
 async function lag() {
-  const { LAG_MS } = process.env;
-  if (LAG_MS && Math.random() < 0.5) await sleep(Math.random() * Number(LAG_MS));
+  const longestMs = Number(process.env.LAG_MS ?? 0);
+  if (longestMs > 0 && Math.random() < 0.5) await sleep(Math.random() * longestMs);
 }
 
 function signal() {
