@@ -4,10 +4,9 @@ import type { Shop } from '@warraq/domain/shop';
 import type { Unsubscribe } from '../../device/device';
 import { locales } from '../../i18n/locales';
 import type { Locale } from '../../i18n/locales';
-import { waitingEdits } from '../../stores/edit-queue';
 import { cached, shopQuery } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
-import { applyShopEdits } from '../edits/optimistic';
+import { applyShopEdits, shownEdits } from '../edits/optimistic';
 import { stopTogether } from '../stop-together';
 
 /** True at night and on a timed pause too: those end by the clock, with no one to open the app. */
@@ -19,7 +18,7 @@ function wantsToListen(deps: Dependencies): boolean {
   const shop = cached(deps, shopQuery);
   if (!shop || !deps.preferences.getState().ringsOutsideApp) return false;
   // Orders come until the server hears of a pause, and may start as soon as it hears of an opening.
-  const edited = applyShopEdits(shop, waitingEdits(deps.queue.getState(), shop.id));
+  const edited = applyShopEdits(shop, shownEdits(deps.queue.getState().entries, shop.id));
   return expectsOrders(shop) || expectsOrders(edited);
 }
 

@@ -72,6 +72,18 @@ test('listening ends when another phone pauses the shop with no end', async () =
   await expect.poll(() => app.listening.notice).toBeNull();
 });
 
+test('a phone that is pocketed just after opening the shop goes on listening', async () => {
+  const seller = await openShop();
+  await seller.updateShop({ isOpen: false });
+  const app = await runServices(url, seller);
+
+  app.edits.queueSwitch({ isOpen: true });
+  app.setInFront(false);
+  await app.settled();
+
+  expect(app.listening.notice).toBe(LISTENING);
+});
+
 test('listening goes on until the server has heard of a pause', async () => {
   const { app } = await listeningShop();
   app.setAirplaneMode(true);
