@@ -12,6 +12,7 @@ import { stopTogether } from './stop-together';
 
 const POLL_MS = 30_000;
 const RETRY_MS = 4_000;
+const AFTER_LAST_ECHO_MS = 4_000;
 const RELOAD_SPREAD_MS = 20_000;
 
 export interface Sync {
@@ -30,6 +31,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
   let isFirstReply = true;
   let state: 'idle' | 'asking' | 'askAgain' | 'stopped' = 'idle';
   let syncTimer: ReturnType<typeof setTimeout> | undefined;
+  let echoTimer: ReturnType<typeof setTimeout> | undefined;
   let reloadTimer: ReturnType<typeof setTimeout> | undefined;
 
   function reloadEverything(): void {
@@ -96,7 +98,8 @@ export function startSync(deps: Dependencies, token: string): Sync {
 
   const stop = stopTogether([
     device.push.onMessage((changes) => {
-      if (isEchoOfBacklog(deps, changes)) pollAfter(null);
+      clearTimeout(echoTimer);
+      if (isEchoOfBacklog(deps, changes)) echoTimer = setTimeout(syncNow, AFTER_LAST_ECHO_MS);
       else syncNow();
     }),
     // If the link was refused because the session is over, the reply is a 401.
@@ -118,8 +121,7 @@ export function startSync(deps: Dependencies, token: string): Sync {
     }),
     () => {
       state = 'stopped';
-      clearTimeout(syncTimer);
-      clearTimeout(reloadTimer);
+      for (const timer of [syncTimer, echoTimer, reloadTimer]) clearTimeout(timer);
     },
   ]);
 
