@@ -42,6 +42,7 @@ export function PagedList<Item extends { id: string }>({
   joined = false,
   empty,
 }: PagedListProps<Item>): ReactNode {
+  // `query` is a new object at each render, so the list is given only what it needs of it.
   const { refetch } = query;
   const refresh = (): Promise<unknown> => refetch();
   const pages = 'hasNextPage' in query ? query : undefined;

@@ -29,6 +29,7 @@ export function useSteadyOrders(
   const ids = new Set(startsAfresh ? fittingIds : [...listedIds, ...fittingIds]);
   if (hasArrival || ids.size !== listedIds.size) setListedIds(ids);
 
+  // From the state, not `ids`, so that the array stays the same until its orders change.
   const listed = held.filter(({ id }) => listedIds.has(id)).sort((a, b) => a.number - b.number);
   return { query, items: items || listed.length > 0 ? listed : undefined };
 }
