@@ -159,7 +159,8 @@ describe('permission to notify', () => {
 
     await seller.review('approved');
 
-    expect(await screen.findByText('Allow notifications')).toBeOnTheScreen();
+    // The approval's notification fills the empty list, which mounts the banner anew.
+    await waitFor(() => expect(screen.getByText('Allow notifications')).toBeOnTheScreen());
   });
 
   test('is granted through its banner', async () => {

@@ -76,7 +76,7 @@ export async function launch({ device, settings }: FakePhone, path = '/') {
   await waitFor(() => expect(screen.toJSON()).not.toBeNull(), { interval: 5, timeout: 100_000 });
 }
 
-/** Waits until the first sync is in, every edit is in the cache and nothing is being fetched. */
+/** Waits for the first sync, every edit and every query's fetch, but not for a later sync. */
 export async function untilSettled() {
   const services = await running!;
   await waitFor(() => expect(unfinishedWork(services)).toEqual(NO_WORK), { interval: 10 });
@@ -84,7 +84,7 @@ export async function untilSettled() {
 
 /** A test that acted sooner would race the launch's own requests. On a faulty network they may never end. */
 async function launchAndSettle(phone: FakePhone, path?: string) {
-  const canSettle = phone.network.isSound();
+  const canSettle = phone.network.passesEveryRequest();
   await launch(phone, path);
   if (canSettle) await untilSettled();
 }

@@ -124,8 +124,9 @@ describe('the open screens fetch nothing of their own', () => {
     requests.filter((line) => !line.startsWith('GET /sync'));
 
   test('a new order comes with the sync alone, also while Done is open', async () => {
-    const { seller, phone } = await openWithNewOrders(0);
+    const seller = await world.openShop();
     const [{ productId }] = (await seller.orderIn('delivered')).items;
+    const phone = await openApp({ as: seller });
     await tap('Done', 'tab');
     await screen.findByText('Delivered');
     await untilSettled();

@@ -137,7 +137,7 @@ export async function startNetworkProxy(serverUrl: string) {
     lastSent,
     bytes: () =>
       [...sockets].reduce((sum, socket) => sum + socket.bytesRead + socket.bytesWritten, 0),
-    isSound: () => !down && faults.size === 0,
+    passesEveryRequest: () => !down && faults.size === 0,
     /** Like Wi-Fi without internet: the phone still believes that it is connected. */
     setDown,
     setLiveLinkDown(next: boolean) {
