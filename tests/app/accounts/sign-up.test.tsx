@@ -1,5 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { BAGHDAD_CENTRE } from '@warraq/domain/pin';
 import type { Pin } from '@warraq/domain/pin';
 import SignUpScreen from '@warraq/mobile/app/(auth)/sign-up';
@@ -31,6 +31,11 @@ async function askForCode(number = newPhone()) {
   return number;
 }
 
+/** The heading is mounted anew when the menu has loaded, so it is checked as it is found. */
+function expectMenuToOpen() {
+  return waitFor(() => expect(screen.getByRole('heading', { name: 'Menu' })).toBeOnTheScreen());
+}
+
 /** What Android's back button and iOS's swipe both do. */
 function goBack() {
   act(() => router.back());
@@ -43,7 +48,7 @@ describe('the steps', () => {
 
     await enterCode(await askForCode());
 
-    expect(await findHeading('Menu')).toBeOnTheScreen();
+    await expectMenuToOpen();
     expect(screen.getByText('Under review; you can prepare your menu')).toBeOnTheScreen();
   });
 
@@ -250,7 +255,7 @@ describe('a lost reply to the sign-up', () => {
 
     await enterCode(await askForCode());
 
-    expect(await findHeading('Menu')).toBeOnTheScreen();
+    await expectMenuToOpen();
   });
 
   test('if that sign-in is lost too, trying again with the spent code gets in', async () => {
@@ -262,6 +267,6 @@ describe('a lost reply to the sign-up', () => {
 
     await tap('Create account');
 
-    expect(await findHeading('Menu')).toBeOnTheScreen();
+    await expectMenuToOpen();
   });
 });
