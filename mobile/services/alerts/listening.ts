@@ -6,7 +6,7 @@ import { locales } from '../../i18n/locales';
 import type { Locale } from '../../i18n/locales';
 import { cached, shopQuery } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
-import { applyShopEdits, shownEdits } from '../edits/optimistic';
+import { shownEdits } from '../edits/optimistic';
 import { stopTogether } from '../stop-together';
 
 /** True at night and on a timed pause too: those end by the clock, with no one to open the app. */
@@ -17,9 +17,10 @@ export function expectsOrders({ status, isOpen, pausedUntil }: Shop): boolean {
 function wantsToListen(deps: Dependencies): boolean {
   const shop = cached(deps, shopQuery);
   if (!shop || !deps.preferences.getState().ringsOutsideApp) return false;
-  // Orders come until the server hears of a pause, and may start as soon as it hears of an opening.
-  const edited = applyShopEdits(shop, shownEdits(deps.queue.getState().entries, shop.id));
-  return expectsOrders(shop) || expectsOrders(edited);
+  // Until the switch is sent and the shop fetched again, the server may have the shop open.
+  const edits = shownEdits(deps.queue.getState().entries, shop.id);
+  const isSwitching = edits.some(({ action }) => action === 'switch');
+  return expectsOrders({ ...shop, isOpen: shop.isOpen || isSwitching });
 }
 
 /** Keeps the app running behind others for as long as an order may come. */

@@ -95,6 +95,21 @@ test('listening goes on until the server has heard of a pause', async () => {
   await expect.poll(() => app.listening.notice).toBeNull();
 });
 
+test('listening goes on when a pause replaces an opening that the server has', async () => {
+  const seller = await openShop();
+  await seller.updateShop({ isOpen: false });
+  const app = await runServices(url, seller);
+  app.network.keepAnswering('GET /shop', 500);
+  const opening = app.network.holdReply('PUT /shop');
+  app.edits.queueSwitch({ isOpen: true });
+  await opening.reached;
+
+  app.network.keepAnswering('PUT /shop', 500);
+  app.edits.queueSwitch({ isOpen: false });
+
+  expect(app.listening.notice).toBe(LISTENING);
+});
+
 test('switching the shop on starts listening before the server answers', async () => {
   const seller = await openShop();
   await seller.updateShop({ isOpen: false });
