@@ -37,6 +37,8 @@ export function startSendingEdits(
       // Last first, so that no follower is ever free to go without what it follows.
       for (const { id } of withFollowers(entry, entries).reverse())
         update(id, { refusal: outcome });
+      // The usual cause is another phone's change that this one has not heard of.
+      syncNow();
     } else if (entry.edit.resource === 'notifications') {
       cacheTakenRead(deps, entry.edit);
       removeWhere(({ id }) => id === entry.id);

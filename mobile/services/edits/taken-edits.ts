@@ -13,7 +13,7 @@ import type { Counts } from '../cache/shop-queries';
 import type { Dependencies } from '../dependencies';
 import { applyReadsToCount, applyReadsToPages } from './optimistic-reads';
 
-/** While this many edits wait, the products are fetched after them all, and not after each. */
+/** While this many product edits wait, the products are not fetched after each one. */
 const BACKLOG = 4;
 
 function takenEntries(queue: EditQueue, { queryKey }: Pick<Query, 'queryKey'>): QueueEntry[] {
@@ -64,7 +64,7 @@ export function cacheTakenRead({ queryClient }: Dependencies, read: Notification
   );
 }
 
-/** Each edit of a backlog comes back as a live message. One sync after the last serves them all. */
+/** Each edit of a backlog comes back as a live message, and one later sync serves them all. */
 export function isEchoOfBacklog({ queue, session }: Dependencies, changes: Change[]): boolean {
   const waiting = waitingEdits(queue.getState(), session.getState().account?.shop.id);
   const backlog = waiting.filter(

@@ -142,6 +142,15 @@ describe('an edit that the server has taken', () => {
   });
 });
 
+test('a refused edit brings the change that it was refused for', async () => {
+  const { seller, product, app } = await phoneWithAProduct();
+  await ok(seller.api.delete(`/products/${product.id}`));
+
+  app.edits.queueProductChanges(product.id, { soldOut: true });
+
+  await expect.poll(app.products).toEqual([]);
+});
+
 describe('while an edit is on its way', () => {
   test("another phone's change arrives at once", async () => {
     const { product, app, repriceElsewhere } = await phoneWithAProduct();
