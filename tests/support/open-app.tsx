@@ -41,7 +41,8 @@ export const world = {} as World;
 let phoneInUse: FakePhone | undefined;
 let running: Promise<Services> | undefined;
 
-configure({ asyncUtilTimeout: 20_000 });
+// With an empty cache, a wait includes Babel's time to compile each screen that it opens.
+configure({ asyncUtilTimeout: 60_000 });
 
 beforeAll(async () => {
   Object.assign(world, connectTestWorld(await workerServerUrl()));
