@@ -118,16 +118,31 @@ export function goTo(path: string) {
   act(() => router.push(path));
 }
 
-/** Waits until the control is there and enabled, then presses it. */
-export async function tap(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+type Element = ReturnType<typeof screen.getByText>;
+
+function isOnScreen(element: Element | null): boolean {
+  return element !== null && (element === screen.UNSAFE_root || isOnScreen(element.parent));
 }
 
-export async function fillIn(label: string | RegExp, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+/** A redraw can replace an element just after a wait finds it. An event on the old one is lost. */
+async function actOn(find: () => Element, action: (element: Element) => void) {
+  const found = await waitFor(find);
+  action(isOnScreen(found) ? found : find());
+}
+
+/** Waits until the control is there and enabled, then presses it. */
+export function tap(name: string | RegExp, role = 'button') {
+  return actOn(() => screen.getByRole(role, { name, disabled: false }), fireEvent.press);
+}
+
+export function fillIn(label: string | RegExp, text: string) {
+  return actOn(
+    () => screen.getByLabelText(label),
+    (field) => fireEvent.changeText(field, text),
+  );
 }
 
 /** Waits for something to leave the screen. It takes the element, so the test has seen it come. */
-export function untilGone(element: ReturnType<typeof screen.getByText>) {
+export function untilGone(element: Element) {
   return waitFor(() => expect(element).not.toBeOnTheScreen());
 }
