@@ -91,7 +91,7 @@ test('check 12: a price edited in airplane mode syncs on reconnecting', async ()
   await tap('Save');
 
   expect(await notebookRow()).toHaveTextContent(/1,750\sIQD/);
-  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(await screen.findByText('Offline')).toBeOnTheScreen();
   expect(await storedProducts(seller)).toMatchObject([{ price: 1_500 }]);
 
   act(() => phone.setAirplaneMode(false));

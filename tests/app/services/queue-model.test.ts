@@ -1,4 +1,5 @@
 import type { OptimisticProduct } from '@warraq/mobile/services/edits/optimistic';
+import { hasWaitingEdit } from '@warraq/mobile/services/edits/unsaved-edits';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -45,7 +46,9 @@ const asShown = ({ prices, ...rest }: ModelProduct) => ({
 const asStored = ({ prices, ...rest }: ModelProduct) => ({ ...rest, price: prices.at(-1) });
 
 async function expectServerToHaveWhatLooksSaved(app: RunningApp, seller: Seller, model: Model) {
-  const looksSaved = ({ id }: { id: string }) => !app.isMarkedWaiting(id);
+  // Taken before the server is read, since an edit may be saved during that read.
+  const { entries } = app.services.queue.getState();
+  const looksSaved = ({ id }: { id: string }) => !hasWaitingEdit(entries, id);
   const shopLooksSaved = app.waiting().every(({ resource }) => resource !== 'shop');
 
   const stored = await onServer(seller);
