@@ -124,10 +124,14 @@ test('every total is the sum of its lines and its delivery fee', () => {
 });
 
 test("every driver collects the order's total", () => {
+  // A failed trip frees its order, which the seller may then reduce.
+  const wasReducedAfterFailing = ({ orderId, status, endedAt }) =>
+    status === 'failed' && storedOrder(orderId).itemsChangedAt >= endedAt;
+
   expect(
-    outcome.deliveries.filter(
-      ({ orderId, cashToCollect }) => storedOrder(orderId)?.total !== cashToCollect,
-    ),
+    outcome.deliveries
+      .filter((trip) => !wasReducedAfterFailing(trip))
+      .filter(({ orderId, cashToCollect }) => storedOrder(orderId)?.total !== cashToCollect),
   ).toEqual([]);
 });
 
