@@ -18,6 +18,8 @@ async function signUp() {
   await screen.findByText('Enter the code');
   const [sms] = await world.smsTo(phone);
   await fillIn('SMS code', sms.code);
+  // With an empty cache, Babel compiles all the tabs during this wait.
+  await screen.findByRole('tab', { name: 'Menu' }, { timeout: 100_000 });
 }
 
 const notebookRow = () => screen.findByRole('button', { name: /^A4 notebook/ });

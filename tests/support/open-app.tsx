@@ -41,8 +41,8 @@ export const world = {} as World;
 let phoneInUse: FakePhone | undefined;
 let running: Promise<Services> | undefined;
 
-// With an empty cache, a wait includes Babel's time to compile each screen that it opens.
-configure({ asyncUtilTimeout: 60_000 });
+// Shorter than the app's poll, which would hide a screen that fails to update by itself.
+configure({ asyncUtilTimeout: 20_000 });
 
 beforeAll(async () => {
   Object.assign(world, connectTestWorld(await workerServerUrl()));
